@@ -1,0 +1,2278 @@
+openapi: 3.1.0
+info:
+  title: Conferwell API
+  version: 1.0.0
+  description: |
+    The server mounts, authorises and validates every route from this file. x-access is public,
+    signed_in (any status), verified or moderator.
+
+    Strings other than passwords are trimmed before validation, and lengths count Unicode code points.
+    A request body has at most 64 KiB. A page has 20 rows.
+
+    A create that repeats an earlier one's author, id and content returns the existing row with 200.
+    Any other reuse of the id is id_conflict.
+
+    Verified users can open a WebSocket at /ws?token=. Frames are { type, data }:
+    notification.created (a Notification), unread.count ({ count }) and reply.created
+    ({ queryId, replyId }). A socket receives reply.created for every query until it sends
+    queries.watch ({ queryIds }, at most 20), and after that only for those queries.
+servers:
+  - { url: / }
+security:
+  - { bearerToken: [] }
+
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      tags: [health]
+      summary: Check that the database answers
+      x-access: public
+      security: []
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/register:
+    post:
+      operationId: registerUser
+      tags: [auth]
+      summary: Create a pending account and sign in
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - email
+                - password
+                - name
+                - profession
+                - regulator
+                - registrationNumber
+                - careSetting
+                - specialty
+                - disclaimerAccepted
+              properties:
+                email: { $ref: '#/components/schemas/Email' }
+                password: { $ref: '#/components/schemas/Password' }
+                name: { $ref: '#/components/schemas/PersonName' }
+                profession: { $ref: '#/components/schemas/Profession' }
+                regulator: { $ref: '#/components/schemas/Regulator' }
+                regulatorName: { $ref: '#/components/schemas/RegulatorName' }
+                registrationNumber: { $ref: '#/components/schemas/RegistrationNumber' }
+                careSetting: { $ref: '#/components/schemas/CareSetting' }
+                specialty: { $ref: '#/components/schemas/Specialty' }
+                disclaimerAccepted: { type: boolean, enum: [true] }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/login:
+    post:
+      operationId: signIn
+      tags: [auth]
+      summary: Sign in
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [email, password]
+              properties:
+                email: { $ref: '#/components/schemas/Email' }
+                password: { $ref: '#/components/schemas/CurrentPassword' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/logout:
+    post:
+      operationId: signOut
+      tags: [auth]
+      summary: End this session
+      x-access: signed_in
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      tags: [auth]
+      summary: Email a one-time code to a confirmed address
+      description: The response is the same whether or not the address has an account.
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [email]
+              properties:
+                email: { $ref: '#/components/schemas/Email' }
+      responses:
+        '202': { description: Accepted }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/password-reset/confirm:
+    post:
+      operationId: confirmPasswordReset
+      tags: [auth]
+      summary: Set a new password and end every session
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [email, oneTimeCode, password]
+              properties:
+                email: { $ref: '#/components/schemas/Email' }
+                oneTimeCode: { $ref: '#/components/schemas/OneTimeCode' }
+                password: { $ref: '#/components/schemas/Password' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /me:
+    get:
+      operationId: getCurrentUser
+      tags: [account]
+      summary: Read my account
+      x-access: signed_in
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateProfile
+      tags: [account]
+      summary: Edit my profile
+      x-access: verified
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              minProperties: 1
+              properties:
+                name: { $ref: '#/components/schemas/PersonName' }
+                specialty: { $ref: '#/components/schemas/Specialty' }
+                careSetting: { $ref: '#/components/schemas/CareSetting' }
+                pushEnabled:
+                  type: object
+                  additionalProperties: false
+                  minProperties: 1
+                  properties:
+                    replies: { type: boolean }
+                    accepted: { type: boolean }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteAccount
+      tags: [account]
+      summary: Delete my account and keep my posts without an author
+      x-access: signed_in
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /me/application:
+    put:
+      operationId: resubmitApplication
+      tags: [account]
+      summary: Replace a pending or rejected application
+      x-access: signed_in
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [name, profession, regulator, registrationNumber, careSetting, specialty]
+              properties:
+                name: { $ref: '#/components/schemas/PersonName' }
+                profession: { $ref: '#/components/schemas/Profession' }
+                regulator: { $ref: '#/components/schemas/Regulator' }
+                regulatorName: { $ref: '#/components/schemas/RegulatorName' }
+                registrationNumber: { $ref: '#/components/schemas/RegistrationNumber' }
+                careSetting: { $ref: '#/components/schemas/CareSetting' }
+                specialty: { $ref: '#/components/schemas/Specialty' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /me/email-confirmation:
+    post:
+      operationId: requestEmailConfirmation
+      tags: [account]
+      summary: Email a one-time code to my address
+      x-access: signed_in
+      responses:
+        '202': { description: Accepted }
+        default: { $ref: '#/components/responses/Error' }
+
+  /me/email-confirmation/confirm:
+    post:
+      operationId: confirmEmail
+      tags: [account]
+      summary: Confirm my address
+      x-access: signed_in
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [oneTimeCode]
+              properties:
+                oneTimeCode: { $ref: '#/components/schemas/OneTimeCode' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /me/email:
+    put:
+      operationId: changeEmail
+      tags: [account]
+      summary: Replace my address with an unconfirmed one
+      x-access: signed_in
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [email, currentPassword]
+              properties:
+                email: { $ref: '#/components/schemas/Email' }
+                currentPassword: { $ref: '#/components/schemas/CurrentPassword' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /me/password:
+    put:
+      operationId: changePassword
+      tags: [account]
+      summary: Change my password and end my other sessions
+      x-access: verified
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [currentPassword, password]
+              properties:
+                currentPassword: { $ref: '#/components/schemas/CurrentPassword' }
+                password: { $ref: '#/components/schemas/Password' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /me/export:
+    get:
+      operationId: exportAccount
+      tags: [account]
+      summary: Export my data
+      x-access: verified
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties:
+                  type: array
+                  items: { type: object }
+                required: [exportedAt, user]
+                properties:
+                  exportedAt: { $ref: '#/components/schemas/Timestamp' }
+                  user: { $ref: '#/components/schemas/User' }
+                description: The account, and one array for each kind of stored row.
+        default: { $ref: '#/components/responses/Error' }
+
+  /devices:
+    post:
+      operationId: registerDevice
+      tags: [devices]
+      summary: Attach a push token to this session
+      x-access: signed_in
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [token, platform]
+              properties:
+                token: { type: string, minLength: 1, maxLength: 2000 }
+                platform: { $ref: '#/components/schemas/DevicePlatform' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: unregisterDevice
+      tags: [devices]
+      summary: Remove this session's push token
+      x-access: signed_in
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /categories:
+    get:
+      operationId: listCategories
+      tags: [categories]
+      summary: List categories in order
+      x-access: verified
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/Category' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createCategory
+      tags: [categories]
+      summary: Add a category, last by default
+      x-access: moderator
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [name]
+              properties:
+                name: { $ref: '#/components/schemas/CategoryName' }
+                sortOrder: { $ref: '#/components/schemas/SortOrder' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Category' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /categories/{id}:
+    patch:
+      operationId: updateCategory
+      tags: [categories]
+      summary: Rename or move a category
+      x-access: moderator
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              minProperties: 1
+              properties:
+                name: { $ref: '#/components/schemas/CategoryName' }
+                sortOrder: { $ref: '#/components/schemas/SortOrder' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Category' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteCategory
+      tags: [categories]
+      summary: Delete an unused category
+      x-access: moderator
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /moderation/category-order:
+    put:
+      operationId: reorderCategories
+      tags: [categories]
+      summary: Set the order of all categories
+      x-access: moderator
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [categoryIds]
+              properties:
+                categoryIds:
+                  type: array
+                  items: { $ref: '#/components/schemas/Id' }
+                  maxItems: 500
+                  uniqueItems: true
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/Category' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /conditions:
+    get:
+      operationId: searchConditions
+      tags: [conditions]
+      summary: Search the bundled condition list by prefix
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/SearchText' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/Condition' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /queries:
+    get:
+      operationId: listQueries
+      tags: [queries]
+      summary: List queries, open first, then newest first
+      x-access: verified
+      parameters:
+        - name: category
+          in: query
+          schema: { $ref: '#/components/schemas/Id' }
+        - name: state
+          in: query
+          schema: { $ref: '#/components/schemas/QueryState' }
+        - name: authorId
+          in: query
+          schema: { $ref: '#/components/schemas/Id' }
+        - name: unanswered
+          in: query
+          schema: { type: boolean }
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/Query' }
+                  nextCursor: { type: [string, 'null'] }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createQuery
+      tags: [queries]
+      summary: Post a query
+      description: categoryId is required once any category exists.
+      x-access: verified
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [title, body, careSetting]
+              properties:
+                id: { $ref: '#/components/schemas/Id' }
+                title: { $ref: '#/components/schemas/QueryTitle' }
+                body: { $ref: '#/components/schemas/QueryBody' }
+                categoryId: { $ref: '#/components/schemas/NullableId' }
+                careSetting: { $ref: '#/components/schemas/CareSetting' }
+                conditionCodes: { $ref: '#/components/schemas/ConditionCodes' }
+                identifiersReviewed: { $ref: '#/components/schemas/IdentifiersReviewed' }
+      responses:
+        '200':
+          description: Repeats an earlier request
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/QueryDetail' }
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/QueryDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /queries/{id}:
+    get:
+      operationId: getQuery
+      tags: [queries]
+      summary: Read a query
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/QueryDetail' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateQuery
+      tags: [queries]
+      summary: Edit my open query
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              minProperties: 1
+              properties:
+                title: { $ref: '#/components/schemas/QueryTitle' }
+                body: { $ref: '#/components/schemas/QueryBody' }
+                categoryId: { $ref: '#/components/schemas/NullableId' }
+                careSetting: { $ref: '#/components/schemas/CareSetting' }
+                conditionCodes: { $ref: '#/components/schemas/ConditionCodes' }
+                identifiersReviewed: { $ref: '#/components/schemas/IdentifiersReviewed' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/QueryDetail' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteQuery
+      tags: [queries]
+      summary: Delete my query while it has no reply and no open report
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /queries/{id}/accept:
+    post:
+      operationId: acceptReply
+      tags: [queries]
+      summary: Accept a reply, resolve the query and create its Data Bank entry
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [replyId, replyVersion]
+              properties:
+                replyId: { $ref: '#/components/schemas/Id' }
+                replyVersion: { $ref: '#/components/schemas/Version' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/QueryDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /queries/{id}/subscription:
+    put:
+      operationId: createSubscription
+      tags: [queries]
+      summary: Follow a query
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteSubscription
+      tags: [queries]
+      summary: Stop following a query
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /queries/{id}/replies:
+    get:
+      operationId: listReplies
+      tags: [replies]
+      summary: List replies, oldest first
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/Reply' }
+                  nextCursor: { type: [string, 'null'] }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createReply
+      tags: [replies]
+      summary: Reply to an open query and follow it
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [body]
+              properties:
+                id: { $ref: '#/components/schemas/Id' }
+                body: { $ref: '#/components/schemas/ReplyBody' }
+                identifiersReviewed: { $ref: '#/components/schemas/IdentifiersReviewed' }
+      responses:
+        '200':
+          description: Repeats an earlier request
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Reply' }
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Reply' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /replies/{id}:
+    patch:
+      operationId: updateReply
+      tags: [replies]
+      summary: Edit my reply while its query is open
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [body]
+              properties:
+                body: { $ref: '#/components/schemas/ReplyBody' }
+                identifiersReviewed: { $ref: '#/components/schemas/IdentifiersReviewed' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Reply' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteReply
+      tags: [replies]
+      summary: Delete my reply while its query is open
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /replies/{id}/endorsement:
+    put:
+      operationId: createEndorsement
+      tags: [replies]
+      summary: Agree with another member's reply
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteEndorsement
+      tags: [replies]
+      summary: Withdraw my agreement
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /me/replies:
+    get:
+      operationId: listOwnReplies
+      tags: [replies]
+      summary: List my replies, newest first
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/OwnReply' }
+                  nextCursor: { type: [string, 'null'] }
+        default: { $ref: '#/components/responses/Error' }
+
+  /databank:
+    get:
+      operationId: searchEntries
+      tags: [databank]
+      summary: Search available entries by keyword prefix
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/SearchText' }
+        - name: category
+          in: query
+          schema: { $ref: '#/components/schemas/Id' }
+        - name: page
+          in: query
+          schema: { type: integer, minimum: 1, maximum: 10000, default: 1 }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextPage, suggestions]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/DataBankResult' }
+                  nextPage: { type: [integer, 'null'] }
+                  suggestions:
+                    type: array
+                    items: { type: string }
+                    maxItems: 3
+                    description: Respelled searches that have results, when this one has none.
+        default: { $ref: '#/components/responses/Error' }
+
+  /databank/related:
+    post:
+      operationId: findRelatedEntries
+      tags: [databank]
+      summary: Rank up to five entries by any of the words
+      description: A read. POST keeps draft text out of URLs.
+      x-access: verified
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [searchText]
+              properties:
+                searchText: { $ref: '#/components/schemas/RelatedSearchText' }
+                categoryId: { $ref: '#/components/schemas/NullableId' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/DataBankResult' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /databank/{id}:
+    get:
+      operationId: getEntry
+      tags: [databank]
+      summary: Read an available entry
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DataBankEntry' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateEntry
+      tags: [databank]
+      summary: Change an entry's category or hidden flag
+      x-access: moderator
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              minProperties: 1
+              properties:
+                categoryId: { $ref: '#/components/schemas/Id' }
+                hidden: { type: boolean }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DataBankEntry' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /moderation/hidden-entries:
+    get:
+      operationId: listHiddenEntries
+      tags: [databank]
+      summary: List the entries that moderators hid, newest first
+      x-access: moderator
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/DataBankEntry' }
+                  nextCursor: { type: [string, 'null'] }
+        default: { $ref: '#/components/responses/Error' }
+
+  /hub:
+    get:
+      operationId: listHubItems
+      tags: [hub]
+      summary: List Learning Hub items, newest first
+      x-access: verified
+      parameters:
+        - name: therapeuticArea
+          in: query
+          schema: { $ref: '#/components/schemas/TherapeuticArea' }
+        - name: type
+          in: query
+          schema: { $ref: '#/components/schemas/HubItemType' }
+        - name: authorId
+          in: query
+          schema: { $ref: '#/components/schemas/Id' }
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/HubItem' }
+                  nextCursor: { type: [string, 'null'] }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createHubItem
+      tags: [hub]
+      summary: Post an item
+      x-access: verified
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [title, type, therapeuticArea, summary]
+              properties:
+                id: { $ref: '#/components/schemas/Id' }
+                title: { $ref: '#/components/schemas/HubItemTitle' }
+                type: { $ref: '#/components/schemas/HubItemType' }
+                therapeuticArea: { $ref: '#/components/schemas/TherapeuticArea' }
+                summary: { $ref: '#/components/schemas/HubItemSummary' }
+                url: { $ref: '#/components/schemas/HubItemUrl' }
+                identifiersReviewed: { $ref: '#/components/schemas/IdentifiersReviewed' }
+      responses:
+        '200':
+          description: Repeats an earlier request
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/HubItemDetail' }
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/HubItemDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /hub/{id}:
+    get:
+      operationId: getHubItem
+      tags: [hub]
+      summary: Read an item
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/HubItemDetail' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateHubItem
+      tags: [hub]
+      summary: Edit my item
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              minProperties: 1
+              properties:
+                title: { $ref: '#/components/schemas/HubItemTitle' }
+                type: { $ref: '#/components/schemas/HubItemType' }
+                therapeuticArea: { $ref: '#/components/schemas/TherapeuticArea' }
+                summary: { $ref: '#/components/schemas/HubItemSummary' }
+                url: { $ref: '#/components/schemas/HubItemUrl' }
+                identifiersReviewed: { $ref: '#/components/schemas/IdentifiersReviewed' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/HubItemDetail' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteHubItem
+      tags: [hub]
+      summary: Delete my item
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /bookmarks:
+    get:
+      operationId: listBookmarks
+      tags: [bookmarks]
+      summary: List my bookmarks, newest first
+      x-access: verified
+      parameters:
+        - name: targetType
+          in: query
+          schema: { $ref: '#/components/schemas/BookmarkTargetType' }
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/Bookmark' }
+                  nextCursor: { type: [string, 'null'] }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createBookmark
+      tags: [bookmarks]
+      summary: Bookmark a target
+      x-access: verified
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [targetType, targetId]
+              properties:
+                targetType: { $ref: '#/components/schemas/BookmarkTargetType' }
+                targetId: { $ref: '#/components/schemas/Id' }
+      responses:
+        '200':
+          description: Repeats an earlier request
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Bookmark' }
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Bookmark' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /bookmarks/{targetType}/{targetId}:
+    delete:
+      operationId: deleteBookmark
+      tags: [bookmarks]
+      summary: Remove a bookmark if it exists
+      x-access: verified
+      parameters:
+        - name: targetType
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/BookmarkTargetType' }
+        - name: targetId
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/Id' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /notifications:
+    get:
+      operationId: listNotifications
+      tags: [notifications]
+      summary: List my notifications, newest first
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor, unreadCount]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/Notification' }
+                  nextCursor: { type: [string, 'null'] }
+                  unreadCount: { type: integer }
+        default: { $ref: '#/components/responses/Error' }
+
+  /notifications/read-all:
+    post:
+      operationId: markAllNotificationsRead
+      tags: [notifications]
+      summary: Mark all my notifications read
+      x-access: verified
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /notifications/{id}/read:
+    post:
+      operationId: markNotificationRead
+      tags: [notifications]
+      summary: Mark one notification read
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /blocked-users:
+    get:
+      operationId: listBlockedUsers
+      tags: [blocks]
+      summary: List the members whom I blocked, newest first
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/BlockedUser' }
+                  nextCursor: { type: [string, 'null'] }
+        default: { $ref: '#/components/responses/Error' }
+
+  /blocked-users/{userId}:
+    put:
+      operationId: blockUser
+      tags: [blocks]
+      summary: Block a member
+      x-access: verified
+      parameters:
+        - name: userId
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/Id' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: unblockUser
+      tags: [blocks]
+      summary: Unblock a member
+      x-access: verified
+      parameters:
+        - name: userId
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/Id' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /reports:
+    post:
+      operationId: createReport
+      tags: [reports]
+      summary: Report another member's content
+      description: The third open report hides the target pending review.
+      x-access: verified
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [targetType, targetId, reason]
+              properties:
+                targetType: { $ref: '#/components/schemas/ReportTargetType' }
+                targetId: { $ref: '#/components/schemas/Id' }
+                reason: { $ref: '#/components/schemas/ReportReason' }
+                note: { $ref: '#/components/schemas/ReportNote' }
+                identifiersReviewed: { $ref: '#/components/schemas/IdentifiersReviewed' }
+      responses:
+        '200':
+          description: Repeats an earlier request
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Report' }
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Report' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /moderation/reports:
+    get:
+      operationId: listReportedTargets
+      tags: [reports]
+      summary: List targets with open reports, oldest first
+      x-access: moderator
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/ReportedTarget' }
+                  nextCursor: { type: [string, 'null'] }
+        default: { $ref: '#/components/responses/Error' }
+
+  /moderation/reports/{targetType}/{targetId}/dismiss:
+    post:
+      operationId: dismissReports
+      tags: [reports]
+      summary: Close a target's reports and show it again
+      x-access: moderator
+      parameters:
+        - name: targetType
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/ReportTargetType' }
+        - name: targetId
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/Id' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /moderation/reports/{targetType}/{targetId}/remove:
+    post:
+      operationId: removeReportedTarget
+      tags: [reports]
+      summary: Close a target's reports and remove it
+      x-access: moderator
+      parameters:
+        - name: targetType
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/ReportTargetType' }
+        - name: targetId
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/Id' }
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                eraseText:
+                  type: boolean
+                  description: Also erases the text, its Data Bank copy and its keywords.
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /moderation/summary:
+    get:
+      operationId: getModerationSummary
+      tags: [moderation]
+      summary: Count the pending applicants and the reported targets
+      x-access: moderator
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [applicantCount, reportedTargetCount]
+                properties:
+                  applicantCount: { type: integer }
+                  reportedTargetCount: { type: integer }
+        default: { $ref: '#/components/responses/Error' }
+
+  /moderation/applicants:
+    get:
+      operationId: listApplicants
+      tags: [moderation]
+      summary: List pending applicants, oldest first
+      x-access: moderator
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/Applicant' }
+                  nextCursor: { type: [string, 'null'] }
+        default: { $ref: '#/components/responses/Error' }
+
+  /moderation/applicants/{id}/approve:
+    post:
+      operationId: approveApplicant
+      tags: [moderation]
+      summary: Verify an applicant
+      x-access: moderator
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [applicationVersion]
+              properties:
+                applicationVersion: { $ref: '#/components/schemas/Version' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /moderation/applicants/{id}/reject:
+    post:
+      operationId: rejectApplicant
+      tags: [moderation]
+      summary: Reject an applicant
+      x-access: moderator
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [applicationVersion, reason]
+              properties:
+                applicationVersion: { $ref: '#/components/schemas/Version' }
+                reason: { $ref: '#/components/schemas/ModerationReason' }
+                identifiersReviewed: { $ref: '#/components/schemas/IdentifiersReviewed' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /moderation/users:
+    get:
+      operationId: searchUsers
+      tags: [moderation]
+      summary: Find users by name, email or registration number, newest first
+      x-access: moderator
+      parameters:
+        - { $ref: '#/components/parameters/SearchText' }
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/User' }
+                  nextCursor: { type: [string, 'null'] }
+        default: { $ref: '#/components/responses/Error' }
+
+  /moderation/users/{id}:
+    get:
+      operationId: getUser
+      tags: [moderation]
+      summary: Read a user
+      x-access: moderator
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /moderation/users/{id}/suspend:
+    post:
+      operationId: suspendUser
+      tags: [moderation]
+      summary: Suspend a member who is not a moderator
+      x-access: moderator
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [reason]
+              properties:
+                reason: { $ref: '#/components/schemas/ModerationReason' }
+                identifiersReviewed: { $ref: '#/components/schemas/IdentifiersReviewed' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /moderation/users/{id}/reinstate:
+    post:
+      operationId: reinstateUser
+      tags: [moderation]
+      summary: Reinstate a suspended member
+      x-access: moderator
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [reason]
+              properties:
+                reason: { $ref: '#/components/schemas/ModerationReason' }
+                identifiersReviewed: { $ref: '#/components/schemas/IdentifiersReviewed' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /moderation/audit-log:
+    get:
+      operationId: listAuditEvents
+      tags: [moderation]
+      summary: List moderation actions, newest first
+      x-access: moderator
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/AuditEvent' }
+                  nextCursor: { type: [string, 'null'] }
+        default: { $ref: '#/components/responses/Error' }
+
+components:
+  securitySchemes:
+    bearerToken: { type: http, scheme: bearer }
+  parameters:
+    Id:
+      name: id
+      in: path
+      required: true
+      schema: { $ref: '#/components/schemas/Id' }
+    Cursor:
+      name: cursor
+      in: query
+      description: nextCursor of the previous page.
+      schema: { type: string, maxLength: 200 }
+    SearchText:
+      name: q
+      in: query
+      allowEmptyValue: true
+      allowReserved: true
+      schema: { $ref: '#/components/schemas/SearchText' }
+  responses:
+    Error:
+      description: The request was refused or failed
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+  schemas:
+    Id:
+      type: string
+      pattern: ^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$
+    NullableId:
+      type: [string, 'null']
+      pattern: ^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$
+    Timestamp: { type: string, format: date-time }
+    NullableTimestamp: { type: [string, 'null'], format: date-time }
+    Version: { type: integer, minimum: 1, maximum: 2147483647 }
+    IdentifiersReviewed:
+      type: boolean
+      description: True overrides possible_patient_identifier. Nothing overrides patient_identifier.
+    Profession:
+      type: string
+      enum: [doctor, nurse, pharmacist, allied_health, other]
+    Regulator: { type: string, enum: [gmc, nmc, gphc, hcpc, other] }
+    CareSetting: { type: string, enum: [primary, secondary, both] }
+    UserStatus:
+      type: string
+      enum: [pending, verified, rejected, suspended]
+    UserRole: { type: string, enum: [member, moderator] }
+    DevicePlatform: { type: string, enum: [ios, android] }
+    QueryState: { type: string, enum: [open, resolved] }
+    HubItemType:
+      type: string
+      enum: [research, guideline, clinical_study, other]
+    TherapeuticArea:
+      type: string
+      enum:
+        - cardiology
+        - dermatology
+        - diabetes_endocrinology
+        - emergency_care
+        - ent
+        - gastroenterology
+        - haematology
+        - infectious_diseases
+        - mental_health
+        - musculoskeletal
+        - neurology
+        - older_people
+        - oncology
+        - ophthalmology
+        - paediatrics
+        - palliative_care
+        - renal_urology
+        - respiratory
+        - womens_health
+        - other
+    BookmarkTargetType: { type: string, enum: [query, databank, hub] }
+    ReportTargetType: { type: string, enum: [query, reply, hub] }
+    ReportReason:
+      type: string
+      enum: [patient_details, unsafe_advice, outdated, abusive, advertising, other]
+    NotificationKind:
+      type: string
+      enum: [reply, accepted, verification, report_outcome]
+    ApplicantWarning:
+      type: string
+      enum:
+        - unusual_number_format
+        - profession_regulator_mismatch
+        - duplicate_registration_number
+        - previously_suspended
+    IdentifierKind:
+      type: string
+      enum:
+        - nhs_number
+        - date_of_birth
+        - hospital_number
+        - national_insurance_number
+        - person_name
+        - postcode
+        - street_address
+        - phone_number
+        - email_address
+    AuditAction:
+      type: string
+      enum:
+        - applicant_approved
+        - applicant_rejected
+        - user_suspended
+        - user_reinstated
+        - moderator_promoted
+        - moderator_demoted
+        - reports_dismissed
+        - content_removed
+        - content_erased
+        - entry_hidden
+        - entry_unhidden
+        - entry_category_changed
+        - category_created
+        - category_updated
+        - category_deleted
+    ErrorCode:
+      type: string
+      enum:
+        - validation_failed
+        - invalid_one_time_code
+        - invalid_credentials
+        - invalid_token
+        - not_verified
+        - forbidden
+        - self_acceptance_forbidden
+        - not_found
+        - duplicate_email
+        - duplicate_registration_number
+        - duplicate_category_name
+        - category_in_use
+        - query_not_open
+        - query_not_deletable
+        - user_status_conflict
+        - version_conflict
+        - id_conflict
+        - payload_too_large
+        - patient_identifier
+        - possible_patient_identifier
+        - rate_limited
+        - internal_error
+        - database_unavailable
+        - mail_not_configured
+    PersonName: { type: string, minLength: 1, maxLength: 100 }
+    Email:
+      type: string
+      maxLength: 254
+      pattern: ^[^\s@,;:<>()"]+@[^\s@,;:<>()".]+(\.[^\s@,;:<>()".]+)+$
+      description: Case-insensitive.
+    Password:
+      type: string
+      minLength: 8
+      maxLength: 128
+      description: Never trimmed. A common password is refused with the field rule commonPassword.
+    CurrentPassword: { type: string, minLength: 1, maxLength: 128 }
+    OneTimeCode:
+      type: string
+      pattern: ^[0-9]{6}$
+      description: Spaces and hyphens are removed before validation.
+    RegulatorName:
+      type: [string, 'null']
+      maxLength: 100
+      description: Required when regulator is other, and ignored otherwise.
+    RegistrationNumber:
+      type: string
+      pattern: ^[A-Z0-9]{4,12}$
+      description: Upper-cased, with spaces and hyphens removed, before validation.
+    Specialty: { type: string, minLength: 1, maxLength: 100 }
+    CategoryName: { type: string, minLength: 1, maxLength: 50 }
+    SortOrder: { type: integer, minimum: -1000000, maximum: 1000000 }
+    QueryTitle: { type: string, minLength: 10, maxLength: 150 }
+    QueryBody: { type: string, minLength: 30, maxLength: 5000 }
+    ConditionCodes:
+      type: array
+      items: { type: string, pattern: '^[A-Za-z][0-9]{2}(\.[0-9])?$' }
+      maxItems: 5
+    ReplyBody: { type: string, minLength: 10, maxLength: 3000 }
+    HubItemTitle: { type: string, minLength: 5, maxLength: 150 }
+    HubItemSummary: { type: string, minLength: 1, maxLength: 2000 }
+    HubItemUrl:
+      type: [string, 'null']
+      maxLength: 2000
+      pattern: ^[Hh][Tt][Tt][Pp][Ss]://[^\s/?#@\\]+([/?#]\S*)?$
+    ReportNote: { type: string, maxLength: 500 }
+    ModerationReason: { type: string, minLength: 1, maxLength: 500 }
+    SearchText: { type: string, maxLength: 200 }
+    RelatedSearchText: { type: string, maxLength: 500 }
+    Error:
+      type: object
+      additionalProperties: false
+      required: [code, message]
+      properties:
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        message:
+          type: string
+          description: Technical English. Never quotes members' text or secrets.
+        fields:
+          type: array
+          items: { $ref: '#/components/schemas/FieldError' }
+    FieldError:
+      type: object
+      additionalProperties: false
+      required: [name, message]
+      properties:
+        name: { type: string }
+        message: { type: string }
+        rule:
+          type: string
+          description: The failed JSON Schema keyword, or a server rule such as commonPassword.
+        matchedText: { type: string }
+        identifierKind: { $ref: '#/components/schemas/IdentifierKind' }
+    User:
+      type: object
+      required:
+        - id
+        - name
+        - email
+        - emailConfirmed
+        - profession
+        - regulator
+        - regulatorName
+        - registrationNumber
+        - careSetting
+        - specialty
+        - status
+        - role
+        - rejectReason
+        - suspensionReason
+        - verifiedName
+        - applicationVersion
+        - pushEnabled
+        - disclaimerAcceptedAt
+        - appliedAt
+        - createdAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        email: { type: string }
+        emailConfirmed: { type: boolean }
+        profession: { $ref: '#/components/schemas/Profession' }
+        regulator: { $ref: '#/components/schemas/Regulator' }
+        regulatorName: { type: [string, 'null'] }
+        registrationNumber: { type: string }
+        careSetting: { $ref: '#/components/schemas/CareSetting' }
+        specialty: { type: string }
+        status: { $ref: '#/components/schemas/UserStatus' }
+        role: { $ref: '#/components/schemas/UserRole' }
+        rejectReason: { type: [string, 'null'] }
+        suspensionReason: { type: [string, 'null'] }
+        verifiedName:
+          type: [string, 'null']
+          description: The name under which a moderator verified the user.
+        applicationVersion: { $ref: '#/components/schemas/Version' }
+        pushEnabled:
+          type: object
+          additionalProperties: false
+          required: [replies, accepted]
+          properties:
+            replies: { type: boolean }
+            accepted: { type: boolean }
+        disclaimerAcceptedAt: { $ref: '#/components/schemas/Timestamp' }
+        appliedAt: { $ref: '#/components/schemas/Timestamp' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    Session:
+      type: object
+      additionalProperties: false
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+    Author:
+      type: [object, 'null']
+      additionalProperties: false
+      required: [id, name, profession, specialty, isVerified]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        profession: { $ref: '#/components/schemas/Profession' }
+        specialty: { type: string }
+        isVerified: { type: boolean }
+      description: Null for a former member.
+    Category:
+      type: object
+      additionalProperties: false
+      required: [id, name, sortOrder]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        sortOrder: { type: integer }
+    Condition:
+      type: object
+      additionalProperties: false
+      required: [code, title]
+      properties:
+        code: { type: string }
+        title: { type: string }
+    Query:
+      type: object
+      required:
+        - id
+        - authorId
+        - author
+        - title
+        - body
+        - categoryId
+        - categoryName
+        - conditionTags
+        - careSetting
+        - state
+        - replyCount
+        - acceptedReplyId
+        - editedAt
+        - createdAt
+        - updatedAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        authorId: { $ref: '#/components/schemas/NullableId' }
+        author: { $ref: '#/components/schemas/Author' }
+        title: { type: string }
+        body: { type: string }
+        categoryId: { $ref: '#/components/schemas/NullableId' }
+        categoryName: { type: [string, 'null'] }
+        conditionTags:
+          type: array
+          items: { $ref: '#/components/schemas/Condition' }
+        careSetting: { $ref: '#/components/schemas/CareSetting' }
+        state: { $ref: '#/components/schemas/QueryState' }
+        replyCount: { type: integer }
+        acceptedReplyId: { $ref: '#/components/schemas/NullableId' }
+        editedAt:
+          $ref: '#/components/schemas/NullableTimestamp'
+          description: The last change to title or body.
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        updatedAt: { $ref: '#/components/schemas/Timestamp' }
+    QueryDetail:
+      allOf:
+        - { $ref: '#/components/schemas/Query' }
+        - type: object
+          required: [isBookmarked, isSubscribed, isEntryAvailable]
+          properties:
+            isBookmarked: { type: boolean }
+            isSubscribed: { type: boolean }
+            isEntryAvailable:
+              type: boolean
+              description: False while the query is open, and when its Data Bank entry is withdrawn.
+    EndorsementTally:
+      type: array
+      items:
+        type: object
+        additionalProperties: false
+        required: [profession, count]
+        properties:
+          profession: { $ref: '#/components/schemas/Profession' }
+          count: { type: integer }
+      description: Largest count first.
+    Reply:
+      type: object
+      required:
+        - id
+        - queryId
+        - authorId
+        - author
+        - authorProfession
+        - body
+        - accepted
+        - state
+        - version
+        - endorsementCount
+        - endorsements
+        - isEndorsed
+        - isAuthorBlocked
+        - editedAt
+        - createdAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        queryId: { $ref: '#/components/schemas/Id' }
+        authorId: { $ref: '#/components/schemas/NullableId' }
+        author: { $ref: '#/components/schemas/Author' }
+        authorProfession: { $ref: '#/components/schemas/Profession' }
+        body: { type: string }
+        accepted: { type: boolean }
+        state: { type: string, enum: [visible] }
+        version: { $ref: '#/components/schemas/Version' }
+        endorsementCount: { type: integer }
+        endorsements: { $ref: '#/components/schemas/EndorsementTally' }
+        isEndorsed: { type: boolean }
+        isAuthorBlocked: { type: boolean }
+        editedAt: { $ref: '#/components/schemas/NullableTimestamp' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    OwnReply:
+      allOf:
+        - { $ref: '#/components/schemas/Reply' }
+        - type: object
+          required: [queryTitle]
+          properties:
+            queryTitle: { type: string }
+    DataBankEntry:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - queryId
+        - replyId
+        - title
+        - queryBody
+        - adviceBody
+        - queryAuthor
+        - adviceAuthorId
+        - adviceAuthor
+        - adviceAuthorProfession
+        - categoryId
+        - categoryName
+        - conditionTags
+        - keywords
+        - hidden
+        - endorsementCount
+        - endorsements
+        - isEndorsed
+        - isBookmarked
+        - acceptedAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        queryId: { $ref: '#/components/schemas/Id' }
+        replyId: { $ref: '#/components/schemas/Id' }
+        title: { type: string }
+        queryBody: { type: string }
+        adviceBody: { type: string }
+        queryAuthor: { $ref: '#/components/schemas/Author' }
+        adviceAuthorId: { $ref: '#/components/schemas/NullableId' }
+        adviceAuthor: { $ref: '#/components/schemas/Author' }
+        adviceAuthorProfession: { $ref: '#/components/schemas/Profession' }
+        categoryId: { $ref: '#/components/schemas/NullableId' }
+        categoryName: { type: [string, 'null'] }
+        conditionTags:
+          type: array
+          items: { $ref: '#/components/schemas/Condition' }
+        keywords:
+          type: array
+          items: { type: string }
+        hidden: { type: boolean }
+        endorsementCount: { type: integer }
+        endorsements: { $ref: '#/components/schemas/EndorsementTally' }
+        isEndorsed: { type: boolean }
+        isBookmarked: { type: boolean }
+        acceptedAt: { $ref: '#/components/schemas/Timestamp' }
+    TextRanges:
+      type: array
+      items:
+        type: object
+        additionalProperties: false
+        required: [start, end]
+        properties:
+          start: { type: integer }
+          end: { type: integer }
+      description: Sorted, disjoint UTF-16 offsets. end is exclusive.
+    DataBankResult:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - queryId
+        - title
+        - excerpt
+        - highlightRanges
+        - adviceAuthorProfession
+        - categoryId
+        - categoryName
+        - acceptedAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        queryId: { $ref: '#/components/schemas/Id' }
+        title: { type: string }
+        excerpt:
+          type: string
+          description: A short passage of the advice, or of the query when only that holds a match.
+        highlightRanges:
+          type: object
+          additionalProperties: false
+          required: [title, excerpt]
+          properties:
+            title: { $ref: '#/components/schemas/TextRanges' }
+            excerpt: { $ref: '#/components/schemas/TextRanges' }
+        adviceAuthorProfession: { $ref: '#/components/schemas/Profession' }
+        categoryId: { $ref: '#/components/schemas/NullableId' }
+        categoryName: { type: [string, 'null'] }
+        acceptedAt: { $ref: '#/components/schemas/Timestamp' }
+    HubItem:
+      type: object
+      required:
+        - id
+        - authorId
+        - author
+        - title
+        - type
+        - therapeuticArea
+        - summary
+        - url
+        - state
+        - editedAt
+        - createdAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        authorId: { $ref: '#/components/schemas/NullableId' }
+        author: { $ref: '#/components/schemas/Author' }
+        title: { type: string }
+        type: { $ref: '#/components/schemas/HubItemType' }
+        therapeuticArea: { $ref: '#/components/schemas/TherapeuticArea' }
+        summary: { type: string }
+        url: { type: [string, 'null'] }
+        state: { type: string, enum: [visible] }
+        editedAt: { $ref: '#/components/schemas/NullableTimestamp' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    HubItemDetail:
+      allOf:
+        - { $ref: '#/components/schemas/HubItem' }
+        - type: object
+          required: [isBookmarked]
+          properties:
+            isBookmarked: { type: boolean }
+    Bookmark:
+      type: object
+      additionalProperties: false
+      required: [id, userId, targetType, targetId, target, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        userId: { $ref: '#/components/schemas/Id' }
+        targetType: { $ref: '#/components/schemas/BookmarkTargetType' }
+        targetId: { $ref: '#/components/schemas/Id' }
+        target:
+          description: The same object as the detail route returns, or null when no longer available.
+          anyOf:
+            - { $ref: '#/components/schemas/QueryDetail' }
+            - { $ref: '#/components/schemas/DataBankEntry' }
+            - { $ref: '#/components/schemas/HubItemDetail' }
+            - { type: 'null' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    Notification:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - userId
+        - kind
+        - outcome
+        - targetType
+        - targetId
+        - replyId
+        - text
+        - target
+        - read
+        - createdAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        userId: { $ref: '#/components/schemas/Id' }
+        kind: { $ref: '#/components/schemas/NotificationKind' }
+        outcome:
+          type: [string, 'null']
+          enum: [approved, rejected, reinstated, dismissed, removed, own_content_removed, null]
+        targetType:
+          type: string
+          enum: [query, reply, databank, hub, user]
+        targetId: { $ref: '#/components/schemas/Id' }
+        replyId: { $ref: '#/components/schemas/NullableId' }
+        text:
+          type: string
+          description: The headline, composed at read time.
+        target:
+          type: [object, 'null']
+          additionalProperties: false
+          required: [type, id, title]
+          properties:
+            type: { type: string, enum: [query, databank, hub, user] }
+            id: { $ref: '#/components/schemas/Id' }
+            title: { type: [string, 'null'] }
+          description: What a tap opens (for a reply, its query), or null when no longer available.
+        read: { type: boolean }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    Report:
+      type: object
+      additionalProperties: false
+      required: [id, reporterId, targetType, targetId, reason, note, state, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        reporterId: { $ref: '#/components/schemas/Id' }
+        targetType: { $ref: '#/components/schemas/ReportTargetType' }
+        targetId: { $ref: '#/components/schemas/Id' }
+        reason: { $ref: '#/components/schemas/ReportReason' }
+        note: { type: [string, 'null'] }
+        state: { type: string, enum: [open, dismissed, actioned] }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    ReportedTarget:
+      type: object
+      additionalProperties: false
+      required:
+        - targetType
+        - targetId
+        - queryId
+        - visibility
+        - title
+        - body
+        - url
+        - author
+        - authorVerifiedName
+        - postedAt
+        - firstReportedAt
+        - reportCount
+        - reports
+      properties:
+        targetType: { $ref: '#/components/schemas/ReportTargetType' }
+        targetId: { $ref: '#/components/schemas/Id' }
+        queryId:
+          $ref: '#/components/schemas/NullableId'
+          description: The query, or the query of a reply.
+        visibility:
+          type: string
+          enum: [visible, hidden, deleted]
+          description: hidden is pending review; deleted is by its author.
+        title:
+          type: [string, 'null']
+          description: For a reply, its query's title. Null when deleted.
+        body:
+          type: [string, 'null']
+          description: The current text. Null when deleted.
+        url: { type: [string, 'null'] }
+        author: { $ref: '#/components/schemas/Author' }
+        authorVerifiedName: { type: [string, 'null'] }
+        postedAt: { $ref: '#/components/schemas/NullableTimestamp' }
+        firstReportedAt: { $ref: '#/components/schemas/Timestamp' }
+        reportCount: { type: integer }
+        reports:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [id, reason, note, reportedText, isTextChanged, createdAt]
+            properties:
+              id: { $ref: '#/components/schemas/Id' }
+              reason: { $ref: '#/components/schemas/ReportReason' }
+              note: { type: [string, 'null'] }
+              reportedText: { type: string, description: The text as reported. }
+              isTextChanged: { type: boolean }
+              createdAt: { $ref: '#/components/schemas/Timestamp' }
+      description: One target with all its open reports.
+    Applicant:
+      allOf:
+        - { $ref: '#/components/schemas/User' }
+        - type: object
+          required: [registerUrl, warnings]
+          properties:
+            registerUrl: { type: [string, 'null'] }
+            warnings:
+              type: array
+              items: { $ref: '#/components/schemas/ApplicantWarning' }
+    BlockedUser:
+      type: object
+      additionalProperties: false
+      required: [id, name, profession, specialty, isVerified, blockedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        profession: { $ref: '#/components/schemas/Profession' }
+        specialty: { type: string }
+        isVerified: { type: boolean }
+        blockedAt: { $ref: '#/components/schemas/Timestamp' }
+    AuditEvent:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - action
+        - moderatorId
+        - moderatorName
+        - targetType
+        - targetId
+        - targetName
+        - reason
+        - createdAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        action: { $ref: '#/components/schemas/AuditAction' }
+        moderatorId:
+          $ref: '#/components/schemas/NullableId'
+          description: Null for an operator command.
+        moderatorName:
+          type: [string, 'null']
+          description: Null for an operator command or a former member.
+        targetType:
+          type: string
+          enum: [user, query, reply, hub, databank, category]
+        targetId: { $ref: '#/components/schemas/Id' }
+        targetName:
+          type: [string, 'null']
+          description: The name of a user or category, or the title of content that is not removed.
+        reason: { type: [string, 'null'] }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+      description: Stored with ids only. Names are joined at read time.

@@ -1,0 +1,37 @@
+import { readdir } from 'node:fs/promises';
+import { parse } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { runner } from 'node-pg-migrate';
+import { OperatorError } from '../errors.js';
+import { selectRows, selectValue, sql } from './statements.js';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+/** Applies the pending migrations and returns their names. */
+export async function migrateDatabase({ databaseUrl, logger }) {
+  const migrations = await runner({
+    databaseUrl,
+    dir: MIGRATIONS_DIRECTORY,
+    direction: 'up',
+    migrationsTable: 'migrations',
+    singleTransaction: true,
+    log: (message) => logger.debug(message),
+  });
+  return migrations.map(({ name }) => name);
+}
+
+async function listAppliedMigrationNames(pool) {
+  const hasMigrationsTable = await selectValue(pool, sql`SELECT to_regclass('migrations')`);
+  const rows = hasMigrationsTable ? await selectRows(pool, sql`SELECT name FROM migrations`) : [];
+  return rows.map(({ name }) => name);
+}
+
+export async function assertMigrated(pool) {
+  const appliedNames = await listAppliedMigrationNames(pool);
+  const fileNames = await readdir(MIGRATIONS_DIRECTORY);
+  if (fileNames.some((fileName) => !appliedNames.includes(parse(fileName).name))) {
+    throw new OperatorError(
+      'The database at DATABASE_URL has pending migrations. Run `npm run migrate`.',
+    );
+  }
+}

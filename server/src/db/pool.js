@@ -1,0 +1,44 @@
+import pg from 'pg';
+import { OperatorError } from '../errors.js';
+
+const MAX_CONNECTION_COUNT = 10;
+const CONNECTION_TIMEOUT_MS = 5_000;
+const STATEMENT_TIMEOUT_MS = 8_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 15_000;
+
+function createTypeParsers() {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  return types;
+}
+
+/** Returns a pool whose rows hold timestamps as ISO 8601 strings and counts as numbers. */
+export async function connectDatabase({ databaseUrl, logger }) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: MAX_CONNECTION_COUNT,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // JIT compilation takes longer than any statement here takes to run.
+    options: '-c jit=off',
+    types: createTypeParsers(),
+  });
+
+  // An 'error' event without a listener ends the process. The pool repeats those of idle clients.
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ error }, 'database connection lost'));
+  });
+  pool.on('error', (error) => logger.debug({ error }, 'idle database connection discarded'));
+
+  try {
+    await pool.query('SELECT 1');
+  } catch (error) {
+    await pool.end();
+    throw new OperatorError(
+      `Cannot connect to PostgreSQL at DATABASE_URL: ${error.message || error.code}`,
+    );
+  }
+  return pool;
+}

@@ -1,0 +1,46 @@
+import { createFieldError } from '../errors.js';
+
+// Spaces, dashes and the invisible formatting characters that pasted text can carry.
+const SEPARATOR_PATTERN = /[\s\p{Dash}\p{Cf}]/gu;
+
+function normalizeField(name, text) {
+  switch (name) {
+    case 'password':
+    case 'currentPassword':
+      return text;
+    case 'email':
+      return text.trim().toLowerCase();
+    case 'registrationNumber':
+    case 'oneTimeCode':
+      return text.replaceAll(SEPARATOR_PATTERN, '').toUpperCase();
+    default:
+      return text.trim();
+  }
+}
+
+function listTextEntries(fields) {
+  return Object.entries(fields).filter(([, value]) => typeof value === 'string');
+}
+
+// PostgreSQL cannot store NUL, and would replace an unpaired surrogate without notice.
+function assertStorableText(name, text) {
+  if (text.includes('\0') || !text.isWellFormed()) {
+    throw createFieldError({
+      name,
+      rule: 'encoding',
+      message: 'must not contain a NUL character or an unpaired surrogate',
+    });
+  }
+}
+
+/** Runs before validation, so that lengths and patterns apply to the text that is stored. */
+export function normalizeInput({ query, body = {} }, _response, next) {
+  for (const [name, text] of listTextEntries(query)) {
+    assertStorableText(name, text);
+  }
+  for (const [name, text] of listTextEntries(body)) {
+    assertStorableText(name, text);
+    body[name] = normalizeField(name, text);
+  }
+  next();
+}

@@ -1,0 +1,33 @@
+import { executeStatement, selectRow, sql } from '../../db/statements.js';
+
+const SESSION_IDLE_TIMEOUT = sql`interval '30 days'`;
+// last_used_at is written at most this often, so that most reads write nothing.
+const LAST_USE_RESOLUTION = sql`interval '1 hour'`;
+
+export function insertSession(db, { userId, tokenHash }) {
+  return executeStatement(
+    db,
+    sql`INSERT INTO sessions (user_id, token_hash) VALUES (${userId}, ${tokenHash})`,
+  );
+}
+
+export function findActiveSession(db, tokenHash) {
+  return selectRow(
+    db,
+    sql`SELECT s.id, s.user_id AS "userId", u.status, u.role,
+          s.last_used_at < now() - ${LAST_USE_RESOLUTION} AS "isLastUseStale"
+        FROM sessions s JOIN users u ON u.id = s.user_id
+        WHERE s.token_hash = ${tokenHash} AND s.last_used_at > now() - ${SESSION_IDLE_TIMEOUT}`,
+  );
+}
+
+export function updateSessionLastUse(db, sessionId) {
+  return executeStatement(
+    db,
+    sql`UPDATE sessions SET last_used_at = now() WHERE id = ${sessionId}`,
+  );
+}
+
+export function deleteSession(db, sessionId) {
+  return executeStatement(db, sql`DELETE FROM sessions WHERE id = ${sessionId}`);
+}

@@ -1,0 +1,30 @@
+import { hash, randomBytes } from 'node:crypto';
+import { ApiError } from '../../errors.js';
+import { findActiveSession, insertSession, updateSessionLastUse } from './sessions.repository.js';
+
+const TOKEN_BYTES = 32;
+
+function hashToken(token) {
+  return hash('sha256', token, 'buffer');
+}
+
+/** Returns the new session's bearer token. Only its hash is stored. */
+export async function createSession(db, userId) {
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  await insertSession(db, { userId, tokenHash: hashToken(token) });
+  return token;
+}
+
+export async function authenticateToken(db, token) {
+  const session = token && (await findActiveSession(db, hashToken(token)));
+  if (!session) {
+    throw new ApiError('invalid_token', 'bearer token is missing, unknown or expired');
+  }
+  if (session.isLastUseStale) {
+    await updateSessionLastUse(db, session.id);
+  }
+  return {
+    sessionId: session.id,
+    user: { id: session.userId, status: session.status, role: session.role },
+  };
+}

@@ -1,0 +1,116 @@
+import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
+import { executeStatement, selectRow, selectValue, sql } from '../../db/statements.js';
+import { buildIsBlockedSql } from '../blocks/blocks.repository.js';
+import { buildIsBookmarkedSql } from '../bookmarks/bookmarks.repository.js';
+import { buildAuthorSql } from '../users/users.repository.js';
+
+const OPEN_THEN_NEWEST_FIRST = {
+  direction: 'DESC',
+  keys: [
+    { column: 'q.state', field: 'state', isValid: (state) => ['open', 'resolved'].includes(state) },
+    createTimestampKey('q.created_at'),
+    createIdKey('q.id'),
+  ],
+};
+
+const STORED_COLUMNS = sql`
+  q.id, q.author_id AS "authorId", q.title, q.body, q.category_id AS "categoryId",
+  q.condition_tags AS "conditionTags", q.care_setting AS "careSetting", q.state,
+  q.reply_count AS "replyCount", q.accepted_reply_id AS "acceptedReplyId",
+  q.edited_at AS "editedAt", q.created_at AS "createdAt", q.updated_at AS "updatedAt"`;
+
+const QUERY_COLUMNS = sql`
+  ${STORED_COLUMNS}, ${buildAuthorSql(sql`q.author_id`)} AS author,
+  (SELECT name FROM categories WHERE id = q.category_id) AS "categoryName"`;
+
+function buildDetailSelectSql(viewerId) {
+  const bookmark = { userId: viewerId, targetType: 'query', targetIdColumn: sql`q.id` };
+  return sql`
+    SELECT ${QUERY_COLUMNS}, ${buildIsBookmarkedSql(bookmark)} AS "isBookmarked",
+      EXISTS (
+        SELECT FROM subscriptions WHERE query_id = q.id AND user_id = ${viewerId}
+      ) AS "isSubscribed",
+      EXISTS (SELECT FROM available_entries WHERE id = q.id) AS "isEntryAvailable"
+    FROM visible_queries q`;
+}
+
+export function listQueries(db, { viewerId, category, state, authorId, unanswered, cursor }) {
+  return selectPage(db, {
+    select: sql`SELECT ${QUERY_COLUMNS} FROM visible_queries q`,
+    conditions: [
+      sql`NOT ${buildIsBlockedSql({ blockerId: viewerId, blockedId: sql`q.author_id` })}`,
+      category && sql`q.category_id = ${category}`,
+      state && sql`q.state = ${state}`,
+      authorId && sql`q.author_id = ${authorId}`,
+      unanswered && sql`q.is_unanswered`,
+    ],
+    order: OPEN_THEN_NEWEST_FIRST,
+    cursor,
+  });
+}
+
+export function findQueryDetail(db, { queryId, viewerId }) {
+  return selectRow(db, sql`${buildDetailSelectSql(viewerId)} WHERE q.id = ${queryId}`);
+}
+
+export function isQueryVisible(db, queryId) {
+  return selectValue(db, sql`SELECT EXISTS (SELECT FROM visible_queries WHERE id = ${queryId})`);
+}
+
+export function findQueryForUpdate(client, queryId) {
+  return selectRow(
+    client,
+    sql`SELECT ${STORED_COLUMNS} FROM visible_queries q WHERE q.id = ${queryId} FOR NO KEY UPDATE`,
+  );
+}
+
+/** Returns false when the id already exists. */
+export async function insertQuery(db, query) {
+  const { rowCount } = await executeStatement(
+    db,
+    sql`INSERT INTO queries (id, author_id, title, body, category_id, condition_tags, care_setting)
+        VALUES (
+          ${query.id}, ${query.authorId}, ${query.title}, ${query.body}, ${query.categoryId},
+          ${JSON.stringify(query.conditionTags)}, ${query.careSetting}
+        )
+        ON CONFLICT (id) DO NOTHING`,
+  );
+  return rowCount === 1;
+}
+
+export function updateQueryContent(db, query) {
+  return executeStatement(
+    db,
+    sql`UPDATE queries
+        SET title = ${query.title}, body = ${query.body}, category_id = ${query.categoryId},
+          condition_tags = ${JSON.stringify(query.conditionTags)},
+          care_setting = ${query.careSetting}, updated_at = now(),
+          edited_at = CASE
+            WHEN title = ${query.title} AND body = ${query.body} THEN edited_at
+            ELSE clock_timestamp()
+          END
+        WHERE id = ${query.id}`,
+  );
+}
+
+export function markQueryResolved(db, { queryId, replyId }) {
+  return executeStatement(
+    db,
+    sql`UPDATE queries SET state = 'resolved', accepted_reply_id = ${replyId}, updated_at = now()
+        WHERE id = ${queryId}`,
+  );
+}
+
+/** Returns false when the query has a reply, visible or not, or an open report. */
+export async function deleteUnreferencedQuery(db, queryId) {
+  const { rowCount } = await executeStatement(
+    db,
+    sql`DELETE FROM queries q
+        WHERE q.id = ${queryId}
+          AND NOT EXISTS (SELECT FROM replies WHERE query_id = q.id)
+          AND NOT EXISTS (
+            SELECT FROM reports WHERE target_type = 'query' AND target_id = q.id AND state = 'open'
+          )`,
+  );
+  return rowCount === 1;
+}

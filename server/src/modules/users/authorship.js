@@ -1,0 +1,8 @@
+import { ApiError } from '../../errors.js';
+
+/** `content` is a query, a reply or a hub item. */
+export function assertAuthor(content, userId) {
+  if (content.authorId !== userId) {
+    throw new ApiError('forbidden', `userId ${userId} is not the author of id ${content.id}`);
+  }
+}

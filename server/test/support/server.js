@@ -1,0 +1,52 @@
+import pino from 'pino';
+import supertest from 'supertest';
+import { afterAll, beforeAll } from 'vitest';
+import { createScratchDatabase, dropDatabase } from '../../dev/databases.js';
+import { loadConfig } from '../../src/config.js';
+import { startServer } from '../../src/server.js';
+
+const TEST_ENVIRONMENT = {
+  HOST: '127.0.0.1',
+  WRITE_RATE_LIMIT_PER_MINUTE: '100000',
+  AUTH_RATE_LIMIT_PER_MINUTE: '100000',
+};
+
+/** The test file's instance: `{ url, port, pool, databaseUrl }`. Set by setUpTestServer. */
+export const testServer = {};
+
+/** Starts an instance on a free port. Other options are passed to startServer. */
+export async function startTestServer({ databaseUrl, environment, ...options }) {
+  const config = loadConfig({ ...TEST_ENVIRONMENT, DATABASE_URL: databaseUrl, ...environment });
+  const server = await startServer({
+    config: { ...config, port: 0 },
+    // TEST_LOG_LEVEL=error prints each 5xx with its message, which the real logger omits.
+    logger: pino({
+      level: process.env.TEST_LOG_LEVEL ?? 'silent',
+      serializers: { error: pino.stdSerializers.err },
+    }),
+    validateResponses: true,
+    ...options,
+  });
+  return { ...server, databaseUrl, url: `http://127.0.0.1:${server.port}` };
+}
+
+/** Gives the test file its own database and instance. */
+export function setUpTestServer(options) {
+  beforeAll(async () => {
+    const databaseUrl = await createScratchDatabase();
+    Object.assign(testServer, await startTestServer({ databaseUrl, ...options }));
+  });
+
+  afterAll(async () => {
+    await testServer.stopServer();
+    await dropDatabase(testServer.databaseUrl);
+  });
+}
+
+export function requestAnonymously(server = testServer) {
+  return supertest.agent(server.url);
+}
+
+export function requestAs(user, server = testServer) {
+  return requestAnonymously(server).auth(user.token, { type: 'bearer' });
+}
