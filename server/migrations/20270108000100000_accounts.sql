@@ -38,6 +38,13 @@ CREATE INDEX users_registration_number_idx ON users (registration_number);
 CREATE INDEX users_pending_idx ON users (applied_at, id) WHERE status = 'pending';
 CREATE INDEX users_created_at_idx ON users (created_at, id);
 
+-- All that remains of an account that was deleted while suspended.
+CREATE TABLE suspended_registrations (
+  regulator regulator NOT NULL,
+  registration_number text NOT NULL,
+  PRIMARY KEY (regulator, registration_number)
+);
+
 -- Everything that members may see of another member.
 CREATE VIEW author_profiles AS
   SELECT id, json_build_object(

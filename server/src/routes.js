@@ -1,14 +1,28 @@
+import { createAccountRoutes } from './modules/account/account.routes.js';
+import { createApplicantRoutes } from './modules/applicants/applicants.routes.js';
 import { createAuthRoutes } from './modules/auth/auth.routes.js';
+import { createBlockRoutes } from './modules/blocks/blocks.routes.js';
+import { createCategoryRoutes } from './modules/categories/categories.routes.js';
+import { createEndorsementRoutes } from './modules/endorsements/endorsements.routes.js';
 import { createHealthRoutes } from './modules/health/health.routes.js';
+import { createHubRoutes } from './modules/hub/hub.routes.js';
 import { createQueryRoutes } from './modules/queries/queries.routes.js';
 import { createReplyRoutes } from './modules/replies/replies.routes.js';
+import { createSubscriptionRoutes } from './modules/subscriptions/subscriptions.routes.js';
 
 /** Returns the request handlers, keyed by the operationId in openapi.yaml. */
 export function createRoutes(dependencies) {
   return {
+    ...createAccountRoutes(dependencies),
+    ...createApplicantRoutes(dependencies),
     ...createAuthRoutes(dependencies),
+    ...createBlockRoutes(dependencies),
+    ...createCategoryRoutes(dependencies),
+    ...createEndorsementRoutes(dependencies),
     ...createHealthRoutes(dependencies),
+    ...createHubRoutes(dependencies),
     ...createQueryRoutes(dependencies),
     ...createReplyRoutes(dependencies),
+    ...createSubscriptionRoutes(dependencies),
   };
 }

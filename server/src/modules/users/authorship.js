@@ -6,3 +6,9 @@ export function assertAuthor(content, userId) {
     throw new ApiError('forbidden', `userId ${userId} is not the author of id ${content.id}`);
   }
 }
+
+export function assertNotAuthor(content, userId) {
+  if (content.authorId === userId) {
+    throw new ApiError('forbidden', `userId ${userId} is the author of id ${content.id}`);
+  }
+}

@@ -20,6 +20,21 @@ export function findUserById(db, userId) {
   return selectRow(db, sql`SELECT ${USER_COLUMNS} FROM users u WHERE u.id = ${userId}`);
 }
 
+export function findUserForUpdate(client, userId) {
+  return selectRow(
+    client,
+    sql`SELECT ${USER_COLUMNS} FROM users u WHERE u.id = ${userId} FOR NO KEY UPDATE`,
+  );
+}
+
+/** Applies `assignments`, the content of a SET clause, and returns the API's User. */
+export function updateUser(db, userId, assignments) {
+  return selectRow(
+    db,
+    sql`UPDATE users u SET ${assignments} WHERE u.id = ${userId} RETURNING ${USER_COLUMNS}`,
+  );
+}
+
 export function findCredentialsByEmail(db, email) {
   return selectRow(
     db,

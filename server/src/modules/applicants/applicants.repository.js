@@ -1,0 +1,41 @@
+import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
+import { sql } from '../../db/statements.js';
+import { updateUser, USER_COLUMNS } from '../users/users.repository.js';
+
+const OLDEST_APPLICATION_FIRST = {
+  direction: 'ASC',
+  keys: [createTimestampKey('u.applied_at', 'appliedAt'), createIdKey('u.id')],
+};
+
+export function listPendingUsers(db, { cursor }) {
+  return selectPage(db, {
+    select: sql`
+      SELECT ${USER_COLUMNS},
+        EXISTS (
+          SELECT FROM users
+          WHERE regulator = u.regulator AND registration_number = u.registration_number
+            AND id <> u.id
+        ) AS "hasDuplicateNumber",
+        EXISTS (
+          SELECT FROM suspended_registrations
+          WHERE regulator = u.regulator AND registration_number = u.registration_number
+        ) AS "wasSuspended"
+      FROM users u`,
+    conditions: [sql`u.status = 'pending'`],
+    order: OLDEST_APPLICATION_FIRST,
+    cursor,
+  });
+}
+
+/** Violates users_registration_key when a verified or suspended user has the same number. */
+export function markUserVerified(db, userId) {
+  return updateUser(
+    db,
+    userId,
+    sql`status = 'verified', verified_name = name, reject_reason = NULL`,
+  );
+}
+
+export function markUserRejected(db, { userId, reason }) {
+  return updateUser(db, userId, sql`status = 'rejected', reject_reason = ${reason}`);
+}

@@ -1,0 +1,64 @@
+import { describe, expect, it } from 'vitest';
+import { requestAs, setUpTestServer } from '../support/server.js';
+import { createUser, createVerifiedUser } from '../support/users.js';
+
+setUpTestServer();
+
+describe('GET /me', () => {
+  it.each(['pending', 'verified', 'rejected', 'suspended'])(
+    'returns the account of a %s user',
+    async (status) => {
+      const { token, ...user } = await createUser({ status });
+
+      const response = await requestAs({ token }).get('/me');
+
+      expect(response.body).toEqual(user);
+    },
+  );
+});
+
+describe('PATCH /me', () => {
+  it.each([{ name: 'Siân O’Neill' }, { specialty: 'Renal <adult>' }, { careSetting: 'both' }])(
+    'changes %o and no other field',
+    async (changes) => {
+      const { token, ...user } = await createVerifiedUser();
+
+      const response = await requestAs({ token }).patch('/me').send(changes);
+
+      expect(response.body).toEqual({ ...user, ...changes });
+    },
+  );
+
+  it('changes one push toggle and keeps the other', async () => {
+    const user = await createVerifiedUser();
+
+    const response = await requestAs(user)
+      .patch('/me')
+      .send({ pushEnabled: { replies: false } });
+
+    expect(response.body.pushEnabled).toEqual({ replies: false, accepted: true });
+  });
+
+  it.each([
+    ['role', 'moderator'],
+    ['profession', 'nurse'],
+    ['registrationNumber', '7654321'],
+    ['verifiedName', 'Another Name'],
+  ])('refuses to change %s', async (name, value) => {
+    const user = await createVerifiedUser();
+
+    const response = await requestAs(user)
+      .patch('/me')
+      .send({ [name]: value });
+
+    expect(response.body).toMatchObject({ code: 'validation_failed', fields: [{ name }] });
+  });
+
+  it('refuses a patient identifier in text that members can read', async () => {
+    const user = await createVerifiedUser();
+
+    const response = await requestAs(user).patch('/me').send({ specialty: 'See 485 777 3456' });
+
+    expect(response.body.code).toBe('patient_identifier');
+  });
+});

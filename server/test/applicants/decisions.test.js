@@ -1,0 +1,131 @@
+import { describe, expect, it } from 'vitest';
+import {
+  REJECT_REASON,
+  requestApproval,
+  requestRejection,
+  requestResubmission,
+} from '../support/applicants.js';
+import { requestAs, setUpTestServer } from '../support/server.js';
+import { createModerator, createUser, createVerifiedUser } from '../support/users.js';
+
+setUpTestServer();
+
+describe('POST /moderation/applicants/:id/approve', () => {
+  it('verifies the applicant under their current name', async () => {
+    const applicant = await createUser();
+
+    const response = await requestApproval({ applicant });
+
+    expect(response.body).toMatchObject({ status: 'verified', verifiedName: applicant.name });
+  });
+
+  it("opens content to the applicant's existing session", async () => {
+    const applicant = await createUser();
+    await requestApproval({ applicant });
+
+    const response = await requestAs(applicant).get('/queries');
+
+    expect(response.status).toBe(200);
+  });
+
+  it.each(['verified', 'suspended'])('refuses a number that a %s user holds', async (status) => {
+    const { registrationNumber } = await createUser({ status });
+
+    const response = await requestApproval({ applicant: await createUser({ registrationNumber }) });
+
+    expect(response.status).toBe(409);
+    expect(response.body.code).toBe('duplicate_registration_number');
+  });
+
+  it('approves a number that is held only at another regulator', async () => {
+    const { registrationNumber } = await createVerifiedUser({ regulator: 'gphc' });
+
+    const response = await requestApproval({ applicant: await createUser({ registrationNumber }) });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('approves a duplicate number at the regulator other, which covers several registers', async () => {
+    const registration = { regulator: 'other', regulatorName: 'GDC', registrationNumber: '81234' };
+    await createVerifiedUser(registration);
+
+    const response = await requestApproval({ applicant: await createUser(registration) });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('verifies one of several concurrently approved applicants with the same number', async () => {
+    const moderator = await createModerator();
+    const applicants = await Promise.all(
+      Array.from({ length: 4 }, () => createUser({ registrationNumber: '6123456' })),
+    );
+
+    const responses = await Promise.all(
+      applicants.map((applicant) => requestApproval({ applicant, moderator })),
+    );
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409]);
+  });
+});
+
+describe('POST /moderation/applicants/:id/reject', () => {
+  it('shows the applicant the reason', async () => {
+    const applicant = await createUser();
+    await requestRejection({ applicant });
+
+    const response = await requestAs(applicant).get('/me');
+
+    expect(response.body).toMatchObject({ status: 'rejected', rejectReason: REJECT_REASON });
+  });
+
+  it.each([
+    ['   ', 'validation_failed'],
+    ['You quoted 4857773456', 'patient_identifier'],
+  ])('refuses the reason "%s" with %s', async (reason, expectedCode) => {
+    const response = await requestRejection({ applicant: await createUser(), reason });
+
+    expect(response.body).toMatchObject({ code: expectedCode, fields: [{ name: 'reason' }] });
+  });
+});
+
+describe.each([
+  ['approval', requestApproval],
+  ['rejection', requestRejection],
+])('%s', (_decisionName, requestDecision) => {
+  it('returns version_conflict when the details changed since the moderator loaded them', async () => {
+    const applicant = await createUser();
+    await requestResubmission(applicant, { name: 'Another Name' }).expect(200);
+
+    const response = await requestDecision({ applicant });
+
+    expect(response.body.code).toBe('version_conflict');
+  });
+
+  it.each(['verified', 'rejected', 'suspended'])(
+    'returns user_status_conflict for a %s user',
+    async (status) => {
+      const response = await requestDecision({ applicant: await createUser({ status }) });
+
+      expect(response.body.code).toBe('user_status_conflict');
+    },
+  );
+
+  it('returns 404 when the applicant has deleted the account', async () => {
+    const applicant = await createUser();
+    await requestAs(applicant).delete('/me').expect(204);
+
+    const response = await requestDecision({ applicant });
+
+    expect(response.status).toBe(404);
+  });
+});
+
+describe('concurrent approval and rejection of one applicant', () => {
+  it('applies one decision', async () => {
+    const decision = { applicant: await createUser(), moderator: await createModerator() };
+
+    const responses = await Promise.all([requestApproval(decision), requestRejection(decision)]);
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+  });
+});
