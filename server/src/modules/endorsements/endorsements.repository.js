@@ -1,4 +1,4 @@
-import { sql } from '../../db/statements.js';
+import { executeStatement, sql } from '../../db/statements.js';
 
 /** Joins `endorsement_summary`, whose columns are the API's three endorsement fields. */
 export function buildEndorsementJoinSql({ replyIdColumn, viewerId }) {
@@ -19,4 +19,19 @@ export function buildEndorsementJoinSql({ replyIdColumn, viewerId }) {
       GROUP BY endorser.profession
     ) counts_by_profession
   ) endorsement_summary`;
+}
+
+export function insertEndorsement(db, { replyId, userId }) {
+  return executeStatement(
+    db,
+    sql`INSERT INTO endorsements (reply_id, user_id) VALUES (${replyId}, ${userId})
+        ON CONFLICT DO NOTHING`,
+  );
+}
+
+export function deleteEndorsement(db, { replyId, userId }) {
+  return executeStatement(
+    db,
+    sql`DELETE FROM endorsements WHERE reply_id = ${replyId} AND user_id = ${userId}`,
+  );
 }

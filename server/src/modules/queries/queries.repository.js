@@ -1,5 +1,5 @@
 import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
-import { executeStatement, selectRow, selectValue, sql } from '../../db/statements.js';
+import { executeStatement, selectRow, selectRows, selectValue, sql } from '../../db/statements.js';
 import { buildIsBlockedSql } from '../blocks/blocks.repository.js';
 import { buildIsBookmarkedSql } from '../bookmarks/bookmarks.repository.js';
 import { buildAuthorSql } from '../users/users.repository.js';
@@ -47,6 +47,10 @@ export function listQueries(db, { viewerId, category, state, authorId, unanswere
     order: OPEN_THEN_NEWEST_FIRST,
     cursor,
   });
+}
+
+export function listQueriesByIds(db, { queryIds, viewerId }) {
+  return selectRows(db, sql`${buildDetailSelectSql(viewerId)} WHERE q.id = ANY(${queryIds})`);
 }
 
 export function findQueryDetail(db, { queryId, viewerId }) {

@@ -31,13 +31,18 @@ async function announceReply(client, { id, queryId, authorId }) {
   });
 }
 
+export async function getReply(db, { replyId, viewerId }) {
+  const reply = await findReplyById(db, { replyId, viewerId });
+  assertFound(reply, 'replyId', replyId);
+  return reply;
+}
+
 async function lockEditableReply(client, { replyId, userId }) {
   const queryId = await findQueryIdByReplyId(client, replyId);
   assertFound(queryId, 'replyId', replyId);
   const query = await lockQuery(client, queryId);
 
-  const reply = await findReplyById(client, { replyId, viewerId: userId });
-  assertFound(reply, 'replyId', replyId);
+  const reply = await getReply(client, { replyId, viewerId: userId });
   assertAuthor(reply, userId);
   assertQueryOpen(query);
 }

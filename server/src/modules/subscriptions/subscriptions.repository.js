@@ -14,3 +14,10 @@ export function listSubscriberIds(db, queryId) {
     sql`SELECT ARRAY(SELECT user_id FROM subscriptions WHERE query_id = ${queryId})`,
   );
 }
+
+export function deleteSubscription(db, { queryId, userId }) {
+  return executeStatement(
+    db,
+    sql`DELETE FROM subscriptions WHERE query_id = ${queryId} AND user_id = ${userId}`,
+  );
+}

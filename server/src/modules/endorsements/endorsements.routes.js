@@ -1,0 +1,16 @@
+import { deleteEndorsement } from './endorsements.repository.js';
+import { createEndorsement } from './endorsements.service.js';
+
+export function createEndorsementRoutes({ pool }) {
+  return {
+    async createEndorsement({ params, user }, response) {
+      await createEndorsement(pool, { replyId: params.id, userId: user.id });
+      response.status(204).end();
+    },
+
+    async deleteEndorsement({ params, user }, response) {
+      await deleteEndorsement(pool, { replyId: params.id, userId: user.id });
+      response.status(204).end();
+    },
+  };
+}
