@@ -16,6 +16,14 @@ info:
     notification.created (a Notification), unread.count ({ count }) and reply.created
     ({ queryId, replyId }). A socket receives reply.created for every query until it sends
     queries.watch ({ queryIds }, at most 20), and after that only for those queries.
+    unread.count is sent on connect, after each notification.created and after marking read. The frame
+    { type: 'ping' } is answered with { type: 'pong' }, for clients that cannot see protocol pings. An
+    invalid frame is answered with error ({ code, message }).
+
+    The upgrade is refused with 401 or 403, as a route is. Close codes: 4401, the session ended; 4403, the
+    user is no longer verified; 1001, the instance is stopping; 1012, events may have been lost, so reconnect
+    and refetch; 1009, a frame over 4 KiB; 1008, over 100 frames in 10 seconds, or the oldest of a user's
+    sockets when an instance holds more than 10.
 servers:
   - { url: / }
 security:
@@ -358,7 +366,7 @@ paths:
               additionalProperties: false
               required: [token, platform]
               properties:
-                token: { type: string, minLength: 1, maxLength: 2000 }
+                token: { type: string, minLength: 1, maxLength: 2000, pattern: '^[ -~]+$' }
                 platform: { $ref: '#/components/schemas/DevicePlatform' }
       responses:
         '204': { description: No content }

@@ -3,9 +3,11 @@ import { createApplicantRoutes } from './modules/applicants/applicants.routes.js
 import { createAuthRoutes } from './modules/auth/auth.routes.js';
 import { createBlockRoutes } from './modules/blocks/blocks.routes.js';
 import { createCategoryRoutes } from './modules/categories/categories.routes.js';
+import { createDeviceRoutes } from './modules/devices/devices.routes.js';
 import { createEndorsementRoutes } from './modules/endorsements/endorsements.routes.js';
 import { createHealthRoutes } from './modules/health/health.routes.js';
 import { createHubRoutes } from './modules/hub/hub.routes.js';
+import { createNotificationRoutes } from './modules/notifications/notifications.routes.js';
 import { createQueryRoutes } from './modules/queries/queries.routes.js';
 import { createReplyRoutes } from './modules/replies/replies.routes.js';
 import { createSubscriptionRoutes } from './modules/subscriptions/subscriptions.routes.js';
@@ -18,9 +20,11 @@ export function createRoutes(dependencies) {
     ...createAuthRoutes(dependencies),
     ...createBlockRoutes(dependencies),
     ...createCategoryRoutes(dependencies),
+    ...createDeviceRoutes(dependencies),
     ...createEndorsementRoutes(dependencies),
     ...createHealthRoutes(dependencies),
     ...createHubRoutes(dependencies),
+    ...createNotificationRoutes(dependencies),
     ...createQueryRoutes(dependencies),
     ...createReplyRoutes(dependencies),
     ...createSubscriptionRoutes(dependencies),

@@ -1,41 +1,44 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { assertMigrated } from './db/migrations.js';
 import { connectDatabase } from './db/pool.js';
-import { OperatorError } from './errors.js';
-
-async function bindPort(httpServer, { port, host }) {
-  try {
-    await once(httpServer.listen(port, host), 'listening');
-  } catch (error) {
-    throw new OperatorError(`Cannot listen on PORT ${port}, HOST ${host ?? '*'}: ${error.code}`);
-  }
-}
+import { bindPort, createHttpServer, drainHttpServer } from './http-server.js';
+import { startSocketServer } from './realtime/socket-server.js';
 
 /**
- * Starts one instance. The entry point supplies the services.
+ * Starts one instance. The entry point supplies the services. A failed start leaves nothing open.
  *
  * @param {object} options
  * @param {object} options.config The result of loadConfig.
  * @param {import('pino').Logger} options.logger
+ * @param {{ sendMail: Function }} [options.mailer]
+ * @param {{ sendPush: Function }} [options.pushSender]
  * @param {import('express').RequestHandler[]} [options.middleware] Runs before the routes.
  * @param {boolean} [options.validateResponses] Checks each response against openapi.yaml.
  */
 export async function startServer(options) {
   const { config, logger } = options;
   const pool = await connectDatabase({ databaseUrl: config.databaseUrl, logger });
-  await assertMigrated(pool);
+  const stopFunctions = [];
+  let shutdown;
 
-  const httpServer = createServer(createApp({ ...options, pool }));
-  await bindPort(httpServer, config);
-  const { port } = httpServer.address();
-  logger.info({ port }, 'server listening');
-
-  async function stopServer() {
-    await once(httpServer.close(), 'close');
-    await pool.end();
+  function stopServer() {
+    shutdown ??= Promise.all(stopFunctions.map((stopService) => stopService())).then(() =>
+      pool.end(),
+    );
+    return shutdown;
   }
 
-  return { port, pool, stopServer };
+  try {
+    await assertMigrated(pool);
+    const httpServer = createHttpServer(createApp({ ...options, pool }));
+    stopFunctions.push(await startSocketServer({ httpServer, pool, logger }));
+    const port = await bindPort(httpServer, config);
+    stopFunctions.push(() => drainHttpServer(httpServer));
+
+    logger.info({ port }, 'server listening');
+    return { port, pool, stopServer };
+  } catch (error) {
+    await stopServer();
+    throw error;
+  }
 }

@@ -1,10 +1,14 @@
 import { ApiError } from '../errors.js';
 import { authenticateToken } from '../modules/auth/sessions.service.js';
 
-function requireVerified({ user }, _response, next) {
+export function assertVerified(user) {
   if (user.status !== 'verified') {
     throw new ApiError('not_verified', `userId ${user.id} has status ${user.status}`);
   }
+}
+
+function requireVerified({ user }, _response, next) {
+  assertVerified(user);
   next();
 }
 

@@ -30,7 +30,7 @@ function convertRequestError(error) {
   return new ApiError('validation_failed', message, { fields });
 }
 
-function convertError(error) {
+export function convertError(error) {
   if (error instanceof ApiError) {
     return error;
   }

@@ -1,4 +1,9 @@
-import { insertNotifications } from './notifications.repository.js';
+import { formatNotificationText } from './notification-text.js';
+import {
+  countUnreadNotifications,
+  insertNotifications,
+  listNotificationsByUser,
+} from './notifications.repository.js';
 
 /**
  * Notifies each recipient, in the transaction of the write that causes it.
@@ -15,4 +20,21 @@ import { insertNotifications } from './notifications.repository.js';
  */
 export async function createNotifications(client, notification) {
   await insertNotifications(client, notification);
+}
+
+/** Converts a repository row to the API's Notification. */
+export function serializeNotification(row) {
+  const { replyAuthorName, isOwnQuery, ...notification } = row;
+  const actorName = row.target ? (replyAuthorName ?? 'A former member') : undefined;
+  return { ...notification, text: formatNotificationText(row, actorName) };
+}
+
+export async function listNotifications(db, { userId, cursor }) {
+  const { items, nextCursor } = await listNotificationsByUser(db, { userId, cursor });
+  const unreadCounts = await countUnreadNotifications(db, [userId]);
+  return {
+    items: items.map(serializeNotification),
+    nextCursor,
+    unreadCount: unreadCounts.get(userId),
+  };
 }

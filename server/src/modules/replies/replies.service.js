@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { withTransaction } from '../../db/transaction.js';
 import { assertFound } from '../../errors.js';
 import { assertRepeatedCreate } from '../../idempotency.js';
+import { publishReplyCreated } from '../../realtime/event-channel.js';
 import { assertNoPatientIdentifiers } from '../identifiers/identifiers.service.js';
 import { createNotifications } from '../notifications/notifications.service.js';
 import { isQueryVisible } from '../queries/queries.repository.js';
@@ -29,6 +30,7 @@ async function announceReply(client, { id, queryId, authorId }) {
     targetId: queryId,
     replyId: id,
   });
+  await publishReplyCreated(client, { queryId, replyId: id });
 }
 
 export async function getReply(db, { replyId, viewerId }) {

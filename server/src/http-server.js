@@ -1,0 +1,32 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { OperatorError } from './errors.js';
+
+// Longer than a proxy's usual 60 s, so that the proxy never reuses a connection as it closes.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const DRAIN_TIMEOUT_MS = 10_000;
+const DRAIN_POLL_INTERVAL_MS = 50;
+
+export function createHttpServer(app) {
+  return createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+}
+
+/** Returns the bound port, which the system chooses when `port` is 0. */
+export async function bindPort(httpServer, { port, host }) {
+  try {
+    await once(httpServer.listen(port, host), 'listening');
+  } catch (error) {
+    throw new OperatorError(`Cannot listen on PORT ${port}, HOST ${host ?? '*'}: ${error.code}`);
+  }
+  return httpServer.address().port;
+}
+
+/** Refuses new connections, and gives in-flight requests DRAIN_TIMEOUT_MS to finish. */
+export async function drainHttpServer(httpServer) {
+  // close() ends only the keep-alive connections that are idle when it is called.
+  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), DRAIN_POLL_INTERVAL_MS);
+  const deadlineTimer = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS);
+  await once(httpServer.close(), 'close');
+  clearInterval(idleTimer);
+  clearTimeout(deadlineTimer);
+}

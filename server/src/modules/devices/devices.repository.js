@@ -1,0 +1,21 @@
+import { executeStatement, sql } from '../../db/statements.js';
+
+/** Serializes concurrent registrations for one session, which can hold only one token. */
+export function lockSession(client, sessionId) {
+  return executeStatement(client, sql`SELECT FROM sessions WHERE id = ${sessionId} FOR UPDATE`);
+}
+
+/** Moves the token to `sessionId` when another session holds it. */
+export function upsertDeviceToken(db, { sessionId, token, platform }) {
+  return executeStatement(
+    db,
+    sql`INSERT INTO device_tokens (token, session_id, platform)
+        VALUES (${token}, ${sessionId}, ${platform})
+        ON CONFLICT (token) DO UPDATE
+        SET session_id = excluded.session_id, platform = excluded.platform, updated_at = now()`,
+  );
+}
+
+export function deleteDeviceTokenBySession(db, sessionId) {
+  return executeStatement(db, sql`DELETE FROM device_tokens WHERE session_id = ${sessionId}`);
+}

@@ -1,0 +1,49 @@
+import { executeStatement, sql } from '../db/statements.js';
+import { superviseService } from '../supervisor.js';
+
+// Longer than the pool's read timeout, so that health checks never overlap.
+const HEALTH_CHECK_INTERVAL_MS = 10_000;
+
+/** Every instance receives the event when `client` commits. Triggers publish the other events. */
+export function publishReplyCreated(client, { queryId, replyId }) {
+  return executeStatement(
+    client,
+    sql`SELECT publish_realtime_event('reply.created', ${JSON.stringify({ queryId, replyId })})`,
+  );
+}
+
+/**
+ * Calls `onEvent({ type, data })` for each published event, and `onListen()` after each connection
+ * or reconnection. Events published while disconnected are lost. Returns a function that stops it.
+ */
+export function listenForEvents({ pool, logger, onEvent, onListen }) {
+  async function startListener() {
+    const client = await pool.connect();
+    client.on('notification', ({ payload }) => onEvent(JSON.parse(payload)));
+    try {
+      await client.query('LISTEN realtime_events');
+    } catch (error) {
+      client.release(true);
+      throw error;
+    }
+    onListen();
+
+    let healthCheckTimer;
+    const failure = new Promise((resolve) => {
+      client.on('error', resolve);
+      // A connection that stops answering emits no error, so only a statement's timeout reveals it.
+      healthCheckTimer = setInterval(
+        () => client.query('SELECT 1').catch(resolve),
+        HEALTH_CHECK_INTERVAL_MS,
+      );
+    });
+
+    function stopService() {
+      clearInterval(healthCheckTimer);
+      client.release(true);
+    }
+    return { failure, stopService };
+  }
+
+  return superviseService(startListener, { name: 'event listener', logger });
+}
