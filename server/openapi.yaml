@@ -1731,6 +1731,7 @@ components:
         - internal_error
         - database_unavailable
         - mail_not_configured
+        - mail_unavailable
     PersonName: { type: string, minLength: 1, maxLength: 100 }
     Email:
       type: string

@@ -1,10 +1,21 @@
 -- Timestamps have millisecond precision, like JavaScript's Date, so that cursors round-trip.
 
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE EXTENSION IF NOT EXISTS unaccent;
+
 CREATE TYPE profession AS ENUM ('doctor', 'nurse', 'pharmacist', 'allied_health', 'other');
 CREATE TYPE regulator AS ENUM ('gmc', 'nmc', 'gphc', 'hcpc', 'other');
 CREATE TYPE care_setting AS ENUM ('primary', 'secondary', 'both');
 CREATE TYPE user_status AS ENUM ('pending', 'verified', 'rejected', 'suspended');
 CREATE TYPE user_role AS ENUM ('member', 'moderator');
+
+-- Removes what people type inconsistently in a name or a number: case, accents, spaces,
+-- punctuation and invisible characters.
+CREATE FUNCTION fold_user_text(input text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN regexp_replace(
+    lower(unaccent('unaccent', normalize(input, NFKD))),
+    '[\s''.,\u200B-\u200F\u202A-\u202E\u2060\uFEFF-]', '', 'g'
+  );
 
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -28,7 +39,11 @@ CREATE TABLE users (
   push_accepted boolean NOT NULL DEFAULT true,
   disclaimer_accepted_at timestamptz(3) NOT NULL DEFAULT now(),
   applied_at timestamptz(3) NOT NULL DEFAULT now(),
-  created_at timestamptz(3) NOT NULL DEFAULT now()
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  search_text text GENERATED ALWAYS AS (
+    fold_user_text(name) || ' ' || fold_user_text(coalesce(nullif(verified_name, name), ''))
+      || ' ' || fold_user_text(email) || ' ' || lower(registration_number)
+  ) STORED
 );
 
 -- The regulator 'other' covers several registers, whose numbers can coincide.
@@ -37,6 +52,7 @@ CREATE UNIQUE INDEX users_registration_key ON users (regulator, registration_num
 CREATE INDEX users_registration_number_idx ON users (registration_number);
 CREATE INDEX users_pending_idx ON users (applied_at, id) WHERE status = 'pending';
 CREATE INDEX users_created_at_idx ON users (created_at, id);
+CREATE INDEX users_search_idx ON users USING gin (search_text gin_trgm_ops);
 
 -- All that remains of an account that was deleted while suspended.
 CREATE TABLE suspended_registrations (

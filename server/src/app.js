@@ -3,6 +3,7 @@ import helmet from 'helmet';
 import { createAccessControl } from './middleware/access-control.js';
 import { createErrorHandler, handleUnknownRoute } from './middleware/error-handler.js';
 import { normalizeInput } from './middleware/input-normalization.js';
+import { createRateLimit } from './middleware/rate-limit.js';
 import { createRequestLogger } from './middleware/request-logger.js';
 import { createValidator } from './middleware/validator.js';
 import { operations } from './openapi.js';
@@ -28,6 +29,7 @@ function createApiRouter(dependencies) {
     router[method](
       path.replaceAll(/{(\w+)}/g, ':$1'),
       createAccessControl(dependencies.pool, access),
+      createRateLimit(dependencies, { method, access, operationId }),
       parseJson,
       normalizeInput,
       validator,

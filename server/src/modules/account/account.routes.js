@@ -1,7 +1,14 @@
+import { changePassword } from '../auth/password-changes.service.js';
 import { getUser } from '../users/users.service.js';
-import { deleteAccount, resubmitApplication, updateProfile } from './account.service.js';
+import {
+  deleteAccount,
+  exportAccount,
+  resubmitApplication,
+  updateProfile,
+} from './account.service.js';
+import { changeEmail, confirmEmail, requestEmailConfirmation } from './email.service.js';
 
-export function createAccountRoutes({ pool }) {
+export function createAccountRoutes({ pool, mailer, logger }) {
   return {
     async getCurrentUser({ user }, response) {
       response.json(await getUser(pool, user.id));
@@ -13,6 +20,28 @@ export function createAccountRoutes({ pool }) {
 
     async resubmitApplication({ body, user }, response) {
       response.json(await resubmitApplication(pool, { userId: user.id, input: body }));
+    },
+
+    async requestEmailConfirmation({ user }, response) {
+      await requestEmailConfirmation({ pool, mailer, logger }, user.id);
+      response.status(202).end();
+    },
+
+    async confirmEmail({ body, user }, response) {
+      response.json(await confirmEmail(pool, { userId: user.id, oneTimeCode: body.oneTimeCode }));
+    },
+
+    async changeEmail({ body, user, ip }, response) {
+      response.json(await changeEmail(pool, { userId: user.id, ipAddress: ip, input: body }));
+    },
+
+    async changePassword({ body, user, sessionId, ip }, response) {
+      await changePassword(pool, { userId: user.id, sessionId, ipAddress: ip, input: body });
+      response.status(204).end();
+    },
+
+    async exportAccount({ user }, response) {
+      response.json(await exportAccount(pool, user.id));
     },
 
     async deleteAccount({ user }, response) {

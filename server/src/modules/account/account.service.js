@@ -1,13 +1,14 @@
 import { withTransaction } from '../../db/transaction.js';
 import { ApiError, assertFound } from '../../errors.js';
 import { assertValidProfileText, validateApplication } from '../users/application.service.js';
-import { lockUser } from '../users/users.service.js';
+import { getUser, lockUser } from '../users/users.service.js';
 import {
   deleteUser,
   insertSuspendedRegistration,
   replaceApplication,
   updateProfileFields,
 } from './account.repository.js';
+import { listUserRows } from './export.repository.js';
 
 const RESUBMITTABLE_STATUSES = ['pending', 'rejected'];
 
@@ -29,6 +30,14 @@ export function resubmitApplication(pool, { userId, input }) {
     }
     return replaceApplication(client, userId, validateApplication(input));
   });
+}
+
+export async function exportAccount(pool, userId) {
+  return {
+    exportedAt: new Date().toISOString(),
+    user: await getUser(pool, userId),
+    ...(await listUserRows(pool, userId)),
+  };
 }
 
 export function deleteAccount(pool, userId) {

@@ -1,4 +1,8 @@
 import { hash, verify } from '@node-rs/argon2';
+import { dictionary } from '@zxcvbn-ts/language-common';
+import { createFieldError } from '../../errors.js';
+
+const COMMON_PASSWORDS = new Set(dictionary['passwords-common']);
 
 // Keyboards differ in whether they type an accented letter as one code point or two.
 function normalizePassword(password) {
@@ -8,6 +12,18 @@ function normalizePassword(password) {
 /** Hashes with the library's default, Argon2id with 19 MiB and two passes. */
 export function hashPassword(password) {
   return hash(normalizePassword(password));
+}
+
+/** Hashes a password that a user has chosen, unless it is a common one. */
+export function hashNewPassword(password) {
+  if (COMMON_PASSWORDS.has(normalizePassword(password).toLowerCase())) {
+    throw createFieldError({
+      name: 'password',
+      rule: 'commonPassword',
+      message: 'must not be a commonly used password',
+    });
+  }
+  return hashPassword(password);
 }
 
 /** Takes as long without a `passwordHash`, so that timing does not reveal which accounts exist. */

@@ -1,6 +1,6 @@
 import { executeStatement, selectRow, sql } from '../../db/statements.js';
 
-const SESSION_IDLE_TIMEOUT = sql`interval '30 days'`;
+export const SESSION_IDLE_TIMEOUT = sql`interval '30 days'`;
 // last_used_at is written at most this often, so that most reads write nothing.
 const LAST_USE_RESOLUTION = sql`interval '1 hour'`;
 
@@ -30,4 +30,18 @@ export function updateSessionLastUse(db, sessionId) {
 
 export function deleteSession(db, sessionId) {
   return executeStatement(db, sql`DELETE FROM sessions WHERE id = ${sessionId}`);
+}
+
+export function deleteExpiredSessions(db) {
+  return executeStatement(
+    db,
+    sql`DELETE FROM sessions WHERE last_used_at <= now() - ${SESSION_IDLE_TIMEOUT}`,
+  );
+}
+
+export function deleteUserSessions(db, { userId, exceptSessionId = null }) {
+  return executeStatement(
+    db,
+    sql`DELETE FROM sessions WHERE user_id = ${userId} AND id IS DISTINCT FROM ${exceptSessionId}`,
+  );
 }

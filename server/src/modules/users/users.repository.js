@@ -20,6 +20,10 @@ export function findUserById(db, userId) {
   return selectRow(db, sql`SELECT ${USER_COLUMNS} FROM users u WHERE u.id = ${userId}`);
 }
 
+export function findUserByEmail(db, email) {
+  return selectRow(db, sql`SELECT ${USER_COLUMNS} FROM users u WHERE u.email = ${email}`);
+}
+
 export function findUserForUpdate(client, userId) {
   return selectRow(
     client,
@@ -32,13 +36,6 @@ export function updateUser(db, userId, assignments) {
   return selectRow(
     db,
     sql`UPDATE users u SET ${assignments} WHERE u.id = ${userId} RETURNING ${USER_COLUMNS}`,
-  );
-}
-
-export function findCredentialsByEmail(db, email) {
-  return selectRow(
-    db,
-    sql`SELECT id AS "userId", password_hash AS "passwordHash" FROM users WHERE email = ${email}`,
   );
 }
 

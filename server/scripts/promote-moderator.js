@@ -1,0 +1,7 @@
+import { promoteModerator } from '../src/modules/members/roles.service.js';
+import { runUserCommand } from './user-command.js';
+
+await runUserCommand('promote-moderator', async (pool, { id, email }) => {
+  const isChanged = await promoteModerator(pool, id);
+  return isChanged ? `${email} is now a verified moderator.` : `${email} is already a moderator.`;
+});

@@ -1,0 +1,82 @@
+import { selectRows, sql } from '../../db/statements.js';
+
+const TARGET_COLUMNS = sql`target_type AS "targetType", target_id AS "targetId"`;
+
+// Columns are listed so that no secret and no text or detail of another member is exported.
+// `table` has a created_at column, and `ownerColumn` holds the user's id.
+const EXPORT_SECTIONS = {
+  queries: {
+    table: sql`queries`,
+    ownerColumn: sql`author_id`,
+    columns: sql`
+      id, title, body, (SELECT name FROM categories WHERE id = category_id) AS "categoryName",
+      condition_tags AS "conditionTags", care_setting AS "careSetting", state,
+      accepted_reply_id AS "acceptedReplyId", edited_at AS "editedAt"`,
+  },
+  replies: {
+    table: sql`replies`,
+    ownerColumn: sql`author_id`,
+    columns: sql`id, query_id AS "queryId", body, accepted, state, edited_at AS "editedAt"`,
+  },
+  hubItems: {
+    table: sql`hub_items`,
+    ownerColumn: sql`author_id`,
+    columns: sql`
+      id, title, type, therapeutic_area AS "therapeuticArea", summary, url, state,
+      edited_at AS "editedAt"`,
+  },
+  bookmarks: { table: sql`bookmarks`, ownerColumn: sql`user_id`, columns: TARGET_COLUMNS },
+  subscriptions: {
+    table: sql`subscriptions`,
+    ownerColumn: sql`user_id`,
+    columns: sql`query_id AS "queryId"`,
+  },
+  endorsements: {
+    table: sql`endorsements`,
+    ownerColumn: sql`user_id`,
+    columns: sql`reply_id AS "replyId"`,
+  },
+  blocks: {
+    table: sql`blocks`,
+    ownerColumn: sql`blocker_id`,
+    columns: sql`blocked_id AS "blockedUserId"`,
+  },
+  reports: {
+    table: sql`reports`,
+    ownerColumn: sql`reporter_id`,
+    columns: sql`${TARGET_COLUMNS}, reason, note, state`,
+  },
+  notifications: {
+    table: sql`notifications`,
+    ownerColumn: sql`user_id`,
+    columns: sql`kind, outcome, ${TARGET_COLUMNS}, read`,
+  },
+  sessions: {
+    table: sql`sessions LEFT JOIN device_tokens ON session_id = id`,
+    ownerColumn: sql`user_id`,
+    columns: sql`last_used_at AS "lastUsedAt", platform AS "devicePlatform"`,
+  },
+  accountDecisions: {
+    table: sql`audit_events LEFT JOIN audit_reasons ON audit_event_id = id`,
+    ownerColumn: sql`target_id`,
+    columns: sql`action, reason`,
+  },
+  moderationActions: {
+    table: sql`audit_events`,
+    ownerColumn: sql`moderator_id`,
+    columns: sql`action, target_type AS "targetType"`,
+  },
+};
+
+/** Returns the user's rows by section name, oldest first, including removed and hidden posts. */
+export async function listUserRows(db, userId) {
+  const rowsBySection = {};
+  for (const [name, { table, ownerColumn, columns }] of Object.entries(EXPORT_SECTIONS)) {
+    rowsBySection[name] = await selectRows(
+      db,
+      sql`SELECT ${columns}, created_at AS "createdAt" FROM ${table}
+          WHERE ${ownerColumn} = ${userId} ORDER BY created_at`,
+    );
+  }
+  return rowsBySection;
+}
