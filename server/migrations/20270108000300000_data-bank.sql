@@ -9,8 +9,28 @@ CREATE TABLE data_bank_entries (
   hidden boolean NOT NULL DEFAULT false,
   -- Whether reply_id is in visible_replies. Triggers maintain it, so that a search needs no join.
   is_source_visible boolean NOT NULL DEFAULT true,
-  accepted_at timestamptz(3) NOT NULL DEFAULT now()
+  accepted_at timestamptz(3) NOT NULL DEFAULT now(),
+  entry_number integer GENERATED ALWAYS AS IDENTITY UNIQUE,
+  -- Lexemes come from src/search/tokenizer.js, never from PostgreSQL's parsers.
+  title_keywords tsvector NOT NULL,
+  keywords tsvector NOT NULL
 );
+-- Searches filter on these two columns, so a long row moves its bodies out of line first.
+ALTER TABLE data_bank_entries
+  ALTER title_keywords SET STORAGE MAIN, ALTER keywords SET STORAGE MAIN;
+
+-- With fastupdate, every search would also scan a list of pending insertions.
+CREATE INDEX data_bank_entries_title_keywords_idx ON data_bank_entries USING gin (title_keywords)
+  WITH (fastupdate = off);
+CREATE INDEX data_bank_entries_keywords_idx ON data_bank_entries USING gin (keywords)
+  WITH (fastupdate = off);
+CREATE INDEX data_bank_entries_list_idx ON data_bank_entries (accepted_at, entry_number);
+CREATE INDEX data_bank_entries_category_idx
+  ON data_bank_entries (category_id, accepted_at, entry_number);
+CREATE INDEX data_bank_entries_hidden_idx ON data_bank_entries (accepted_at, id) WHERE hidden;
+
+-- What a moderator can hide, unhide or move to another category.
+CREATE VIEW curatable_entries AS SELECT * FROM data_bank_entries WHERE is_source_visible;
 
 CREATE VIEW available_entries AS
   SELECT * FROM data_bank_entries WHERE is_source_visible AND NOT hidden;

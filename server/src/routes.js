@@ -4,6 +4,7 @@ import { createAuditRoutes } from './modules/audit/audit.routes.js';
 import { createAuthRoutes } from './modules/auth/auth.routes.js';
 import { createBlockRoutes } from './modules/blocks/blocks.routes.js';
 import { createCategoryRoutes } from './modules/categories/categories.routes.js';
+import { createConditionRoutes } from './modules/conditions/conditions.routes.js';
 import { createDataBankRoutes } from './modules/databank/databank.routes.js';
 import { createDeviceRoutes } from './modules/devices/devices.routes.js';
 import { createEndorsementRoutes } from './modules/endorsements/endorsements.routes.js';
@@ -24,6 +25,7 @@ export function createRoutes(dependencies) {
     ...createAuthRoutes(dependencies),
     ...createBlockRoutes(dependencies),
     ...createCategoryRoutes(dependencies),
+    ...createConditionRoutes(),
     ...createDataBankRoutes(dependencies),
     ...createDeviceRoutes(dependencies),
     ...createEndorsementRoutes(dependencies),

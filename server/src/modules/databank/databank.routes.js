@@ -1,0 +1,27 @@
+import { curateEntry } from './curation.service.js';
+import { listHiddenEntries } from './entries.repository.js';
+import { getEntry } from './entries.service.js';
+import { searchEntries } from './search.service.js';
+
+export function createDataBankRoutes({ pool }) {
+  return {
+    async searchEntries({ query: params }, response) {
+      const search = { searchText: params.q, categoryId: params.category, page: params.page };
+      response.json(await searchEntries(pool, search));
+    },
+
+    async getEntry({ params, user }, response) {
+      response.json(await getEntry(pool, { entryId: params.id, viewerId: user.id }));
+    },
+
+    async updateEntry({ params, body, user }, response) {
+      response.json(
+        await curateEntry(pool, { entryId: params.id, moderatorId: user.id, input: body }),
+      );
+    },
+
+    async listHiddenEntries({ query: params, user }, response) {
+      response.json(await listHiddenEntries(pool, { cursor: params.cursor, viewerId: user.id }));
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import { listWordForms } from './keywords.js';
+import { tokenizeText } from './tokenizer.js';
+
+const CANDIDATE_PREFIX_LENGTH = 4;
+// The characters that folding can change into others.
+const FOLDABLE_CHARACTER = String.raw`[^\0-\x7f\u2010-\u2027]`;
+
+/** Returns sorted, disjoint `{ start, end }` ranges that cover the same offsets. */
+export function mergeRanges(ranges) {
+  const merged = [];
+  for (const { start, end } of ranges.toSorted((left, right) => left.start - right.start)) {
+    const previous = merged.at(-1);
+    if (previous && start <= previous.end) {
+      previous.end = Math.max(previous.end, end);
+    } else {
+      merged.push({ start, end });
+    }
+  }
+  return merged;
+}
+
+/** Maps `prefixLength`, a count of folded characters, to an offset in the source text. */
+function findPrefixEnd({ parts, end }, prefixLength) {
+  let remainingLength = prefixLength;
+  for (const part of parts) {
+    if (remainingLength <= part.text.length) {
+      const isLengthPreserved = part.text.length === part.end - part.start;
+      return isLengthPreserved ? part.start + remainingLength : part.end;
+    }
+    remainingLength -= part.text.length;
+  }
+  return end;
+}
+
+function findWordRanges(word, prefixes) {
+  const forms = [word, ...word.parts.map((part) => ({ ...part, parts: [part] }))];
+  return forms.flatMap((form) =>
+    prefixes
+      // One letter would mark the start of many unrelated words.
+      .filter((prefix) => (prefix.length > 1 ? form.text.startsWith(prefix) : form.text === prefix))
+      .map((prefix) => ({ start: form.start, end: findPrefixEnd(form, prefix.length) })),
+  );
+}
+
+/** Matches from a possible occurrence of a prefix to the next whitespace. */
+function buildCandidatePattern(prefixes) {
+  const alternatives = prefixes.map((prefix) => {
+    const characters = prefix.replace(/^0\./, '').match(/[a-z0-9]/g) ?? [FOLDABLE_CHARACTER];
+    return characters.slice(0, CANDIDATE_PREFIX_LENGTH).join(String.raw`[^\w\s]?`);
+  });
+  return new RegExp(String.raw`(?:${[FOLDABLE_CHARACTER, ...alternatives].join('|')})\S*`, 'gi');
+}
+
+function findChunkStart(text, index) {
+  let start = index;
+  while (start > 0 && /\S/.test(text[start - 1])) {
+    start -= 1;
+  }
+  return start;
+}
+
+/**
+ * Returns a function that finds where `searchWords` match in a text. Tokenizing a page of results
+ * in full would cost more than the search, so it tokenizes only the chunks that could match.
+ */
+export function createPrefixHighlighter(searchWords) {
+  const prefixes = listWordForms(searchWords);
+  const candidatePattern = buildCandidatePattern(prefixes);
+
+  return function findRanges(text) {
+    const ranges = [...text.matchAll(candidatePattern)].flatMap((match) => {
+      const offset = findChunkStart(text, match.index);
+      return tokenizeText(text.slice(offset, match.index + match[0].length))
+        .flatMap((word) => findWordRanges(word, prefixes))
+        .map(({ start, end }) => ({ start: offset + start, end: offset + end }));
+    });
+    return mergeRanges(ranges);
+  };
+}
