@@ -1,7 +1,9 @@
-import { cleanEnv, EnvError, EnvMissingError, makeValidator, port, str } from 'envalid';
+import { cleanEnv, EnvError, EnvMissingError, makeValidator, str } from 'envalid';
+import express from 'express';
 import { OperatorError } from './errors.js';
 
 const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'];
+const MAX_PORT = 65_535;
 
 const positiveInteger = makeValidator((value) => {
   if (!/^[1-9]\d*$/.test(value)) {
@@ -24,9 +26,27 @@ const postgresUrl = createUrlValidator(['postgres:', 'postgresql:']);
 const httpUrl = createUrlValidator(['http:', 'https:']);
 const smtpUrl = createUrlValidator(['smtp:', 'smtps:']);
 
+// Unlike envalid's own validator, this accepts 0, for which the system chooses a free port.
+const port = makeValidator((value) => {
+  if (!/^\d+$/.test(value) || Number(value) > MAX_PORT) {
+    throw new EnvError(`must be an integer from 0 to ${MAX_PORT}`);
+  }
+  return Number(value);
+});
+
 const trustProxySetting = makeValidator((value) => {
-  const isBooleanOrHopCount = /^(true|false|\d)$/.test(value);
-  return isBooleanOrHopCount ? JSON.parse(value) : value;
+  const isBooleanOrHopCount = /^\s*(true|false|0|[1-9]\d*)\s*$/i.test(value);
+  if (isBooleanOrHopCount) {
+    return JSON.parse(value.toLowerCase());
+  }
+  try {
+    express().set('trust proxy', value);
+  } catch {
+    throw new EnvError(
+      `must be true, false, a hop count, or comma-separated IP addresses and subnets, not "${value}"`,
+    );
+  }
+  return value;
 });
 
 function reportErrors({ errors }) {
@@ -52,6 +72,7 @@ export function loadConfig(environment) {
       WRITE_RATE_LIMIT_PER_MINUTE: positiveInteger({ default: 60 }),
       AUTH_RATE_LIMIT_PER_MINUTE: positiveInteger({ default: 120 }),
       PUSH_GATEWAY_URL: httpUrl({ default: undefined }),
+      PUSH_IOS_TOPIC: str({ default: 'uk.conferwell.app' }),
       SMTP_URL: smtpUrl({ default: undefined }),
       MAIL_FROM: str({ default: undefined, requiredWhen: ({ SMTP_URL }) => Boolean(SMTP_URL) }),
     },
@@ -68,6 +89,7 @@ export function loadConfig(environment) {
     writeRateLimitPerMinute: variables.WRITE_RATE_LIMIT_PER_MINUTE,
     authRateLimitPerMinute: variables.AUTH_RATE_LIMIT_PER_MINUTE,
     pushGatewayUrl: variables.PUSH_GATEWAY_URL,
+    pushIosTopic: variables.PUSH_IOS_TOPIC,
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
   };

@@ -5,7 +5,7 @@ function serializeError(error) {
   const stackLines = error.stack?.replace(error.message, '').split('\n') ?? [];
   return {
     type: error.constructor.name,
-    code: error.code,
+    code: error.code ?? error.cause?.code,
     constraint: error.constraint,
     stack: stackLines.filter((line) => line.startsWith('    at ')).join('\n'),
   };

@@ -1,7 +1,9 @@
 import { createApp } from './app.js';
 import { assertMigrated } from './db/migrations.js';
-import { connectDatabase } from './db/pool.js';
+import { connectDatabase, READ_TIMEOUT_MS } from './db/pool.js';
+import { assertNoSampleDataInProduction } from './db/sample-data-marker.js';
 import { bindPort, createHttpServer, drainHttpServer } from './http-server.js';
+import { startJobRunner } from './jobs/job-runner.js';
 import { startSocketServer } from './realtime/socket-server.js';
 
 /**
@@ -16,8 +18,12 @@ import { startSocketServer } from './realtime/socket-server.js';
  * @param {boolean} [options.validateResponses] Checks each response against openapi.yaml.
  */
 export async function startServer(options) {
-  const { config, logger } = options;
-  const pool = await connectDatabase({ databaseUrl: config.databaseUrl, logger });
+  const { config, logger, pushSender } = options;
+  const pool = await connectDatabase({
+    databaseUrl: config.databaseUrl,
+    logger,
+    readTimeoutMs: READ_TIMEOUT_MS,
+  });
   const stopFunctions = [];
   let shutdown;
 
@@ -30,8 +36,10 @@ export async function startServer(options) {
 
   try {
     await assertMigrated(pool);
+    await assertNoSampleDataInProduction(pool, config);
     const httpServer = createHttpServer(createApp({ ...options, pool }));
     stopFunctions.push(await startSocketServer({ httpServer, pool, logger }));
+    stopFunctions.push(await startJobRunner({ pool, logger, pushSender }));
     const port = await bindPort(httpServer, config);
     stopFunctions.push(() => drainHttpServer(httpServer));
 

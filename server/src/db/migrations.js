@@ -1,13 +1,15 @@
 import { readdir } from 'node:fs/promises';
 import { parse } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
 import { OperatorError } from '../errors.js';
+import { createJobLogger } from '../jobs/job-logger.js';
 import { selectRows, selectValue, sql } from './statements.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
-/** Applies the pending migrations and returns their names. */
+/** Applies the pending migrations, and graphile-worker's. Returns the names of the former. */
 export async function migrateDatabase({ databaseUrl, logger }) {
   const migrations = await runner({
     databaseUrl,
@@ -17,6 +19,7 @@ export async function migrateDatabase({ databaseUrl, logger }) {
     singleTransaction: true,
     log: (message) => logger.debug(message),
   });
+  await runMigrations({ connectionString: databaseUrl, logger: createJobLogger(logger) });
   return migrations.map(({ name }) => name);
 }
 

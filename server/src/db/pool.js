@@ -1,10 +1,15 @@
 import pg from 'pg';
 import { OperatorError } from '../errors.js';
 
+// Two of these stay checked out for LISTEN: one for realtime events and one for jobs.
 const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 5_000;
 const STATEMENT_TIMEOUT_MS = 8_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 15_000;
+const TCP_KEEP_ALIVE_DELAY_MS = 30_000;
+
+// Enforced by the client, because a database that stops answering cannot report a statement timeout.
+export const READ_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 1_000;
 
 function createTypeParsers() {
   const types = new pg.TypeOverrides();
@@ -14,13 +19,16 @@ function createTypeParsers() {
 }
 
 /** Returns a pool whose rows hold timestamps as ISO 8601 strings and counts as numbers. */
-export async function connectDatabase({ databaseUrl, logger }) {
+export async function connectDatabase({ databaseUrl, logger, readTimeoutMs }) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    query_timeout: readTimeoutMs,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: TCP_KEEP_ALIVE_DELAY_MS,
     // JIT compilation takes longer than any statement here takes to run.
     options: '-c jit=off',
     types: createTypeParsers(),

@@ -5,7 +5,7 @@ import { createScratchDatabase, dropDatabase } from '../../dev/databases.js';
 import { loadConfig } from '../../src/config.js';
 import { startServer } from '../../src/server.js';
 
-const TEST_ENVIRONMENT = {
+export const TEST_ENVIRONMENT = {
   HOST: '127.0.0.1',
   WRITE_RATE_LIMIT_PER_MINUTE: '100000',
   AUTH_RATE_LIMIT_PER_MINUTE: '100000',

@@ -19,3 +19,7 @@ export function upsertDeviceToken(db, { sessionId, token, platform }) {
 export function deleteDeviceTokenBySession(db, sessionId) {
   return executeStatement(db, sql`DELETE FROM device_tokens WHERE session_id = ${sessionId}`);
 }
+
+export function deleteDeviceToken(db, token) {
+  return executeStatement(db, sql`DELETE FROM device_tokens WHERE token = ${token}`);
+}

@@ -33,12 +33,13 @@ const SELECT_NOTIFICATIONS = sql`
     LIMIT 1
   ) r ON true`;
 
-export function insertNotifications(
+/** Returns the new notifications' ids. */
+export async function insertNotifications(
   db,
   { recipientIds, actorId = null, kind, outcome = null, targetType, targetId, replyId = null },
 ) {
   // FOR KEY SHARE skips a recipient whose account a concurrent transaction deletes.
-  return selectRows(
+  const rows = await selectRows(
     db,
     sql`INSERT INTO notifications (user_id, kind, outcome, target_type, target_id, reply_id)
         SELECT u.id, ${kind}, ${outcome}, ${targetType}, ${targetId}, ${replyId}
@@ -47,8 +48,9 @@ export function insertNotifications(
           AND u.id IS DISTINCT FROM ${actorId}
           AND NOT ${buildIsBlockedSql({ blockerId: sql`u.id`, blockedId: actorId })}
         FOR KEY SHARE OF u
-        RETURNING id, user_id AS "userId"`,
+        RETURNING id`,
   );
+  return rows.map(({ id }) => id);
 }
 
 export function listNotificationsByUser(db, { userId, cursor }) {

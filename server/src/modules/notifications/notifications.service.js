@@ -1,3 +1,4 @@
+import { insertPushJobs } from '../../push/push.repository.js';
 import { formatNotificationText } from './notification-text.js';
 import {
   countUnreadNotifications,
@@ -6,7 +7,8 @@ import {
 } from './notifications.repository.js';
 
 /**
- * Notifies each recipient, in the transaction of the write that causes it.
+ * Notifies each recipient, in the transaction of the write that causes it. A trigger publishes
+ * the socket event.
  *
  * @param {object} notification
  * @param {string[]} notification.recipientIds
@@ -19,7 +21,10 @@ import {
  * @param {string} [notification.replyId] For the kinds reply and accepted.
  */
 export async function createNotifications(client, notification) {
-  await insertNotifications(client, notification);
+  const notificationIds = await insertNotifications(client, notification);
+  if (notificationIds.length > 0) {
+    await insertPushJobs(client, notificationIds);
+  }
 }
 
 /** Converts a repository row to the API's Notification. */

@@ -1,0 +1,35 @@
+import { executeStatement, selectRow, sql } from '../db/statements.js';
+import { SESSION_IDLE_TIMEOUT } from '../modules/auth/sessions.repository.js';
+
+// graphile-worker waits e^attempt seconds after a failure, so the last attempt is after 29 minutes.
+const MAX_ATTEMPT_COUNT = 8;
+
+// Each notification `n` with each device `d` that may receive it.
+const ELIGIBLE_DEVICES = sql`
+  notifications n
+  JOIN users u ON u.id = n.user_id
+    AND (u.status = 'verified' OR (n.kind = 'verification' AND u.status <> 'suspended'))
+    AND (u.push_replies OR n.kind <> 'reply')
+    AND (u.push_accepted OR n.kind <> 'accepted')
+  JOIN sessions s ON s.user_id = u.id AND s.last_used_at > now() - ${SESSION_IDLE_TIMEOUT}
+  JOIN device_tokens d ON d.session_id = s.id`;
+
+/** Queues one job for each device, so that a retry repeats no other device's push. */
+export function insertPushJobs(client, notificationIds) {
+  return executeStatement(
+    client,
+    sql`SELECT graphile_worker.add_job(
+          'send_push', json_build_object('notificationId', n.id, 'sessionId', s.id),
+          max_attempts => ${MAX_ATTEMPT_COUNT}
+        )
+        FROM ${ELIGIBLE_DEVICES} WHERE n.id = ANY(${notificationIds})`,
+  );
+}
+
+export function findEligibleDevice(db, { notificationId, sessionId }) {
+  return selectRow(
+    db,
+    sql`SELECT d.token, d.platform FROM ${ELIGIBLE_DEVICES}
+        WHERE n.id = ${notificationId} AND s.id = ${sessionId}`,
+  );
+}
