@@ -15,16 +15,20 @@ function buildDatabaseUrl(databaseName) {
   return url.href;
 }
 
-function quoteDatabaseName(databaseUrl) {
-  return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+function getDatabaseName(databaseUrl) {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-async function executeMaintenanceSql(sqlText) {
+function quoteDatabaseName(databaseUrl) {
+  return pg.escapeIdentifier(getDatabaseName(databaseUrl));
+}
+
+async function executeMaintenanceSql(sqlText, values) {
   const pool = await connectDatabase({ databaseUrl: buildDatabaseUrl('postgres'), logger });
   try {
     // DROP DATABASE waits for a checkpoint, which can outlast the pool's statement timeout.
     await pool.query('SET statement_timeout = 0');
-    await pool.query(sqlText);
+    return await pool.query(sqlText, values);
   } finally {
     await pool.end();
   }
@@ -34,13 +38,26 @@ export function createDatabase(databaseUrl) {
   return executeMaintenanceSql(`CREATE DATABASE ${quoteDatabaseName(databaseUrl)}`);
 }
 
+export async function createDatabaseIfMissing(databaseUrl) {
+  const { rowCount } = await executeMaintenanceSql('SELECT FROM pg_database WHERE datname = $1', [
+    getDatabaseName(databaseUrl),
+  ]);
+  if (rowCount === 0) {
+    await createDatabase(databaseUrl);
+  }
+}
+
 export function dropDatabase(databaseUrl) {
   return executeMaintenanceSql(`DROP DATABASE ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`);
 }
 
+export function buildScratchDatabaseUrl() {
+  return buildDatabaseUrl(`conferwell_scratch_${randomUUID().replaceAll('-', '')}`);
+}
+
 /** Creates a migrated database for a test or a benchmark, and returns its URL. */
 export async function createScratchDatabase() {
-  const databaseUrl = buildDatabaseUrl(`conferwell_scratch_${randomUUID().replaceAll('-', '')}`);
+  const databaseUrl = buildScratchDatabaseUrl();
   await createDatabase(databaseUrl);
   await migrateDatabase({ databaseUrl, logger });
   return databaseUrl;

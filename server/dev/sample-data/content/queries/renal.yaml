@@ -1,0 +1,42 @@
+# Fictional, model-labelled sample data. Not clinical advice.
+
+category: Renal
+queries:
+  - title: Metformin dose when eGFR falls below 45
+    author: sian
+    age: 79d
+    careSetting: primary
+    conditionCodes: [E11, N18]
+    body: >-
+      Annual review shows eGFR 41, and 43 three months before. Taking metformin 1 g twice daily
+      with an HbA1c of 54. Does it need to stop, or just come down?
+    replies:
+      - author: priya
+        delay: 5h
+        body: >-
+          Bring it down to a total of 1 g a day, and stop at eGFR <30. Check renal function every
+          three to six months and go over sick day rules. Send a urine ACR if there isn't a recent
+          one, and consider an SGLT2 inhibitor for kidney protection.
+        endorsedBy: [tom, mei, amira, nia]
+        acceptance: { delay: 20h, bookmarkedBy: [amira, tom] }
+      - author: mei
+        delay: 8h
+        body: Add a B12 if they have been on it for years, especially with anaemia or tingling feet.
+
+  - title: How much of a creatinine rise is acceptable after starting ramipril?
+    author: tom
+    age: 790d
+    careSetting: both
+    conditionCodes: [I10, N18]
+    body: >-
+      Creatinine has gone from 104 to 122 ten days after starting 2.5 mg. Potassium is 4.9 and the
+      patient is well. The lab has flagged it. Carry on or stop?
+    replies:
+      - author: priya
+        delay: 3h
+        body: >-
+          That is about 17%. A creatinine rise under 30%, or an eGFR fall under 25%, is acceptable,
+          so continue and repeat in one to two weeks before titrating. Beyond that, look for
+          dehydration and NSAIDs, and reduce or stop if you find no other cause.
+        endorsedBy: [helen, amira, mei]
+        acceptance: { delay: 1d }
