@@ -57,3 +57,22 @@ CREATE TRIGGER queries_update_entry AFTER UPDATE ON queries
 CREATE TRIGGER replies_update_entry AFTER UPDATE ON replies
   FOR EACH ROW WHEN (NEW.accepted AND OLD.is_visible <> NEW.is_visible)
   EXECUTE FUNCTION update_entry_source_visibility();
+
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+-- The distinct keywords of all entries, available or not: the candidates for a respelling.
+CREATE TABLE vocabulary (word text COLLATE "C" PRIMARY KEY);
+CREATE INDEX vocabulary_trigram_idx ON vocabulary USING gin (word gin_trgm_ops)
+  WITH (fastupdate = off);
+
+-- The inverted index of related advice. A row lists the entries of one block of entry numbers that
+-- hold the term, which takes far less space and fewer page reads than a row for each entry.
+CREATE TABLE term_postings (
+  term text COLLATE "C" NOT NULL,
+  block_number integer NOT NULL,
+  entry_numbers integer[] NOT NULL,
+  -- weights[i] belongs to entry_numbers[i].
+  weights smallint[] NOT NULL,
+  PRIMARY KEY (term, block_number)
+) WITH (toast_tuple_target = 8160);
+CREATE INDEX term_postings_block_idx ON term_postings (block_number);

@@ -1,10 +1,12 @@
 import { extractKeywords } from './keywords.js';
+import { computeTermWeights } from './related/bm25.js';
 
-/** Returns everything that the search indexes store about an entry. */
-export function buildIndexColumns({ title, queryBody, conditionTags }) {
-  const tagTitles = conditionTags.map((tag) => tag.title);
+/** Returns everything that the search indexes store about an entry. It reads no other entry. */
+export function buildIndexColumns({ title, queryBody, conditionTags, adviceBody }) {
+  const tagText = conditionTags.map((tag) => tag.title).join('; ');
   return {
     titleKeywords: extractKeywords(title),
-    keywords: [...new Set([title, queryBody, ...tagTitles].flatMap(extractKeywords))],
+    keywords: [...new Set([title, queryBody, tagText].flatMap(extractKeywords))],
+    termWeights: computeTermWeights({ title, tagText, queryBody, adviceBody }),
   };
 }

@@ -1,6 +1,7 @@
 import { curateEntry } from './curation.service.js';
 import { listHiddenEntries } from './entries.repository.js';
 import { getEntry } from './entries.service.js';
+import { findRelatedEntries } from './related.service.js';
 import { searchEntries } from './search.service.js';
 
 export function createDataBankRoutes({ pool }) {
@@ -8,6 +9,10 @@ export function createDataBankRoutes({ pool }) {
     async searchEntries({ query: params }, response) {
       const search = { searchText: params.q, categoryId: params.category, page: params.page };
       response.json(await searchEntries(pool, search));
+    },
+
+    async findRelatedEntries({ body }, response) {
+      response.json({ items: await findRelatedEntries(pool, body) });
     },
 
     async getEntry({ params, user }, response) {

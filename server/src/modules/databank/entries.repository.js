@@ -9,15 +9,12 @@ const NEWEST_FIRST = {
   keys: [createTimestampKey('e.accepted_at', 'acceptedAt'), createIdKey('e.id')],
 };
 
-const STORED_COLUMNS = sql`
-  e.id, e.title, e.query_body AS "queryBody", e.advice_body AS "adviceBody",
-  e.category_id AS "categoryId", q.condition_tags AS "conditionTags",
-  tsvector_to_array(e.keywords) AS keywords, e.hidden`;
-
 function buildDetailSelectSql(entriesView, viewerId) {
   const bookmark = { userId: viewerId, targetType: 'databank', targetIdColumn: sql`e.id` };
   return sql`
-    SELECT ${STORED_COLUMNS}, e.id AS "queryId", e.reply_id AS "replyId",
+    SELECT e.id, e.id AS "queryId", e.reply_id AS "replyId", e.title, e.query_body AS "queryBody",
+      e.advice_body AS "adviceBody", q.condition_tags AS "conditionTags",
+      tsvector_to_array(e.keywords) AS keywords, e.hidden, e.category_id AS "categoryId",
       ${buildAuthorSql(sql`q.author_id`)} AS "queryAuthor", r.author_id AS "adviceAuthorId",
       ${buildAuthorSql(sql`r.author_id`)} AS "adviceAuthor",
       e.advice_author_profession AS "adviceAuthorProfession",
@@ -54,10 +51,9 @@ export function listHiddenEntries(db, { viewerId, cursor }) {
 export function findEntryForUpdate(client, entryId) {
   return selectRow(
     client,
-    sql`SELECT ${STORED_COLUMNS}, e.entry_number AS "entryNumber",
-          e.is_source_visible AS "isSourceVisible"
-        FROM data_bank_entries e JOIN queries q ON q.id = e.id
-        WHERE e.id = ${entryId} FOR NO KEY UPDATE OF e`,
+    sql`SELECT id, entry_number AS "entryNumber", category_id AS "categoryId", hidden,
+          is_source_visible AS "isSourceVisible", tsvector_to_array(keywords) AS keywords
+        FROM data_bank_entries WHERE id = ${entryId} FOR NO KEY UPDATE`,
   );
 }
 
@@ -90,14 +86,11 @@ export function updateEntryCuration(db, { id, categoryId, hidden }) {
   );
 }
 
-export function updateEntryText(db, entry) {
+export function clearEntryText(db, { entryId, targetType }) {
+  const erasure = targetType === 'query' ? sql`title = '', query_body = ''` : sql`advice_body = ''`;
   return executeStatement(
     db,
-    sql`UPDATE data_bank_entries
-        SET title = ${entry.title}, query_body = ${entry.queryBody},
-          advice_body = ${entry.adviceBody},
-          title_keywords = array_to_tsvector(${entry.titleKeywords}::text[]),
-          keywords = array_to_tsvector(${entry.keywords}::text[])
-        WHERE id = ${entry.id}`,
+    sql`UPDATE data_bank_entries SET ${erasure}, title_keywords = '', keywords = ''
+        WHERE id = ${entryId}`,
   );
 }

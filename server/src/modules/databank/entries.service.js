@@ -1,21 +1,34 @@
 import { assertFound } from '../../errors.js';
 import { buildIndexColumns } from '../../search/index-columns.js';
+import { isSpellable } from '../../search/spelling.js';
 import {
+  clearEntryText,
   findEntryForUpdate,
   insertEntries,
   listEntriesByIds,
-  updateEntryText,
 } from './entries.repository.js';
-
-const ERASED_FIELDS_BY_TARGET_TYPE = {
-  query: { title: '', queryBody: '', conditionTags: [] },
-  reply: { adviceBody: '' },
-};
+import { deletePostings, insertPostings } from './postings.repository.js';
+import { deleteUnusedWords, insertWords } from './vocabulary.repository.js';
 
 /** Stores and indexes any number of entries with a fixed number of statements. */
 export async function createEntries(client, entries) {
-  const indexedEntries = entries.map((entry) => ({ ...entry, ...buildIndexColumns(entry) }));
-  await insertEntries(client, indexedEntries);
+  const rows = [];
+  const termWeightsById = new Map();
+  for (const entry of entries) {
+    const { termWeights, ...keywordColumns } = buildIndexColumns(entry);
+    rows.push({ ...entry, ...keywordColumns });
+    termWeightsById.set(entry.id, termWeights);
+  }
+
+  const insertedRows = await insertEntries(client, rows);
+  await insertWords(client, rows.flatMap(({ keywords }) => keywords).filter(isSpellable));
+  await insertPostings(
+    client,
+    insertedRows.map(({ id, entryNumber }) => ({
+      entryNumber,
+      termWeights: termWeightsById.get(id),
+    })),
+  );
 }
 
 /** Copies a query and its accepted reply into the Data Bank, in the accept transaction. */
@@ -41,8 +54,8 @@ export async function getEntry(db, { entryId, viewerId }) {
 }
 
 /**
- * Erases the entry's copy of its query or its reply, and all that the indexes derived from it.
- * Does nothing when `entryId` has no entry.
+ * Erases the entry's copy of its removed query or reply. Removal is final, so the whole entry also
+ * leaves the search indexes. Does nothing when `entryId` has no entry.
  */
 export async function eraseEntryText(client, { entryId, targetType }) {
   const entry = await findEntryForUpdate(client, entryId);
@@ -50,6 +63,7 @@ export async function eraseEntryText(client, { entryId, targetType }) {
     return;
   }
 
-  const erasedEntry = { ...entry, ...ERASED_FIELDS_BY_TARGET_TYPE[targetType] };
-  await updateEntryText(client, { ...erasedEntry, ...buildIndexColumns(erasedEntry) });
+  await clearEntryText(client, { entryId, targetType });
+  await deleteUnusedWords(client, entry.keywords);
+  await deletePostings(client, entry.entryNumber);
 }

@@ -1,7 +1,8 @@
+import { PAGE_SIZE } from '../../db/pagination.js';
 import { selectRows, selectValue, sql } from '../../db/statements.js';
 
 // The best plan depends on the words: the GIN index for rare ones, the date index for common ones.
-const CUSTOM_PLAN = { isPrepared: false };
+export const CUSTOM_PLAN = { isPrepared: false };
 
 export const RESULT_COLUMNS = sql`
   e.id, e.title, e.query_body AS "queryBody", e.advice_body AS "adviceBody",
@@ -43,6 +44,33 @@ export function countTierEntries(db, { tierCondition, categoryId }) {
     db,
     sql`SELECT count(*) FROM available_entries e
         WHERE ${tierCondition} AND ${buildCategoryConditionSql(categoryId)}`,
+    CUSTOM_PLAN,
+  );
+}
+
+/**
+ * MATERIALIZED hides the LIMIT from the planner, which would otherwise expect an early match and
+ * scan the table instead of the GIN index.
+ */
+export function buildCappedCountSql(select, maxCount) {
+  return sql`(
+    WITH matches AS MATERIALIZED (${select})
+    SELECT count(*)::integer FROM (SELECT FROM matches LIMIT ${maxCount}) first_matches
+  )`;
+}
+
+/** Returns the number of available entries that each tsquery matches, up to one page. */
+export function countMatches(db, { tsqueries, categoryId }) {
+  const matches = sql`
+    SELECT FROM available_entries e
+    WHERE e.keywords @@ search.tsquery AND ${buildCategoryConditionSql(categoryId)}`;
+  return selectValue(
+    db,
+    sql`SELECT ARRAY (
+          SELECT ${buildCappedCountSql(matches, PAGE_SIZE)}
+          FROM unnest(${tsqueries}::tsquery[]) WITH ORDINALITY AS search (tsquery, position)
+          ORDER BY position
+        )`,
     CUSTOM_PLAN,
   );
 }

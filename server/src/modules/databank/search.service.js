@@ -4,6 +4,7 @@ import { parseSearchWords } from '../../search/keywords.js';
 import { buildPrefixTsquery, buildStrictTsquery } from '../../search/tsquery.js';
 import { buildSearchResult } from './search-results.js';
 import { buildTierConditions, countTierEntries, listTierEntries } from './search.repository.js';
+import { suggestSpellings } from './suggestions.service.js';
 
 /** Reads the tiers as one list, and stops at the tier that completes `limit` rows. */
 async function listMatchingEntries(db, { searchWords, categoryId, offset, limit }) {
@@ -38,10 +39,11 @@ export async function searchEntries(db, { searchText = '', categoryId, page = 1 
     offset: (page - 1) * PAGE_SIZE,
     limit: PAGE_SIZE + 1,
   });
+  const hasNoResults = page === 1 && entries.length === 0;
   const findRanges = createPrefixHighlighter(searchWords);
   return {
     items: entries.slice(0, PAGE_SIZE).map((entry) => buildSearchResult(entry, findRanges)),
     nextPage: entries.length > PAGE_SIZE ? page + 1 : null,
-    suggestions: [],
+    suggestions: hasNoResults ? await suggestSpellings(db, { searchText, categoryId }) : [],
   };
 }
