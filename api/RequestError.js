@@ -1,0 +1,22 @@
+/** Replaces an axios error, whose `config` holds the token and the request body. */
+export class RequestError extends Error {
+  name = 'RequestError';
+
+  /** @param {import('axios').AxiosResponse} [response] Absent for a network failure or timeout. */
+  constructor(response) {
+    const code = response ? (response.data?.code ?? 'internal_error') : 'network_error';
+    super(`request failed with code ${code}`);
+    this.code = code;
+    /** @type {import('./generated/schema').components['schemas']['FieldError'][]} */
+    this.fields = response?.data?.fields ?? [];
+    this.isRetryable = !response || response.status >= 500;
+    this.retryAfterSeconds = Number(response?.headers['retry-after']) || undefined;
+  }
+}
+
+/** A `catch` handler for a background request that a later one repeats. */
+export function ignoreRequestError(error) {
+  if (!(error instanceof RequestError)) {
+    throw error;
+  }
+}

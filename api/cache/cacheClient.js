@@ -1,0 +1,34 @@
+import { QueryClient } from '@tanstack/react-query';
+import { getIsOnline } from '../../store/connectivityStore';
+
+const TRANSIENT_LIFETIME_MS = 5 * 60_000;
+
+/** Options for data that is never saved on the phone: search text, and moderators' data. */
+export const TRANSIENT_OPTIONS = { gcTime: TRANSIENT_LIFETIME_MS, meta: { isTransient: true } };
+
+function shouldRetryRead(failureCount, error) {
+  return failureCount === 0 && error.isRetryable && getIsOnline();
+}
+
+/** TanStack's QueryClient is `cacheClient` here, because `query` means a clinical query. */
+export function createCacheClient() {
+  return new QueryClient({
+    // With networkMode 'always', an offline request fails instead of being sent later.
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        gcTime: Infinity,
+        retry: shouldRetryRead,
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/** Starts the refetches without waiting for them. */
+export function invalidateKeys(cacheClient, ...cacheKeys) {
+  for (const queryKey of cacheKeys) {
+    cacheClient.invalidateQueries({ queryKey });
+  }
+}

@@ -1,0 +1,87 @@
+import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { getIsOnline } from '../../store/connectivityStore';
+import { apiClient } from '../client';
+
+/** Returns the TanStack options for a list that the server pages by cursor. */
+export function createListOptions({ queryKey, path, params }) {
+  return {
+    queryKey,
+    queryFn: ({ pageParam, signal }) =>
+      apiClient.get(path, { params: { ...params, cursor: pageParam }, signal }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  };
+}
+
+export function getItemKey(item) {
+  return item.id ?? item.targetId;
+}
+
+// A row whose sort position changes between two page loads is in both pages.
+function flattenPages({ pages }) {
+  const items = pages.flatMap((page) => page.items);
+  return [...new Map(items.map((item) => [getItemKey(item), item])).values()];
+}
+
+/** Changes cached data without changing the time at which it was fetched. */
+export function updateCachedData(cacheClient, cacheKey, updateData) {
+  for (const { queryKey, state } of cacheClient.getQueryCache().findAll({ queryKey: cacheKey })) {
+    if (state.data) {
+      cacheClient.setQueryData(queryKey, updateData, { updatedAt: state.dataUpdatedAt });
+    }
+  }
+}
+
+export function updateListPages(cacheClient, cacheKey, getChanges) {
+  updateCachedData(cacheClient, cacheKey, (data) => ({
+    ...data,
+    pages: data.pages.map((page) => ({ ...page, ...getChanges(page) })),
+  }));
+}
+
+export function updateListItems(cacheClient, cacheKey, isMatch, changes) {
+  updateListPages(cacheClient, cacheKey, ({ items }) => ({
+    items: items.map((item) => (isMatch(item) ? { ...item, ...changes } : item)),
+  }));
+}
+
+export function removeListItems(cacheClient, cacheKey, isMatch) {
+  updateListPages(cacheClient, cacheKey, ({ items }) => ({
+    items: items.filter((item) => !isMatch(item)),
+  }));
+}
+
+/** Returns `{ item, updatedAt }` from the most recently fetched list that has a match. */
+export function findListItem(cacheClient, cacheKey, isMatch) {
+  return cacheClient
+    .getQueryCache()
+    .findAll({ queryKey: cacheKey })
+    .filter(({ state }) => state.data)
+    .map(({ state }) => ({
+      item: flattenPages(state.data).find(isMatch),
+      updatedAt: state.dataUpdatedAt,
+    }))
+    .sort((first, second) => second.updatedAt - first.updatedAt)
+    .find(({ item }) => item);
+}
+
+/** Adds `items`, which is undefined until a page has loaded, and `reloadList` to TanStack's result. */
+export function usePaginatedList(options) {
+  const cacheClient = useQueryClient();
+  const result = useInfiniteQuery(options);
+  const items = useMemo(() => result.data && flattenPages(result.data), [result.data]);
+
+  // A refetch requests each loaded page in sequence, so a pull to refresh keeps only the first.
+  function reloadList() {
+    if (getIsOnline()) {
+      updateCachedData(cacheClient, options.queryKey, ({ pages, pageParams }) => ({
+        pages: pages.slice(0, 1),
+        pageParams: pageParams.slice(0, 1),
+      }));
+    }
+    return result.refetch({ throwOnError: true });
+  }
+
+  return { ...result, items, reloadList };
+}

@@ -1,0 +1,79 @@
+import { create, isCancel } from 'axios';
+import { t } from '../i18n';
+import { getIsOnline } from '../store/connectivityStore';
+import { clearSession, setCurrentUser, useSessionStore } from '../store/sessionStore';
+import { showToast } from '../store/toastStore';
+import { ignoreRequestError, RequestError } from './RequestError';
+
+export const REQUEST_TIMEOUT_MS = 10_000;
+
+/** Its methods resolve to the response body, and reject with a RequestError. */
+export const apiClient = create({ timeout: REQUEST_TIMEOUT_MS });
+
+export async function refreshCurrentUser() {
+  setCurrentUser(await apiClient.get('/me'));
+}
+
+function getAuthorization() {
+  const { token } = useSessionStore.getState();
+  return token ? `Bearer ${token}` : undefined;
+}
+
+function addAuthorization(config) {
+  config.headers.Authorization = getAuthorization();
+  return config;
+}
+
+function updateSessionFromError(error, requestConfig) {
+  const authorization = getAuthorization();
+  const isCurrentSession = authorization && requestConfig?.headers.Authorization === authorization;
+  if (!isCurrentSession) {
+    return;
+  }
+  if (error.code === 'invalid_token') {
+    clearSession();
+    showToast(t('errors.invalid_token'));
+  }
+  if (error.code === 'not_verified' || error.code === 'forbidden') {
+    refreshCurrentUser().catch(ignoreRequestError);
+  }
+}
+
+/** `checkConnection` runs when a request's outcome contradicts the connectivity store. */
+export function configureApiClient({ apiUrl, checkConnection }) {
+  function handleResponse(response) {
+    if (!getIsOnline()) {
+      checkConnection();
+    }
+    return response.data;
+  }
+
+  function handleError(axiosError) {
+    const error = new RequestError(axiosError.response);
+    if (error.code === 'network_error' && !isCancel(axiosError) && getIsOnline()) {
+      checkConnection();
+    }
+    updateSessionFromError(error, axiosError.config);
+    throw error;
+  }
+
+  const { defaults, interceptors } = apiClient;
+  defaults.baseURL = apiUrl;
+  interceptors.request.clear();
+  // Synchronous, so that a request carries the token of the session that made it.
+  interceptors.request.use(addAuthorization, null, { synchronous: true });
+  interceptors.response.clear();
+  interceptors.response.use(handleResponse, handleError);
+}
+
+/** Creates the resource with the client-made `id`, or updates it when `isEdit` is true. */
+export function saveResource({ createPath, editPath = createPath }, { id, isEdit, ...fields }) {
+  return isEdit
+    ? apiClient.patch(`${editPath}/${id}`, fields)
+    : apiClient.post(createPath, { id, ...fields });
+}
+
+/** Creates or deletes a resource that has no body, such as a subscription. */
+export function toggleResource(path, shouldExist) {
+  return shouldExist ? apiClient.put(path) : apiClient.delete(path);
+}

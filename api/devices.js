@@ -1,0 +1,9 @@
+import { apiClient } from './client';
+
+export function registerDevice({ token, platform }) {
+  return apiClient.post('/devices', { token, platform });
+}
+
+export function unregisterDevice() {
+  return apiClient.delete('/devices');
+}

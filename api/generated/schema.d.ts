@@ -1,0 +1,3252 @@
+// Generated from server/openapi.yaml by `npm run generate:api`. Do not edit.
+
+export interface paths {
+  '/health': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Check that the database answers */
+    get: operations['getHealth'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/register': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Create a pending account and sign in */
+    post: operations['registerUser'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/login': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Sign in */
+    post: operations['signIn'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/logout': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** End this session */
+    post: operations['signOut'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/password-reset': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Email a one-time code to a confirmed address
+     * @description The response is the same whether or not the address has an account.
+     */
+    post: operations['requestPasswordReset'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/password-reset/confirm': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Set a new password and end every session */
+    post: operations['confirmPasswordReset'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/me': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Read my account */
+    get: operations['getCurrentUser'];
+    put?: never;
+    post?: never;
+    /** Delete my account and keep my posts without an author */
+    delete: operations['deleteAccount'];
+    options?: never;
+    head?: never;
+    /** Edit my profile */
+    patch: operations['updateProfile'];
+    trace?: never;
+  };
+  '/me/application': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Replace a pending or rejected application */
+    put: operations['resubmitApplication'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/me/email-confirmation': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Email a one-time code to my address */
+    post: operations['requestEmailConfirmation'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/me/email-confirmation/confirm': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Confirm my address */
+    post: operations['confirmEmail'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/me/email': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Replace my address with an unconfirmed one */
+    put: operations['changeEmail'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/me/password': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Change my password and end my other sessions */
+    put: operations['changePassword'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/me/export': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Export my data */
+    get: operations['exportAccount'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/devices': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Attach a push token to this session */
+    post: operations['registerDevice'];
+    /** Remove this session's push token */
+    delete: operations['unregisterDevice'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/categories': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List categories in order */
+    get: operations['listCategories'];
+    put?: never;
+    /** Add a category, last by default */
+    post: operations['createCategory'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/categories/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /** Delete an unused category */
+    delete: operations['deleteCategory'];
+    options?: never;
+    head?: never;
+    /** Rename or move a category */
+    patch: operations['updateCategory'];
+    trace?: never;
+  };
+  '/moderation/category-order': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Set the order of all categories */
+    put: operations['reorderCategories'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/conditions': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Search the bundled condition list by prefix */
+    get: operations['searchConditions'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/queries': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List queries, open first, then newest first */
+    get: operations['listQueries'];
+    put?: never;
+    /**
+     * Post a query
+     * @description categoryId is required once any category exists.
+     */
+    post: operations['createQuery'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/queries/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Read a query */
+    get: operations['getQuery'];
+    put?: never;
+    post?: never;
+    /** Delete my query while it has no reply and no open report */
+    delete: operations['deleteQuery'];
+    options?: never;
+    head?: never;
+    /** Edit my open query */
+    patch: operations['updateQuery'];
+    trace?: never;
+  };
+  '/queries/{id}/accept': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Accept a reply, resolve the query and create its Data Bank entry */
+    post: operations['acceptReply'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/queries/{id}/subscription': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Follow a query */
+    put: operations['createSubscription'];
+    post?: never;
+    /** Stop following a query */
+    delete: operations['deleteSubscription'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/queries/{id}/replies': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List replies, oldest first */
+    get: operations['listReplies'];
+    put?: never;
+    /** Reply to an open query and follow it */
+    post: operations['createReply'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/replies/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /** Delete my reply while its query is open */
+    delete: operations['deleteReply'];
+    options?: never;
+    head?: never;
+    /** Edit my reply while its query is open */
+    patch: operations['updateReply'];
+    trace?: never;
+  };
+  '/replies/{id}/endorsement': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Agree with another member's reply */
+    put: operations['createEndorsement'];
+    post?: never;
+    /** Withdraw my agreement */
+    delete: operations['deleteEndorsement'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/me/replies': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List my replies, newest first */
+    get: operations['listOwnReplies'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/databank': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Search available entries by keyword prefix */
+    get: operations['searchEntries'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/databank/related': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Rank up to five entries by any of the words
+     * @description A read. POST keeps draft text out of URLs.
+     */
+    post: operations['findRelatedEntries'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/databank/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Read an available entry */
+    get: operations['getEntry'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    /** Change an entry's category or hidden flag */
+    patch: operations['updateEntry'];
+    trace?: never;
+  };
+  '/moderation/hidden-entries': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List the entries that moderators hid, newest first */
+    get: operations['listHiddenEntries'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/hub': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Learning Hub items, newest first */
+    get: operations['listHubItems'];
+    put?: never;
+    /** Post an item */
+    post: operations['createHubItem'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/hub/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Read an item */
+    get: operations['getHubItem'];
+    put?: never;
+    post?: never;
+    /** Delete my item */
+    delete: operations['deleteHubItem'];
+    options?: never;
+    head?: never;
+    /** Edit my item */
+    patch: operations['updateHubItem'];
+    trace?: never;
+  };
+  '/bookmarks': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List my bookmarks, newest first */
+    get: operations['listBookmarks'];
+    put?: never;
+    /** Bookmark a target */
+    post: operations['createBookmark'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/bookmarks/{targetType}/{targetId}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /** Remove a bookmark if it exists */
+    delete: operations['deleteBookmark'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/notifications': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List my notifications, newest first */
+    get: operations['listNotifications'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/notifications/read-all': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Mark all my notifications read */
+    post: operations['markAllNotificationsRead'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/notifications/{id}/read': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Mark one notification read */
+    post: operations['markNotificationRead'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/blocked-users': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List the members whom I blocked, newest first */
+    get: operations['listBlockedUsers'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/blocked-users/{userId}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Block a member */
+    put: operations['blockUser'];
+    post?: never;
+    /** Unblock a member */
+    delete: operations['unblockUser'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/reports': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Report another member's content
+     * @description The third open report hides the target pending review.
+     */
+    post: operations['createReport'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/moderation/reports': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List targets with open reports, oldest first */
+    get: operations['listReportedTargets'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/moderation/reports/{targetType}/{targetId}/dismiss': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Close a target's reports and show it again */
+    post: operations['dismissReports'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/moderation/reports/{targetType}/{targetId}/remove': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Close a target's reports and remove it */
+    post: operations['removeReportedTarget'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/moderation/summary': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Count the pending applicants and the reported targets */
+    get: operations['getModerationSummary'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/moderation/applicants': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List pending applicants, oldest first */
+    get: operations['listApplicants'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/moderation/applicants/{id}/approve': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Verify an applicant */
+    post: operations['approveApplicant'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/moderation/applicants/{id}/reject': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Reject an applicant */
+    post: operations['rejectApplicant'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/moderation/users': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Find users by name, email or registration number, newest first */
+    get: operations['searchUsers'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/moderation/users/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Read a user */
+    get: operations['getUser'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/moderation/users/{id}/suspend': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Suspend a member who is not a moderator */
+    post: operations['suspendUser'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/moderation/users/{id}/reinstate': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Reinstate a suspended member */
+    post: operations['reinstateUser'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/moderation/audit-log': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List moderation actions, newest first */
+    get: operations['listAuditEvents'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+  schemas: {
+    Id: string;
+    NullableId: string | null;
+    /** Format: date-time */
+    Timestamp: string;
+    /** Format: date-time */
+    NullableTimestamp: string | null;
+    Version: number;
+    /** @description True overrides possible_patient_identifier. Nothing overrides patient_identifier. */
+    IdentifiersReviewed: boolean;
+    /** @enum {string} */
+    Profession: 'doctor' | 'nurse' | 'pharmacist' | 'allied_health' | 'other';
+    /** @enum {string} */
+    Regulator: 'gmc' | 'nmc' | 'gphc' | 'hcpc' | 'other';
+    /** @enum {string} */
+    CareSetting: 'primary' | 'secondary' | 'both';
+    /** @enum {string} */
+    UserStatus: 'pending' | 'verified' | 'rejected' | 'suspended';
+    /** @enum {string} */
+    UserRole: 'member' | 'moderator';
+    /** @enum {string} */
+    DevicePlatform: 'ios' | 'android';
+    /** @enum {string} */
+    QueryState: 'open' | 'resolved';
+    /** @enum {string} */
+    HubItemType: 'research' | 'guideline' | 'clinical_study' | 'other';
+    /** @enum {string} */
+    TherapeuticArea:
+      | 'cardiology'
+      | 'dermatology'
+      | 'diabetes_endocrinology'
+      | 'emergency_care'
+      | 'ent'
+      | 'gastroenterology'
+      | 'haematology'
+      | 'infectious_diseases'
+      | 'mental_health'
+      | 'musculoskeletal'
+      | 'neurology'
+      | 'older_people'
+      | 'oncology'
+      | 'ophthalmology'
+      | 'paediatrics'
+      | 'palliative_care'
+      | 'renal_urology'
+      | 'respiratory'
+      | 'womens_health'
+      | 'other';
+    /** @enum {string} */
+    BookmarkTargetType: 'query' | 'databank' | 'hub';
+    /** @enum {string} */
+    ReportTargetType: 'query' | 'reply' | 'hub';
+    /** @enum {string} */
+    ReportReason:
+      'patient_details' | 'unsafe_advice' | 'outdated' | 'abusive' | 'advertising' | 'other';
+    /** @enum {string} */
+    NotificationKind: 'reply' | 'accepted' | 'verification' | 'report_outcome';
+    /** @enum {string} */
+    ApplicantWarning:
+      | 'unusual_number_format'
+      | 'profession_regulator_mismatch'
+      | 'duplicate_registration_number'
+      | 'previously_suspended';
+    /** @enum {string} */
+    IdentifierKind:
+      | 'nhs_number'
+      | 'date_of_birth'
+      | 'hospital_number'
+      | 'national_insurance_number'
+      | 'person_name'
+      | 'postcode'
+      | 'street_address'
+      | 'phone_number'
+      | 'email_address';
+    /** @enum {string} */
+    AuditAction:
+      | 'applicant_approved'
+      | 'applicant_rejected'
+      | 'user_suspended'
+      | 'user_reinstated'
+      | 'moderator_promoted'
+      | 'moderator_demoted'
+      | 'reports_dismissed'
+      | 'content_removed'
+      | 'content_erased'
+      | 'entry_hidden'
+      | 'entry_unhidden'
+      | 'entry_category_changed'
+      | 'category_created'
+      | 'category_updated'
+      | 'category_deleted';
+    /** @enum {string} */
+    ErrorCode:
+      | 'validation_failed'
+      | 'invalid_one_time_code'
+      | 'invalid_credentials'
+      | 'invalid_token'
+      | 'not_verified'
+      | 'forbidden'
+      | 'self_acceptance_forbidden'
+      | 'not_found'
+      | 'duplicate_email'
+      | 'duplicate_registration_number'
+      | 'duplicate_category_name'
+      | 'category_in_use'
+      | 'query_not_open'
+      | 'query_not_deletable'
+      | 'user_status_conflict'
+      | 'version_conflict'
+      | 'id_conflict'
+      | 'payload_too_large'
+      | 'patient_identifier'
+      | 'possible_patient_identifier'
+      | 'rate_limited'
+      | 'internal_error'
+      | 'database_unavailable'
+      | 'mail_not_configured'
+      | 'mail_unavailable';
+    PersonName: string;
+    /** @description Case-insensitive. */
+    Email: string;
+    /** @description Never trimmed. A common password is refused with the field rule commonPassword. */
+    Password: string;
+    CurrentPassword: string;
+    /** @description Spaces and hyphens are removed before validation. */
+    OneTimeCode: string;
+    /** @description Required when regulator is other, and ignored otherwise. */
+    RegulatorName: string | null;
+    /** @description Upper-cased, with spaces and hyphens removed, before validation. */
+    RegistrationNumber: string;
+    Specialty: string;
+    CategoryName: string;
+    SortOrder: number;
+    QueryTitle: string;
+    QueryBody: string;
+    ConditionCodes: string[];
+    ReplyBody: string;
+    HubItemTitle: string;
+    HubItemSummary: string;
+    HubItemUrl: string | null;
+    ReportNote: string;
+    ModerationReason: string;
+    SearchText: string;
+    RelatedSearchText: string;
+    Error: {
+      code: components['schemas']['ErrorCode'];
+      /** @description Technical English. Never quotes members' text or secrets. */
+      message: string;
+      fields?: components['schemas']['FieldError'][];
+    };
+    FieldError: {
+      name: string;
+      message: string;
+      /** @description The failed JSON Schema keyword, or a server rule such as commonPassword. */
+      rule?: string;
+      matchedText?: string;
+      identifierKind?: components['schemas']['IdentifierKind'];
+    };
+    User: {
+      id: components['schemas']['Id'];
+      name: string;
+      email: string;
+      emailConfirmed: boolean;
+      profession: components['schemas']['Profession'];
+      regulator: components['schemas']['Regulator'];
+      regulatorName: string | null;
+      registrationNumber: string;
+      careSetting: components['schemas']['CareSetting'];
+      specialty: string;
+      status: components['schemas']['UserStatus'];
+      role: components['schemas']['UserRole'];
+      rejectReason: string | null;
+      suspensionReason: string | null;
+      /** @description The name under which a moderator verified the user. */
+      verifiedName: string | null;
+      applicationVersion: components['schemas']['Version'];
+      pushEnabled: {
+        replies: boolean;
+        accepted: boolean;
+      };
+      disclaimerAcceptedAt: components['schemas']['Timestamp'];
+      appliedAt: components['schemas']['Timestamp'];
+      createdAt: components['schemas']['Timestamp'];
+    };
+    Session: {
+      token: string;
+      user: components['schemas']['User'];
+    };
+    /** @description Null for a former member. */
+    Author: {
+      id: components['schemas']['Id'];
+      name: string;
+      profession: components['schemas']['Profession'];
+      specialty: string;
+      isVerified: boolean;
+    } | null;
+    Category: {
+      id: components['schemas']['Id'];
+      name: string;
+      sortOrder: number;
+    };
+    Condition: {
+      code: string;
+      title: string;
+    };
+    Query: {
+      id: components['schemas']['Id'];
+      authorId: components['schemas']['NullableId'];
+      author: components['schemas']['Author'];
+      title: string;
+      body: string;
+      categoryId: components['schemas']['NullableId'];
+      categoryName: string | null;
+      conditionTags: components['schemas']['Condition'][];
+      careSetting: components['schemas']['CareSetting'];
+      state: components['schemas']['QueryState'];
+      replyCount: number;
+      acceptedReplyId: components['schemas']['NullableId'];
+      /** @description The last change to title or body. */
+      editedAt: components['schemas']['NullableTimestamp'];
+      createdAt: components['schemas']['Timestamp'];
+      updatedAt: components['schemas']['Timestamp'];
+    };
+    QueryDetail: components['schemas']['Query'] & {
+      isBookmarked: boolean;
+      isSubscribed: boolean;
+      /** @description False while the query is open, and when its Data Bank entry is withdrawn. */
+      isEntryAvailable: boolean;
+    };
+    /** @description Largest count first. */
+    EndorsementTally: {
+      profession: components['schemas']['Profession'];
+      count: number;
+    }[];
+    Reply: {
+      id: components['schemas']['Id'];
+      queryId: components['schemas']['Id'];
+      authorId: components['schemas']['NullableId'];
+      author: components['schemas']['Author'];
+      authorProfession: components['schemas']['Profession'];
+      body: string;
+      accepted: boolean;
+      /** @enum {string} */
+      state: 'visible';
+      version: components['schemas']['Version'];
+      endorsementCount: number;
+      endorsements: components['schemas']['EndorsementTally'];
+      isEndorsed: boolean;
+      isAuthorBlocked: boolean;
+      editedAt: components['schemas']['NullableTimestamp'];
+      createdAt: components['schemas']['Timestamp'];
+    };
+    OwnReply: components['schemas']['Reply'] & {
+      queryTitle: string;
+    };
+    DataBankEntry: {
+      id: components['schemas']['Id'];
+      queryId: components['schemas']['Id'];
+      replyId: components['schemas']['Id'];
+      title: string;
+      queryBody: string;
+      adviceBody: string;
+      queryAuthor: components['schemas']['Author'];
+      adviceAuthorId: components['schemas']['NullableId'];
+      adviceAuthor: components['schemas']['Author'];
+      adviceAuthorProfession: components['schemas']['Profession'];
+      categoryId: components['schemas']['NullableId'];
+      categoryName: string | null;
+      conditionTags: components['schemas']['Condition'][];
+      keywords: string[];
+      hidden: boolean;
+      endorsementCount: number;
+      endorsements: components['schemas']['EndorsementTally'];
+      isEndorsed: boolean;
+      isBookmarked: boolean;
+      acceptedAt: components['schemas']['Timestamp'];
+    };
+    /** @description Sorted, disjoint UTF-16 offsets. end is exclusive. */
+    TextRanges: {
+      start: number;
+      end: number;
+    }[];
+    DataBankResult: {
+      id: components['schemas']['Id'];
+      queryId: components['schemas']['Id'];
+      title: string;
+      /** @description A short passage of the advice, or of the query when only that holds a match. */
+      excerpt: string;
+      highlightRanges: {
+        title: components['schemas']['TextRanges'];
+        excerpt: components['schemas']['TextRanges'];
+      };
+      adviceAuthorProfession: components['schemas']['Profession'];
+      categoryId: components['schemas']['NullableId'];
+      categoryName: string | null;
+      acceptedAt: components['schemas']['Timestamp'];
+    };
+    HubItem: {
+      id: components['schemas']['Id'];
+      authorId: components['schemas']['NullableId'];
+      author: components['schemas']['Author'];
+      title: string;
+      type: components['schemas']['HubItemType'];
+      therapeuticArea: components['schemas']['TherapeuticArea'];
+      summary: string;
+      url: string | null;
+      /** @enum {string} */
+      state: 'visible';
+      editedAt: components['schemas']['NullableTimestamp'];
+      createdAt: components['schemas']['Timestamp'];
+    };
+    HubItemDetail: components['schemas']['HubItem'] & {
+      isBookmarked: boolean;
+    };
+    Bookmark: {
+      id: components['schemas']['Id'];
+      userId: components['schemas']['Id'];
+      targetType: components['schemas']['BookmarkTargetType'];
+      targetId: components['schemas']['Id'];
+      /** @description The same object as the detail route returns, or null when no longer available. */
+      target:
+        | components['schemas']['QueryDetail']
+        | components['schemas']['DataBankEntry']
+        | components['schemas']['HubItemDetail']
+        | null;
+      createdAt: components['schemas']['Timestamp'];
+    };
+    Notification: {
+      id: components['schemas']['Id'];
+      userId: components['schemas']['Id'];
+      kind: components['schemas']['NotificationKind'];
+      /** @enum {string|null} */
+      outcome:
+        | 'approved'
+        | 'rejected'
+        | 'reinstated'
+        | 'dismissed'
+        | 'removed'
+        | 'own_content_removed'
+        | null;
+      /** @enum {string} */
+      targetType: 'query' | 'reply' | 'databank' | 'hub' | 'user';
+      targetId: components['schemas']['Id'];
+      replyId: components['schemas']['NullableId'];
+      /** @description The headline, composed at read time. */
+      text: string;
+      /** @description What a tap opens (for a reply, its query), or null when no longer available. */
+      target: {
+        /** @enum {string} */
+        type: 'query' | 'databank' | 'hub' | 'user';
+        id: components['schemas']['Id'];
+        title: string | null;
+      } | null;
+      read: boolean;
+      createdAt: components['schemas']['Timestamp'];
+    };
+    Report: {
+      id: components['schemas']['Id'];
+      reporterId: components['schemas']['Id'];
+      targetType: components['schemas']['ReportTargetType'];
+      targetId: components['schemas']['Id'];
+      reason: components['schemas']['ReportReason'];
+      note: string | null;
+      /** @enum {string} */
+      state: 'open' | 'dismissed' | 'actioned';
+      createdAt: components['schemas']['Timestamp'];
+    };
+    /** @description One target with all its open reports. */
+    ReportedTarget: {
+      targetType: components['schemas']['ReportTargetType'];
+      targetId: components['schemas']['Id'];
+      /** @description The query, or the query of a reply. */
+      queryId: components['schemas']['NullableId'];
+      /**
+       * @description hidden is pending review; deleted is by its author.
+       * @enum {string}
+       */
+      visibility: 'visible' | 'hidden' | 'deleted';
+      /** @description For a reply, its query's title. Null when deleted. */
+      title: string | null;
+      /** @description The current text. Null when deleted. */
+      body: string | null;
+      url: string | null;
+      author: components['schemas']['Author'];
+      authorVerifiedName: string | null;
+      postedAt: components['schemas']['NullableTimestamp'];
+      firstReportedAt: components['schemas']['Timestamp'];
+      reportCount: number;
+      reports: {
+        id: components['schemas']['Id'];
+        reason: components['schemas']['ReportReason'];
+        note: string | null;
+        /** @description The text as reported. */
+        reportedText: string;
+        isTextChanged: boolean;
+        createdAt: components['schemas']['Timestamp'];
+      }[];
+    };
+    Applicant: components['schemas']['User'] & {
+      registerUrl: string | null;
+      warnings: components['schemas']['ApplicantWarning'][];
+    };
+    BlockedUser: {
+      id: components['schemas']['Id'];
+      name: string;
+      profession: components['schemas']['Profession'];
+      specialty: string;
+      isVerified: boolean;
+      blockedAt: components['schemas']['Timestamp'];
+    };
+    /** @description Stored with ids only. Names are joined at read time. */
+    AuditEvent: {
+      id: components['schemas']['Id'];
+      action: components['schemas']['AuditAction'];
+      /** @description Null for an operator command. */
+      moderatorId: components['schemas']['NullableId'];
+      /** @description Null for an operator command or a former member. */
+      moderatorName: string | null;
+      /** @enum {string} */
+      targetType: 'user' | 'query' | 'reply' | 'hub' | 'databank' | 'category';
+      targetId: components['schemas']['Id'];
+      /** @description The name of a user or category, or the title of content that is not removed. */
+      targetName: string | null;
+      reason: string | null;
+      createdAt: components['schemas']['Timestamp'];
+    };
+  };
+  responses: {
+    /** @description The request was refused or failed */
+    Error: {
+      headers: {
+        [name: string]: unknown;
+      };
+      content: {
+        'application/json': components['schemas']['Error'];
+      };
+    };
+  };
+  parameters: {
+    Id: components['schemas']['Id'];
+    /** @description nextCursor of the previous page. */
+    Cursor: string;
+    SearchText: components['schemas']['SearchText'];
+  };
+  requestBodies: never;
+  headers: never;
+  pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+  getHealth: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  registerUser: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          email: components['schemas']['Email'];
+          password: components['schemas']['Password'];
+          name: components['schemas']['PersonName'];
+          profession: components['schemas']['Profession'];
+          regulator: components['schemas']['Regulator'];
+          regulatorName?: components['schemas']['RegulatorName'];
+          registrationNumber: components['schemas']['RegistrationNumber'];
+          careSetting: components['schemas']['CareSetting'];
+          specialty: components['schemas']['Specialty'];
+          /** @enum {boolean} */
+          disclaimerAccepted: true;
+        };
+      };
+    };
+    responses: {
+      /** @description Created */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Session'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  signIn: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          email: components['schemas']['Email'];
+          password: components['schemas']['CurrentPassword'];
+        };
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Session'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  signOut: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  requestPasswordReset: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          email: components['schemas']['Email'];
+        };
+      };
+    };
+    responses: {
+      /** @description Accepted */
+      202: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  confirmPasswordReset: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          email: components['schemas']['Email'];
+          oneTimeCode: components['schemas']['OneTimeCode'];
+          password: components['schemas']['Password'];
+        };
+      };
+    };
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  getCurrentUser: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['User'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  deleteAccount: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  updateProfile: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          name?: components['schemas']['PersonName'];
+          specialty?: components['schemas']['Specialty'];
+          careSetting?: components['schemas']['CareSetting'];
+          pushEnabled?: {
+            replies?: boolean;
+            accepted?: boolean;
+          };
+        };
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['User'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  resubmitApplication: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          name: components['schemas']['PersonName'];
+          profession: components['schemas']['Profession'];
+          regulator: components['schemas']['Regulator'];
+          regulatorName?: components['schemas']['RegulatorName'];
+          registrationNumber: components['schemas']['RegistrationNumber'];
+          careSetting: components['schemas']['CareSetting'];
+          specialty: components['schemas']['Specialty'];
+        };
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['User'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  requestEmailConfirmation: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Accepted */
+      202: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  confirmEmail: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          oneTimeCode: components['schemas']['OneTimeCode'];
+        };
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['User'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  changeEmail: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          email: components['schemas']['Email'];
+          currentPassword: components['schemas']['CurrentPassword'];
+        };
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['User'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  changePassword: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          currentPassword: components['schemas']['CurrentPassword'];
+          password: components['schemas']['Password'];
+        };
+      };
+    };
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  exportAccount: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            exportedAt: components['schemas']['Timestamp'];
+            user: components['schemas']['User'];
+          } & {
+            [key: string]: Record<string, never>[];
+          };
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  registerDevice: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          token: string;
+          platform: components['schemas']['DevicePlatform'];
+        };
+      };
+    };
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  unregisterDevice: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  listCategories: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['Category'][];
+          };
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  createCategory: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          name: components['schemas']['CategoryName'];
+          sortOrder?: components['schemas']['SortOrder'];
+        };
+      };
+    };
+    responses: {
+      /** @description Created */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Category'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  deleteCategory: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  updateCategory: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          name?: components['schemas']['CategoryName'];
+          sortOrder?: components['schemas']['SortOrder'];
+        };
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Category'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  reorderCategories: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          categoryIds: components['schemas']['Id'][];
+        };
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['Category'][];
+          };
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  searchConditions: {
+    parameters: {
+      query?: {
+        q?: components['parameters']['SearchText'];
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['Condition'][];
+          };
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  listQueries: {
+    parameters: {
+      query?: {
+        category?: components['schemas']['Id'];
+        state?: components['schemas']['QueryState'];
+        authorId?: components['schemas']['Id'];
+        unanswered?: boolean;
+        /** @description nextCursor of the previous page. */
+        cursor?: components['parameters']['Cursor'];
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['Query'][];
+            nextCursor: string | null;
+          };
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  createQuery: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          id?: components['schemas']['Id'];
+          title: components['schemas']['QueryTitle'];
+          body: components['schemas']['QueryBody'];
+          categoryId?: components['schemas']['NullableId'];
+          careSetting: components['schemas']['CareSetting'];
+          conditionCodes?: components['schemas']['ConditionCodes'];
+          identifiersReviewed?: components['schemas']['IdentifiersReviewed'];
+        };
+      };
+    };
+    responses: {
+      /** @description Repeats an earlier request */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['QueryDetail'];
+        };
+      };
+      /** @description Created */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['QueryDetail'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  getQuery: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['QueryDetail'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  deleteQuery: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  updateQuery: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          title?: components['schemas']['QueryTitle'];
+          body?: components['schemas']['QueryBody'];
+          categoryId?: components['schemas']['NullableId'];
+          careSetting?: components['schemas']['CareSetting'];
+          conditionCodes?: components['schemas']['ConditionCodes'];
+          identifiersReviewed?: components['schemas']['IdentifiersReviewed'];
+        };
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['QueryDetail'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  acceptReply: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          replyId: components['schemas']['Id'];
+          replyVersion: components['schemas']['Version'];
+        };
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['QueryDetail'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  createSubscription: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  deleteSubscription: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  listReplies: {
+    parameters: {
+      query?: {
+        /** @description nextCursor of the previous page. */
+        cursor?: components['parameters']['Cursor'];
+      };
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['Reply'][];
+            nextCursor: string | null;
+          };
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  createReply: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          id?: components['schemas']['Id'];
+          body: components['schemas']['ReplyBody'];
+          identifiersReviewed?: components['schemas']['IdentifiersReviewed'];
+        };
+      };
+    };
+    responses: {
+      /** @description Repeats an earlier request */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Reply'];
+        };
+      };
+      /** @description Created */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Reply'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  deleteReply: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  updateReply: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          body: components['schemas']['ReplyBody'];
+          identifiersReviewed?: components['schemas']['IdentifiersReviewed'];
+        };
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Reply'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  createEndorsement: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  deleteEndorsement: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  listOwnReplies: {
+    parameters: {
+      query?: {
+        /** @description nextCursor of the previous page. */
+        cursor?: components['parameters']['Cursor'];
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['OwnReply'][];
+            nextCursor: string | null;
+          };
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  searchEntries: {
+    parameters: {
+      query?: {
+        q?: components['parameters']['SearchText'];
+        category?: components['schemas']['Id'];
+        page?: number;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['DataBankResult'][];
+            nextPage: number | null;
+            /** @description Respelled searches that have results, when this one has none. */
+            suggestions: string[];
+          };
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  findRelatedEntries: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          searchText: components['schemas']['RelatedSearchText'];
+          categoryId?: components['schemas']['NullableId'];
+        };
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['DataBankResult'][];
+          };
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  getEntry: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['DataBankEntry'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  updateEntry: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          categoryId?: components['schemas']['Id'];
+          hidden?: boolean;
+        };
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['DataBankEntry'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  listHiddenEntries: {
+    parameters: {
+      query?: {
+        /** @description nextCursor of the previous page. */
+        cursor?: components['parameters']['Cursor'];
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['DataBankEntry'][];
+            nextCursor: string | null;
+          };
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  listHubItems: {
+    parameters: {
+      query?: {
+        therapeuticArea?: components['schemas']['TherapeuticArea'];
+        type?: components['schemas']['HubItemType'];
+        authorId?: components['schemas']['Id'];
+        /** @description nextCursor of the previous page. */
+        cursor?: components['parameters']['Cursor'];
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['HubItem'][];
+            nextCursor: string | null;
+          };
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  createHubItem: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          id?: components['schemas']['Id'];
+          title: components['schemas']['HubItemTitle'];
+          type: components['schemas']['HubItemType'];
+          therapeuticArea: components['schemas']['TherapeuticArea'];
+          summary: components['schemas']['HubItemSummary'];
+          url?: components['schemas']['HubItemUrl'];
+          identifiersReviewed?: components['schemas']['IdentifiersReviewed'];
+        };
+      };
+    };
+    responses: {
+      /** @description Repeats an earlier request */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['HubItemDetail'];
+        };
+      };
+      /** @description Created */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['HubItemDetail'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  getHubItem: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['HubItemDetail'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  deleteHubItem: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  updateHubItem: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          title?: components['schemas']['HubItemTitle'];
+          type?: components['schemas']['HubItemType'];
+          therapeuticArea?: components['schemas']['TherapeuticArea'];
+          summary?: components['schemas']['HubItemSummary'];
+          url?: components['schemas']['HubItemUrl'];
+          identifiersReviewed?: components['schemas']['IdentifiersReviewed'];
+        };
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['HubItemDetail'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  listBookmarks: {
+    parameters: {
+      query?: {
+        targetType?: components['schemas']['BookmarkTargetType'];
+        /** @description nextCursor of the previous page. */
+        cursor?: components['parameters']['Cursor'];
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['Bookmark'][];
+            nextCursor: string | null;
+          };
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  createBookmark: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          targetType: components['schemas']['BookmarkTargetType'];
+          targetId: components['schemas']['Id'];
+        };
+      };
+    };
+    responses: {
+      /** @description Repeats an earlier request */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Bookmark'];
+        };
+      };
+      /** @description Created */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Bookmark'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  deleteBookmark: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        targetType: components['schemas']['BookmarkTargetType'];
+        targetId: components['schemas']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  listNotifications: {
+    parameters: {
+      query?: {
+        /** @description nextCursor of the previous page. */
+        cursor?: components['parameters']['Cursor'];
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['Notification'][];
+            nextCursor: string | null;
+            unreadCount: number;
+          };
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  markAllNotificationsRead: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  markNotificationRead: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  listBlockedUsers: {
+    parameters: {
+      query?: {
+        /** @description nextCursor of the previous page. */
+        cursor?: components['parameters']['Cursor'];
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['BlockedUser'][];
+            nextCursor: string | null;
+          };
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  blockUser: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        userId: components['schemas']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  unblockUser: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        userId: components['schemas']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  createReport: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          targetType: components['schemas']['ReportTargetType'];
+          targetId: components['schemas']['Id'];
+          reason: components['schemas']['ReportReason'];
+          note?: components['schemas']['ReportNote'];
+          identifiersReviewed?: components['schemas']['IdentifiersReviewed'];
+        };
+      };
+    };
+    responses: {
+      /** @description Repeats an earlier request */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Report'];
+        };
+      };
+      /** @description Created */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Report'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  listReportedTargets: {
+    parameters: {
+      query?: {
+        /** @description nextCursor of the previous page. */
+        cursor?: components['parameters']['Cursor'];
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['ReportedTarget'][];
+            nextCursor: string | null;
+          };
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  dismissReports: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        targetType: components['schemas']['ReportTargetType'];
+        targetId: components['schemas']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  removeReportedTarget: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        targetType: components['schemas']['ReportTargetType'];
+        targetId: components['schemas']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: {
+      content: {
+        'application/json': {
+          /** @description Also erases the text, its Data Bank copy and its keywords. */
+          eraseText?: boolean;
+        };
+      };
+    };
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  getModerationSummary: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            applicantCount: number;
+            reportedTargetCount: number;
+          };
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  listApplicants: {
+    parameters: {
+      query?: {
+        /** @description nextCursor of the previous page. */
+        cursor?: components['parameters']['Cursor'];
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['Applicant'][];
+            nextCursor: string | null;
+          };
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  approveApplicant: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          applicationVersion: components['schemas']['Version'];
+        };
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['User'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  rejectApplicant: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          applicationVersion: components['schemas']['Version'];
+          reason: components['schemas']['ModerationReason'];
+          identifiersReviewed?: components['schemas']['IdentifiersReviewed'];
+        };
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['User'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  searchUsers: {
+    parameters: {
+      query?: {
+        q?: components['parameters']['SearchText'];
+        /** @description nextCursor of the previous page. */
+        cursor?: components['parameters']['Cursor'];
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['User'][];
+            nextCursor: string | null;
+          };
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  getUser: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['User'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  suspendUser: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          reason: components['schemas']['ModerationReason'];
+          identifiersReviewed?: components['schemas']['IdentifiersReviewed'];
+        };
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['User'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  reinstateUser: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': {
+          reason: components['schemas']['ModerationReason'];
+          identifiersReviewed?: components['schemas']['IdentifiersReviewed'];
+        };
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['User'];
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+  listAuditEvents: {
+    parameters: {
+      query?: {
+        /** @description nextCursor of the previous page. */
+        cursor?: components['parameters']['Cursor'];
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['AuditEvent'][];
+            nextCursor: string | null;
+          };
+        };
+      };
+      default: components['responses']['Error'];
+    };
+  };
+}

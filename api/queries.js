@@ -1,0 +1,96 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { getDetailKey, useContentDetail } from './cache/details';
+import { evictTarget } from './cache/eviction';
+import { CACHE_KEYS } from './cache/keys';
+import {
+  createListOptions,
+  updateCachedData,
+  updateListItems,
+  usePaginatedList,
+} from './cache/lists';
+import { useWrite } from './cache/writes';
+import { apiClient, saveResource, toggleResource } from './client';
+
+/** @typedef {import('./generated/schema').components['schemas']['QueryDetail']} QueryDetail */
+
+export function getQueryKey(queryId) {
+  return getDetailKey({ targetType: 'query', targetId: queryId });
+}
+
+export function getRepliesKey(queryId) {
+  return [...CACHE_KEYS.replies, queryId];
+}
+
+/** @param {import('./generated/schema').operations['listQueries']['parameters']['query']} params */
+export function useQueryList(params) {
+  return usePaginatedList({
+    ...createListOptions({
+      queryKey: [...CACHE_KEYS.queryLists, params],
+      path: '/queries',
+      params,
+    }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<QueryDetail | null>} */
+export function useQueryDetail(queryId) {
+  return useContentDetail({
+    targetType: 'query',
+    targetId: queryId,
+    path: `/queries/${queryId}`,
+    listKey: CACHE_KEYS.queryLists,
+  });
+}
+
+export function useSaveQuery() {
+  return useWrite({
+    sendRequest: ({ conditionTags, ...fields }) =>
+      saveResource(
+        { createPath: '/queries' },
+        { ...fields, conditionCodes: conditionTags.map(({ code }) => code) },
+      ),
+    updateCache: (cacheClient, query) => cacheClient.setQueryData(getQueryKey(query.id), query),
+    staleKeys: [CACHE_KEYS.queryLists, CACHE_KEYS.categories, [...CACHE_KEYS.bookmarks, 'query']],
+  });
+}
+
+export function useDeleteQuery(queryId) {
+  return useWrite({
+    sendRequest: () => apiClient.delete(`/queries/${queryId}`),
+    updateCache: (cacheClient) =>
+      evictTarget(cacheClient, { targetType: 'query', targetId: queryId }),
+    staleKeys: [getQueryKey(queryId), getRepliesKey(queryId)],
+  });
+}
+
+export function useAcceptReply(queryId) {
+  return useWrite({
+    sendRequest: (reply) =>
+      apiClient.post(`/queries/${queryId}/accept`, {
+        replyId: reply.id,
+        replyVersion: reply.version,
+      }),
+    updateCache(cacheClient, query, reply) {
+      cacheClient.setQueryData(getQueryKey(queryId), query);
+      updateListItems(cacheClient, getRepliesKey(queryId), ({ id }) => id === reply.id, {
+        accepted: true,
+      });
+    },
+    staleKeys: [
+      getQueryKey(queryId),
+      getRepliesKey(queryId),
+      CACHE_KEYS.queryLists,
+      CACHE_KEYS.entryLists,
+    ],
+  });
+}
+
+export function useSetSubscription(queryId) {
+  return useWrite({
+    sendRequest: (isSubscribed) => toggleResource(`/queries/${queryId}/subscription`, isSubscribed),
+    updateCache: (cacheClient, _response, isSubscribed) =>
+      updateCachedData(cacheClient, getQueryKey(queryId), (query) => ({ ...query, isSubscribed })),
+    staleKeys: [getQueryKey(queryId)],
+  });
+}

@@ -1,0 +1,68 @@
+const HEARTBEAT_INTERVAL_MS = 25_000;
+const MIN_RECONNECT_DELAY_MS = 1_000;
+const MAX_RECONNECT_DELAY_MS = 30_000;
+
+// The jitter keeps phones from reconnecting together after a server restart.
+function getReconnectDelay(failureCount) {
+  const maxDelay = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
+  return (maxDelay * (1 + Math.random())) / 2;
+}
+
+/** Holds a WebSocket of JSON frames open, with a heartbeat and exponential backoff. */
+export function openSocket({ url, onOpen, onFrame, onClose }) {
+  let socket;
+  let heartbeatTimer;
+  let reconnectTimer;
+  let failureCount = 0;
+  let hasReceivedFrame = false;
+
+  function sendFrame(frame) {
+    if (socket.readyState === WebSocket.OPEN) {
+      socket.send(JSON.stringify(frame));
+    }
+  }
+
+  function closeSocket() {
+    clearInterval(heartbeatTimer);
+    clearTimeout(reconnectTimer);
+    socket.onopen = null;
+    socket.onmessage = null;
+    socket.onclose = null;
+    socket.close();
+  }
+
+  function scheduleReconnect() {
+    closeSocket();
+    reconnectTimer = setTimeout(connectSocket, getReconnectDelay(failureCount));
+    failureCount += 1;
+  }
+
+  // A connection that a network change broke stays open, but stops answering pings.
+  function checkHeartbeat() {
+    if (!hasReceivedFrame) {
+      scheduleReconnect();
+      return;
+    }
+    failureCount = 0;
+    hasReceivedFrame = false;
+    sendFrame({ type: 'ping' });
+  }
+
+  function connectSocket() {
+    hasReceivedFrame = false;
+    heartbeatTimer = setInterval(checkHeartbeat, HEARTBEAT_INTERVAL_MS);
+    socket = new WebSocket(url);
+    socket.onopen = onOpen;
+    socket.onmessage = ({ data }) => {
+      hasReceivedFrame = true;
+      onFrame(JSON.parse(data));
+    };
+    socket.onclose = ({ code }) => {
+      scheduleReconnect();
+      onClose(code);
+    };
+  }
+
+  connectSocket();
+  return { sendFrame, closeSocket };
+}

@@ -1,0 +1,77 @@
+import { getDetailKey } from './cache/details';
+import { CACHE_KEYS } from './cache/keys';
+import {
+  createListOptions,
+  removeListItems,
+  updateCachedData,
+  updateListItems,
+  updateListPages,
+  usePaginatedList,
+} from './cache/lists';
+import { useWrite } from './cache/writes';
+import { apiClient, saveResource, toggleResource } from './client';
+import { getQueryKey, getRepliesKey } from './queries';
+
+export function createReplyListOptions(queryId) {
+  return createListOptions({
+    queryKey: getRepliesKey(queryId),
+    path: `/queries/${queryId}/replies`,
+  });
+}
+
+export function useReplyList(queryId) {
+  return usePaginatedList(createReplyListOptions(queryId));
+}
+
+export function useOwnReplyList() {
+  return usePaginatedList(
+    createListOptions({ queryKey: CACHE_KEYS.ownReplies, path: '/me/replies' }),
+  );
+}
+
+/** @param {import('./generated/schema').components['schemas']['Reply']} reply */
+function cacheSavedReply(cacheClient, reply, { isEdit }) {
+  const repliesKey = getRepliesKey(reply.queryId);
+  if (isEdit) {
+    updateListItems(cacheClient, repliesKey, ({ id }) => id === reply.id, reply);
+    return;
+  }
+  // A new reply belongs on the last page. If that is not loaded, scrolling fetches it.
+  updateListPages(cacheClient, repliesKey, ({ items, nextCursor }) => ({
+    items: nextCursor ? items : [...items, reply],
+  }));
+}
+
+export function useSaveReply(queryId) {
+  return useWrite({
+    sendRequest: (fields) =>
+      saveResource({ createPath: `/queries/${queryId}/replies`, editPath: '/replies' }, fields),
+    updateCache: cacheSavedReply,
+    staleKeys: [getQueryKey(queryId), getRepliesKey(queryId), CACHE_KEYS.ownReplies],
+  });
+}
+
+export function useDeleteReply({ id: replyId, queryId }) {
+  return useWrite({
+    sendRequest: () => apiClient.delete(`/replies/${replyId}`),
+    updateCache: (cacheClient) =>
+      removeListItems(cacheClient, getRepliesKey(queryId), ({ id }) => id === replyId),
+    staleKeys: [getQueryKey(queryId), getRepliesKey(queryId), CACHE_KEYS.ownReplies],
+  });
+}
+
+export function useSetEndorsement({ replyId, queryId }) {
+  const entryKey = getDetailKey({ targetType: 'databank', targetId: queryId });
+  return useWrite({
+    sendRequest: (isEndorsed) => toggleResource(`/replies/${replyId}/endorsement`, isEndorsed),
+    updateCache(cacheClient, _response, isEndorsed) {
+      updateListItems(cacheClient, getRepliesKey(queryId), ({ id }) => id === replyId, {
+        isEndorsed,
+      });
+      updateCachedData(cacheClient, entryKey, (entry) =>
+        entry.replyId === replyId ? { ...entry, isEndorsed } : entry,
+      );
+    },
+    staleKeys: [getRepliesKey(queryId), entryKey],
+  });
+}

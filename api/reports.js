@@ -1,0 +1,17 @@
+import { CACHE_KEYS } from './cache/keys';
+import { useWrite } from './cache/writes';
+import { apiClient } from './client';
+
+export function useCreateReport({ targetType, targetId }) {
+  return useWrite({
+    sendRequest: (fields) => apiClient.post('/reports', { targetType, targetId, ...fields }),
+    // This report may be the third, which hides the target.
+    staleKeys: [
+      CACHE_KEYS.queryDetails,
+      CACHE_KEYS.replies,
+      CACHE_KEYS.entryDetails,
+      CACHE_KEYS.hubDetails,
+      CACHE_KEYS.moderation,
+    ],
+  });
+}

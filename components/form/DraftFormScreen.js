@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { MAX_BAR_FONT_SCALE } from '../../constants/theme';
+import { useOpenSheet } from '../../context/SheetContext';
+import { BackHeader, HeaderCaption } from '../layout/Header';
+import { DiscardSheet } from '../sheets/DiscardSheet';
+import { Notice } from '../ui/Notice';
+import { TextButton } from '../ui/TextButton';
+import { FormScreen } from './FormScreen';
+import { SubmitButton } from './SubmitButton';
+
+/** The form of a post. Leaving it keeps `draft`, the result of useDraftForm. */
+export function DraftFormScreen({ title, draft, submission, submitLabel, children }) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
+  const header = (
+    <BackHeader isModal title={title}>
+      {draft.hasDraft && <HeaderCaption>{t('forms.draftSaved')}</HeaderCaption>}
+    </BackHeader>
+  );
+  const footer = (
+    <>
+      {!isKeyboardVisible && (
+        <Notice
+          tone="info"
+          icon="lock-closed"
+          message={t('forms.identifiers.reminder')}
+          maxFontScale={MAX_BAR_FONT_SCALE}
+        />
+      )}
+      <SubmitButton submission={submission} label={submitLabel} />
+    </>
+  );
+
+  return (
+    <FormScreen form={draft.form} header={header} footer={footer}>
+      {children}
+      {draft.hasDraft && (
+        <TextButton
+          label={t('forms.discardDraft')}
+          icon="trash-outline"
+          color="textSecondary"
+          onPress={() => openSheet(<DiscardSheet onDiscard={draft.discardDraft} />)}
+        />
+      )}
+    </FormScreen>
+  );
+}

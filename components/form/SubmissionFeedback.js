@@ -1,0 +1,27 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useOpenSheet } from '../../context/SheetContext';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { AlreadyPostedSheet } from './AlreadyPostedSheet';
+import { IdentifierReviewSheet } from './IdentifierReviewSheet';
+
+const SHEET_BY_ERROR_CODE = {
+  possible_patient_identifier: IdentifierReviewSheet,
+  id_conflict: AlreadyPostedSheet,
+};
+
+/** Shows a submission's error: in a sheet when the user has a choice to make, otherwise inline. */
+export function SubmissionFeedback({ submission }) {
+  const openSheet = useOpenSheet();
+  const { error, submitForm, resubmitForm } = submission;
+  const ErrorSheet = SHEET_BY_ERROR_CODE[error?.code];
+
+  const openErrorSheet = useEffectEvent(() => {
+    if (ErrorSheet) {
+      openSheet(<ErrorSheet error={error} onResubmit={resubmitForm} />);
+    }
+  });
+
+  useEffect(() => openErrorSheet(), [error]);
+
+  return error && !ErrorSheet ? <ErrorNotice error={error} onRetry={submitForm} /> : null;
+}

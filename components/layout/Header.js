@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../constants/theme';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
+
+/** The bar at the top of a screen. `children` are its actions. */
+export function Header({ title, leading, isLarge, children }) {
+  return (
+    <View style={styles.header}>
+      {leading}
+      <Text
+        role="heading"
+        variant={isLarge ? 'display' : 'heading'}
+        color={isLarge ? 'primary' : 'text'}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={[styles.title, !leading && styles.inset]}
+      >
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+/** The header of a pushed screen. `isModal` shows a close button instead of a back button. */
+export function BackHeader({ isModal, ...props }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const backButton = (
+    <IconButton
+      icon={isModal ? 'close' : 'chevron-back'}
+      size={26}
+      color="primary"
+      label={isModal ? t('common.close') : t('common.back')}
+      onPress={navigation.goBack}
+    />
+  );
+  return <Header leading={backButton} {...props} />;
+}
+
+export function HeaderTextButton(props) {
+  return (
+    <View style={styles.inset}>
+      <TextButton maxFontScale={MAX_BAR_FONT_SCALE} {...props} />
+    </View>
+  );
+}
+
+export function HeaderCaption({ children }) {
+  return (
+    <Text
+      variant="caption"
+      color="textSecondary"
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      style={styles.inset}
+    >
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 54,
+    paddingHorizontal: SPACING.xs,
+  },
+  title: { flex: 1 },
+  inset: { paddingHorizontal: SPACING.md },
+});

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { MAX_BAR_FONT_SCALE } from '../../constants/theme';
+import { Notice } from './Notice';
+
+export function DisclaimerBanner() {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      isBanner
+      tone="warning"
+      icon="information-circle"
+      message={t('about.disclaimer.banner')}
+      maxFontScale={MAX_BAR_FONT_SCALE}
+    />
+  );
+}

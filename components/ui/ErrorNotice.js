@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { Notice } from './Notice';
+import { TextButton } from './TextButton';
+
+/** Explains a failed request, and offers Retry when repeating it can succeed. */
+export function ErrorNotice({ error, onRetry }) {
+  const { t } = useTranslation();
+  const message = getErrorMessage(error);
+  useAnnouncement(message);
+
+  return (
+    <Notice tone="danger" icon="alert-circle" message={message}>
+      {error.isRetryable && (
+        <TextButton
+          label={t('common.retry')}
+          icon="refresh"
+          color="danger"
+          alignSelf="flex-start"
+          onPress={onRetry}
+        />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,25 @@
+import { Row } from './Flex';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** `alignSelf` keeps the touch target as wide as the label inside a column. */
+export function TextButton({
+  label,
+  icon,
+  color = 'primary',
+  alignSelf = 'center',
+  maxFontScale,
+  ...props
+}) {
+  return (
+    <Touchable aria-label={label} style={{ alignSelf }} {...props}>
+      <Row>
+        {icon && <Icon name={icon} size={18} color={color} />}
+        <Text variant="label" color={color} maxFontSizeMultiplier={maxFontScale}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,17 @@
+import { createContext, use } from 'react';
+
+export const OpenSheetContext = createContext(null);
+export const CloseSheetContext = createContext(null);
+
+/**
+ * Returns `openSheet(element)`, which shows the element above the screen and any open sheet. The
+ * element keeps the props that it was opened with, and holds its own state.
+ */
+export function useOpenSheet() {
+  return use(OpenSheetContext);
+}
+
+/** Returns a function that closes the sheet in which it is called. */
+export function useCloseSheet() {
+  return use(CloseSheetContext);
+}

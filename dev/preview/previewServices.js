@@ -1,0 +1,33 @@
+import { PreviewWebView } from './PreviewWebView';
+
+const TOKEN_KEY = 'conferwell.preview-token';
+
+function downloadJsonFile({ fileName, content }) {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([content], { type: 'application/json' }));
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
+/** Stand-ins for the device services that a browser lacks. */
+export function createPreviewServices() {
+  return {
+    WebView: PreviewWebView,
+    tokenStorage: {
+      getToken: async () => localStorage.getItem(TOKEN_KEY),
+      setToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+      deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+    },
+    shareService: {
+      shareText: async (text) => window.alert(text),
+      shareJsonFile: async (file) => downloadJsonFile(file),
+      deleteSharedFiles() {},
+    },
+    deviceLock: {
+      isAvailable: async () => true,
+      authenticateOwner: async (promptMessage) => window.confirm(promptMessage),
+      async setPreviewHidden() {},
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { deleteDraft, getDraft, saveDraft, useHasDraft } from '../store/draftStore';
+import { useCurrentUserId } from '../store/sessionStore';
+
+/**
+ * Returns a form whose values are saved on the phone as they change. They include the `id` of the
+ * row that the form creates, so that a retry never duplicates it.
+ *
+ * @param {object} options
+ * @param {string} options.draftKey
+ * @param {object} options.initialValues The values without a draft. An edit includes its `id`.
+ * @param {string[]} options.textFieldNames A draft exists while any of these has text.
+ */
+export function useDraftForm({ draftKey, initialValues, textFieldNames }) {
+  const userId = useCurrentUserId();
+  const createBlankValues = () => ({ id: randomUUID(), ...initialValues });
+  const [defaultValues] = useState(() => ({
+    ...createBlankValues(),
+    ...getDraft(userId, draftKey),
+  }));
+  const form = useForm({ defaultValues });
+
+  const handleChange = useEffectEvent(({ values }) => {
+    if (textFieldNames.some((name) => values[name].trim() !== '')) {
+      saveDraft(userId, draftKey, { ...values });
+    } else {
+      deleteDraft(userId, draftKey);
+    }
+  });
+
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: (state) => handleChange(state) }),
+    [form],
+  );
+
+  function discardDraft() {
+    form.reset(createBlankValues());
+    deleteDraft(userId, draftKey);
+  }
+
+  return { form, discardDraft, hasDraft: useHasDraft(userId, draftKey) };
+}

@@ -1,0 +1,16 @@
+import { WebView } from 'react-native-webview';
+import { deviceLock } from './deviceLock';
+import { createNetworkMonitor } from './networkMonitor';
+import { shareService } from './shareService';
+import { tokenStorage } from './tokenStorage';
+
+/** The adapters that work in any build. Push and crash reports need credentials. */
+export function createDeviceServices(apiUrl) {
+  return {
+    deviceLock,
+    networkMonitor: createNetworkMonitor(apiUrl),
+    shareService,
+    tokenStorage,
+    WebView,
+  };
+}

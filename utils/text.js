@@ -1,0 +1,40 @@
+/** Counts as the server does: Unicode code points, after trimming. */
+export function countCharacters(text) {
+  return [...text.trim()].length;
+}
+
+export function getInitials(name) {
+  const initials = name
+    .trim()
+    .split(/\s+/)
+    .map(([firstCharacter]) => firstCharacter);
+  const firstAndLast = initials.length > 1 ? [initials[0], initials.at(-1)] : initials;
+  return firstAndLast.join('').toUpperCase();
+}
+
+/** Joins the parts of a metadata line, skipping absent ones. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the parts of an accessibility label, skipping absent ones. */
+export function joinLabel(...parts) {
+  return parts.filter(Boolean).join(', ');
+}
+
+/**
+ * Splits `text` into consecutive segments. A segment that one of `ranges` covers has that `range`.
+ *
+ * @param {{ start: number, end: number }[]} ranges Sorted and disjoint.
+ */
+export function splitByRanges(text, ranges) {
+  const segments = [];
+  let offset = 0;
+  for (const range of ranges) {
+    segments.push({ text: text.slice(offset, range.start) });
+    segments.push({ text: text.slice(range.start, range.end), range });
+    offset = range.end;
+  }
+  segments.push({ text: text.slice(offset) });
+  return segments.filter((segment) => segment.text !== '');
+}
