@@ -18,7 +18,7 @@ function disableCaching(_request, response, next) {
 }
 
 function createApiRouter(dependencies) {
-  const router = express.Router();
+  const router = express.Router({ caseSensitive: true });
   const handlers = createRoutes(dependencies);
   const parseJson = express.json({ limit: MAX_BODY_BYTES });
   const validator = createValidator(dependencies);
