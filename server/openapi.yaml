@@ -478,7 +478,8 @@ paths:
               properties:
                 categoryIds:
                   type: array
-                  items: { $ref: '#/components/schemas/Id' }
+                  # Without type, uniqueItems compares recursively and overflows the stack on nested arrays.
+                  items: { $ref: '#/components/schemas/Id', type: string }
                   maxItems: 500
                   uniqueItems: true
       responses:
