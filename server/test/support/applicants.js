@@ -1,3 +1,4 @@
+import { listAllItems } from './lists.js';
 import { requestAs } from './server.js';
 import { createModerator } from './users.js';
 
@@ -9,14 +10,10 @@ export async function requestApproval({ applicant, moderator }) {
     .send({ applicationVersion: applicant.applicationVersion });
 }
 
-export async function requestRejection({ applicant, moderator, ...overrides }) {
+export async function requestRejection({ applicant, moderator, reason = REJECT_REASON }) {
   return requestAs(moderator ?? (await createModerator()))
     .post(`/moderation/applicants/${applicant.id}/reject`)
-    .send({
-      applicationVersion: applicant.applicationVersion,
-      reason: REJECT_REASON,
-      ...overrides,
-    });
+    .send({ applicationVersion: applicant.applicationVersion, reason });
 }
 
 export function requestResubmission(applicant, overrides) {
@@ -34,20 +31,8 @@ export function requestResubmission(applicant, overrides) {
     });
 }
 
-/** Reads every page of the moderators' queue. */
 export async function listAllApplicants() {
-  const moderator = await createModerator();
-  const applicants = [];
-  let cursor;
-  do {
-    const response = await requestAs(moderator)
-      .get('/moderation/applicants')
-      .query({ cursor })
-      .expect(200);
-    applicants.push(...response.body.items);
-    cursor = response.body.nextCursor;
-  } while (cursor);
-  return applicants;
+  return listAllItems(await createModerator(), '/moderation/applicants');
 }
 
 export async function findApplicant(user) {

@@ -1,6 +1,6 @@
 import pino from 'pino';
 import supertest from 'supertest';
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { createScratchDatabase, dropDatabase } from '../../dev/databases.js';
 import { loadConfig } from '../../src/config.js';
 import { startServer } from '../../src/server.js';
@@ -41,6 +41,13 @@ export function setUpTestServer(options) {
     await testServer.stopServer();
     await dropDatabase(testServer.databaseUrl);
   });
+}
+
+/** Starts another instance on the test file's database, until the test ends. */
+export async function startSecondInstance(options) {
+  const server = await startTestServer({ databaseUrl: testServer.databaseUrl, ...options });
+  onTestFinished(() => server.stopServer());
+  return server;
 }
 
 export function requestAnonymously(server = testServer) {

@@ -4,14 +4,13 @@ import { WebSocket } from 'ws';
 import { waitUntil } from './polling.js';
 import { testServer } from './server.js';
 
-/** Opens /ws until the test ends. Resolves after the first frame, which is unread.count. */
-export async function openSocket(user, server = testServer, socketOptions = {}) {
+/** Connects to /ws until the test ends, and records the frames that arrive. */
+export function createSocketClient(user, server = testServer, socketOptions = {}) {
   const socket = new WebSocket(`${server.url}/ws?token=${user.token}`, socketOptions);
   const frames = [];
   socket.on('message', (buffer) => frames.push(JSON.parse(buffer)));
   const closeCode = new Promise((resolve) => socket.once('close', resolve));
   onTestFinished(() => socket.terminate());
-  await once(socket, 'message');
 
   function listFrameData(type) {
     return frames.filter((frame) => frame.type === type).map(({ data }) => data);
@@ -35,4 +34,11 @@ export async function openSocket(user, server = testServer, socketOptions = {}) 
   }
 
   return { socket, frames, closeCode, listFrameData, waitForFrames, pingServer, watchQueries };
+}
+
+/** Resolves after the first frame, which shows that the server has registered the socket. */
+export async function openSocket(user, server, socketOptions) {
+  const client = createSocketClient(user, server, socketOptions);
+  await once(client.socket, 'message');
+  return client;
 }

@@ -1,0 +1,51 @@
+import { once } from 'node:events';
+import { createConnection, createServer } from 'node:net';
+import { onTestFinished } from 'vitest';
+
+/** Starts a loopback TCP proxy to the database, through which a test injects network faults. */
+export async function startDatabaseProxy(databaseUrl) {
+  const { hostname, port } = new URL(databaseUrl);
+  const sockets = new Set();
+  let isRefusing = false;
+
+  function forwardData(source, destination) {
+    sockets.add(source);
+    source.pipe(destination);
+    source.on('error', () => destination.destroy());
+    source.on('close', () => sockets.delete(source));
+  }
+
+  const server = createServer({ noDelay: true }, (clientSocket) => {
+    if (isRefusing) {
+      clientSocket.destroy();
+      return;
+    }
+    const databaseSocket = createConnection({ host: hostname, port: port || 5432, noDelay: true });
+    forwardData(clientSocket, databaseSocket);
+    forwardData(databaseSocket, clientSocket);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const proxyUrl = new URL(databaseUrl);
+  proxyUrl.host = `127.0.0.1:${server.address().port}`;
+
+  /** Closes the open connections, and refuses new ones until acceptConnections. */
+  function cutConnections() {
+    isRefusing = true;
+    sockets.forEach((socket) => socket.destroy());
+  }
+
+  function acceptConnections() {
+    isRefusing = false;
+  }
+
+  /** Stops forwarding on the open connections without closing them, as a failover can. */
+  function stallConnections() {
+    sockets.forEach((socket) => socket.unpipe());
+  }
+
+  onTestFinished(() => {
+    cutConnections();
+    server.close();
+  });
+  return { databaseUrl: proxyUrl.href, cutConnections, acceptConnections, stallConnections };
+}

@@ -1,0 +1,24 @@
+import { onTestFinished } from 'vitest';
+import { executeStatement, raw, selectValue, sql } from '../../src/db/statements.js';
+import { waitUntil } from './polling.js';
+import { testServer } from './server.js';
+
+/** Locks a row, which pauses a request at the statement that needs it. */
+export async function lockRow(tableName, id) {
+  const client = await testServer.pool.connect();
+  onTestFinished(() => client.release(true));
+  await client.query('BEGIN; SET LOCAL idle_in_transaction_session_timeout = 0');
+  await executeStatement(client, sql`SELECT FROM ${raw(tableName)} WHERE id = ${id} FOR UPDATE`);
+
+  function waitForBlockedStatement() {
+    return waitUntil(() =>
+      selectValue(
+        client,
+        sql`SELECT count(*) FROM pg_locks
+            WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))`,
+      ),
+    );
+  }
+
+  return { waitForBlockedStatement, releaseLock: () => client.query('ROLLBACK') };
+}
