@@ -1,0 +1,94 @@
+import { describe, expect, it } from 'vitest';
+import { requestRegistration } from '../support/auth.js';
+import { countParallelStatuses } from '../support/concurrency.js';
+import { expectError, expectFieldError } from '../support/errors.js';
+import { getResource } from '../support/lists.js';
+import { setUpTestServer } from '../support/server.js';
+import { listTablesContaining } from '../support/stored-text.js';
+import { createUser, TEST_PASSWORD } from '../support/users.js';
+
+setUpTestServer();
+
+describe('POST /auth/register', () => {
+  it('signs the applicant in as a pending member with an unconfirmed email', async () => {
+    const { body: session } = await requestRegistration().expect(201);
+
+    const user = await getResource(session, '/me');
+
+    expect(user).toMatchObject({ status: 'pending', role: 'member', emailConfirmed: false });
+  });
+
+  it.each([
+    ['email', ' Priya.Shah@NHS.example ', 'priya.shah@nhs.example'],
+    ['registrationNumber', '01-12345', '0112345'],
+    ['registrationNumber', '12a 3456e', '12A3456E'],
+    ['name', '  Siân O’Neill ', 'Siân O’Neill'],
+  ])('stores the %s "%s" as "%s"', async (name, typedValue, expectedValue) => {
+    const response = await requestRegistration({ [name]: typedValue });
+
+    expect(response.body.user[name]).toBe(expectedValue);
+  });
+
+  it.each([
+    ['disclaimerAccepted', false],
+    ['name', '   '],
+    ['email', 'priya.shah@nhs'],
+    ['password', 'seven77'],
+    ['password', 'x'.repeat(129)],
+    ['registrationNumber', '1-2-3'],
+    ['registrationNumber', '1234567890123'],
+    ['profession', 'surgeon'],
+    ['status', 'verified'],
+  ])('refuses an invalid %s (case %#)', async (name, value) => {
+    expectFieldError(await requestRegistration({ [name]: value }), name);
+  });
+
+  it('requires regulatorName when regulator is other', async () => {
+    expectFieldError(await requestRegistration({ regulator: 'other' }), 'regulatorName');
+  });
+
+  it('ignores regulatorName for a listed regulator', async () => {
+    const response = await requestRegistration({ regulator: 'gmc', regulatorName: 'GDC' });
+
+    expect(response.body.user.regulatorName).toBeNull();
+  });
+
+  it('returns duplicate_email for an existing email in another case', async () => {
+    const { email } = await createUser();
+
+    expectError(await requestRegistration({ email: email.toUpperCase() }), 409, 'duplicate_email');
+  });
+
+  it('creates one account from concurrent registrations of one email', async () => {
+    const statusCounts = await countParallelStatuses(4, () =>
+      requestRegistration({ email: 'concurrent@example.org' }),
+    );
+
+    expect(statusCounts).toEqual({ 201: 1, 409: 3 });
+  });
+
+  it.each(['password', 'Password123', 'QWERTYUIOP', '12345678'])(
+    'refuses the common password %s',
+    async (password) => {
+      const response = await requestRegistration({ password });
+
+      expect(response.body.fields).toMatchObject([{ name: 'password', rule: 'commonPassword' }]);
+    },
+  );
+
+  it.each(['wardkeys', '40917365', 'my password is long'])(
+    'applies no composition rule to the password "%s"',
+    async (password) => {
+      const response = await requestRegistration({ password });
+
+      expect(response.status).toBe(201);
+    },
+  );
+
+  it('stores neither the password nor the token in plain text', async () => {
+    const { body: session } = await requestRegistration().expect(201);
+
+    expect(await listTablesContaining(TEST_PASSWORD)).toEqual([]);
+    expect(await listTablesContaining(session.token)).toEqual([]);
+  });
+});
