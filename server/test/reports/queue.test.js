@@ -1,0 +1,133 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { createRows, getResource, listAllItems } from '../support/lists.js';
+import { createResolvedQuery } from '../support/queries.js';
+import {
+  createReportTarget,
+  findReportedTarget,
+  hideTarget,
+  removeTarget,
+  REPORT_TARGET_TYPES,
+  reportTarget,
+  requestTextEdit,
+} from '../support/reports.js';
+import { requestAs, setUpTestServer, testServer } from '../support/server.js';
+import { createModerator, createUser } from '../support/users.js';
+
+setUpTestServer();
+
+let moderator;
+
+beforeEach(async () => {
+  await testServer.pool.query('DELETE FROM reports');
+  moderator = await createModerator();
+});
+
+describe.each(REPORT_TARGET_TYPES)('the queue item for targetType %s', (targetType) => {
+  let target;
+  let originalText;
+
+  beforeEach(async () => {
+    target = await createReportTarget(targetType);
+    originalText = target.content[target.textField];
+    await reportTarget(target, { note: 'The dose is too high.' });
+  });
+
+  it("holds the full text, the author and all the target's open reports", async () => {
+    await reportTarget(target, { reason: 'outdated', note: ' ' });
+
+    expect(await listAllItems(moderator, '/moderation/reports')).toMatchObject([
+      {
+        body: originalText,
+        author: { id: target.author.id },
+        authorVerifiedName: target.author.verifiedName,
+        reportCount: 2,
+        reports: [
+          { reason: 'unsafe_advice', note: 'The dose is too high.', isTextChanged: false },
+          { reason: 'outdated', note: null, isTextChanged: false },
+        ],
+      },
+    ]);
+  });
+
+  it('shows the text of a hidden target', async () => {
+    await createRows(2, () => reportTarget(target));
+
+    expect(await findReportedTarget(target)).toMatchObject({
+      visibility: 'hidden',
+      body: originalText,
+    });
+  });
+
+  it('keeps the text as reported after its author edits it', async () => {
+    const editedText = 'This text replaces the text that was reported.';
+
+    await requestTextEdit(target, editedText);
+
+    expect(await findReportedTarget(target)).toMatchObject({
+      body: editedText,
+      reports: [{ reportedText: expect.stringContaining(originalText), isTextChanged: true }],
+    });
+  });
+});
+
+describe('GET /moderation/reports', () => {
+  it.each(['reply', 'hub'])('keeps a %s target that its author deleted', async (targetType) => {
+    const target = await createReportTarget(targetType);
+    await reportTarget(target);
+
+    await requestAs(target.author).delete(target.path);
+
+    expect(await findReportedTarget(target)).toMatchObject({
+      visibility: 'deleted',
+      body: null,
+      author: { id: target.author.id },
+      reports: [{ reportedText: expect.stringContaining(target.content[target.textField]) }],
+    });
+  });
+
+  it("gives a reply its query's id and title", async () => {
+    const { query, reply } = await createResolvedQuery();
+    const target = { targetType: 'reply', targetId: reply.id };
+
+    await reportTarget(target);
+
+    expect(await findReportedTarget(target)).toMatchObject({
+      queryId: query.id,
+      title: query.title,
+    });
+  });
+
+  it('keeps a report whose reporter and author deleted their accounts', async () => {
+    const target = await createReportTarget('hub');
+    const reporter = await reportTarget(target);
+
+    await requestAs(reporter).delete('/me').expect(204);
+    await requestAs(target.author).delete('/me').expect(204);
+
+    expect(await findReportedTarget(target)).toMatchObject({ author: null, reportCount: 1 });
+  });
+
+  it('lists targets by their oldest open report across pages', async () => {
+    const targets = await createRows(21, () => createReportTarget('hub'));
+    for (const target of [...targets, targets[0]]) {
+      await reportTarget(target);
+    }
+
+    const items = await listAllItems(moderator, '/moderation/reports');
+
+    expect(items).toMatchObject(targets.map(({ targetId }) => ({ targetId })));
+  });
+});
+
+describe('GET /moderation/summary', () => {
+  it('counts pending applicants and targets with open reports', async () => {
+    await createRows(2, createUser);
+    await createUser({ status: 'rejected' });
+    await hideTarget(await createReportTarget('query'));
+    await removeTarget(await createReportTarget('hub'));
+
+    const summary = await getResource(moderator, '/moderation/summary');
+
+    expect(summary).toEqual({ applicantCount: 2, reportedTargetCount: 1 });
+  });
+});
