@@ -1,0 +1,54 @@
+import { describe, expect, it } from 'vitest';
+import { executeStatement, selectValue, sql } from '../../src/db/statements.js';
+import { issueOneTimeCode } from '../../src/modules/one-time-codes/one-time-codes.service.js';
+import { findSessionId, setSessionIdleDays } from '../support/access-changes.js';
+import { listJobs, runJob, waitForEmptyJobQueue } from '../support/jobs.js';
+import { createAnsweredQuery, createUserWithDevice } from '../support/notifications.js';
+import { setUpTestServer, testServer } from '../support/server.js';
+import { createVerifiedUser } from '../support/users.js';
+
+setUpTestServer();
+
+describe('delete_expired_rows', () => {
+  it('deletes only sessions unused for 30 days', async () => {
+    const [expiredUser, activeUser] = [await createVerifiedUser(), await createVerifiedUser()];
+    await setSessionIdleDays(expiredUser, 31);
+    await setSessionIdleDays(activeUser, 29);
+
+    await runJob('delete_expired_rows');
+
+    expect(await findSessionId(expiredUser)).toBeUndefined();
+    expect(await findSessionId(activeUser)).toBeDefined();
+  });
+
+  it('deletes expired one-time codes', async () => {
+    const { pool } = testServer;
+    const { id, email } = await createVerifiedUser();
+    await issueOneTimeCode(pool, { userId: id, email, purpose: 'password_reset' });
+    await executeStatement(pool, sql`UPDATE one_time_codes SET expires_at = 'epoch'`);
+
+    await runJob('delete_expired_rows');
+
+    expect(await selectValue(pool, sql`SELECT count(*) FROM one_time_codes`)).toBe(0);
+  });
+
+  it('deletes jobs that have no attempts left', async () => {
+    await executeStatement(
+      testServer.pool,
+      sql`SELECT graphile_worker.permanently_fail_jobs(ARRAY[job.id])
+          FROM graphile_worker.add_job('send_push') job`,
+    );
+
+    await runJob('delete_expired_rows');
+
+    expect(await listJobs()).toEqual([]);
+  });
+});
+
+describe('send_push', () => {
+  it('leaves no job in the queue when there is no push sender', async () => {
+    await createAnsweredQuery(await createUserWithDevice());
+
+    await expect(waitForEmptyJobQueue()).resolves.toBe(true);
+  });
+});

@@ -1,0 +1,64 @@
+import { describe, expect, it } from 'vitest';
+import { requestApproval, requestRejection } from '../support/applicants.js';
+import {
+  createAnsweredQuery,
+  createUserWithDevice,
+  listNotifications,
+  registerDevice,
+} from '../support/notifications.js';
+import { setUpPushServer } from '../support/push.js';
+import { createResolvedQuery } from '../support/queries.js';
+import { createReportTarget, removeTarget } from '../support/reports.js';
+import { createUser } from '../support/users.js';
+
+const { listSentPushes } = setUpPushServer();
+
+describe('the content of a push', () => {
+  it('has no name or clinical text for a reply', async () => {
+    const author = await createUserWithDevice();
+
+    const { query } = await createAnsweredQuery(author);
+
+    const { items } = await listNotifications(author);
+    expect(await listSentPushes()).toEqual([
+      {
+        token: author.deviceToken,
+        platform: 'ios',
+        title: 'Conferwell',
+        message: 'A member replied to your query',
+        data: { notificationId: items[0].id, targetType: 'query', targetId: query.id },
+      },
+    ]);
+  });
+
+  it('targets the Data Bank entry for accepted advice', async () => {
+    const { query } = await createResolvedQuery({ adviser: await createUserWithDevice() });
+
+    expect(await listSentPushes()).toMatchObject([
+      { message: 'Your advice was accepted', data: { targetType: 'databank', targetId: query.id } },
+    ]);
+  });
+
+  it.each([
+    ['You’re verified', requestApproval],
+    ['Your application wasn’t approved', requestRejection],
+  ])('tells an applicant "%s"', async (message, requestDecision) => {
+    const applicant = await createUser();
+    await registerDevice(applicant);
+
+    await requestDecision({ applicant });
+
+    expect(await listSentPushes()).toMatchObject([{ message }]);
+  });
+
+  it('targets the user when there is nothing to open', async () => {
+    const target = await createReportTarget('reply');
+    await registerDevice(target.author);
+
+    await removeTarget(target);
+
+    expect(await listSentPushes()).toMatchObject([
+      { data: { targetType: 'user', targetId: target.author.id } },
+    ]);
+  });
+});
