@@ -1,0 +1,94 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+import { expectError } from '../support/errors.js';
+import { API_OPERATIONS, listOperationCases, requestOperation } from '../support/operations.js';
+import { requestAnonymously, requestAs, setUpTestServer } from '../support/server.js';
+import { createUser, createVerifiedUser } from '../support/users.js';
+
+// These lists repeat openapi.yaml on purpose: opening a route to more callers takes two edits.
+const PUBLIC_ROUTES = [
+  'GET /health',
+  'POST /auth/register',
+  'POST /auth/login',
+  'POST /auth/password-reset',
+  'POST /auth/password-reset/confirm',
+];
+const SIGNED_IN_ROUTES = [
+  'POST /auth/logout',
+  'GET /me',
+  'DELETE /me',
+  'PUT /me/application',
+  'POST /me/email-confirmation',
+  'POST /me/email-confirmation/confirm',
+  'PUT /me/email',
+  'POST /devices',
+  'DELETE /devices',
+];
+const OTHER_MODERATOR_ROUTES = [
+  'POST /categories',
+  'PATCH /categories/{id}',
+  'DELETE /categories/{id}',
+  'PATCH /databank/{id}',
+];
+
+setUpTestServer();
+
+function getRoutes(isIncluded) {
+  return new Set(API_OPERATIONS.filter(isIncluded).map(({ route }) => route));
+}
+
+function listCasesWithAccess(...accessLevels) {
+  return listOperationCases(({ access }) => accessLevels.includes(access));
+}
+
+describe('openapi.yaml', () => {
+  it.each([
+    ['public', PUBLIC_ROUTES],
+    ['signed_in', SIGNED_IN_ROUTES],
+  ])('gives %s access to the listed routes only', (accessLevel, expectedRoutes) => {
+    expect(getRoutes(({ access }) => access === accessLevel)).toEqual(new Set(expectedRoutes));
+  });
+
+  it('restricts /moderation/* and the listed routes to moderators', () => {
+    const moderationRoutes = getRoutes(({ path }) => path.startsWith('/moderation/'));
+
+    expect(getRoutes(({ access }) => access === 'moderator')).toEqual(
+      new Set([...moderationRoutes, ...OTHER_MODERATOR_ROUTES]),
+    );
+  });
+});
+
+describe.each([
+  ['an anonymous caller', () => requestAnonymously()],
+  ['a caller with an unknown token', () => requestAs({ token: 'unknown' })],
+])('%s', (_description, createAgent) => {
+  it.each(listCasesWithAccess('signed_in', 'verified', 'moderator'))(
+    'gets invalid_token from %s',
+    async (_route, operation) => {
+      expectError(await requestOperation(createAgent(), operation), 401, 'invalid_token');
+    },
+  );
+});
+
+describe.each(['pending', 'rejected', 'suspended'])('a %s user', (status) => {
+  let user;
+
+  beforeAll(async () => {
+    // With this role, only the status can be the reason for a refusal.
+    user = await createUser({ status, role: 'moderator' });
+  });
+
+  it.each(listCasesWithAccess('verified', 'moderator'))(
+    'gets not_verified from %s',
+    async (_route, operation) => {
+      expectError(await requestOperation(requestAs(user), operation), 403, 'not_verified');
+    },
+  );
+});
+
+describe('a verified member', () => {
+  it.each(listCasesWithAccess('moderator'))('gets forbidden from %s', async (_route, operation) => {
+    const member = await createVerifiedUser();
+
+    expectError(await requestOperation(requestAs(member), operation), 403, 'forbidden');
+  });
+});

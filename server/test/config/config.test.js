@@ -1,0 +1,54 @@
+import { describe, expect, it } from 'vitest';
+import { loadConfig } from '../../src/config.js';
+
+const DATABASE_URL = 'postgres://db.example.org/conferwell';
+
+describe('loadConfig', () => {
+  it('needs only DATABASE_URL', () => {
+    expect(loadConfig({ DATABASE_URL })).toMatchObject({
+      port: 3000,
+      trustProxy: false,
+      writeRateLimitPerMinute: 60,
+      authRateLimitPerMinute: 120,
+      smtpUrl: undefined,
+    });
+  });
+
+  it('treats an empty variable as unset', () => {
+    expect(loadConfig({ DATABASE_URL, PORT: '', SMTP_URL: '' })).toEqual(
+      loadConfig({ DATABASE_URL }),
+    );
+  });
+
+  it.each([
+    ['DATABASE_URL', ''],
+    ['DATABASE_URL', 'mysql://db.example.org/conferwell'],
+    ['PORT', '65536'],
+    ['LOG_LEVEL', 'verbose'],
+    ['TRUST_PROXY', 'yes'],
+    ['WRITE_RATE_LIMIT_PER_MINUTE', '0'],
+    ['AUTH_RATE_LIMIT_PER_MINUTE', '1.5'],
+    ['PUSH_GATEWAY_URL', 'push.example.org'],
+    ['SMTP_URL', 'https://mail.example.org'],
+  ])('names %s when it is "%s"', (name, value) => {
+    expect(() => loadConfig({ DATABASE_URL, [name]: value })).toThrow(name);
+  });
+
+  it('requires MAIL_FROM when SMTP_URL is set', () => {
+    const environment = { DATABASE_URL, SMTP_URL: 'smtps://mail.example.org' };
+
+    expect(() => loadConfig(environment)).toThrow('MAIL_FROM is required');
+  });
+
+  it('names every invalid variable in one message', () => {
+    expect(() => loadConfig({ PORT: 'eighty' })).toThrow(/DATABASE_URL.*PORT/);
+  });
+
+  it('omits the password in an invalid URL from the message', () => {
+    const environment = { DATABASE_URL: 'mysql://admin:secret-value@db.example.org' };
+
+    expect(() => loadConfig(environment)).toThrow(
+      expect.objectContaining({ message: expect.not.stringContaining('secret-value') }),
+    );
+  });
+});

@@ -1,0 +1,79 @@
+import { describe, expect, it } from 'vitest';
+import { startDatabaseProxy } from '../support/database-proxy.js';
+import { createAnsweredQuery } from '../support/notifications.js';
+import { waitUntil } from '../support/polling.js';
+import { createQuery } from '../support/queries.js';
+import { lockRow } from '../support/row-locks.js';
+import { startServerProcess } from '../support/server-process.js';
+import { requestAs, setUpTestServer, testServer } from '../support/server.js';
+import { openSocket } from '../support/sockets.js';
+import { createVerifiedUser } from '../support/users.js';
+
+const TEST_TIMEOUT_MS = 90_000;
+
+setUpTestServer();
+
+async function startProxiedServer() {
+  const proxy = await startDatabaseProxy(testServer.databaseUrl);
+  const server = await startServerProcess({ DATABASE_URL: proxy.databaseUrl });
+  return { proxy, server, user: await createVerifiedUser() };
+}
+
+async function isListingQueries(user, server) {
+  const response = await requestAs(user, server).get('/queries');
+  return response.ok;
+}
+
+describe('when database connections are cut', { timeout: TEST_TIMEOUT_MS }, () => {
+  it('returns 503 until the database is back', async () => {
+    const { proxy, server, user } = await startProxiedServer();
+
+    proxy.cutConnections();
+    const response = await requestAs(user, server).get('/queries');
+    proxy.acceptConnections();
+
+    expect(response).toMatchObject({ status: 503, body: { code: 'database_unavailable' } });
+    expect(await waitUntil(() => isListingQueries(user, server))).toBe(true);
+  });
+
+  it('returns 503 for a transaction in progress', async () => {
+    const { proxy, server, user } = await startProxiedServer();
+    const query = await createQuery({ author: user });
+    const queryLock = await lockRow('queries', query.id);
+
+    const [response] = await Promise.all([
+      requestAs(user, server).delete(`/queries/${query.id}`),
+      queryLock.waitForBlockedStatement().then(proxy.cutConnections),
+    ]);
+
+    expect(response).toMatchObject({ status: 503, body: { code: 'database_unavailable' } });
+  });
+
+  it('refuses a new socket with 503', async () => {
+    const { proxy, server, user } = await startProxiedServer();
+
+    proxy.cutConnections();
+
+    await expect(openSocket(user, server)).rejects.toThrow('Unexpected server response: 503');
+  });
+});
+
+describe('after a database outage', { timeout: TEST_TIMEOUT_MS }, () => {
+  it.each(['cutConnections', 'stallConnections'])(
+    'closes sockets with 1012 and resumes events after %s',
+    async (faultName) => {
+      const { proxy, server, user } = await startProxiedServer();
+      const client = await openSocket(user, server);
+
+      proxy[faultName]();
+      await requestAs(user, server).get('/queries');
+      proxy.acceptConnections();
+      expect(await client.closeCode).toBe(1012);
+
+      await waitUntil(() => isListingQueries(user, server));
+      const reconnectedClient = await openSocket(user, server);
+      await createAnsweredQuery(user);
+      expect(await reconnectedClient.waitForFrames('notification.created')).toHaveLength(1);
+    },
+  );
+});

@@ -1,0 +1,103 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { getIds, getResource, listAllItems } from '../support/lists.js';
+import { requestAs, setUpTestServer } from '../support/server.js';
+import { createModel, isEntryAvailable, isVisible, listPosts } from './model.js';
+import { runStep, STEPS } from './steps.js';
+
+setUpTestServer();
+
+const TEST_TIMEOUT_MS = 120_000;
+
+const stepSequences = fc.array(
+  fc.record({
+    name: fc.constantFrom(...Object.keys(STEPS)),
+    postIndex: fc.nat(59),
+    memberIndexes: fc.uniqueArray(fc.nat(5), { minLength: 1, maxLength: 4 }),
+    decision: fc.constantFrom('dismiss', 'remove'),
+    eraseText: fc.boolean(),
+  }),
+  { maxLength: 24, size: 'max' },
+);
+
+function getAuthorId({ author }) {
+  return author.isDeleted ? null : author.id;
+}
+
+async function expectQueryAndReplies(model) {
+  const { moderator, query, acceptedReply } = model;
+  const path = `/queries/${query.targetId}`;
+  if (!isVisible(model, query)) {
+    await requestAs(moderator).get(path).expect(404);
+    await requestAs(moderator).get(`${path}/replies`).expect(404);
+    return;
+  }
+
+  const visibleReplies = model.replies.filter((reply) => isVisible(model, reply));
+  expect(await getResource(moderator, path)).toMatchObject({
+    authorId: getAuthorId(query),
+    state: acceptedReply ? 'resolved' : 'open',
+    acceptedReplyId: acceptedReply?.targetId ?? null,
+    replyCount: visibleReplies.length,
+    isEntryAvailable: isEntryAvailable(model),
+  });
+  expect(await listAllItems(moderator, `${path}/replies`)).toMatchObject(
+    visibleReplies.map((reply) => ({
+      id: reply.targetId,
+      authorId: getAuthorId(reply),
+      body: reply.body,
+      version: reply.version,
+      accepted: reply === acceptedReply,
+    })),
+  );
+}
+
+async function expectEntry(model) {
+  const { moderator, query, acceptedReply } = model;
+  const response = await requestAs(moderator).get(`/databank/${query.targetId}`);
+  const { items } = await getResource(moderator, '/databank');
+
+  expect(getIds(items).includes(query.targetId)).toBe(isEntryAvailable(model));
+  expect(response.body).toMatchObject(
+    isEntryAvailable(model)
+      ? { adviceBody: acceptedReply.body, adviceAuthorId: getAuthorId(acceptedReply) }
+      : { code: 'not_found' },
+  );
+}
+
+async function expectBookmarkAndNotifications(model) {
+  const [bookmark] = await listAllItems(model.moderator, '/bookmarks');
+  const notifications = await listAllItems(model.moderator, '/notifications');
+
+  expect(bookmark.target !== null).toBe(isVisible(model, model.query));
+  expect(
+    notifications.toReversed().map(({ replyId, target }) => [replyId, target !== null]),
+  ).toEqual(model.replies.map((reply) => [reply.targetId, isVisible(model, reply)]));
+}
+
+async function expectReportQueue(model) {
+  const items = await listAllItems(model.moderator, '/moderation/reports');
+  for (const { targetId, reporters } of listPosts(model)) {
+    const queueItem = items.find((item) => item.targetId === targetId);
+    expect(queueItem?.reportCount ?? 0).toBe(reporters.length);
+  }
+}
+
+describe('random sequences of reply, edit, delete, accept, report, moderate and delete-account', () => {
+  it('keep every invariant after each step', { timeout: TEST_TIMEOUT_MS }, async () => {
+    const property = fc.asyncProperty(stepSequences, async (steps) => {
+      const model = await createModel();
+      for (const step of steps) {
+        await runStep(model, step);
+        await Promise.all([
+          expectQueryAndReplies(model),
+          expectEntry(model),
+          expectBookmarkAndNotifications(model),
+          expectReportQueue(model),
+        ]);
+      }
+    });
+
+    await fc.assert(property, { seed: 1, numRuns: 25, unbiased: true });
+  });
+});
