@@ -1,0 +1,17 @@
+import { expect, it } from 'vitest';
+import { loadSampleData } from '../../dev/sample-data/loader.js';
+import { startServerProcess } from '../support/server-process.js';
+import { requestAs, setUpTestServer, testServer } from '../support/server.js';
+import { createVerifiedUser } from '../support/users.js';
+
+setUpTestServer();
+
+it('leaves a database that has its own users fit for production', async () => {
+  const user = await createVerifiedUser();
+
+  await loadSampleData(testServer.pool);
+
+  const server = await startServerProcess({ NODE_ENV: 'production' });
+  const response = await requestAs(user, server).get('/queries');
+  expect(response.body.items).toEqual([]);
+});

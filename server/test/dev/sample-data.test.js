@@ -1,0 +1,127 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+import { loadSampleData } from '../../dev/sample-data/loader.js';
+import { apiSpec } from '../../src/openapi.js';
+import { requestSampleSignIn } from '../support/dev.js';
+import { listAllItems } from '../support/lists.js';
+import { setUpTestServer, testServer } from '../support/server.js';
+
+const HOUR_MS = 3_600_000;
+const TWO_YEARS_MS = 2 * 366 * 24 * HOUR_MS;
+const { schemas } = apiSpec.components;
+
+setUpTestServer();
+beforeAll(() => loadSampleData(testServer.pool));
+
+async function listItemsAs(login, path, params) {
+  const { body: session } = await requestSampleSignIn(login).expect(200);
+  return listAllItems(session, path, params);
+}
+
+function collectValues(rows, field) {
+  return new Set(rows.map((row) => row[field]));
+}
+
+function getAgeMs(timestamp) {
+  return Date.now() - Date.parse(timestamp);
+}
+
+it.each([
+  ['moderator', 'verified', 'moderator'],
+  ['member', 'verified', 'member'],
+  ['pending', 'pending', 'member'],
+  ['rejected', 'rejected', 'member'],
+  ['suspended', 'suspended', 'member'],
+])('gives the %s login status %s and role %s', async (login, status, role) => {
+  const response = await requestSampleSignIn(login);
+
+  expect(response.body.user).toMatchObject({ status, role });
+});
+
+describe('content', () => {
+  it.each(['open', 'resolved'])('has 16 %s queries', async (state) => {
+    expect(await listItemsAs('member', '/queries', { state })).toHaveLength(16);
+  });
+
+  it('has a query from the last hour', async () => {
+    const [newestQuery] = await listItemsAs('member', '/queries');
+
+    expect(getAgeMs(newestQuery.createdAt)).toBeLessThan(HOUR_MS);
+  });
+
+  it('has an entry accepted over two years ago', async () => {
+    const entries = await listItemsAs('member', '/databank');
+
+    expect(getAgeMs(entries.at(-1).acceptedAt)).toBeGreaterThan(TWO_YEARS_MS);
+  });
+
+  it('finds three entries for "clarith"', async () => {
+    const entries = await listItemsAs('member', '/databank', { q: 'clarith' });
+
+    expect(entries.map(({ title }) => title)).toEqual([
+      'Warfarin and clarithromycin',
+      'Pausing simvastatin during a course of clarithromycin',
+      'Colchicine alongside a macrolide',
+    ]);
+  });
+
+  it('has hub items of every type', async () => {
+    const hubItems = await listItemsAs('member', '/hub');
+
+    expect(collectValues(hubItems, 'type')).toEqual(new Set(schemas.HubItemType.enum));
+  });
+});
+
+describe.each(['moderator', 'member'])('the %s login', (login) => {
+  it.each(schemas.BookmarkTargetType.enum)('has an available %s bookmark', async (targetType) => {
+    const bookmarks = await listItemsAs(login, '/bookmarks', { targetType });
+
+    expect(bookmarks.filter(({ target }) => target)).not.toEqual([]);
+  });
+
+  it('has one bookmark that is no longer available', async () => {
+    const bookmarks = await listItemsAs(login, '/bookmarks');
+
+    expect(bookmarks.filter(({ target }) => !target)).toHaveLength(1);
+  });
+
+  it('has notifications of every kind', async () => {
+    const notifications = await listItemsAs(login, '/notifications');
+
+    expect(collectValues(notifications, 'kind')).toEqual(new Set(schemas.NotificationKind.enum));
+  });
+
+  it('has read and unread notifications', async () => {
+    const notifications = await listItemsAs(login, '/notifications');
+
+    expect(collectValues(notifications, 'read')).toEqual(new Set([true, false]));
+  });
+});
+
+describe('moderation', () => {
+  it('has three applicants, of whom one has warnings', async () => {
+    const applicants = await listItemsAs('moderator', '/moderation/applicants');
+
+    expect(applicants.map(({ warnings }) => warnings.length)).toEqual([0, 0, 2]);
+  });
+
+  it('has open reports on a visible hub item and a hidden reply', async () => {
+    expect(await listItemsAs('moderator', '/moderation/reports')).toMatchObject([
+      { targetType: 'hub', visibility: 'visible', reportCount: 1 },
+      { targetType: 'reply', visibility: 'hidden', reportCount: 3 },
+    ]);
+  });
+
+  it('has one hidden entry', async () => {
+    expect(await listItemsAs('moderator', '/moderation/hidden-entries')).toHaveLength(1);
+  });
+
+  it('backdates the audit log', async () => {
+    const [newestEvent] = await listItemsAs('moderator', '/moderation/audit-log');
+
+    expect(getAgeMs(newestEvent.createdAt)).toBeGreaterThan(HOUR_MS);
+  });
+
+  it('leaves the audit log append-only', async () => {
+    await expect(testServer.pool.query('DELETE FROM audit_events')).rejects.toThrow('append-only');
+  });
+});
