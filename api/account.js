@@ -1,6 +1,22 @@
-// The session store owns the current user, so these requests do not use the cache.
+// The session store owns the current user, so the cache holds none of these responses.
+import { useQuery } from '@tanstack/react-query';
 import { setCurrentUser } from '../store/sessionStore';
-import { apiClient } from './client';
+import { TRANSIENT_OPTIONS } from './cache/cacheClient';
+import { CACHE_KEYS } from './cache/keys';
+import { apiClient, refreshCurrentUser } from './client';
+
+/** Refreshes the current user on mount, on reconnecting and on returning to the foreground. */
+export function useCurrentUserRefresh(options) {
+  return useQuery({
+    queryKey: CACHE_KEYS.currentUser,
+    async queryFn() {
+      await refreshCurrentUser();
+      return null;
+    },
+    ...TRANSIENT_OPTIONS,
+    ...options,
+  });
+}
 
 export async function updateProfile(changes) {
   setCurrentUser(await apiClient.patch('/me', changes));

@@ -33,6 +33,10 @@ export function setUnreadCount(cacheClient, unreadCount) {
 export function useMarkNotificationRead() {
   return useWrite({
     sendRequest: (notificationId) => apiClient.post(`/notifications/${notificationId}/read`),
+    updateCache: (cacheClient, _response, notificationId) =>
+      updateListItems(cacheClient, CACHE_KEYS.notifications, ({ id }) => id === notificationId, {
+        read: true,
+      }),
     staleKeys: [CACHE_KEYS.notifications],
   });
 }

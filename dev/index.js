@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { App } from '../app/App';
 import { createDeviceServices } from '../services/deviceServices';
 import { createFakePushService } from './fakePushService';
-import { createPreviewServices } from './preview/previewServices';
+import { addPreviewStyles, createPreviewServices } from './preview/previewServices';
 import { SAMPLE_OPERATOR } from './sampleOperator';
 
 const API_PORT = 3000;
@@ -21,6 +21,10 @@ const services = {
   crashReporter: { captureError: console.error },
   pushService: createFakePushService(),
 };
+
+if (isPreview) {
+  addPreviewStyles();
+}
 
 // In the debugger: fakePushService.emitPush({ isTapped: true, data: { targetType, targetId } })
 globalThis.fakePushService = services.pushService;

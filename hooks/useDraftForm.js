@@ -35,10 +35,14 @@ export function useDraftForm({ draftKey, initialValues, textFieldNames }) {
     [form],
   );
 
-  function discardDraft() {
-    form.reset(createBlankValues());
+  function deleteSavedDraft() {
     deleteDraft(userId, draftKey);
   }
 
-  return { form, discardDraft, hasDraft: useHasDraft(userId, draftKey) };
+  function discardDraft() {
+    form.reset(createBlankValues());
+    deleteSavedDraft();
+  }
+
+  return { form, deleteSavedDraft, discardDraft, hasDraft: useHasDraft(userId, draftKey) };
 }

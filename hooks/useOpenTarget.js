@@ -12,6 +12,8 @@ export function useOpenTarget() {
         return navigation.navigate('EntryDetail', { entryId: targetId });
       case 'hub':
         return navigation.navigate('HubItemDetail', { hubItemId: targetId });
+      case 'user':
+        return navigation.popTo('Home', { screen: 'Profile' });
       default:
         return navigation.navigate('Notifications');
     }

@@ -50,3 +50,7 @@ export function formatLongAge(timestamp) {
 export function isOldAdvice(acceptedAt) {
   return differenceInYears(Date.now(), acceptedAt) >= OLD_ADVICE_AGE_YEARS;
 }
+
+export function getRecencyTitle({ createdAt }) {
+  return isToday(createdAt) ? t('common.today') : t('common.earlier');
+}

@@ -18,6 +18,15 @@ export function getRegulatorName({ regulator, regulatorName }) {
   return regulatorName ?? t(`enums.Regulator.${regulator}`);
 }
 
+/** Returns "GMC 1234567". */
+export function describeRegistration(user) {
+  return `${getRegulatorName(user)} ${user.registrationNumber}`;
+}
+
+export function describeUserStatus({ role, status }) {
+  return role === 'moderator' ? t('moderation.moderator') : t(`enums.UserStatus.${status}`);
+}
+
 /** Returns "Doctor · General practice". */
 export function describeRole({ profession, specialty }) {
   return joinDetails(profession && t(`enums.Profession.${profession}`), specialty);

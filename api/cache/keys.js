@@ -3,6 +3,7 @@
  * because a write to one resource changes the cached data of others.
  */
 export const CACHE_KEYS = {
+  currentUser: ['currentUser'],
   queryLists: ['queryLists'],
   queryDetails: ['queryDetails'],
   replies: ['replies'],

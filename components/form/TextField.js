@@ -2,11 +2,14 @@ import { useRef } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { countCharacters } from '../../utils/text';
 import { validateText } from '../../utils/validation';
 import { Input } from '../ui/Input';
 import { Field } from './Field';
 import { useFormField } from './useFormField';
+
+const LINE_HEIGHT = TYPOGRAPHY.body.lineHeight;
 
 /**
  * Other props go to the TextInput.
@@ -22,7 +25,7 @@ export function TextField({
   rules,
   hasCounter,
   nextFieldName,
-  style,
+  minLineCount = 4,
   ...props
 }) {
   const { t } = useTranslation();
@@ -60,7 +63,12 @@ export function TextField({
         enterKeyHint={props.multiline ? undefined : 'done'}
         // A multiline input grows instead, so that the form's scroll view can follow the cursor.
         scrollEnabled={!props.multiline}
-        style={[props.multiline && styles.multiline, style]}
+        style={
+          props.multiline && [
+            styles.multiline,
+            { minHeight: minLineCount * LINE_HEIGHT + 2 * SPACING.md },
+          ]
+        }
         {...nextKeyProps}
         {...props}
       />
@@ -69,5 +77,5 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 132, lineHeight: 24, textAlignVertical: 'top' },
+  multiline: { lineHeight: LINE_HEIGHT, textAlignVertical: 'top' },
 });

@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
 import { PullToRefresh } from './PullToRefresh';
 
-export function ScrollContent({ onRefresh, children }) {
+/** With a TanStack `result`, pulling down refetches it. */
+export function ScrollContent({ result, isBelowBanner, children }) {
   const insets = useSafeAreaInsets();
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
@@ -13,8 +14,14 @@ export function ScrollContent({ onRefresh, children }) {
   return (
     <ScrollView
       ref={scrollRef}
-      refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
+      refreshControl={
+        result && <PullToRefresh onRefresh={() => result.refetch({ throwOnError: true })} />
+      }
+      contentContainerStyle={[
+        styles.content,
+        isBelowBanner && styles.belowBanner,
+        { paddingBottom: insets.bottom + SPACING.xl },
+      ]}
     >
       {children}
     </ScrollView>
@@ -23,4 +30,5 @@ export function ScrollContent({ onRefresh, children }) {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  belowBanner: { paddingTop: SPACING.md },
 });

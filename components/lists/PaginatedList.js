@@ -8,8 +8,7 @@ import { SPACING } from '../../constants/theme';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { PullToRefresh } from '../layout/PullToRefresh';
 import { ADD_BUTTON_SIZE } from '../ui/AddButton';
-import { LoadFailure } from '../ui/LoadFailure';
-import { Skeleton } from '../ui/Skeleton';
+import { LoadFallback } from '../ui/LoadFallback';
 import { NextPageStatus } from './NextPageStatus';
 
 function CardSeparator() {
@@ -18,6 +17,7 @@ function CardSeparator() {
 
 /**
  * Shows a usePaginatedList `result` in each of its states. Other props go to FlashList.
+ * It recycles rows, so a row that holds state or sends a request needs its item's id as a `key`.
  *
  * @param {object} props
  * @param {React.ReactElement} props.emptyState
@@ -32,6 +32,7 @@ export function PaginatedList({
   footer,
   filterKey,
   hasAddButton,
+  onReload = result.reloadList,
   ...props
 }) {
   const insets = useSafeAreaInsets();
@@ -54,17 +55,9 @@ export function PaginatedList({
     }
   }
 
-  function renderStateWithoutRows() {
-    if (result.items) {
-      return emptyState;
-    }
-    return result.isError ? (
-      <LoadFailure result={result} isCompact={Boolean(header)} />
-    ) : (
-      <Skeleton />
-    );
-  }
-
+  const loadFallback = (
+    <LoadFallback result={result} cardCount={header ? 2 : 4} isCompact={Boolean(header)} />
+  );
   const bottomClearance = hasAddButton ? ADD_BUTTON_SIZE + SPACING.md : insets.bottom;
   return (
     <FlashList
@@ -77,10 +70,10 @@ export function PaginatedList({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      refreshControl={<PullToRefresh onRefresh={result.reloadList} />}
+      refreshControl={<PullToRefresh onRefresh={onReload} />}
       ItemSeparatorComponent={CardSeparator}
       ListHeaderComponent={header}
-      ListEmptyComponent={renderStateWithoutRows()}
+      ListEmptyComponent={result.items ? emptyState : loadFallback}
       ListFooterComponent={result.hasNextPage ? <NextPageStatus result={result} /> : footer}
       contentContainerStyle={{
         paddingHorizontal: SPACING.lg,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getRegulatorName } from '../../utils/labels';
+import { describeRegistration } from '../../utils/labels';
 import { DetailRow } from '../ui/DetailRow';
 import { Group } from '../ui/Group';
 
@@ -13,10 +13,7 @@ export function RegistrationDetails({ user, children }) {
         label={t('auth.fields.profession')}
         value={t(`enums.Profession.${user.profession}`)}
       />
-      <DetailRow
-        label={t('auth.fields.registration')}
-        value={`${getRegulatorName(user)} ${user.registrationNumber}`}
-      />
+      <DetailRow label={t('auth.fields.registration')} value={describeRegistration(user)} />
       <DetailRow
         label={t('common.careSetting')}
         value={t(`enums.CareSetting.${user.careSetting}`)}

@@ -18,7 +18,7 @@ import { useCloseSheet } from '../../context/SheetContext';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Circle } from '../ui/Circle';
-import { Text } from '../ui/Text';
+import { Title } from '../ui/Title';
 
 const ANIMATION_DURATION_MS = 220;
 const DISMISS_DRAG_DISTANCE = 72;
@@ -110,9 +110,7 @@ export function Sheet({
               contentContainerStyle={styles.content}
             >
               {icon && <Circle size={52} tone={tone} icon={icon} />}
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
+              <Title>{title}</Title>
               {children}
             </ScrollView>
             {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}

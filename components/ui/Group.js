@@ -16,11 +16,16 @@ export function GroupTitle({ children }) {
 
 /** A card of rows with dividers between them. */
 export function Group({ title, footnote, children }) {
+  const rows = Children.toArray(children);
+  if (rows.length === 0) {
+    return null;
+  }
+
   return (
     <Column gap="sm" style={title && styles.titledGroup}>
       {title && <GroupTitle>{title}</GroupTitle>}
       <Card style={styles.card}>
-        {Children.toArray(children).map((row, index) => (
+        {rows.map((row, index) => (
           <Fragment key={row.key}>
             {index > 0 && <Divider />}
             {row}

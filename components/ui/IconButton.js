@@ -1,14 +1,23 @@
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export function IconButton({ icon, label, size = 24, color, children, ...props }) {
+/** `isAtCardEdge` lets the touch target overlap a card's padding. */
+export function IconButton({ icon, label, size = 24, color, isAtCardEdge, children, ...props }) {
   return (
-    <Touchable aria-label={label} style={styles.button} {...props}>
+    <Touchable
+      aria-label={label}
+      style={[styles.button, isAtCardEdge && styles.atCardEdge]}
+      {...props}
+    >
       <Icon name={icon} size={size} color={color} />
       {children}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ button: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  button: { alignItems: 'center' },
+  atCardEdge: { marginVertical: -SPACING.md, marginRight: -SPACING.md },
+});

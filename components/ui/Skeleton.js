@@ -14,7 +14,7 @@ function SkeletonLine({ width, height }) {
   );
 }
 
-export function Skeleton({ cardCount = 4 }) {
+export function Skeleton({ cardCount }) {
   const { t } = useTranslation();
   return (
     <Column gap="md" accessible role="progressbar" aria-label={t('common.loading')}>

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -14,7 +15,7 @@ export function TextButton({
 }) {
   return (
     <Touchable aria-label={label} style={{ alignSelf }} {...props}>
-      <Row>
+      <Row style={styles.content}>
         {icon && <Icon name={icon} size={18} color={color} />}
         <Text variant="label" color={color} maxFontSizeMultiplier={maxFontScale}>
           {label}
@@ -23,3 +24,5 @@ export function TextButton({
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ content: { justifyContent: 'center' } });

@@ -1,0 +1,81 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRequestSignOut } from '../../components/account/useRequestSignOut';
+import { CenteredScreen } from '../../components/layout/CenteredScreen';
+import { SheetProvider } from '../../components/sheets/SheetProvider';
+import { Button } from '../../components/ui/Button';
+import { Column } from '../../components/ui/Flex';
+import { StatusMessage } from '../../components/ui/StatusMessage';
+import { TextButton } from '../../components/ui/TextButton';
+import { useServices } from '../../context/ServicesContext';
+import { useIsForeground } from '../../hooks/useIsForeground';
+import { usePreferenceStore } from '../../store/preferenceStore';
+import { setSessionLocked, useSessionStore } from '../../store/sessionStore';
+
+function LockScreen() {
+  const { t } = useTranslation();
+  const { deviceLock } = useServices();
+  const isForeground = useIsForeground();
+  const requestSignOut = useRequestSignOut();
+  const hasPromptedRef = useRef(false);
+
+  async function unlockApp() {
+    if (await deviceLock.authenticateOwner(t('auth.lock.prompt'))) {
+      setSessionLocked(false);
+    }
+  }
+
+  // Android's passcode prompt backgrounds the app, so prompting on each return would never end.
+  const promptOnce = useEffectEvent(() => {
+    if (!hasPromptedRef.current) {
+      hasPromptedRef.current = true;
+      unlockApp();
+    }
+  });
+
+  useEffect(() => {
+    if (isForeground) {
+      promptOnce();
+    }
+  }, [isForeground]);
+
+  return (
+    <CenteredScreen>
+      <StatusMessage
+        icon="lock-closed-outline"
+        title={t('auth.lock.title')}
+        message={t('auth.lock.message')}
+      >
+        <Button label={t('auth.lock.unlock')} icon="finger-print" onPress={unlockApp} />
+        <TextButton label={t('auth.signOut.action')} onPress={requestSignOut} />
+      </StatusMessage>
+    </CenteredScreen>
+  );
+}
+
+/** Covers `children` while the session is locked. They stay mounted, so that no input is lost. */
+export function AppLock({ children }) {
+  const isLocked = useSessionStore((state) => state.isLocked);
+  const isAppLockEnabled = usePreferenceStore((state) => state.isAppLockEnabled);
+  const { deviceLock } = useServices();
+
+  useEffect(() => {
+    deviceLock.setPreviewHidden(isAppLockEnabled);
+  }, [deviceLock, isAppLockEnabled]);
+
+  return (
+    <>
+      <Column isFlexible collapsable={false} aria-hidden={isLocked}>
+        {children}
+      </Column>
+      {isLocked && (
+        <View style={StyleSheet.absoluteFill}>
+          <SheetProvider>
+            <LockScreen />
+          </SheetProvider>
+        </View>
+      )}
+    </>
+  );
+}

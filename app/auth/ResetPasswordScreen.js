@@ -1,0 +1,39 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { confirmPasswordReset, signIn } from '../../api/auth';
+import { OneTimeCodeField, PasswordField } from '../../components/account/AccountFields';
+import { SaveFormScreen } from '../../components/form/SaveFormScreen';
+import { Text } from '../../components/ui/Text';
+import { Title } from '../../components/ui/Title';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { showToast } from '../../store/toastStore';
+
+export function ResetPasswordScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { email } = route.params;
+  const form = useForm({ defaultValues: { oneTimeCode: '', password: '' } });
+  const submission = useFormSubmission(form, async ({ oneTimeCode, password }) => {
+    await confirmPasswordReset({ email, oneTimeCode, password });
+    showToast(t('auth.passwordChanged'));
+    // The code is now used, so a failed sign-in is repeated from the Sign in screen.
+    await signIn({ email, password }).catch(() => navigation.popToTop());
+  });
+
+  return (
+    <SaveFormScreen
+      title={t('auth.resetPassword.title')}
+      form={form}
+      submission={submission}
+      submitLabel={t('auth.resetPassword.submit')}
+    >
+      <Title>{t('auth.resetPassword.heading')}</Title>
+      <Text color="textSecondary">{t('auth.resetPassword.message', { email })}</Text>
+      <OneTimeCodeField nextFieldName="password" />
+      <PasswordField
+        isNew
+        label={t('auth.fields.newPassword')}
+        onSubmitEditing={submission.submitForm}
+      />
+    </SaveFormScreen>
+  );
+}

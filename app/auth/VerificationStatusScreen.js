@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCurrentUserRefresh } from '../../api/account';
+import { AboutGroup } from '../../components/about/AboutGroup';
+import { ContactRow } from '../../components/about/ContactRow';
+import { ChangeEmailRow } from '../../components/account/ChangeEmailRow';
+import { ConfirmEmailRow } from '../../components/account/ConfirmEmailRow';
+import { DeleteAccountRow } from '../../components/account/DeleteAccountRow';
+import { useRequestSignOut } from '../../components/account/useRequestSignOut';
+import { Header, HeaderTextButton } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { RegistrationDetails } from '../../components/people/RegistrationDetails';
+import { StatusReasonNotice } from '../../components/people/StatusReasonNotice';
+import { NavigationRow } from '../../components/ui/ActionRow';
+import { Button } from '../../components/ui/Button';
+import { Group } from '../../components/ui/Group';
+import { Icon } from '../../components/ui/Icon';
+import { StatusMessage } from '../../components/ui/StatusMessage';
+import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { useServices } from '../../context/ServicesContext';
+import { usePushPermission } from '../../hooks/usePush';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useCurrentUser } from '../../store/sessionStore';
+import { getRegulatorName } from '../../utils/labels';
+
+const POLL_INTERVAL_MS = 15_000;
+
+const APPEARANCE_BY_STATUS = {
+  pending: { icon: 'hourglass-outline', tone: 'warning' },
+  rejected: { icon: 'alert-circle-outline', tone: 'danger' },
+  suspended: { icon: 'pause-circle-outline', tone: 'danger' },
+};
+
+function VerificationHeader() {
+  const { t } = useTranslation();
+  const requestSignOut = useRequestSignOut();
+  const shieldIcon = (
+    <View style={styles.headerIcon}>
+      <Icon name="shield-checkmark-outline" size={24} color="primary" />
+    </View>
+  );
+
+  return (
+    <Header title={t('auth.verification.title')} leading={shieldIcon}>
+      <HeaderTextButton label={t('auth.signOut.action')} onPress={requestSignOut} />
+    </Header>
+  );
+}
+
+export function VerificationStatusScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { contactEmail } = useServices().config.operator;
+  const user = useCurrentUser();
+  const { status } = user;
+  const pushPermission = usePushPermission();
+  const userResult = useCurrentUserRefresh({ refetchInterval: POLL_INTERVAL_MS });
+  useRefetchOnFocus(userResult);
+
+  return (
+    <Screen header={<VerificationHeader />} updatedAt={userResult.dataUpdatedAt}>
+      <ScrollContent result={userResult}>
+        <StatusMessage
+          {...APPEARANCE_BY_STATUS[status]}
+          title={t(`auth.verification.${status}.title`)}
+          message={t(`auth.verification.${status}.message`, { regulator: getRegulatorName(user) })}
+          isCompact
+        />
+        <StatusReasonNotice user={user} />
+        <RegistrationDetails user={user} />
+        {status !== 'suspended' && (
+          <Button
+            label={t(`auth.verification.${status}.edit`)}
+            variant={status === 'rejected' ? 'primary' : 'secondary'}
+            onPress={() => navigation.navigate('EditApplication')}
+          />
+        )}
+        <Group>
+          {status === 'pending' && pushPermission.canRequest && (
+            <NavigationRow
+              icon="notifications-outline"
+              label={t('auth.verification.notifyMe')}
+              onPress={pushPermission.requestPermission}
+            />
+          )}
+          {!user.emailConfirmed && <ConfirmEmailRow />}
+          {status !== 'pending' && contactEmail && <ContactRow />}
+        </Group>
+        <AboutGroup />
+        <Group title={t('profile.account')}>
+          <ChangeEmailRow />
+          <DeleteAccountRow />
+        </Group>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ headerIcon: { width: MIN_TOUCH_SIZE, alignItems: 'center' } });

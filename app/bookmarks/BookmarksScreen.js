@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBookmarkList } from '../../api/bookmarks';
+import { ENUMS } from '../../api/generated/constraints';
+import { BookmarkRow } from '../../components/bookmarks/BookmarkRow';
+import { Screen } from '../../components/layout/Screen';
+import { TabHeader } from '../../components/layout/TabHeader';
+import { Toolbar } from '../../components/layout/Toolbar';
+import { PaginatedList } from '../../components/lists/PaginatedList';
+import { Button } from '../../components/ui/Button';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { StatusMessage } from '../../components/ui/StatusMessage';
+import { buildOptions } from '../../utils/labels';
+
+const TAB_NAME_BY_TARGET_TYPE = { query: 'Queries', databank: 'DataBank', hub: 'Hub' };
+
+function renderBookmark({ item }) {
+  return <BookmarkRow key={item.id} bookmark={item} />;
+}
+
+export function BookmarksScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [targetType, setTargetType] = useState('query');
+  const bookmarksResult = useBookmarkList(targetType);
+
+  const emptyState = (
+    <StatusMessage
+      icon="bookmark-outline"
+      title={t(`bookmarks.empty.${targetType}`)}
+      message={t('bookmarks.empty.message')}
+    >
+      <Button
+        label={t(`bookmarks.browse.${targetType}`)}
+        onPress={() => navigation.navigate(TAB_NAME_BY_TARGET_TYPE[targetType])}
+      />
+    </StatusMessage>
+  );
+
+  return (
+    <Screen
+      header={<TabHeader title={t('bookmarks.title')} />}
+      updatedAt={bookmarksResult.dataUpdatedAt}
+    >
+      <Toolbar>
+        <SegmentedControl
+          label={t('bookmarks.title')}
+          options={buildOptions(ENUMS.BookmarkTargetType, 'BookmarkTargetType')}
+          value={targetType}
+          onChange={setTargetType}
+        />
+      </Toolbar>
+      <PaginatedList
+        result={bookmarksResult}
+        renderItem={renderBookmark}
+        filterKey={targetType}
+        emptyState={emptyState}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { useCurateEntry } from '../../api/databank';
+import { useHiddenEntryList } from '../../api/moderation';
+import { CategoryLine } from '../../components/content/CategoryLine';
+import { BackHeader } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { PaginatedList } from '../../components/lists/PaginatedList';
+import { Byline } from '../../components/people/Byline';
+import { BodyText } from '../../components/ui/BodyText';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { ScreenLinkRow } from '../../components/ui/ScreenLinkRow';
+import { StatusMessage } from '../../components/ui/StatusMessage';
+import { Text } from '../../components/ui/Text';
+import { useAction } from '../../hooks/useAction';
+import { showToast } from '../../store/toastStore';
+
+function HiddenEntryCard({ entry }) {
+  const { t } = useTranslation();
+  const { mutateAsync: curateEntry } = useCurateEntry(entry.id);
+  const { runAction: unhideEntry, isRunning } = useAction(async () => {
+    await curateEntry({ hidden: false });
+    showToast(t('moderation.hiddenEntries.unhidden'));
+  });
+
+  return (
+    <Card role="group" aria-label={entry.title}>
+      <CategoryLine categoryName={entry.categoryName} />
+      <Text variant="cardTitle">{entry.title}</Text>
+      <BodyText variant="bodySmall" text={entry.adviceBody} />
+      <Byline
+        author={entry.adviceAuthor}
+        profession={entry.adviceAuthorProfession}
+        createdAt={entry.acceptedAt}
+      />
+      <ScreenLinkRow
+        routeName="QueryDetail"
+        params={{ queryId: entry.queryId }}
+        icon="chatbubbles-outline"
+        label={t('databank.openQuery')}
+      />
+      <Button
+        label={t('moderation.hiddenEntries.unhide')}
+        variant="secondary"
+        icon="eye-outline"
+        isCompact
+        isWrite
+        isBusy={isRunning}
+        onPress={unhideEntry}
+      />
+    </Card>
+  );
+}
+
+function renderHiddenEntry({ item }) {
+  return <HiddenEntryCard key={item.id} entry={item} />;
+}
+
+export function HiddenEntriesScreen() {
+  const { t } = useTranslation();
+  const entriesResult = useHiddenEntryList();
+
+  return (
+    <Screen
+      header={<BackHeader title={t('moderation.hiddenEntries.title')} />}
+      updatedAt={entriesResult.dataUpdatedAt}
+    >
+      <PaginatedList
+        result={entriesResult}
+        renderItem={renderHiddenEntry}
+        emptyState={
+          <StatusMessage
+            icon="eye-outline"
+            title={t('moderation.hiddenEntries.emptyTitle')}
+            message={t('moderation.hiddenEntries.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

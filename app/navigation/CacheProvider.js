@@ -1,0 +1,31 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useState } from 'react';
+import { createCacheClient } from '../../api/cache/cacheClient';
+import { createPersistOptions, erasePersistedCache } from '../../api/cache/persistence';
+
+/**
+ * Provides a new cache, which is saved on the phone for `memberId`. Without a `memberId`, because
+ * the user is signed out or not verified, the saved cache is erased.
+ */
+export function CacheProvider({ memberId, children }) {
+  const [cacheClient] = useState(createCacheClient);
+
+  useEffect(() => {
+    if (!memberId) {
+      erasePersistedCache();
+    }
+  }, [memberId]);
+
+  if (!memberId) {
+    return <QueryClientProvider client={cacheClient}>{children}</QueryClientProvider>;
+  }
+  return (
+    <PersistQueryClientProvider
+      client={cacheClient}
+      persistOptions={createPersistOptions(memberId)}
+    >
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

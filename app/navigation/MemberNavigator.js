@@ -1,0 +1,68 @@
+import { useIsModerator } from '../../store/sessionStore';
+import { ChangePasswordScreen } from '../auth/ChangePasswordScreen';
+import { EntryDetailScreen } from '../databank/EntryDetailScreen';
+import { EditHubItemScreen } from '../hub/EditHubItemScreen';
+import { HubItemDetailScreen } from '../hub/HubItemDetailScreen';
+import { NewHubItemScreen } from '../hub/NewHubItemScreen';
+import { AuditLogScreen } from '../moderation/AuditLogScreen';
+import { CategoriesScreen } from '../moderation/CategoriesScreen';
+import { HiddenEntriesScreen } from '../moderation/HiddenEntriesScreen';
+import { MemberDetailScreen } from '../moderation/MemberDetailScreen';
+import { MemberSearchScreen } from '../moderation/MemberSearchScreen';
+import { ModerationScreen } from '../moderation/ModerationScreen';
+import { NotificationsScreen } from '../notifications/NotificationsScreen';
+import { BlockedUsersScreen } from '../profile/BlockedUsersScreen';
+import { EditProfileScreen } from '../profile/EditProfileScreen';
+import { MyPostsScreen } from '../profile/MyPostsScreen';
+import { SecurityScreen } from '../profile/SecurityScreen';
+import { EditQueryScreen } from '../queries/EditQueryScreen';
+import { EditReplyScreen } from '../queries/EditReplyScreen';
+import { NewQueryScreen } from '../queries/NewQueryScreen';
+import { QueryDetailScreen } from '../queries/QueryDetailScreen';
+import { HomeTabs } from './HomeTabs';
+import { MemberSync } from './MemberSync';
+import { EMAIL_SCREENS, PUBLIC_SCREENS } from './sharedScreens';
+import { POST_FORM_OPTIONS, Stack, STACK_OPTIONS } from './stack';
+
+const MODERATOR_SCREENS = (
+  <>
+    <Stack.Screen name="Moderation" component={ModerationScreen} />
+    <Stack.Screen name="MemberSearch" component={MemberSearchScreen} />
+    <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
+    <Stack.Screen name="Categories" component={CategoriesScreen} />
+    <Stack.Screen name="HiddenEntries" component={HiddenEntriesScreen} />
+    <Stack.Screen name="AuditLog" component={AuditLogScreen} />
+  </>
+);
+
+export function MemberNavigator() {
+  const isModerator = useIsModerator();
+
+  return (
+    <>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="QueryDetail" component={QueryDetailScreen} />
+        <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
+        <Stack.Screen name="HubItemDetail" component={HubItemDetailScreen} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="MyPosts" component={MyPostsScreen} />
+        <Stack.Screen name="Security" component={SecurityScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+        <Stack.Group screenOptions={POST_FORM_OPTIONS}>
+          <Stack.Screen name="NewQuery" component={NewQueryScreen} />
+          <Stack.Screen name="EditQuery" component={EditQueryScreen} />
+          <Stack.Screen name="EditReply" component={EditReplyScreen} />
+          <Stack.Screen name="NewHubItem" component={NewHubItemScreen} />
+          <Stack.Screen name="EditHubItem" component={EditHubItemScreen} />
+        </Stack.Group>
+        {isModerator && MODERATOR_SCREENS}
+        {EMAIL_SCREENS}
+        {PUBLIC_SCREENS}
+      </Stack.Navigator>
+      <MemberSync />
+    </>
+  );
+}

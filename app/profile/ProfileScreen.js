@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { useCurrentUserRefresh } from '../../api/account';
+import { AboutGroup } from '../../components/about/AboutGroup';
+import { ConfirmEmailRow } from '../../components/account/ConfirmEmailRow';
+import { DeleteAccountRow } from '../../components/account/DeleteAccountRow';
+import { useRequestSignOut } from '../../components/account/useRequestSignOut';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { TabHeader } from '../../components/layout/TabHeader';
+import { AppearanceRow } from '../../components/profile/AppearanceRow';
+import { ModerationRow } from '../../components/profile/ModerationRow';
+import { ProfileCard } from '../../components/profile/ProfileCard';
+import { PushSettings } from '../../components/profile/PushSettings';
+import { ActionRow } from '../../components/ui/ActionRow';
+import { Group } from '../../components/ui/Group';
+import { ScreenLinkRow } from '../../components/ui/ScreenLinkRow';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useCurrentUser, useIsModerator } from '../../store/sessionStore';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const { emailConfirmed } = useCurrentUser();
+  const isModerator = useIsModerator();
+  const requestSignOut = useRequestSignOut();
+  const userResult = useCurrentUserRefresh();
+  useRefetchOnFocus(userResult);
+
+  return (
+    <Screen header={<TabHeader title={t('profile.title')} />}>
+      <ScrollContent result={userResult}>
+        <ProfileCard />
+        <Group>
+          <ScreenLinkRow
+            routeName="MyPosts"
+            icon="documents-outline"
+            label={t('profile.myPosts.title')}
+          />
+          {isModerator && <ModerationRow />}
+          {!emailConfirmed && <ConfirmEmailRow />}
+        </Group>
+        <PushSettings />
+        <Group title={t('profile.account')}>
+          <AppearanceRow />
+          <ScreenLinkRow
+            routeName="Security"
+            icon="lock-closed-outline"
+            label={t('profile.security.title')}
+          />
+          <ActionRow
+            icon="log-out-outline"
+            label={t('auth.signOut.action')}
+            onPress={requestSignOut}
+          />
+          <DeleteAccountRow />
+        </Group>
+        <AboutGroup />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { ChangeEmailRow } from '../../components/account/ChangeEmailRow';
+import { ConfirmEmailRow } from '../../components/account/ConfirmEmailRow';
+import { BackHeader } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { AppLockRow } from '../../components/profile/AppLockRow';
+import { ExportDataRow } from '../../components/profile/ExportDataRow';
+import { Group } from '../../components/ui/Group';
+import { ScreenLinkRow } from '../../components/ui/ScreenLinkRow';
+import { useCurrentUser } from '../../store/sessionStore';
+
+export function SecurityScreen() {
+  const { t } = useTranslation();
+  const { emailConfirmed } = useCurrentUser();
+
+  return (
+    <Screen header={<BackHeader title={t('profile.security.title')} />}>
+      <ScrollContent>
+        <Group title={t('profile.security.phone')}>
+          <AppLockRow />
+        </Group>
+        <Group title={t('profile.security.signIn')}>
+          {!emailConfirmed && <ConfirmEmailRow />}
+          <ChangeEmailRow />
+          <ScreenLinkRow
+            routeName="ChangePassword"
+            icon="key-outline"
+            label={t('auth.changePassword.title')}
+          />
+        </Group>
+        <Group title={t('profile.security.privacy')}>
+          <ScreenLinkRow
+            routeName="BlockedUsers"
+            icon="ban-outline"
+            label={t('profile.blocked.title')}
+          />
+          <ExportDataRow />
+        </Group>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { useDraftStore } from '../../store/draftStore';
+import { usePreferenceStore } from '../../store/preferenceStore';
+import {
+  clearSession,
+  setSession,
+  setSessionLocked,
+  useSessionStore,
+} from '../../store/sessionStore';
+
+const PERSISTED_STORES = [useSessionStore, usePreferenceStore, useDraftStore];
+
+/** Reads the saved session, preferences and drafts. It sends no request. */
+export async function restoreState({ tokenStorage, crashReporter }) {
+  const [token] = await Promise.all([
+    // Android's keystore can fail to decrypt after a system update. The user then signs in again.
+    tokenStorage.getToken().catch((error) => {
+      crashReporter.captureError(error);
+      return null;
+    }),
+    ...PERSISTED_STORES.map((store) => store.persist.rehydrate()),
+  ]);
+
+  // On iOS the token survives a reinstall and the user does not.
+  const { user } = useSessionStore.getState();
+  if (token && user) {
+    setSession({ token, user });
+    setSessionLocked(usePreferenceStore.getState().isAppLockEnabled);
+  } else {
+    clearSession();
+    await tokenStorage.deleteToken();
+  }
+}

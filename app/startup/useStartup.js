@@ -1,0 +1,51 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { configureApiClient } from '../../api/client';
+import { useSessionStore } from '../../store/sessionStore';
+import { subscribeToDeviceEvents } from './deviceEvents';
+import { loadFonts } from './loadFonts';
+import { restoreState } from './restoreState';
+
+SplashScreen.preventAutoHideAsync();
+
+function saveTokenChanges({ tokenStorage }) {
+  return useSessionStore.subscribe(({ token }, previousState) => {
+    if (token === previousState.token) {
+      return;
+    }
+    if (token) {
+      tokenStorage.setToken(token);
+    } else {
+      tokenStorage.deleteToken();
+    }
+  });
+}
+
+async function prepareApp(services) {
+  const { config, networkMonitor, shareService } = services;
+  configureApiClient({ apiUrl: config.apiUrl, checkConnection: networkMonitor.checkConnection });
+  await Promise.all([restoreState(services), loadFonts()]);
+  shareService.deleteSharedFiles();
+}
+
+/** Returns true once the first screen can render. The splash screen shows until then. */
+export function useStartup(services) {
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    prepareApp(services)
+      .catch(services.crashReporter.captureError)
+      .then(() => setIsReady(true));
+  }, [services]);
+
+  useEffect(() => {
+    if (!isReady) {
+      return undefined;
+    }
+    SplashScreen.hide();
+    const unsubscribeFunctions = [saveTokenChanges(services), subscribeToDeviceEvents(services)];
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  }, [isReady, services]);
+
+  return isReady;
+}

@@ -1,0 +1,66 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { useChangeBookmark } from '../../hooks/useChangeBookmark';
+import { showToast } from '../../store/toastStore';
+import { EntryCard } from '../databank/EntryCard';
+import { HubItemCard } from '../hub/HubItemCard';
+import { QueryCard } from '../queries/QueryCard';
+import { IconButton } from '../ui/IconButton';
+import { SwipeToRemove } from './SwipeToRemove';
+import { UnavailableBookmarkCard } from './UnavailableBookmarkCard';
+
+function TargetCard({ bookmark: { targetType, target }, ...props }) {
+  switch (targetType) {
+    case 'query':
+      return <QueryCard query={target} {...props} />;
+    case 'databank':
+      return <EntryCard entry={target} {...props} />;
+    default:
+      return <HubItemCard hubItem={target} {...props} />;
+  }
+}
+
+export const BookmarkRow = memo(function BookmarkRow({ bookmark }) {
+  const { t } = useTranslation();
+  const changeBookmark = useChangeBookmark();
+  const { targetType, targetId, target } = bookmark;
+
+  function removeBookmark() {
+    changeBookmark({ targetType, targetId, isBookmarked: false });
+    // The server refuses a new bookmark of an unavailable target.
+    const undoAction = target && {
+      label: t('common.undo'),
+      onPress: () => changeBookmark({ targetType, targetId, isBookmarked: true }),
+    };
+    showToast(t('bookmarks.removed'), undoAction);
+  }
+
+  return (
+    <SwipeToRemove onRemove={removeBookmark}>
+      {target ? (
+        <TargetCard bookmark={bookmark} style={styles.card} />
+      ) : (
+        <UnavailableBookmarkCard bookmark={bookmark} onRemove={removeBookmark} />
+      )}
+      {target && (
+        <View style={styles.removeButton}>
+          <IconButton
+            icon="bookmark"
+            size={20}
+            color="primary"
+            label={t('bookmarks.removeNamed', { title: target.title })}
+            isWrite
+            onPress={removeBookmark}
+          />
+        </View>
+      )}
+    </SwipeToRemove>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingRight: MIN_TOUCH_SIZE },
+  removeButton: { position: 'absolute', top: SPACING.xs, right: 0 },
+});

@@ -1,0 +1,40 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ENUMS, LIMITS } from '../../api/generated/constraints';
+import { useCreateReport } from '../../api/reports';
+import { buildOptions } from '../../utils/labels';
+import { ChoiceField } from '../form/ChoiceField';
+import { FormSheet } from '../form/FormSheet';
+import { TextField } from '../form/TextField';
+
+export function ReportSheet({ targetType, targetId, initialReason = null }) {
+  const { t } = useTranslation();
+  const { mutateAsync: createReport } = useCreateReport({ targetType, targetId });
+  const form = useForm({ defaultValues: { reason: initialReason, note: '' } });
+
+  return (
+    <FormSheet
+      title={t(`content.report.titles.${targetType}`)}
+      message={t('content.report.message')}
+      form={form}
+      textFieldName="note"
+      submitLabel={t('content.report.submit')}
+      successMessage={t('content.report.done')}
+      onSubmit={createReport}
+    >
+      <ChoiceField
+        name="reason"
+        label={t('common.reason')}
+        options={buildOptions(ENUMS.ReportReason, 'ReportReason')}
+      />
+      <TextField
+        name="note"
+        label={t('content.report.note')}
+        rules={{ limits: LIMITS.ReportNote, isOptional: true }}
+        hasCounter
+        multiline
+        minLineCount={2}
+      />
+    </FormSheet>
+  );
+}

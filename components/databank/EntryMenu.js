@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useCategories } from '../../api/categories';
+import { useCurateEntry } from '../../api/databank';
+import { useOpenSheet } from '../../context/SheetContext';
+import { useAction } from '../../hooks/useAction';
+import { useCurrentUserId, useIsModerator } from '../../store/sessionStore';
+import { showToast } from '../../store/toastStore';
+import { buildCategoryOptions } from '../../utils/labels';
+import { useContentActions } from '../content/useContentActions';
+import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import { MenuButton } from '../sheets/MenuButton';
+import { OptionSheet } from '../sheets/OptionSheet';
+
+function EntryCategorySheet({ entry }) {
+  const { t } = useTranslation();
+  const { data: categories } = useCategories();
+  const { mutateAsync: curateEntry } = useCurateEntry(entry.id);
+  const { runAction: changeCategory } = useAction(async (categoryId) => {
+    await curateEntry({ categoryId });
+    showToast(t('databank.curation.categoryChanged'));
+  });
+
+  return (
+    <OptionSheet
+      title={t('databank.curation.changeCategory')}
+      options={buildCategoryOptions(categories)}
+      value={entry.categoryId}
+      onChange={changeCategory}
+    />
+  );
+}
+
+function HideEntrySheet({ entry }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { mutateAsync: curateEntry } = useCurateEntry(entry.id);
+
+  async function handleConfirm() {
+    await curateEntry({ hidden: true });
+    showToast(t('databank.curation.hidden'));
+    navigation.goBack();
+  }
+
+  return (
+    <ConfirmSheet
+      icon="eye-off"
+      tone="warning"
+      title={t('databank.curation.hideTitle')}
+      message={t('databank.curation.hideMessage')}
+      confirmLabel={t('databank.curation.hide')}
+      onConfirm={handleConfirm}
+    />
+  );
+}
+
+export function EntryMenu({ entry }) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const { buildReportAction } = useContentActions();
+  const userId = useCurrentUserId();
+  const isModerator = useIsModerator();
+  const hasCategories = useCategories().data?.length > 0;
+
+  return (
+    <MenuButton
+      title={t('databank.menu')}
+      actions={[
+        entry.adviceAuthorId !== userId && buildReportAction('reply', entry.replyId),
+        entry.queryAuthor?.id !== userId && buildReportAction('query', entry.queryId),
+        isModerator &&
+          hasCategories && {
+            icon: 'pricetag-outline',
+            label: t('databank.curation.changeCategory'),
+            isWrite: true,
+            onPress: () => openSheet(<EntryCategorySheet entry={entry} />),
+          },
+        isModerator && {
+          icon: 'eye-off-outline',
+          label: t('databank.curation.hide'),
+          isWrite: true,
+          onPress: () => openSheet(<HideEntrySheet entry={entry} />),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { Trans, useTranslation } from 'react-i18next';
+import { NavigationRow } from '../ui/ActionRow';
+import { Group } from '../ui/Group';
+import { Text } from '../ui/Text';
+
+export function SpellingSuggestions({ suggestions, onSelect }) {
+  const { t } = useTranslation();
+
+  function renderSuggestion(suggestion) {
+    const label = (
+      <Trans
+        i18nKey="databank.suggestion"
+        values={{ suggestion }}
+        components={{ emphasis: <Text color="primary" isBold /> }}
+        tOptions={{ interpolation: { escapeValue: true } }}
+        shouldUnescape
+      />
+    );
+    return (
+      <NavigationRow
+        key={suggestion}
+        icon="search"
+        label={label}
+        aria-label={t('databank.suggestionLabel', { suggestion })}
+        onPress={() => onSelect(suggestion)}
+      />
+    );
+  }
+
+  return <Group>{suggestions.map(renderSuggestion)}</Group>;
+}

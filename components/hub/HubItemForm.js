@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { ENUMS, LIMITS } from '../../api/generated/constraints';
+import { useSaveHubItem } from '../../api/hub';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { buildOptions } from '../../utils/labels';
+import { ChoiceField } from '../form/ChoiceField';
+import { DraftFormScreen } from '../form/DraftFormScreen';
+import { SelectField } from '../form/SelectField';
+import { TextField } from '../form/TextField';
+
+const TEXT_FIELD_NAMES = ['title', 'summary', 'url'];
+
+/** `initialValues` has an `id` for an edit. */
+export function HubItemForm({ initialValues, onSaved }) {
+  const { t } = useTranslation();
+  const isEdit = 'id' in initialValues;
+  const { mutateAsync: saveHubItem } = useSaveHubItem();
+  const draft = useDraftForm({
+    draftKey: `hubItem:${initialValues.id ?? 'new'}`,
+    initialValues,
+    textFieldNames: TEXT_FIELD_NAMES,
+  });
+
+  const submission = useFormSubmission(draft.form, async (values) => {
+    const hubItem = await saveHubItem({ isEdit, ...values });
+    draft.deleteSavedDraft();
+    onSaved(hubItem);
+  });
+
+  return (
+    <DraftFormScreen
+      title={isEdit ? t('hub.form.editTitle') : t('hub.form.newTitle')}
+      draft={draft}
+      submission={submission}
+      submitLabel={isEdit ? t('common.saveChanges') : t('hub.form.post')}
+    >
+      <TextField
+        name="title"
+        label={t('common.title')}
+        rules={{ limits: LIMITS.HubItemTitle }}
+        hasCounter
+      />
+      <ChoiceField
+        name="type"
+        label={t('hub.type')}
+        options={buildOptions(ENUMS.HubItemType, 'HubItemType')}
+      />
+      <SelectField
+        name="therapeuticArea"
+        label={t('hub.area')}
+        options={buildOptions(ENUMS.TherapeuticArea, 'TherapeuticArea')}
+      />
+      <TextField
+        name="summary"
+        label={t('hub.form.summary')}
+        placeholder={t('hub.form.summaryPlaceholder')}
+        rules={{ limits: LIMITS.HubItemSummary }}
+        hasCounter
+        multiline
+      />
+      <TextField
+        name="url"
+        label={t('hub.form.link')}
+        hint={t('forms.optional')}
+        placeholder="https://"
+        rules={{
+          limits: LIMITS.HubItemUrl,
+          isOptional: true,
+          patternMessage: t('hub.form.linkFormat'),
+        }}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </DraftFormScreen>
+  );
+}

@@ -1,0 +1,10 @@
+import { PaginatedList } from '../lists/PaginatedList';
+import { HubItemCard } from './HubItemCard';
+
+function renderHubItem({ item }) {
+  return <HubItemCard hubItem={item} />;
+}
+
+export function HubItemList(props) {
+  return <PaginatedList renderItem={renderHubItem} {...props} />;
+}

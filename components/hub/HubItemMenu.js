@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDeleteHubItem } from '../../api/hub';
+import { useCurrentUserId } from '../../store/sessionStore';
+import { useContentActions } from '../content/useContentActions';
+import { MenuButton } from '../sheets/MenuButton';
+
+export function HubItemMenu({ hubItem }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const actions = useContentActions();
+  const { mutateAsync: deleteHubItem } = useDeleteHubItem(hubItem.id);
+  const isAuthor = hubItem.authorId === useCurrentUserId();
+
+  const authorActions = [
+    actions.buildEditAction(t('hub.form.editTitle'), 'EditHubItem', { hubItem }),
+    actions.buildDeleteAction({
+      textKey: 'hub.deletion',
+      onDelete: deleteHubItem,
+      onDeleted: navigation.goBack,
+    }),
+  ];
+  const readerActions = [
+    actions.buildReportAction('hub', hubItem.id),
+    actions.buildBlockAction(hubItem.author),
+  ];
+
+  return <MenuButton title={t('hub.menu')} actions={isAuthor ? authorActions : readerActions} />;
+}

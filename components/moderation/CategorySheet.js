@@ -1,0 +1,32 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSaveCategory } from '../../api/categories';
+import { LIMITS } from '../../api/generated/constraints';
+import { FormSheet } from '../form/FormSheet';
+import { TextField } from '../form/TextField';
+
+/** Adds a category, or renames `category`. */
+export function CategorySheet({ category }) {
+  const { t } = useTranslation();
+  const { mutateAsync: saveCategory } = useSaveCategory(category?.id);
+  const form = useForm({ defaultValues: { name: category?.name ?? '' } });
+
+  return (
+    <FormSheet
+      title={category ? t('moderation.categories.rename') : t('moderation.categories.add')}
+      form={form}
+      textFieldName="name"
+      submitLabel={t('common.save')}
+      successMessage={t('moderation.categories.saved')}
+      onSubmit={saveCategory}
+    >
+      <TextField
+        name="name"
+        label={t('auth.fields.shortName')}
+        rules={{ limits: LIMITS.CategoryName }}
+        hasCounter
+        autoFocus
+      />
+    </FormSheet>
+  );
+}

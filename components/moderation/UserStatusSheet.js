@@ -1,0 +1,10 @@
+import { useChangeUserStatus } from '../../api/moderation';
+import { ReasonSheet } from './ReasonSheet';
+
+/** `action` is 'suspend' or 'reinstate'. */
+export function UserStatusSheet({ user, action }) {
+  const { mutateAsync: changeUserStatus } = useChangeUserStatus(user.id, action);
+  return (
+    <ReasonSheet textKey={`moderation.${action}`} name={user.name} onSubmit={changeUserStatus} />
+  );
+}

@@ -1,0 +1,75 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useMarkNotificationRead } from '../../api/notifications';
+import { RADIUS } from '../../constants/theme';
+import { useAppearance } from '../../context/AppearanceContext';
+import { useOpenTarget } from '../../hooks/useOpenTarget';
+import { showToast } from '../../store/toastStore';
+import { formatAge, formatLongAge } from '../../utils/dates';
+import { joinLabel } from '../../utils/text';
+import { Circle } from '../ui/Circle';
+import { Column, Row } from '../ui/Flex';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const CIRCLE_PROPS_BY_KIND = {
+  reply: { icon: 'chatbubble', tone: 'info' },
+  accepted: { icon: 'checkmark-circle', tone: 'success' },
+  verification: { icon: 'shield-checkmark', tone: 'primary' },
+  report_outcome: { icon: 'flag', tone: 'warning' },
+};
+
+export const NotificationRow = memo(function NotificationRow({ notification }) {
+  const { t } = useTranslation();
+  const { colors } = useAppearance();
+  const openTarget = useOpenTarget();
+  const { mutate: markNotificationRead } = useMarkNotificationRead();
+  const { text, target, outcome, read: isRead, createdAt } = notification;
+  const detail =
+    target?.title ?? t([`notifications.outcomes.${outcome}`, 'content.unavailable.title']);
+
+  function handlePress() {
+    if (!isRead) {
+      markNotificationRead(notification.id);
+    }
+    if (target) {
+      openTarget({ targetType: target.type, targetId: target.id });
+    } else {
+      showToast(t('content.unavailable.title'));
+    }
+  }
+
+  return (
+    <Touchable
+      aria-label={joinLabel(
+        text,
+        detail,
+        formatLongAge(createdAt),
+        !isRead && t('notifications.unread'),
+      )}
+      onPress={handlePress}
+    >
+      <Row gap="md" isTopAligned style={styles.row}>
+        <Circle size={40} {...CIRCLE_PROPS_BY_KIND[notification.kind]} />
+        <Column isFlexible>
+          <Text variant="bodySmall" isBold={!isRead}>
+            {text}
+          </Text>
+          <Text variant="bodySmall" color="textSecondary">
+            {detail}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {formatAge(createdAt)}
+          </Text>
+        </Column>
+        <View style={[styles.unreadDot, !isRead && { backgroundColor: colors.primary }]} />
+      </Row>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 14 },
+  unreadDot: { width: 9, height: 9, marginTop: 6, borderRadius: RADIUS.chip },
+});

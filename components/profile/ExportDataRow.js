@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { fetchAccountExport } from '../../api/account';
+import { useServices } from '../../context/ServicesContext';
+import { useAction } from '../../hooks/useAction';
+import { ActionRow } from '../ui/ActionRow';
+import { Spinner } from '../ui/Spinner';
+
+const EXPORT_FILE_NAME = 'conferwell-data.json';
+
+export function ExportDataRow() {
+  const { t } = useTranslation();
+  const { shareService } = useServices();
+  const { runAction: exportData, isRunning } = useAction(async () => {
+    const content = JSON.stringify(await fetchAccountExport(), null, 2);
+    await shareService.shareJsonFile({ fileName: EXPORT_FILE_NAME, content });
+  });
+
+  return (
+    <ActionRow
+      icon="download-outline"
+      label={t('profile.security.export')}
+      description={t('profile.security.exportHint')}
+      aria-busy={isRunning}
+      isWrite
+      onPress={exportData}
+    >
+      {isRunning && <Spinner />}
+    </ActionRow>
+  );
+}

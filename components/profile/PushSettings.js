@@ -1,0 +1,76 @@
+import { useMutation } from '@tanstack/react-query';
+import { openSettings } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { updateProfile } from '../../api/account';
+import { useAction } from '../../hooks/useAction';
+import { usePushPermission } from '../../hooks/usePush';
+import { useCurrentUser } from '../../store/sessionStore';
+import { NavigationRow } from '../ui/ActionRow';
+import { Group } from '../ui/Group';
+import { Notice } from '../ui/Notice';
+import { SwitchRow } from '../ui/SwitchRow';
+import { TextButton } from '../ui/TextButton';
+
+function PushSwitch({ settingName, ...props }) {
+  const { pushEnabled } = useCurrentUser();
+  const { mutateAsync, isPending, variables } = useMutation({
+    mutationFn: (isOn) => updateProfile({ pushEnabled: { [settingName]: isOn } }),
+  });
+  const { runAction: changeSetting } = useAction(mutateAsync);
+
+  return (
+    <SwitchRow
+      isOn={isPending ? variables : pushEnabled[settingName]}
+      isWrite
+      onChange={changeSetting}
+      {...props}
+    />
+  );
+}
+
+export function PushSettings() {
+  const { t } = useTranslation();
+  const { canRequest, isDenied, requestPermission } = usePushPermission();
+
+  return (
+    <>
+      <Group title={t('profile.push.title')}>
+        <PushSwitch
+          settingName="replies"
+          icon="chatbubble-outline"
+          label={t('profile.push.replies')}
+          description={t('profile.push.repliesHint')}
+        />
+        <PushSwitch
+          settingName="accepted"
+          icon="checkmark-circle-outline"
+          label={t('profile.push.accepted')}
+        />
+        {canRequest && (
+          <NavigationRow
+            icon="notifications-outline"
+            label={t('profile.push.allow')}
+            description={t('profile.push.allowHint')}
+            onPress={requestPermission}
+          />
+        )}
+      </Group>
+      {isDenied && (
+        <Notice
+          tone="warning"
+          icon="notifications-off"
+          title={t('profile.push.deniedTitle')}
+          message={t('profile.push.deniedMessage')}
+        >
+          <TextButton
+            label={t('profile.push.openSettings')}
+            icon="settings-outline"
+            color="warning"
+            alignSelf="flex-start"
+            onPress={openSettings}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCategories } from '../../api/categories';
+import { LIMITS } from '../../api/generated/constraints';
+import { useSaveQuery } from '../../api/queries';
+import { useOpenSheet } from '../../context/SheetContext';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { buildCategoryOptions } from '../../utils/labels';
+import { RelatedAdvicePanel } from '../databank/RelatedAdvicePanel';
+import { CareSettingField } from '../form/CareSettingField';
+import { DraftFormScreen } from '../form/DraftFormScreen';
+import { SelectField } from '../form/SelectField';
+import { TextField } from '../form/TextField';
+import { DiscardSheet } from '../sheets/DiscardSheet';
+import { Notice } from '../ui/Notice';
+import { TextButton } from '../ui/TextButton';
+import { ConditionsField } from './ConditionsField';
+
+const TEXT_FIELD_NAMES = ['title', 'body'];
+
+function CategoryField({ categories }) {
+  const { t } = useTranslation();
+  return (
+    <SelectField
+      name="categoryId"
+      label={t('common.category')}
+      options={buildCategoryOptions(categories)}
+    />
+  );
+}
+
+/** Offers to replace a saved draft with a new query, whose title came from a search. */
+function EarlierDraftNotice({ draft, newTitle }) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const [isVisible, setIsVisible] = useState(draft.hasDraft);
+  if (!isVisible) {
+    return null;
+  }
+
+  function replaceDraft() {
+    draft.discardDraft();
+    setIsVisible(false);
+  }
+
+  return (
+    <Notice tone="warning" icon="document-text" message={t('queries.form.earlierDraft')}>
+      <TextButton
+        label={t('queries.form.replaceDraft', { title: newTitle })}
+        color="warning"
+        alignSelf="flex-start"
+        onPress={() => openSheet(<DiscardSheet onDiscard={replaceDraft} />)}
+      />
+    </Notice>
+  );
+}
+
+/** `initialValues` has an `id` for an edit. */
+export function QueryForm({ initialValues, onSaved }) {
+  const { t } = useTranslation();
+  const isEdit = 'id' in initialValues;
+  const { data: categories } = useCategories();
+  const { mutateAsync: saveQuery } = useSaveQuery();
+  const draft = useDraftForm({
+    draftKey: `query:${initialValues.id ?? 'new'}`,
+    initialValues,
+    textFieldNames: TEXT_FIELD_NAMES,
+  });
+
+  const submission = useFormSubmission(draft.form, async (values) => {
+    // A draft can outlive the last category.
+    const categoryId = categories?.length === 0 ? null : values.categoryId;
+    const query = await saveQuery({ isEdit, ...values, categoryId });
+    draft.deleteSavedDraft();
+    onSaved(query);
+  });
+
+  return (
+    <DraftFormScreen
+      title={isEdit ? t('queries.form.editTitle') : t('queries.form.newTitle')}
+      draft={draft}
+      submission={submission}
+      submitLabel={isEdit ? t('common.saveChanges') : t('queries.form.post')}
+    >
+      {!isEdit && initialValues.title !== '' && (
+        <EarlierDraftNotice draft={draft} newTitle={initialValues.title} />
+      )}
+      <TextField
+        name="title"
+        label={t('common.title')}
+        placeholder={t('queries.form.titlePlaceholder')}
+        rules={{ limits: LIMITS.QueryTitle }}
+        hasCounter
+        nextFieldName="body"
+      />
+      {!isEdit && <RelatedAdvicePanel />}
+      <TextField
+        name="body"
+        label={t('queries.form.body')}
+        placeholder={t('queries.form.bodyPlaceholder')}
+        rules={{ limits: LIMITS.QueryBody }}
+        hasCounter
+        multiline
+      />
+      {categories?.length > 0 && <CategoryField categories={categories} />}
+      <ConditionsField />
+      <CareSettingField />
+    </DraftFormScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDeleteQuery } from '../../api/queries';
+import { useCurrentUserId } from '../../store/sessionStore';
+import { useContentActions } from '../content/useContentActions';
+import { MenuButton } from '../sheets/MenuButton';
+
+export function QueryMenu({ query }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const actions = useContentActions();
+  const { mutateAsync: deleteQuery } = useDeleteQuery(query.id);
+  const isAuthor = query.authorId === useCurrentUserId();
+  const isEditable = isAuthor && query.state === 'open';
+
+  return (
+    <MenuButton
+      title={t('queries.menu')}
+      actions={[
+        isEditable && actions.buildEditAction(t('queries.form.editTitle'), 'EditQuery', { query }),
+        isEditable &&
+          query.replyCount === 0 &&
+          actions.buildDeleteAction({
+            textKey: 'queries.deletion',
+            onDelete: deleteQuery,
+            onDeleted: navigation.goBack,
+          }),
+        !isAuthor && actions.buildReportAction('query', query.id),
+        !isAuthor && actions.buildBlockAction(query.author),
+      ]}
+    />
+  );
+}

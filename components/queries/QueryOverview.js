@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { CategoryLine } from '../content/CategoryLine';
+import { ConditionTags } from '../content/ConditionTags';
+import { Byline } from '../people/Byline';
+import { BodyText } from '../ui/BodyText';
+import { Column, Row } from '../ui/Flex';
+import { Group } from '../ui/Group';
+import { Notice } from '../ui/Notice';
+import { ScreenLinkRow } from '../ui/ScreenLinkRow';
+import { Text } from '../ui/Text';
+import { Title } from '../ui/Title';
+import { FollowButton } from './FollowButton';
+import { QueryStateBadge } from './QueryStateBadge';
+
+function ResolutionNotice({ query }) {
+  const { t } = useTranslation();
+  // A list row, from which the screen first paints, has no isEntryAvailable.
+  if (query.isEntryAvailable === false) {
+    return <Notice tone="neutral" icon="eye-off" message={t('queries.resolution.withdrawn')} />;
+  }
+  return (
+    <Group>
+      <ScreenLinkRow
+        routeName="EntryDetail"
+        params={{ entryId: query.id }}
+        icon="library-outline"
+        label={t('queries.resolution.openEntry')}
+        description={t('queries.resolution.closed')}
+      />
+    </Group>
+  );
+}
+
+/** Everything above a query's replies. */
+export function QueryOverview({ query }) {
+  const { t } = useTranslation();
+  const isOpen = query.state === 'open';
+
+  return (
+    <Column gap="md" style={styles.overview}>
+      <Column gap="sm">
+        <CategoryLine
+          categoryName={query.categoryName}
+          detail={t(`enums.CareSetting.${query.careSetting}`)}
+        >
+          <QueryStateBadge state={query.state} />
+        </CategoryLine>
+        <Title selectable>{query.title}</Title>
+        <Byline author={query.author} createdAt={query.createdAt} editedAt={query.editedAt} />
+      </Column>
+      <BodyText text={query.body} />
+      <ConditionTags conditions={query.conditionTags} />
+      {!isOpen && <ResolutionNotice query={query} />}
+      <Row isSpread style={styles.repliesHeading}>
+        <Text role="heading" variant="heading">
+          {t('queries.replyCount', { count: query.replyCount })}
+        </Text>
+        {isOpen && 'isSubscribed' in query && <FollowButton query={query} />}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { paddingTop: SPACING.md },
+  repliesHeading: { minHeight: MIN_TOUCH_SIZE, marginTop: -SPACING.xs },
+});

@@ -1,0 +1,81 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import { useOpenSheet } from '../../context/SheetContext';
+import { useCurrentUserId } from '../../store/sessionStore';
+import { Byline } from '../people/Byline';
+import { BodyText } from '../ui/BodyText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Flex';
+import { IconCaption } from '../ui/IconCaption';
+import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
+import { AcceptedAdviceCard } from './AcceptedAdviceCard';
+import { AcceptSheet } from './AcceptSheet';
+import { EndorsementBar } from './EndorsementBar';
+import { ReplyMenu } from './ReplyMenu';
+
+function CollapsedReply({ onExpand }) {
+  const { t } = useTranslation();
+  return (
+    <Card background="surfaceMuted" style={styles.collapsed}>
+      <Row isSpread>
+        <Text variant="bodySmall" color="textSecondary">
+          {t('queries.reply.blocked')}
+        </Text>
+        <TextButton label={t('common.show')} onPress={onExpand} />
+      </Row>
+    </Card>
+  );
+}
+
+export const ReplyCard = memo(function ReplyCard({
+  reply,
+  isQueryOpen,
+  isQueryAuthor,
+  queryEditedAt,
+}) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const isAuthor = reply.authorId === useCurrentUserId();
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  if (reply.isAuthorBlocked && !isExpanded) {
+    return <CollapsedReply onExpand={() => setIsExpanded(true)} />;
+  }
+
+  const Container = reply.accepted ? AcceptedAdviceCard : Card;
+  const predatesQueryEdit =
+    queryEditedAt !== null && (reply.editedAt ?? reply.createdAt) < queryEditedAt;
+  return (
+    <Container>
+      <Byline
+        author={reply.author}
+        profession={reply.authorProfession}
+        createdAt={reply.createdAt}
+        editedAt={reply.editedAt}
+      >
+        <ReplyMenu reply={reply} isQueryOpen={isQueryOpen} />
+      </Byline>
+      <BodyText text={reply.body} />
+      {predatesQueryEdit && (
+        <IconCaption icon="time-outline">{t('queries.reply.predatesEdit')}</IconCaption>
+      )}
+      <EndorsementBar advice={reply} replyId={reply.id} authorId={reply.authorId} />
+      {isQueryOpen && isQueryAuthor && !isAuthor && (
+        <Button
+          label={t('queries.accept.action')}
+          variant="success"
+          icon="checkmark-circle-outline"
+          isCompact
+          isWrite
+          onPress={() => openSheet(<AcceptSheet reply={reply} />)}
+        />
+      )}
+    </Container>
+  );
+});
+
+const styles = StyleSheet.create({ collapsed: { paddingVertical: SPACING.xs } });

@@ -1,0 +1,5 @@
+import { Text } from './Text';
+
+export function Title(props) {
+  return <Text role="heading" variant="title" {...props} />;
+}

@@ -1,0 +1,45 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import about from './en-GB/about.json';
+import auth from './en-GB/auth.json';
+import bookmarks from './en-GB/bookmarks.json';
+import common from './en-GB/common.json';
+import content from './en-GB/content.json';
+import databank from './en-GB/databank.json';
+import enums from './en-GB/enums.json';
+import errors from './en-GB/errors.json';
+import forms from './en-GB/forms.json';
+import hub from './en-GB/hub.json';
+import moderation from './en-GB/moderation.json';
+import notifications from './en-GB/notifications.json';
+import profile from './en-GB/profile.json';
+import queries from './en-GB/queries.json';
+
+const translation = {
+  about,
+  auth,
+  bookmarks,
+  common,
+  content,
+  databank,
+  enums,
+  errors,
+  forms,
+  hub,
+  moderation,
+  notifications,
+  profile,
+  queries,
+};
+
+const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: 'en-GB',
+  resources: { 'en-GB': { translation } },
+  // React Native renders strings as text, so HTML escaping would corrupt them.
+  interpolation: { escapeValue: false },
+});
+
+/** For code outside components, which use useTranslation. */
+export const t = i18n.t;

@@ -1,0 +1,9 @@
+import { create } from 'zustand';
+
+/** Holds the target of an app link or a tapped push until the member screens can open it. */
+export const usePendingTargetStore = create(() => ({ pendingTarget: null }));
+
+/** @param {{ targetType: string, targetId: string, notificationId?: string } | null} pendingTarget */
+export function setPendingTarget(pendingTarget) {
+  usePendingTargetStore.setState({ pendingTarget });
+}
