@@ -3,7 +3,7 @@ import { SPACING } from '../../constants/theme';
 
 /** `gap` is a key of SPACING. `isFlexible` takes the parent's remaining space. */
 export function Column({ gap, isFlexible, style, ...props }) {
-  return <View style={[{ gap: SPACING[gap] }, isFlexible && styles.flexible, style]} {...props} />;
+  return <View style={[gapStyles[gap], isFlexible && styles.flexible, style]} {...props} />;
 }
 
 export function Row({ gap = 'sm', isWrapping, isSpread, isTopAligned, style, ...props }) {
@@ -21,6 +21,10 @@ export function Row({ gap = 'sm', isWrapping, isSpread, isTopAligned, style, ...
     />
   );
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACING).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
