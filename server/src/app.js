@@ -2,7 +2,7 @@ import express from 'express';
 import helmet from 'helmet';
 import { createAccessControl } from './middleware/access-control.js';
 import { createErrorHandler, handleUnknownRoute } from './middleware/error-handler.js';
-import { normalizeInput } from './middleware/input-normalization.js';
+import { normalizeInput, parseQueryString } from './middleware/input-normalization.js';
 import { createRateLimit } from './middleware/rate-limit.js';
 import { createRequestLogger } from './middleware/request-logger.js';
 import { createValidator } from './middleware/validator.js';
@@ -43,6 +43,7 @@ export function createApp({ middleware = [], ...dependencies }) {
   const app = express();
   app.set('trust proxy', dependencies.config.trustProxy);
   app.set('etag', false);
+  app.set('query parser', parseQueryString);
   app.use(createRequestLogger(dependencies.logger), helmet(), disableCaching, ...middleware);
   app.use(createApiRouter(dependencies));
   app.use(handleUnknownRoute);

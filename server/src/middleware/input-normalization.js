@@ -1,7 +1,9 @@
+import { parse } from 'node:querystring';
 import { createFieldError } from '../errors.js';
 
 // Spaces, dashes and the invisible formatting characters that pasted text can carry.
 const SEPARATOR_PATTERN = /[\s\p{Dash}\p{Cf}]/gu;
+const INVISIBLE_PATTERN = /[\p{Cc}\p{Cf}]/gu;
 
 function normalizeField(name, text) {
   switch (name) {
@@ -9,7 +11,7 @@ function normalizeField(name, text) {
     case 'currentPassword':
       return text;
     case 'email':
-      return text.trim().toLowerCase();
+      return text.replaceAll(INVISIBLE_PATTERN, '').trim().toLowerCase();
     case 'registrationNumber':
     case 'oneTimeCode':
       return text.replaceAll(SEPARATOR_PATTERN, '').toUpperCase();
@@ -33,8 +35,17 @@ function assertStorableText(name, text) {
   }
 }
 
+/** An empty parameter, as in `?q=&category=`, is the same as an absent one. */
+export function parseQueryString(queryString) {
+  return Object.fromEntries(Object.entries(parse(queryString)).filter(([, value]) => value !== ''));
+}
+
 /** Runs before validation, so that lengths and patterns apply to the text that is stored. */
-export function normalizeInput({ query, body = {} }, _response, next) {
+export function normalizeInput({ headers, query, body = {} }, _response, next) {
+  // Some clients, axios among them, label a POST without a body as a form.
+  if (headers['content-length'] === '0') {
+    delete headers['content-type'];
+  }
   for (const [name, text] of listTextEntries(query)) {
     assertStorableText(name, text);
   }
