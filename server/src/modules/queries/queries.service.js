@@ -51,7 +51,8 @@ export async function getQuery(db, { queryId, viewerId }) {
 }
 
 export function createQuery(pool, { authorId, input }) {
-  const { id = randomUUID(), title, body, categoryId = null, careSetting } = input;
+  const { id = randomUUID(), title, body, careSetting } = input;
+  const categoryId = input.categoryId?.toLowerCase() ?? null;
   assertNoPatientIdentifiers({ title, body }, input);
   const conditionTags = resolveConditionTags(input.conditionCodes ?? []);
   const fields = { id, authorId, title, body, categoryId, careSetting, conditionTags };
