@@ -27,6 +27,19 @@ export function replaceApplication(db, userId, application) {
   );
 }
 
+/** Locks the queries that the user wrote or replied to, in an order that all callers share. */
+export function lockUserQueries(client, userId) {
+  return executeStatement(
+    client,
+    sql`SELECT FROM queries
+        WHERE id IN (
+          SELECT id FROM queries WHERE author_id = ${userId}
+          UNION SELECT query_id FROM replies WHERE author_id = ${userId}
+        )
+        ORDER BY id FOR NO KEY UPDATE`,
+  );
+}
+
 /** Foreign keys delete the user's private rows and set the author of their posts to null. */
 export function deleteUser(db, userId) {
   return executeStatement(db, sql`DELETE FROM users WHERE id = ${userId}`);

@@ -5,6 +5,7 @@ import { getUser, lockUser } from '../users/users.service.js';
 import {
   deleteUser,
   insertSuspendedRegistration,
+  lockUserQueries,
   replaceApplication,
   updateProfileFields,
 } from './account.repository.js';
@@ -46,6 +47,8 @@ export function deleteAccount(pool, userId) {
     if (user.status === 'suspended') {
       await insertSuspendedRegistration(client, user);
     }
+    // A reply or an accept locks its query and then its recipients. The reverse order would deadlock.
+    await lockUserQueries(client, userId);
     await deleteUser(client, userId);
   });
 }
