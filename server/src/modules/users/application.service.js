@@ -1,9 +1,21 @@
 import { createFieldError } from '../../errors.js';
 import { assertNoPatientIdentifiers } from '../identifiers/identifiers.service.js';
 
-export function assertValidProfileText({ name, specialty }) {
+const INVISIBLE_TEXT_PATTERN = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}]+$/u;
+
+export function assertValidProfileText({ name, specialty, regulatorName }) {
+  const textsByFieldName = { name, specialty, regulatorName };
+  for (const [fieldName, text] of Object.entries(textsByFieldName)) {
+    if (text && INVISIBLE_TEXT_PATTERN.test(text)) {
+      throw createFieldError({
+        name: fieldName,
+        rule: 'minLength',
+        message: 'must have a visible character',
+      });
+    }
+  }
   // A user's own name is not a possible patient identifier, so only the blocking rules apply.
-  assertNoPatientIdentifiers({ name, specialty }, { identifiersReviewed: true });
+  assertNoPatientIdentifiers(textsByFieldName, { identifiersReviewed: true });
 }
 
 /** Checks the rules that openapi.yaml cannot express, and returns the application to store. */
