@@ -1,5 +1,9 @@
 import { ApiError } from '../../errors.js';
-import { markEmailConfirmed, updateEmail } from '../auth/credentials.repository.js';
+import {
+  isDuplicateEmail,
+  markEmailConfirmed,
+  updateEmail,
+} from '../auth/credentials.repository.js';
 import { createDuplicateEmailError, withCurrentPassword } from '../auth/credentials.service.js';
 import { assertMailConfigured, sendCodeMail } from '../one-time-codes/code-mail.js';
 import { deleteUserOneTimeCodes } from '../one-time-codes/one-time-codes.repository.js';
@@ -42,7 +46,7 @@ export function changeEmail(pool, { userId, ipAddress, input }) {
     try {
       return await updateEmail(client, { userId, email });
     } catch (error) {
-      throw error.constraint === 'users_email_key' ? createDuplicateEmailError() : error;
+      throw isDuplicateEmail(error) ? createDuplicateEmailError() : error;
     }
   });
 }

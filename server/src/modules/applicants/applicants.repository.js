@@ -27,7 +27,11 @@ export function listPendingUsers(db, { cursor }) {
   });
 }
 
-/** Violates users_registration_key when a verified or suspended user has the same number. */
+/** Whether markUserVerified failed because a verified or suspended user has the same number. */
+export function isDuplicateRegistration(error) {
+  return error.constraint === 'users_registration_key';
+}
+
 export function markUserVerified(db, userId) {
   return updateUser(
     db,

@@ -3,7 +3,12 @@ import { ApiError } from '../../errors.js';
 import { assertNoPatientIdentifiers } from '../identifiers/identifiers.service.js';
 import { recordUserChange } from '../users/user-changes.service.js';
 import { assertUserStatus, lockUser } from '../users/users.service.js';
-import { listPendingUsers, markUserRejected, markUserVerified } from './applicants.repository.js';
+import {
+  isDuplicateRegistration,
+  listPendingUsers,
+  markUserRejected,
+  markUserVerified,
+} from './applicants.repository.js';
 import { REGULATORS } from './regulators.js';
 
 function buildApplicant({ hasDuplicateNumber, wasSuspended, ...user }) {
@@ -42,7 +47,7 @@ export async function verifyUser(client, { userId, moderatorId }) {
     await recordUserChange(client, { userId, moderatorId, action: 'applicant_approved' });
     return user;
   } catch (error) {
-    if (error.constraint === 'users_registration_key') {
+    if (isDuplicateRegistration(error)) {
       throw new ApiError(
         'duplicate_registration_number',
         `a verified or suspended account has the regulator and registrationNumber of userId ${userId}`,

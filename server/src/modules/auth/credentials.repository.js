@@ -19,7 +19,11 @@ export function updatePasswordHash(db, { userId, passwordHash }) {
   return updateUser(db, userId, sql`password_hash = ${passwordHash}`);
 }
 
-/** Violates users_email_key when another account has the email. */
+export function isDuplicateEmail(error) {
+  return error.constraint === 'users_email_key';
+}
+
+/** Throws an error that isDuplicateEmail matches when another account has the email. */
 export function updateEmail(db, { userId, email }) {
   return updateUser(
     db,
