@@ -1,3 +1,5 @@
+import { urlToHttpOptions } from 'node:url';
+
 const REQUEST_TIMEOUT_MS = 10_000;
 const PLATFORM_CODES = { ios: 1, android: 2 };
 const ANDROID_CHANNEL_ID = 'default';
@@ -18,15 +20,26 @@ function buildPlatformFields({ platform, title, message, data }, iosTopic) {
   return { data: { title, message, channelId: ANDROID_CHANNEL_ID, body: JSON.stringify(data) } };
 }
 
+/** fetch refuses a URL with credentials, so they move to an Authorization header. */
+function buildEndpoint(pushGatewayUrl) {
+  const url = new URL(pushGatewayUrl);
+  const { auth } = urlToHttpOptions(url);
+  const headers = { 'Content-Type': 'application/json' };
+  if (auth) {
+    headers.Authorization = `Basic ${Buffer.from(auth).toString('base64')}`;
+  }
+  const path = url.pathname.replace(/(\/api\/push)?\/?$/, '/api/push');
+  return { url: `${url.origin}${path}${url.search}`, headers };
+}
+
 /** Returns a push sender whose `sendPush` throws when the push should be retried. */
 export function createGorushSender({ pushGatewayUrl, pushIosTopic }) {
-  const endpointUrl = new URL(pushGatewayUrl);
-  endpointUrl.pathname = endpointUrl.pathname.replace(/(\/api\/push)?\/?$/, '/api/push');
+  const { url, headers } = buildEndpoint(pushGatewayUrl);
 
   async function postNotification(notification) {
-    const response = await fetch(endpointUrl, {
+    const response = await fetch(url, {
       method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
+      headers,
       body: JSON.stringify({ notifications: [notification] }),
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
