@@ -17,6 +17,8 @@ export async function migrateDatabase({ databaseUrl, logger }) {
     direction: 'up',
     migrationsTable: 'migrations',
     singleTransaction: true,
+    // Several instances can run the command at once during a deployment.
+    advisoryLockMode: 'wait',
     log: (message) => logger.debug(message),
   });
   await runMigrations({ connectionString: databaseUrl, logger: createJobLogger(logger) });
