@@ -4,6 +4,9 @@ import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 
 const NON_PRODUCT_PATTERNS = ['**/dev/**', '**/test/**', '**/bench/**'];
+const ROUTES = '**/*.routes.js';
+const SERVICES = '**/*.service.js';
+const SQL_STATEMENTS = '**/db/statements.js';
 
 function restrictImports(files, layerPatterns) {
   const patterns = [...NON_PRODUCT_PATTERNS, ...layerPatterns];
@@ -28,8 +31,9 @@ export default defineConfig([
     },
     settings: { 'import/ignore': ['node_modules'] },
   },
-  // Imports run one way: routes -> services -> repositories.
-  restrictImports(['src/**', 'scripts/**'], []),
-  restrictImports(['src/**/*.service.js'], ['**/*.routes.js']),
-  restrictImports(['src/**/*.repository.js'], ['**/*.routes.js', '**/*.service.js']),
+  // Imports run one way: routes -> services -> repositories. Routes and services hold no SQL.
+  restrictImports(['src/**', 'scripts/**'], [ROUTES]),
+  restrictImports(['src/routes.js'], []),
+  restrictImports(['src/**/*.{routes,service}.js'], [ROUTES, SQL_STATEMENTS]),
+  restrictImports(['src/**/*.repository.js', 'src/db/**'], [ROUTES, SERVICES]),
 ]);
