@@ -62,3 +62,12 @@ export async function createScratchDatabase() {
   await migrateDatabase({ databaseUrl, logger });
   return databaseUrl;
 }
+
+/** Returns the URL of a scratch copy of a database, which must have no open connection. */
+export async function copyDatabase(templateUrl) {
+  const databaseUrl = buildScratchDatabaseUrl();
+  await executeMaintenanceSql(
+    `CREATE DATABASE ${quoteDatabaseName(databaseUrl)} TEMPLATE ${quoteDatabaseName(templateUrl)}`,
+  );
+  return databaseUrl;
+}

@@ -7,23 +7,22 @@ import {
   requestSignIn,
   WRONG_PASSWORD,
 } from '../support/auth.js';
+import { requestBookmark } from '../support/bookmarks.js';
+import { registerDevice } from '../support/devices.js';
 import { expectError } from '../support/errors.js';
 import { createHubItem } from '../support/hub.js';
 import { getResource } from '../support/lists.js';
+import { lockRow } from '../support/locks.js';
 import { fakeMailer } from '../support/mail.js';
 import { requestSuspension } from '../support/members.js';
-import { registerDevice } from '../support/notifications.js';
-import { createResolvedQuery } from '../support/queries.js';
+import { createQuery, createReply, createResolvedQuery } from '../support/queries.js';
 import { reportTarget } from '../support/reports.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
+import { addSession } from '../support/sessions.js';
 import { listTablesContaining } from '../support/stored-text.js';
-import { createUser, createVerifiedUser } from '../support/users.js';
+import { createUser, createVerifiedUser, deleteAccount } from '../support/users.js';
 
 setUpTestServer({ mailer: fakeMailer });
-
-function deleteAccount(user) {
-  return requestAs(user).delete('/me').expect(204);
-}
 
 async function createUserWithActivity(overrides) {
   const user = await createUser({ emailConfirmed: true, ...overrides });
@@ -35,7 +34,7 @@ async function createUserWithActivity(overrides) {
   await createResolvedQuery({ adviser: user });
   const hubItem = await createHubItem({ author: user });
   const target = { targetType: 'hub', targetId: hubItem.id };
-  await requestAs(user).post('/bookmarks').send(target).expect(201);
+  await requestBookmark(user, target).expect(201);
   await reportTarget(target);
   return user;
 }
@@ -43,7 +42,7 @@ async function createUserWithActivity(overrides) {
 describe('DELETE /me', () => {
   it('ends every session', async () => {
     const user = await createUser();
-    const { body: otherSession } = await requestSignIn(user).expect(200);
+    const otherSession = await addSession(user);
 
     await deleteAccount(user);
 
@@ -67,15 +66,35 @@ describe('DELETE /me', () => {
     expect(await requestRegistration({ email: user.email })).toHaveProperty('status', 201);
   });
 
-  it("keeps accepted advice, with the author's profession and no author", async () => {
+  it("keeps the Data Bank entry, with the adviser's profession and no author", async () => {
     const adviser = await createVerifiedUser({ profession: 'pharmacist' });
-    const { author, query } = await createResolvedQuery({ adviser });
+    const { author, query, reply } = await createResolvedQuery({ adviser });
 
     await deleteAccount(adviser);
 
-    const { items } = await getResource(author, `/queries/${query.id}/replies`);
-    expect(items).toMatchObject([{ author: null, authorProfession: 'pharmacist', accepted: true }]);
+    expect(await getResource(author, `/databank/${query.id}`)).toMatchObject({
+      adviceBody: reply.body,
+      adviceAuthor: null,
+      adviceAuthorProfession: 'pharmacist',
+    });
   });
+
+  it.each(['author', 'adviser'])(
+    "lets others notify a query's %s while the deletion waits for that query",
+    async (role) => {
+      const { query, [role]: user } = await createResolvedQuery();
+      const followedQuery = await createQuery();
+      await requestAs(user).put(`/queries/${followedQuery.id}/subscription`).expect(204);
+      const queryLock = await lockRow('queries', query.id);
+      const deletionStatus = deleteAccount(user).then(({ status }) => status);
+      await queryLock.waitForBlockedStatement();
+
+      await createReply({ query: followedQuery });
+      await queryLock.releaseLock();
+
+      expect(await deletionStatus).toBe(204);
+    },
+  );
 
   it("leaves the name and the email in no table, even if a moderator's reason quoted them", async () => {
     const user = await createUserWithActivity({ name: 'Marit Oyelaran', email: 'mo@example.org' });

@@ -1,8 +1,9 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { requestApproval } from '../support/applicants.js';
+import { requestBookmark } from '../support/bookmarks.js';
+import { registerDevice } from '../support/devices.js';
 import { createHubItem } from '../support/hub.js';
 import { createRows, getResource } from '../support/lists.js';
-import { registerDevice } from '../support/notifications.js';
 import { createQuery, createReply } from '../support/queries.js';
 import { createReportTarget, removeTarget, requestReport } from '../support/reports.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
@@ -20,7 +21,7 @@ async function createActivity({ user, colleague }) {
   const reply = await createReply({ query: ownQuery, author: colleague, body: COLLEAGUE_TEXT });
   const query = await createQuery({ author: colleague, title: COLLEAGUE_TEXT });
   await createReply({ query, author: user, body: 'My own reply' });
-  await requestAs(user).post('/bookmarks').send({ targetType: 'query', targetId: query.id });
+  await requestBookmark(user, { targetType: 'query', targetId: query.id });
   await requestAs(user).put(`/replies/${reply.id}/endorsement`);
   await requestReport(
     { targetType: 'reply', targetId: reply.id },

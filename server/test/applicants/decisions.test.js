@@ -5,8 +5,16 @@ import {
   requestRejection,
   requestResubmission,
 } from '../support/applicants.js';
+import { countStatuses } from '../support/concurrency.js';
+import { expectError } from '../support/errors.js';
+import { createRows } from '../support/lists.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
-import { createModerator, createUser, createVerifiedUser } from '../support/users.js';
+import {
+  createModerator,
+  createUser,
+  createVerifiedUser,
+  deleteAccount,
+} from '../support/users.js';
 
 setUpTestServer();
 
@@ -33,8 +41,7 @@ describe('POST /moderation/applicants/:id/approve', () => {
 
     const response = await requestApproval({ applicant: await createUser({ registrationNumber }) });
 
-    expect(response.status).toBe(409);
-    expect(response.body.code).toBe('duplicate_registration_number');
+    expectError(response, 409, 'duplicate_registration_number');
   });
 
   it('approves a number that is held only at another regulator', async () => {
@@ -56,15 +63,13 @@ describe('POST /moderation/applicants/:id/approve', () => {
 
   it('verifies one of several concurrently approved applicants with the same number', async () => {
     const moderator = await createModerator();
-    const applicants = await Promise.all(
-      Array.from({ length: 4 }, () => createUser({ registrationNumber: '6123456' })),
-    );
+    const applicants = await createRows(4, () => createUser({ registrationNumber: '6123456' }));
 
-    const responses = await Promise.all(
+    const statusCounts = await countStatuses(
       applicants.map((applicant) => requestApproval({ applicant, moderator })),
     );
 
-    expect(responses.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409]);
+    expect(statusCounts).toEqual({ 200: 1, 409: 3 });
   });
 });
 
@@ -91,30 +96,30 @@ describe('POST /moderation/applicants/:id/reject', () => {
 describe.each([
   ['approval', requestApproval],
   ['rejection', requestRejection],
-])('%s', (_decisionName, requestDecision) => {
+])('%s', (_decisionName, requestApplicantDecision) => {
   it('returns version_conflict when the details changed since the moderator loaded them', async () => {
     const applicant = await createUser();
     await requestResubmission(applicant, { name: 'Another Name' }).expect(200);
 
-    const response = await requestDecision({ applicant });
+    const response = await requestApplicantDecision({ applicant });
 
-    expect(response.body.code).toBe('version_conflict');
+    expectError(response, 409, 'version_conflict');
   });
 
   it.each(['verified', 'rejected', 'suspended'])(
     'returns user_status_conflict for a %s user',
     async (status) => {
-      const response = await requestDecision({ applicant: await createUser({ status }) });
+      const response = await requestApplicantDecision({ applicant: await createUser({ status }) });
 
-      expect(response.body.code).toBe('user_status_conflict');
+      expectError(response, 409, 'user_status_conflict');
     },
   );
 
   it('returns 404 when the applicant has deleted the account', async () => {
     const applicant = await createUser();
-    await requestAs(applicant).delete('/me').expect(204);
+    await deleteAccount(applicant);
 
-    const response = await requestDecision({ applicant });
+    const response = await requestApplicantDecision({ applicant });
 
     expect(response.status).toBe(404);
   });
@@ -124,8 +129,11 @@ describe('concurrent approval and rejection of one applicant', () => {
   it('applies one decision', async () => {
     const decision = { applicant: await createUser(), moderator: await createModerator() };
 
-    const responses = await Promise.all([requestApproval(decision), requestRejection(decision)]);
+    const statusCounts = await countStatuses([
+      requestApproval(decision),
+      requestRejection(decision),
+    ]);
 
-    expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+    expect(statusCounts).toEqual({ 200: 1, 409: 1 });
   });
 });

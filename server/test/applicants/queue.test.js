@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { findApplicant, listAllApplicants } from '../support/applicants.js';
 import { createRows, getIds } from '../support/lists.js';
-import { requestAs, setUpTestServer } from '../support/server.js';
-import { createUser } from '../support/users.js';
+import { setUpTestServer } from '../support/server.js';
+import { createUser, deleteAccount } from '../support/users.js';
 
 setUpTestServer();
 
@@ -84,7 +84,7 @@ describe('applicant warnings', () => {
 
   it('flag the number of an account that was deleted while suspended', async () => {
     const { token, registrationNumber } = await createUser({ status: 'suspended' });
-    await requestAs({ token }).delete('/me').expect(204);
+    await deleteAccount({ token });
 
     expect(await getApplicantWarnings({ registrationNumber })).toEqual(['previously_suspended']);
   });

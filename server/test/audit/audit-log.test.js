@@ -14,8 +14,13 @@ import {
   REPORT_TARGET_TYPES,
   reportTarget,
 } from '../support/reports.js';
-import { requestAs, setUpTestServer, testServer } from '../support/server.js';
-import { createModerator, createUser, createVerifiedUser } from '../support/users.js';
+import { setUpTestServer, testServer } from '../support/server.js';
+import {
+  createModerator,
+  createUser,
+  createVerifiedUser,
+  deleteAccount,
+} from '../support/users.js';
 
 setUpTestServer();
 
@@ -62,8 +67,8 @@ describe('GET /moderation/audit-log', () => {
     const moderator = await createModerator();
     await requestSuspension({ user, moderator });
 
-    await requestAs(user).delete('/me').expect(204);
-    await requestAs(moderator).delete('/me').expect(204);
+    await deleteAccount(user);
+    await deleteAccount(moderator);
 
     expect(await listTargetAuditEvents({ targetId: user.id })).toMatchObject([
       { moderatorId: moderator.id, moderatorName: null, targetName: null, reason: null },

@@ -8,6 +8,7 @@ import {
 import { countParallelStatuses } from '../support/concurrency.js';
 import { expectError } from '../support/errors.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
+import { addSession } from '../support/sessions.js';
 import { createVerifiedUser, TEST_PASSWORD } from '../support/users.js';
 
 setUpTestServer();
@@ -24,7 +25,7 @@ describe('PUT /me/password', () => {
 
   it('ends every session except the current one', async () => {
     const user = await createVerifiedUser();
-    const { body: otherSession } = await requestSignIn(user).expect(200);
+    const otherSession = await addSession(user);
 
     await requestPasswordChange(user).expect(204);
 

@@ -1,33 +1,24 @@
 import { describe, expect, it } from 'vitest';
-import { executeStatement, sql } from '../../src/db/statements.js';
-import { requestSignIn } from '../support/auth.js';
 import { expectError } from '../support/errors.js';
-import { requestAs, setUpTestServer, testServer } from '../support/server.js';
+import { requestAs, setUpTestServer } from '../support/server.js';
+import { addSession, backdateSessions, signOut } from '../support/sessions.js';
 import { createUser } from '../support/users.js';
 
 setUpTestServer();
 
-function backdateLastUse(user, dayCount) {
-  return executeStatement(
-    testServer.pool,
-    sql`UPDATE sessions SET last_used_at = last_used_at - make_interval(days => ${dayCount})
-        WHERE user_id = ${user.id}`,
-  );
-}
-
 describe('a session', () => {
   it('expires after 30 days without use', async () => {
     const user = await createUser();
-    await backdateLastUse(user, 30);
+    await backdateSessions(user, { days: 30 });
 
     expectError(await requestAs(user).get('/me'), 401, 'invalid_token');
   });
 
   it('is extended by each use', async () => {
     const user = await createUser();
-    await backdateLastUse(user, 29);
+    await backdateSessions(user, { days: 29 });
     await requestAs(user).get('/me').expect(200);
-    await backdateLastUse(user, 29);
+    await backdateSessions(user, { days: 29 });
 
     const response = await requestAs(user).get('/me');
 
@@ -39,15 +30,15 @@ describe('POST /auth/logout', () => {
   it('ends the session', async () => {
     const user = await createUser();
 
-    await requestAs(user).post('/auth/logout').expect(204);
+    await signOut(user);
 
     expectError(await requestAs(user).get('/me'), 401, 'invalid_token');
   });
 
   it("keeps the user's other sessions", async () => {
     const user = await createUser();
-    const { body: otherSession } = await requestSignIn(user);
-    await requestAs(user).post('/auth/logout').expect(204);
+    const otherSession = await addSession(user);
+    await signOut(user);
 
     const response = await requestAs(otherSession).get('/me');
 

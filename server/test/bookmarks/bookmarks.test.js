@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { requestBookmark } from '../support/bookmarks.js';
+import { countParallelStatuses } from '../support/concurrency.js';
 import { expectError } from '../support/errors.js';
 import { createHubItem } from '../support/hub.js';
 import { createRows, getResource, listAllItems } from '../support/lists.js';
@@ -25,17 +27,13 @@ async function createTarget(targetType) {
   return { targetType, targetId: content.id };
 }
 
-function postBookmark(target, user = member) {
-  return requestAs(user).post('/bookmarks').send(target);
-}
-
 function deleteBookmark({ targetType, targetId }) {
   return requestAs(member).delete(`/bookmarks/${targetType}/${targetId}`);
 }
 
 async function bookmarkEachTargetType() {
   for (const targetType of TARGET_TYPES) {
-    await postBookmark(await createTarget(targetType)).expect(201);
+    await requestBookmark(member, await createTarget(targetType)).expect(201);
   }
 }
 
@@ -50,7 +48,7 @@ async function countListStatements() {
 describe.each(TARGET_TYPES)('a bookmark with targetType %s', (targetType) => {
   it('lists the same object as the detail route returns', async () => {
     const target = await createTarget(targetType);
-    await postBookmark(target).expect(201);
+    await requestBookmark(member, target).expect(201);
 
     const [bookmark] = await listAllItems(member, '/bookmarks');
 
@@ -62,9 +60,9 @@ describe.each(TARGET_TYPES)('a bookmark with targetType %s', (targetType) => {
   it('ignores a duplicate, even a concurrent one', async () => {
     const target = await createTarget(targetType);
 
-    const responses = await Promise.all([postBookmark(target), postBookmark(target)]);
+    const statusCounts = await countParallelStatuses(2, () => requestBookmark(member, target));
 
-    expect(responses.map(({ status }) => status).toSorted()).toEqual([200, 201]);
+    expect(statusCounts).toEqual({ 200: 1, 201: 1 });
     expect(await listAllItems(member, '/bookmarks')).toHaveLength(1);
   });
 
@@ -72,7 +70,7 @@ describe.each(TARGET_TYPES)('a bookmark with targetType %s', (targetType) => {
     const target = await createTarget(targetType);
     await hideTarget({ ...target, targetType: targetType === 'hub' ? 'hub' : 'query' });
 
-    expectError(await postBookmark(target), 404, 'not_found');
+    expectError(await requestBookmark(member, target), 404, 'not_found');
     expect(await listAllItems(member, '/bookmarks')).toEqual([]);
   });
 
@@ -87,7 +85,9 @@ describe.each(TARGET_TYPES)('a bookmark with targetType %s', (targetType) => {
 
 describe('GET /bookmarks', () => {
   it('lists bookmarks newest first across pages', async () => {
-    const responses = await createRows(21, async () => postBookmark(await createTarget('hub')));
+    const responses = await createRows(21, async () =>
+      requestBookmark(member, await createTarget('hub')),
+    );
 
     const bookmarks = await listAllItems(member, '/bookmarks');
 
@@ -96,8 +96,8 @@ describe('GET /bookmarks', () => {
 
   it('distinguishes a query from its entry, which has the same id', async () => {
     const { targetId } = await createTarget('query');
-    await postBookmark({ targetType: 'query', targetId });
-    await postBookmark({ targetType: 'databank', targetId });
+    await requestBookmark(member, { targetType: 'query', targetId });
+    await requestBookmark(member, { targetType: 'databank', targetId });
 
     expect(await listAllItems(member, '/bookmarks')).toMatchObject([
       { targetType: 'databank', target: { queryId: targetId } },
@@ -119,8 +119,8 @@ describe('DELETE /bookmarks/:targetType/:targetId', () => {
   it("removes only the caller's bookmark", async () => {
     const otherMember = await createVerifiedUser();
     const target = await createTarget('hub');
-    await postBookmark(target);
-    await postBookmark(target, otherMember);
+    await requestBookmark(member, target);
+    await requestBookmark(otherMember, target);
 
     await deleteBookmark(target).expect(204);
 
@@ -130,7 +130,7 @@ describe('DELETE /bookmarks/:targetType/:targetId', () => {
 
   it('removes the bookmark of an unavailable target', async () => {
     const target = await createTarget('hub');
-    await postBookmark(target);
+    await requestBookmark(member, target);
     await removeTarget(target);
 
     await deleteBookmark(target);

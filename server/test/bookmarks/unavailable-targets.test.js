@@ -1,9 +1,11 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { requestBookmark } from '../support/bookmarks.js';
+import { requestEntryUpdate } from '../support/databank.js';
 import { listAllItems } from '../support/lists.js';
 import { createResolvedQuery } from '../support/queries.js';
 import { createReportTarget, hideTarget, removeTarget } from '../support/reports.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
-import { createModerator, createVerifiedUser } from '../support/users.js';
+import { createVerifiedUser } from '../support/users.js';
 
 setUpTestServer();
 
@@ -12,10 +14,6 @@ let member;
 beforeEach(async () => {
   member = await createVerifiedUser();
 });
-
-function createBookmark({ targetType, targetId }) {
-  return requestAs(member).post('/bookmarks').send({ targetType, targetId }).expect(201);
-}
 
 async function listBookmarkTargets() {
   const bookmarks = await listAllItems(member, '/bookmarks');
@@ -29,7 +27,7 @@ describe.each(['query', 'hub'])('a bookmark with targetType %s', (targetType) =>
     ['deleted', ({ author, path }) => requestAs(author).delete(path)],
   ])('stays with a null target once the target is %s', async (_state, makeUnavailable) => {
     const target = await createReportTarget(targetType);
-    await createBookmark(target);
+    await requestBookmark(member, target).expect(201);
 
     await makeUnavailable(target);
 
@@ -42,7 +40,9 @@ describe('a bookmark with targetType databank', () => {
     "stays with a null target once the entry's %s is removed",
     async (targetType) => {
       const resolved = await createResolvedQuery();
-      await createBookmark({ targetType: 'databank', targetId: resolved.query.id });
+      await requestBookmark(member, { targetType: 'databank', targetId: resolved.query.id }).expect(
+        201,
+      );
 
       await removeTarget({ targetType, targetId: resolved[targetType].id });
 
@@ -52,11 +52,9 @@ describe('a bookmark with targetType databank', () => {
 
   it('stays with a null target once a moderator hides the entry', async () => {
     const { query } = await createResolvedQuery();
-    await createBookmark({ targetType: 'databank', targetId: query.id });
+    await requestBookmark(member, { targetType: 'databank', targetId: query.id }).expect(201);
 
-    await requestAs(await createModerator())
-      .patch(`/databank/${query.id}`)
-      .send({ hidden: true });
+    await requestEntryUpdate(query.id, { hidden: true });
 
     expect(await listBookmarkTargets()).toEqual([null]);
   });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { requestEntryUpdate } from '../support/databank.js';
 import { expectError } from '../support/errors.js';
 import { createRows, getIds, listAllItems } from '../support/lists.js';
 import { createCategory, createQuery, createResolvedQuery } from '../support/queries.js';
@@ -54,10 +55,10 @@ describe('POST /categories', () => {
     expect(await listCategoryNames()).toEqual(['Renal', 'Cardiology']);
   });
 
-  it('refuses an existing name, whatever its case and outer spaces', async () => {
-    await postCategory({ name: 'Renal' });
+  it('refuses an existing name, whatever its case and spacing', async () => {
+    await postCategory({ name: 'Wound care' });
 
-    expectError(await postCategory({ name: ' RENAL ' }), 409, 'duplicate_category_name');
+    expectError(await postCategory({ name: ' WOUND  CARE ' }), 409, 'duplicate_category_name');
   });
 });
 
@@ -98,7 +99,7 @@ describe('DELETE /categories/:id', () => {
   it('refuses a category that only a Data Bank entry uses', async () => {
     const { query } = await createResolvedQuery();
     const category = await createCategory();
-    await requestAs(moderator).patch(`/databank/${query.id}`).send({ categoryId: category.id });
+    await requestEntryUpdate(query.id, { categoryId: category.id });
 
     expectError(await deleteCategory(category), 409, 'category_in_use');
   });

@@ -34,6 +34,15 @@ describe('loadConfig', () => {
     expect(() => loadConfig({ DATABASE_URL, [name]: value })).toThrow(name);
   });
 
+  it.each([
+    ['1', 1],
+    ['10', 10],
+    ['False', false],
+    ['loopback, 10.0.0.0/8', 'loopback, 10.0.0.0/8'],
+  ])('reads the TRUST_PROXY "%s" as %j', (value, expected) => {
+    expect(loadConfig({ DATABASE_URL, TRUST_PROXY: value }).trustProxy).toBe(expected);
+  });
+
   it('requires MAIL_FROM when SMTP_URL is set', () => {
     const environment = { DATABASE_URL, SMTP_URL: 'smtps://mail.example.org' };
 

@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { loadSampleData } from '../../dev/sample-data/loader.js';
 import { apiSpec } from '../../src/openapi.js';
-import { requestSampleSignIn } from '../support/dev.js';
+import { requestSampleSignIn } from '../support/auth.js';
 import { listAllItems } from '../support/lists.js';
 import { setUpTestServer, testServer } from '../support/server.js';
 

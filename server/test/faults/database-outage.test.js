@@ -1,21 +1,20 @@
 import { describe, expect, it } from 'vitest';
 import { startDatabaseProxy } from '../support/database-proxy.js';
-import { createAnsweredQuery } from '../support/notifications.js';
+import { lockRow } from '../support/locks.js';
 import { waitUntil } from '../support/polling.js';
-import { createQuery } from '../support/queries.js';
-import { lockRow } from '../support/row-locks.js';
-import { startServerProcess } from '../support/server-process.js';
+import { startServerProcess } from '../support/processes.js';
+import { createAnsweredQuery, createQuery } from '../support/queries.js';
 import { requestAs, setUpTestServer, testServer } from '../support/server.js';
 import { openSocket } from '../support/sockets.js';
 import { createVerifiedUser } from '../support/users.js';
-
-const TEST_TIMEOUT_MS = 90_000;
 
 setUpTestServer();
 
 async function startProxiedServer() {
   const proxy = await startDatabaseProxy(testServer.databaseUrl);
-  const server = await startServerProcess({ DATABASE_URL: proxy.databaseUrl });
+  const server = await startServerProcess('start', {
+    environment: { DATABASE_URL: proxy.databaseUrl },
+  });
   return { proxy, server, user: await createVerifiedUser() };
 }
 
@@ -24,7 +23,7 @@ async function isListingQueries(user, server) {
   return response.ok;
 }
 
-describe('when database connections are cut', { timeout: TEST_TIMEOUT_MS }, () => {
+describe('when database connections are cut', () => {
   it('returns 503 until the database is back', async () => {
     const { proxy, server, user } = await startProxiedServer();
 
@@ -58,7 +57,7 @@ describe('when database connections are cut', { timeout: TEST_TIMEOUT_MS }, () =
   });
 });
 
-describe('after a database outage', { timeout: TEST_TIMEOUT_MS }, () => {
+describe('after a database outage', () => {
   it.each(['cutConnections', 'stallConnections'])(
     'closes sockets with 1012 and resumes events after %s',
     async (faultName) => {

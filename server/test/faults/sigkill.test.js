@@ -2,24 +2,22 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { selectRow, sql } from '../../src/db/statements.js';
 import { createRows } from '../support/lists.js';
-import { createAnsweredQuery } from '../support/notifications.js';
+import { lockRow } from '../support/locks.js';
 import { waitUntil } from '../support/polling.js';
-import { createQuery } from '../support/queries.js';
-import { lockRow } from '../support/row-locks.js';
-import { startServerProcess } from '../support/server-process.js';
+import { startServerProcess } from '../support/processes.js';
+import { createAnsweredQuery, createQuery } from '../support/queries.js';
 import { requestAs, setUpTestServer, testServer } from '../support/server.js';
 import { createVerifiedUser } from '../support/users.js';
 
 const GROUP_COUNT = 40;
 const REPLIES_PER_GROUP = 4;
 const MAX_ATTEMPT_COUNT = 20;
-const TEST_TIMEOUT_MS = 180_000;
 
 setUpTestServer();
 
 /** Prepares one accept, and REPLIES_PER_GROUP replies to another query. */
 async function createWriteGroup() {
-  const [author, adviser] = [await createVerifiedUser(), await createVerifiedUser()];
+  const [author, adviser] = await createRows(2, createVerifiedUser);
   const { reply } = await createAnsweredQuery(author, { adviser });
   const openQuery = await createQuery({ author });
   const acceptWrite = {
@@ -59,10 +57,10 @@ function summarizeQuery(queryId) {
   );
 }
 
-describe('SIGKILL during 200 concurrent replies and accepts', { timeout: TEST_TIMEOUT_MS }, () => {
+describe('SIGKILL during 200 concurrent replies and accepts', () => {
   it('leaves each write applied exactly once after clients retry', async () => {
     const groups = await createRows(GROUP_COUNT, createWriteGroup);
-    const firstServer = await startServerProcess();
+    const firstServer = await startServerProcess('start');
     let currentServer = firstServer;
     // Notifying the adviser needs this row, so one accept is half done when the process is killed.
     const adviserLock = await lockRow('users', groups[GROUP_COUNT / 2].reply.authorId);
@@ -74,7 +72,7 @@ describe('SIGKILL during 200 concurrent replies and accepts', { timeout: TEST_TI
     await waitUntil(() => statuses.length > 0);
     await adviserLock.waitForBlockedStatement();
     firstServer.childProcess.kill('SIGKILL');
-    currentServer = startServerProcess();
+    currentServer = startServerProcess('start');
     await firstServer.exitCode;
     await adviserLock.releaseLock();
     await Promise.all(requests);

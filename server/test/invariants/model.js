@@ -1,3 +1,4 @@
+import { requestBookmark } from '../support/bookmarks.js';
 import { createRows } from '../support/lists.js';
 import { createQuery } from '../support/queries.js';
 import { requestAs } from '../support/server.js';
@@ -16,9 +17,8 @@ export async function createModel() {
   const members = await createRows(MEMBER_COUNT, createVerifiedUser);
   const [author] = members;
   const query = buildPost('query', await createQuery({ author }), author);
-  const { targetType, targetId } = query;
-  await requestAs(moderator).post('/bookmarks').send({ targetType, targetId }).expect(201);
-  await requestAs(moderator).put(`/queries/${targetId}/subscription`).expect(204);
+  await requestBookmark(moderator, query).expect(201);
+  await requestAs(moderator).put(`/queries/${query.targetId}/subscription`).expect(204);
   return { moderator, members, query, replies: [], acceptedReply: null, isEntryHidden: false };
 }
 

@@ -7,8 +7,6 @@ import { runStep, STEPS } from './steps.js';
 
 setUpTestServer();
 
-const TEST_TIMEOUT_MS = 120_000;
-
 const stepSequences = fc.array(
   fc.record({
     name: fc.constantFrom(...Object.keys(STEPS)),
@@ -84,7 +82,7 @@ async function expectReportQueue(model) {
 }
 
 describe('random sequences of reply, edit, delete, accept, report, moderate and delete-account', () => {
-  it('keep every invariant after each step', { timeout: TEST_TIMEOUT_MS }, async () => {
+  it('keep every invariant after each step', async () => {
     const property = fc.asyncProperty(stepSequences, async (steps) => {
       const model = await createModel();
       for (const step of steps) {

@@ -1,19 +1,22 @@
 import { describe, expect, it } from 'vitest';
 import { executeStatement, selectValue, sql } from '../../src/db/statements.js';
 import { issueOneTimeCode } from '../../src/modules/one-time-codes/one-time-codes.service.js';
-import { findSessionId, setSessionIdleDays } from '../support/access-changes.js';
+import { createUserWithDevice } from '../support/devices.js';
 import { listJobs, runJob, waitForEmptyJobQueue } from '../support/jobs.js';
-import { createAnsweredQuery, createUserWithDevice } from '../support/notifications.js';
+import { createRows } from '../support/lists.js';
+import { createAnsweredQuery, createQuery } from '../support/queries.js';
+import { backdateRateLimits } from '../support/rate-limits.js';
 import { setUpTestServer, testServer } from '../support/server.js';
+import { backdateSessions, findSessionId } from '../support/sessions.js';
 import { createVerifiedUser } from '../support/users.js';
 
 setUpTestServer();
 
 describe('delete_expired_rows', () => {
   it('deletes only sessions unused for 30 days', async () => {
-    const [expiredUser, activeUser] = [await createVerifiedUser(), await createVerifiedUser()];
-    await setSessionIdleDays(expiredUser, 31);
-    await setSessionIdleDays(activeUser, 29);
+    const [expiredUser, activeUser] = await createRows(2, createVerifiedUser);
+    await backdateSessions(expiredUser, { days: 31 });
+    await backdateSessions(activeUser, { days: 29 });
 
     await runJob('delete_expired_rows');
 
@@ -30,6 +33,15 @@ describe('delete_expired_rows', () => {
     await runJob('delete_expired_rows');
 
     expect(await selectValue(pool, sql`SELECT count(*) FROM one_time_codes`)).toBe(0);
+  });
+
+  it('deletes expired rate limit counters', async () => {
+    await createQuery();
+    await backdateRateLimits({ minutes: 1 });
+
+    await runJob('delete_expired_rows');
+
+    expect(await selectValue(testServer.pool, sql`SELECT count(*) FROM rate_limits`)).toBe(0);
   });
 
   it('deletes jobs that have no attempts left', async () => {

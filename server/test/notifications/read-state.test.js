@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { createAnsweredQuery, listNotifications } from '../support/notifications.js';
+import { listNotifications } from '../support/notifications.js';
+import { createAnsweredQuery } from '../support/queries.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
 import { createVerifiedUser } from '../support/users.js';
 

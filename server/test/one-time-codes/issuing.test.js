@@ -5,8 +5,8 @@ import { countParallelStatuses } from '../support/concurrency.js';
 import { expectError } from '../support/errors.js';
 import { fakeMailer } from '../support/mail.js';
 import { backdateRateLimits } from '../support/rate-limits.js';
-import { requestAs, setUpTestServer, testServer } from '../support/server.js';
-import { createUser } from '../support/users.js';
+import { setUpTestServer, testServer } from '../support/server.js';
+import { createUser, deleteAccount } from '../support/users.js';
 
 setUpTestServer({ mailer: fakeMailer });
 
@@ -56,7 +56,7 @@ describe('the limit on codes', () => {
   it('is not reset by registering the address again', async () => {
     const user = await createUser();
     await exhaustHourlyLimit(user, requestConfirmationCode);
-    await requestAs(user).delete('/me').expect(204);
+    await deleteAccount(user);
 
     const response = await requestConfirmationCode(await createUser({ email: user.email }));
 

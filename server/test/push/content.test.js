@@ -1,13 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { requestApproval, requestRejection } from '../support/applicants.js';
-import {
-  createAnsweredQuery,
-  createUserWithDevice,
-  listNotifications,
-  registerDevice,
-} from '../support/notifications.js';
+import { createUserWithDevice, registerDevice } from '../support/devices.js';
+import { listNotifications } from '../support/notifications.js';
 import { setUpPushServer } from '../support/push.js';
-import { createResolvedQuery } from '../support/queries.js';
+import { createAnsweredQuery, createResolvedQuery } from '../support/queries.js';
 import { createReportTarget, removeTarget } from '../support/reports.js';
 import { createUser } from '../support/users.js';
 
@@ -42,11 +38,11 @@ describe('the content of a push', () => {
   it.each([
     ['You’re verified', requestApproval],
     ['Your application wasn’t approved', requestRejection],
-  ])('tells an applicant "%s"', async (message, requestDecision) => {
+  ])('tells an applicant "%s"', async (message, requestApplicantDecision) => {
     const applicant = await createUser();
     await registerDevice(applicant);
 
-    await requestDecision({ applicant });
+    await requestApplicantDecision({ applicant });
 
     expect(await listSentPushes()).toMatchObject([{ message }]);
   });

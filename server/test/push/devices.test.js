@@ -1,12 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { addSession, signOut } from '../support/access-changes.js';
-import {
-  createAnsweredQuery,
-  createUserWithDevice,
-  registerDevice,
-} from '../support/notifications.js';
+import { createUserWithDevice, registerDevice } from '../support/devices.js';
 import { setUpPushServer } from '../support/push.js';
+import { createAnsweredQuery } from '../support/queries.js';
 import { requestAs } from '../support/server.js';
+import { addSession, signOut } from '../support/sessions.js';
 import { createVerifiedUser } from '../support/users.js';
 
 const { listSentPushes } = setUpPushServer();

@@ -2,15 +2,17 @@ import { describe, expect, it } from 'vitest';
 import { executeStatement, sql } from '../../src/db/statements.js';
 import { withTransaction } from '../../src/db/transaction.js';
 import { createNotifications } from '../../src/modules/notifications/notifications.service.js';
-import { suspendUser } from '../support/access-changes.js';
+import { createUserWithDevice } from '../support/devices.js';
 import { listJobs } from '../support/jobs.js';
+import { suspendUser } from '../support/members.js';
+import { listNotifications } from '../support/notifications.js';
+import { setUpPushServer } from '../support/push.js';
 import {
   createAnsweredQuery,
-  createUserWithDevice,
-  listNotifications,
-} from '../support/notifications.js';
-import { setUpPushServer } from '../support/push.js';
-import { createQuery, createReply, createResolvedQuery } from '../support/queries.js';
+  createQuery,
+  createReply,
+  createResolvedQuery,
+} from '../support/queries.js';
 import { requestAs, testServer } from '../support/server.js';
 import { createVerifiedUser } from '../support/users.js';
 

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { createGorushSender } from '../../src/push/gorush-sender.js';
+import { createUserWithDevice } from '../support/devices.js';
 import { waitForEmptyJobQueue } from '../support/jobs.js';
-import { createAnsweredQuery, createUserWithDevice } from '../support/notifications.js';
 import { createFailureResponder, setUpPushGateway } from '../support/push-gateway.js';
+import { createAnsweredQuery } from '../support/queries.js';
 import { setUpTestServer } from '../support/server.js';
 
 const gateway = await setUpPushGateway();
@@ -82,4 +83,22 @@ describe('the push gateway', () => {
       expect(gateway.notifications).toHaveLength(1);
     },
   );
+});
+
+describe('PUSH_GATEWAY_URL', () => {
+  const push = { token: 'device-token', platform: 'ios', data: {} };
+
+  it.each(['', '/', '/api/push'])('reaches /api/push when its path is "%s"', async (path) => {
+    await createGorushSender({ pushGatewayUrl: gateway.url + path }).sendPush(push);
+
+    expect(gateway.notifications).toHaveLength(1);
+  });
+
+  it('has its credentials sent as Basic authentication', async () => {
+    const pushGatewayUrl = gateway.url.replace('//', '//operator:pass%40word@');
+
+    await createGorushSender({ pushGatewayUrl }).sendPush(push);
+
+    expect(gateway.lastAuthorization).toBe(`Basic ${btoa('operator:pass@word')}`);
+  });
 });

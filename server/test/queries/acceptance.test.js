@@ -1,9 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { countStatuses } from '../support/concurrency.js';
 import { expectError } from '../support/errors.js';
 import { createRows, getIds, getResource, listAllItems } from '../support/lists.js';
 import { createQuery, createReply, requestAcceptance } from '../support/queries.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
-import { createModerator, createVerifiedUser } from '../support/users.js';
+import { createModerator, createVerifiedUser, deleteAccount } from '../support/users.js';
 
 setUpTestServer();
 
@@ -113,7 +114,7 @@ describe('POST /queries/:id/accept', () => {
   });
 
   it("accepts a former member's reply", async () => {
-    await requestAs(adviser).delete('/me').expect(204);
+    await deleteAccount(adviser);
 
     const response = await requestAcceptance({ author, reply });
 
@@ -136,10 +137,12 @@ describe('concurrent accepts', () => {
     expect(getIds(await listAcceptedReplies())).toEqual([acceptedReplyId]);
     expect(entry.replyId).toBe(acceptedReplyId);
   });
+});
 
-  it('and edits of one reply let only one of the two succeed', async () => {
-    const responses = await Promise.all([requestAcceptance({ author, reply }), editReply()]);
+describe('a concurrent accept and edit of one reply', () => {
+  it('applies only one of the two', async () => {
+    const statusCounts = await countStatuses([requestAcceptance({ author, reply }), editReply()]);
 
-    expect(responses.map(({ status }) => status).toSorted()).toEqual([200, 409]);
+    expect(statusCounts).toEqual({ 200: 1, 409: 1 });
   });
 });

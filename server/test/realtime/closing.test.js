@@ -1,18 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { MAX_SOCKETS_PER_USER } from '../../src/realtime/connection-registry.js';
-import {
-  addSession,
-  deleteAccount,
-  findSessionId,
-  setSessionIdleDays,
-  signOut,
-  suspendUser,
-} from '../support/access-changes.js';
 import { createRows } from '../support/lists.js';
-import { lockRow } from '../support/row-locks.js';
+import { lockRow } from '../support/locks.js';
+import { suspendUser } from '../support/members.js';
 import { setUpTestServer } from '../support/server.js';
+import { addSession, backdateSessions, findSessionId, signOut } from '../support/sessions.js';
 import { createSocketClient, openSocket } from '../support/sockets.js';
-import { createVerifiedUser } from '../support/users.js';
+import { createVerifiedUser, deleteAccount } from '../support/users.js';
 
 setUpTestServer();
 
@@ -45,7 +39,7 @@ describe('closing a socket', () => {
     const user = await createVerifiedUser();
     const registeredClient = await openSocket(user);
     // Authentication reads the status, then blocks on this lock to update a stale last_used_at.
-    await setSessionIdleDays(user, 1);
+    await backdateSessions(user, { days: 1 });
     const sessionLock = await lockRow('sessions', await findSessionId(user));
     const connectingClient = createSocketClient(user);
     await sessionLock.waitForBlockedStatement();

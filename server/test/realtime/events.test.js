@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { addSession } from '../support/access-changes.js';
-import { createAnsweredQuery, listNotifications } from '../support/notifications.js';
+import { listNotifications } from '../support/notifications.js';
+import { createAnsweredQuery } from '../support/queries.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
+import { addSession } from '../support/sessions.js';
 import { openSocket } from '../support/sockets.js';
 import { createVerifiedUser } from '../support/users.js';
 

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { expectError, expectFieldError } from '../support/errors.js';
 import { getIds, getResource, listAllItems } from '../support/lists.js';
-import { createQuery, createReply, requestAcceptance } from '../support/queries.js';
-import { requestAs, setUpTestServer } from '../support/server.js';
+import { createQuery, createReply, requestAcceptance, requestReply } from '../support/queries.js';
+import { setUpTestServer } from '../support/server.js';
 import { createVerifiedUser } from '../support/users.js';
 
 setUpTestServer();
@@ -19,9 +19,7 @@ beforeEach(async () => {
 });
 
 function postReply(overrides, user = adviser) {
-  return requestAs(user)
-    .post(`/queries/${query.id}/replies`)
-    .send({ body: 'Repeat them within one week.', ...overrides });
+  return requestReply({ query, author: user, ...overrides });
 }
 
 describe('POST /queries/:id/replies', () => {

@@ -5,7 +5,7 @@ import { createRows, getIds, getResource, listAllItems } from '../support/lists.
 import { createQuery, createReply } from '../support/queries.js';
 import { decideReports, hideTarget, removeTarget } from '../support/reports.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
-import { createVerifiedUser } from '../support/users.js';
+import { createVerifiedUser, deleteAccount } from '../support/users.js';
 
 setUpTestServer();
 
@@ -49,7 +49,7 @@ describe('GET /queries/:id/replies', () => {
   it("keeps a former member's reply with its authorProfession", async () => {
     await createReplies(1);
 
-    await requestAs(adviser).delete('/me');
+    await deleteAccount(adviser);
 
     expect(await listReplies()).toMatchObject([{ author: null, authorProfession: 'nurse' }]);
   });

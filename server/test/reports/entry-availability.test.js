@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { requestEntryUpdate } from '../support/databank.js';
 import { getIds, listAllItems } from '../support/lists.js';
 import { createResolvedQuery } from '../support/queries.js';
 import { decideReports, hideTarget, removeTarget } from '../support/reports.js';
@@ -54,7 +55,7 @@ describe.each(['query', 'reply'])('an entry whose %s is reported', (targetType) 
   });
 
   it('stays unavailable after dismissal if a moderator hid the entry', async () => {
-    await requestAs(moderator).patch(`/databank/${query.id}`).send({ hidden: true });
+    await requestEntryUpdate(query.id, { hidden: true });
     await hideTarget(target);
 
     await decideReports(target, { decision: 'dismiss' });

@@ -11,7 +11,7 @@ import {
   requestTextEdit,
 } from '../support/reports.js';
 import { requestAs, setUpTestServer, testServer } from '../support/server.js';
-import { createModerator, createUser } from '../support/users.js';
+import { createModerator, createUser, deleteAccount } from '../support/users.js';
 
 setUpTestServer();
 
@@ -101,8 +101,8 @@ describe('GET /moderation/reports', () => {
     const target = await createReportTarget('hub');
     const reporter = await reportTarget(target);
 
-    await requestAs(reporter).delete('/me').expect(204);
-    await requestAs(target.author).delete('/me').expect(204);
+    await deleteAccount(reporter);
+    await deleteAccount(target.author);
 
     expect(await findReportedTarget(target)).toMatchObject({ author: null, reportCount: 1 });
   });

@@ -1,3 +1,4 @@
+import { expect } from 'vitest';
 import { requestAs } from './server.js';
 import { createModerator } from './users.js';
 
@@ -14,4 +15,8 @@ export async function requestReinstatement({ user, moderator, reason = REINSTATE
   return requestAs(moderator ?? (await createModerator()))
     .post(`/moderation/users/${user.id}/reinstate`)
     .send({ reason });
+}
+
+export async function suspendUser(user) {
+  expect(await requestSuspension({ user })).toHaveProperty('status', 200);
 }

@@ -9,7 +9,8 @@ import { afterAll, beforeEach } from 'vitest';
 export async function setUpPushGateway() {
   const gateway = {};
 
-  function handlePush({ body }, response) {
+  function handlePush({ body, headers }, response) {
+    gateway.lastAuthorization = headers.authorization;
     gateway.notifications.push(...body.notifications);
     const respond = gateway.responders.shift();
     return respond ? respond(response) : response.json({ counts: 1, logs: [], success: 'ok' });

@@ -1,12 +1,13 @@
 import pino from 'pino';
 import supertest from 'supertest';
-import { afterAll, beforeAll, onTestFinished } from 'vitest';
-import { createScratchDatabase, dropDatabase } from '../../dev/databases.js';
+import { afterAll, beforeAll, inject, onTestFinished } from 'vitest';
+import { copyDatabase, dropDatabase } from '../../dev/databases.js';
 import { loadConfig } from '../../src/config.js';
 import { startServer } from '../../src/server.js';
 
 export const TEST_ENVIRONMENT = {
   HOST: '127.0.0.1',
+  PORT: '0',
   WRITE_RATE_LIMIT_PER_MINUTE: '100000',
   AUTH_RATE_LIMIT_PER_MINUTE: '100000',
 };
@@ -15,10 +16,10 @@ export const TEST_ENVIRONMENT = {
 export const testServer = {};
 
 /** Starts an instance on a free port. Other options are passed to startServer. */
-export async function startTestServer({ databaseUrl, environment, ...options }) {
+async function startTestServer({ databaseUrl, environment, ...options }) {
   const config = loadConfig({ ...TEST_ENVIRONMENT, DATABASE_URL: databaseUrl, ...environment });
   const server = await startServer({
-    config: { ...config, port: 0 },
+    config,
     // TEST_LOG_LEVEL=error prints each 5xx with its message, which the real logger omits.
     logger: pino({
       level: process.env.TEST_LOG_LEVEL ?? 'silent',
@@ -33,7 +34,7 @@ export async function startTestServer({ databaseUrl, environment, ...options }) 
 /** Gives the test file its own database and instance. */
 export function setUpTestServer(options) {
   beforeAll(async () => {
-    const databaseUrl = await createScratchDatabase();
+    const databaseUrl = await copyDatabase(inject('templateUrl'));
     Object.assign(testServer, await startTestServer({ databaseUrl, ...options }));
   });
 

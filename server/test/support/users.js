@@ -2,7 +2,7 @@ import { selectRow, sql } from '../../src/db/statements.js';
 import { hashPassword } from '../../src/modules/auth/passwords.js';
 import { createSession } from '../../src/modules/auth/sessions.service.js';
 import { insertUser, USER_COLUMNS } from '../../src/modules/users/users.repository.js';
-import { testServer } from './server.js';
+import { requestAs, testServer } from './server.js';
 
 export const TEST_PASSWORD = 'amber-ward-round-42';
 
@@ -51,4 +51,8 @@ export function createVerifiedUser(overrides) {
 
 export function createModerator(overrides) {
   return createVerifiedUser({ role: 'moderator', ...overrides });
+}
+
+export function deleteAccount(user) {
+  return requestAs(user).delete('/me').expect(204);
 }

@@ -3,12 +3,12 @@ import { executeStatement, raw, selectValue, sql } from '../../src/db/statements
 import { waitUntil } from './polling.js';
 import { testServer } from './server.js';
 
-/** Locks a row, which pauses a request at the statement that needs it. */
-export async function lockRow(tableName, id) {
+/** Holds the lock that `lockStatement` takes, which pauses any other statement that needs it. */
+export async function holdLock(lockStatement) {
   const client = await testServer.pool.connect();
   onTestFinished(() => client.release(true));
   await client.query('BEGIN; SET LOCAL idle_in_transaction_session_timeout = 0');
-  await executeStatement(client, sql`SELECT FROM ${raw(tableName)} WHERE id = ${id} FOR UPDATE`);
+  await executeStatement(client, lockStatement);
 
   function waitForBlockedStatement() {
     return waitUntil(() =>
@@ -21,4 +21,8 @@ export async function lockRow(tableName, id) {
   }
 
   return { waitForBlockedStatement, releaseLock: () => client.query('ROLLBACK') };
+}
+
+export function lockRow(tableName, id) {
+  return holdLock(sql`SELECT FROM ${raw(tableName)} WHERE id = ${id} FOR UPDATE`);
 }
