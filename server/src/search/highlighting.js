@@ -1,5 +1,5 @@
-import { listWordForms } from './keywords.js';
-import { tokenizeText } from './tokenizer.js';
+import { listWordForms, tokenizeText } from './tokenizer.js';
+import { MAX_SHORT_WORD_LENGTH } from './tsquery.js';
 
 const CANDIDATE_PREFIX_LENGTH = 4;
 // The characters that folding can change into others.
@@ -20,32 +20,38 @@ export function mergeRanges(ranges) {
 }
 
 /** Maps `prefixLength`, a count of folded characters, to an offset in the source text. */
-function findPrefixEnd({ parts, end }, prefixLength) {
+function findPrefixEnd(form, prefixLength) {
   let remainingLength = prefixLength;
-  for (const part of parts) {
+  for (const part of form.parts ?? [form]) {
     if (remainingLength <= part.text.length) {
       const isLengthPreserved = part.text.length === part.end - part.start;
       return isLengthPreserved ? part.start + remainingLength : part.end;
     }
     remainingLength -= part.text.length;
   }
-  return end;
+  return form.end;
 }
 
-function findWordRanges(word, prefixes) {
-  const forms = [word, ...word.parts.map((part) => ({ ...part, parts: [part] }))];
-  return forms.flatMap((form) =>
-    prefixes
-      // One letter would mark the start of many unrelated words.
-      .filter((prefix) => (prefix.length > 1 ? form.text.startsWith(prefix) : form.text === prefix))
-      .map((prefix) => ({ start: form.start, end: findPrefixEnd(form, prefix.length) })),
+/** One letter, or the "co" of "co-amoxiclav", would mark the start of many unrelated words. */
+function listSearchForms(searchWord) {
+  return listWordForms(searchWord).map(({ text, end }) => ({
+    text,
+    isPrefix: text.length > (end < searchWord.end ? MAX_SHORT_WORD_LENGTH : 1),
+  }));
+}
+
+function findWordRanges(word, searchForms) {
+  return listWordForms(word).flatMap((form) =>
+    searchForms
+      .filter(({ text, isPrefix }) => (isPrefix ? form.text.startsWith(text) : form.text === text))
+      .map(({ text }) => ({ start: form.start, end: findPrefixEnd(form, text.length) })),
   );
 }
 
-/** Matches from a possible occurrence of a prefix to the next whitespace. */
-function buildCandidatePattern(prefixes) {
-  const alternatives = prefixes.map((prefix) => {
-    const characters = prefix.replace(/^0\./, '').match(/[a-z0-9]/g) ?? [FOLDABLE_CHARACTER];
+/** Matches from a possible occurrence of a search form to the next whitespace. */
+function buildCandidatePattern(searchForms) {
+  const alternatives = searchForms.map(({ text }) => {
+    const characters = text.replace(/^0\./, '').match(/[a-z0-9]/g) ?? [FOLDABLE_CHARACTER];
     return characters.slice(0, CANDIDATE_PREFIX_LENGTH).join(String.raw`[^\w\s]?`);
   });
   return new RegExp(String.raw`(?:${[FOLDABLE_CHARACTER, ...alternatives].join('|')})\S*`, 'gi');
@@ -64,14 +70,14 @@ function findChunkStart(text, index) {
  * in full would cost more than the search, so it tokenizes only the chunks that could match.
  */
 export function createPrefixHighlighter(searchWords) {
-  const prefixes = listWordForms(searchWords);
-  const candidatePattern = buildCandidatePattern(prefixes);
+  const searchForms = searchWords.flatMap(listSearchForms);
+  const candidatePattern = buildCandidatePattern(searchForms);
 
   return function findRanges(text) {
     const ranges = [...text.matchAll(candidatePattern)].flatMap((match) => {
       const offset = findChunkStart(text, match.index);
       return tokenizeText(text.slice(offset, match.index + match[0].length))
-        .flatMap((word) => findWordRanges(word, prefixes))
+        .flatMap((word) => findWordRanges(word, searchForms))
         .map(({ start, end }) => ({ start: offset + start, end: offset + end }));
     });
     return mergeRanges(ranges);

@@ -1,4 +1,4 @@
-import { tokenizeText } from './tokenizer.js';
+import { listWordForms, tokenizeText } from './tokenizer.js';
 
 // Short on purpose: ALL, AS, ME, no, not and down have clinical meanings.
 const STOP_WORDS = new Set(
@@ -10,7 +10,7 @@ const STOP_WORDS = new Set(
 const LETTERED_NOUNS = new Set(
   `apolipoprotein class factor flu grade group haemoglobin haemophilia hemophilia hep hepatitis
   immunoglobulin influenza lipoprotein men meningitis protein pugh stage strep streptococcus toxin
-  type vit vitamin`.split(/\s+/),
+  type vit vitamin vitamins`.split(/\s+/),
 );
 
 // The tokenizer folds µg to ug.
@@ -29,16 +29,11 @@ function removeStopWords(words) {
     .map((word) => ({ ...word, parts: word.parts.filter(({ text }) => !STOP_WORDS.has(text)) }));
 }
 
-/** Returns the distinct parts and joined forms of `words`. */
-export function listWordForms(words) {
-  return [...new Set(words.flatMap((word) => [...word.parts, word].map(({ text }) => text)))];
-}
-
 /** Returns the distinct keywords under which `text` is indexed. */
 export function extractKeywords(text) {
-  const keywords = listWordForms(removeStopWords(tokenizeText(text))).flatMap((form) =>
-    MICROGRAM_SYMBOLS.includes(form) ? MICROGRAM_SYMBOLS : form,
-  );
+  const keywords = removeStopWords(tokenizeText(text))
+    .flatMap(listWordForms)
+    .flatMap((form) => (MICROGRAM_SYMBOLS.includes(form.text) ? MICROGRAM_SYMBOLS : form.text));
   return [...new Set(keywords)];
 }
 

@@ -1,4 +1,4 @@
-import { foldToken, truncateToken } from './folding.js';
+import { foldToken, normalizeVariants, truncateToken } from './folding.js';
 
 /**
  * @typedef {object} Part A run of letters, or a number.
@@ -6,20 +6,20 @@ import { foldToken, truncateToken } from './folding.js';
  * @property {number} start The UTF-16 offset in the source text.
  * @property {number} end Exclusive.
  *
- * @typedef {Part & { parts: Part[] }} Word `text` is the joined form: "Co-amoxiclav" has the text
- *   "coamoxiclav" and the parts "co" and "amoxiclav".
+ * @typedef {Part & { parts: Part[], possessive?: Part }} Word `text` is the joined form.
+ *   "Non-Hodgkin's" has the text "nonhodgkins", the parts "non" and "hodgkin", and the possessive
+ *   "hodgkins".
  */
 
-// U+02BC is an apostrophe that Unicode classes as a letter.
-const LETTER = String.raw`[[\p{L}\p{Nl}]--[\p{Script=Greek}\u02bc]]`;
+const LETTER = String.raw`[[\p{L}\p{Nl}]--\p{Script=Greek}]`;
 const PART_PATTERN = new RegExp(
   [
-    // Letters, with their accents and any invisible characters between them.
-    String.raw`μ?${LETTER}[${LETTER}\p{M}\p{Cf}]*`,
+    // Letters, with their accents and any invisible characters between them. Mu starts a unit: μg.
+    String.raw`[μΜ]?${LETTER}[${LETTER}\p{M}\p{Cf}]*`,
     // Greek letters form their own part: TNFα.
     String.raw`\p{Script=Greek}[\p{Script=Greek}\p{M}]*`,
-    // 25, 50,000, 2.5 and 2·5.
-    String.raw`(?:\d{1,3}(?:,\d{3})+(?!\d)|\p{Nd}+)(?:[.·]\p{Nd}+)*`,
+    // 25, 50,000 and 2.5.
+    String.raw`(?:\d{1,3}(?:,\d{3})+(?!\d)|\p{Nd}+)(?:\.\p{Nd}+)*`,
     // .5, unless the full stop ends a sentence.
     String.raw`(?<![\p{L}\p{N}\p{Pe}.%])\.\d+`,
     // Superscripts, subscripts and fractions.
@@ -29,9 +29,9 @@ const PART_PATTERN = new RegExp(
 );
 
 const NUMBER_PATTERN = /^\p{N}/u;
-const APOSTROPHE_PATTERN = /^['‘’`´\u02bc]$/;
-const CONNECTOR_PATTERN = /^[-&\u2010-\u2013\u2212]$/;
-const INITIALS_SEPARATOR_PATTERN = /^[./]$/;
+const APOSTROPHE_PATTERN = /^['`]$/;
+const CONNECTOR_PATTERN = /^[-&]$/;
+const INITIALS_SEPARATOR_PATTERN = /^[./+]$/;
 const CLITICS = new Set(['s', 't', 'd', 'm', 'll', 're', 've']);
 
 export function isNumber(token) {
@@ -51,7 +51,7 @@ function isSameWord(previousPart, separator, part) {
   if (isNumber(previousPart.text) && isNumber(part.text)) {
     return false;
   }
-  // i.v. and V/Q are one word each, and digoxin/amiodarone is two.
+  // i.v., V/Q and U+E are one word each, and digoxin/amiodarone is two.
   if (INITIALS_SEPARATOR_PATTERN.test(separator)) {
     return [previousPart, part].every(({ text }) => text.length === 1 && !isNumber(text));
   }
@@ -63,9 +63,11 @@ function isSameWord(previousPart, separator, part) {
 function appendPart(word, separator, part) {
   word.text = truncateToken(word.text + part.text);
   word.end = part.end;
-  // The s of "Crohn's" is in the joined form only, so that the word also matches "Crohn".
-  const isClitic = APOSTROPHE_PATTERN.test(separator) && CLITICS.has(part.text);
-  if (!isClitic) {
+  // The s of "Crohn's" is not a part, so that the word also matches "Crohn".
+  if (APOSTROPHE_PATTERN.test(separator) && CLITICS.has(part.text)) {
+    const { text, start } = word.parts.at(-1);
+    word.possessive = { text: text + part.text, start, end: part.end };
+  } else {
     word.parts.push(part);
   }
 }
@@ -75,7 +77,8 @@ function appendPart(word, separator, part) {
  *
  * @returns {Word[]}
  */
-export function tokenizeText(text) {
+export function tokenizeText(sourceText) {
+  const text = normalizeVariants(sourceText);
   const words = [];
   for (const part of listParts(text)) {
     const word = words.at(-1);
@@ -87,4 +90,12 @@ export function tokenizeText(text) {
     }
   }
   return words;
+}
+
+/** Returns the parts, the possessive and the joined form of `word`. */
+export function listWordForms(word) {
+  const shorterForms = [...word.parts, word.possessive].filter(
+    (form) => form && form.text !== word.text,
+  );
+  return [...shorterForms, word];
 }

@@ -1,6 +1,6 @@
 import { isNumber } from './tokenizer.js';
 
-const MAX_SHORT_WORD_LENGTH = 3;
+export const MAX_SHORT_WORD_LENGTH = 3;
 
 // Tokens hold only letters, digits and number punctuation, so they need no escaping.
 export function formatLexeme(token, { isPrefix }) {

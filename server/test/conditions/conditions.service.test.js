@@ -31,6 +31,7 @@ const EXPECTED_CODES_BY_KIND = {
   },
   'an interchangeable word': { 'prostate ca': 'C61', 'broken hip': 'S72' },
   'a name with a qualifier': { 'suspected PE': 'I26', 'acute gout flare': 'M10', CKD3b: 'N18' },
+  'a derived word': { dehydrated: 'E86', microprolactinoma: 'D35.2' },
   'a misspelling': { pnuemonia: 'J18', labrynthitis: 'H83.0' },
 };
 

@@ -42,11 +42,25 @@ const MATCHES = {
   'Low B₁₂ with metformin': ['b12', 'B-12'],
   'V/Q scan or i.v. contrast': ['VQ', 'v/q', 'IV'],
   'Ankle œdema on amlodipine': ['oedema'],
+  'Atrial ﬁbrillation on Eliquis™': ['fibrillation', 'eliquis'],
+  'Starting ｒａｍｉｐｒｉｌ ２．５ｍｇ': ['ramipril 2.5mg', '2·5\u202fmg', '２．５㎎'],
+  'Coamoxiclav in Crohns disease': [
+    'ｃｏ－ａｍｏｘｉｃｌａｖ',
+    'crohn＇s',
+    'crohn′s',
+    'coamoxi\u00adclav',
+  ],
+  'Vaccines in non-Hodgkin’s lymphoma': ['hodgkins', 'non hodgkins', 'nonhodgkin'],
+  'Guillain–Barré after influenza': ['guillain-barre', 'GUILLAIN\u00a0BARRE'],
+  'Slowly rising ßhCG': ['beta hcg', 'β-hCG'],
+  'Deranged U+E in A+E': ['U&E', 'A&E', 'ue'],
+  'LEVOTHYROXINE 25ΜG': ['25mcg'],
 };
 
 const NON_MATCHES = {
   'Warfarin and clarithromycin': ['insulin', 'warfarin insulin', 'farin', '%', '_', "'", '\\'],
   'Repeat U&E after ramipril 2.5mg': ['ramipril 25mg', 'ramipril 5mg'],
+  'Starting ｒａｍｉｐｒｉｌ ２．５ｍｇ': ['5mg', '25mg'],
   'Diazepam 2-5 mg for spasm': ['25 mg'],
   'Sertraline 50 mg in pregnancy': ['5mg'],
   'Neutrophils under 1 × 10⁹/L': ['109'],

@@ -1,5 +1,7 @@
 import { executeStatement, sql } from '../../src/db/statements.js';
+import { getIds, getResource } from './lists.js';
 import { createResolvedQuery } from './queries.js';
+import { hideTarget, removeTarget } from './reports.js';
 import { requestAs, testServer } from './server.js';
 import { createModerator, createVerifiedUser } from './users.js';
 
@@ -7,6 +9,15 @@ import { createModerator, createVerifiedUser } from './users.js';
 export async function createEntryId(options) {
   const { query } = await createResolvedQuery(options);
   return query.id;
+}
+
+/** Creates the entries in order, so that the last title is the newest entry. */
+export async function createEntryIds(titles) {
+  const entryIds = [];
+  for (const title of titles) {
+    entryIds.push(await createEntryId({ title }));
+  }
+  return entryIds;
 }
 
 /** Leaves the next test with a Data Bank in which no entry is available. */
@@ -20,12 +31,17 @@ export async function requestEntryUpdate(entryId, body) {
     .send(body);
 }
 
+/** Each way in which an entry stops being available. The functions take its accepted reply. */
+export const ENTRY_WITHDRAWALS = Object.entries({
+  'a moderator hides the entry': ({ queryId }) => requestEntryUpdate(queryId, { hidden: true }),
+  'reports hide the query': ({ queryId }) => hideTarget({ targetType: 'query', targetId: queryId }),
+  'reports hide the advice': ({ id }) => hideTarget({ targetType: 'reply', targetId: id }),
+  'the query is removed': ({ queryId }) => removeTarget({ targetType: 'query', targetId: queryId }),
+  'the advice is removed': ({ id }) => removeTarget({ targetType: 'reply', targetId: id }),
+});
+
 export async function searchDataBank(params) {
-  const response = await requestAs(await createVerifiedUser())
-    .get('/databank')
-    .query(params)
-    .expect(200);
-  return response.body;
+  return getResource(await createVerifiedUser(), '/databank', params);
 }
 
 export async function findRelatedAdvice(body) {
@@ -37,5 +53,5 @@ export async function findRelatedAdvice(body) {
 }
 
 export function listItemIds({ items }) {
-  return items.map(({ id }) => id);
+  return getIds(items);
 }

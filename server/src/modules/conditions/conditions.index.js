@@ -14,6 +14,8 @@ import { createTerm, parseTermLists } from './conditions.terms.js';
 // One edit in a word of five letters, and two in a word of nine.
 const MIN_SIMILARITY = 0.77;
 const MAX_EDIT_COUNT = 2;
+const MIN_ROOT_LENGTH = 6;
+const MAX_SUFFIX_LENGTH = 3;
 
 export function joinTerms(terms) {
   return terms.map((term) => term.text).join('');
@@ -71,16 +73,27 @@ export function findPhrasesByPrefix(term) {
   return new Set([...findPhrasesByTerm(term), ...(phrasesByPrefix.get(term.text) ?? [])]);
 }
 
-/** Returns the indexed terms that term may be a misspelling or an inflection of. */
+function isMisspelling(stem, indexedStem) {
+  if (stem[0] !== indexedStem[0] || Math.abs(stem.length - indexedStem.length) > MAX_EDIT_COUNT) {
+    return false;
+  }
+  const { steps, similarity } = measureEditDistance(stem, indexedStem);
+  return steps <= MAX_EDIT_COUNT && similarity >= MIN_SIMILARITY;
+}
+
+/** A derivative adds a prefix (microprolactinoma) or changes the suffix (dehydrated). */
+function isDerivative(stem, indexedStem) {
+  const root = stem.slice(0, Math.max(MIN_ROOT_LENGTH, stem.length - MAX_SUFFIX_LENGTH));
+  return (
+    Math.min(stem.length, indexedStem.length) >= MIN_ROOT_LENGTH &&
+    (stem.endsWith(indexedStem) || indexedStem.startsWith(root))
+  );
+}
+
+/** Returns the indexed terms that term may be a misspelling or a derivative of. */
 export function findSimilarTerms({ stem }) {
   return indexedStems
-    .filter(
-      (other) => other[0] === stem[0] && Math.abs(other.length - stem.length) <= MAX_EDIT_COUNT,
-    )
-    .filter((other) => {
-      const { steps, similarity } = measureEditDistance(stem, other);
-      return steps <= MAX_EDIT_COUNT && similarity >= MIN_SIMILARITY;
-    })
+    .filter((indexedStem) => isMisspelling(stem, indexedStem) || isDerivative(stem, indexedStem))
     .map(createTerm);
 }
 

@@ -1,4 +1,5 @@
 import { parseSearchWords } from '../../search/keywords.js';
+import { removeInflection } from '../../search/stemming.js';
 
 /**
  * @typedef {object} Term
@@ -37,30 +38,37 @@ const INTERCHANGEABLE_WORDS = [
   ['neonatal', 'newborn', 'neonate'],
   ['postnatal', 'postpartum'],
   ['disease', 'disorder', 'syndrome', 'problem', 'dysfunction'],
+  ['bruise', 'bruising', 'bruised', 'contusion'],
+  ['wound', 'laceration', 'cut'],
+  ['blocked', 'blockage', 'obstruction', 'obstructed'],
+  ['low', 'reduced'],
+  ['stomach', 'gastric'],
+  ['abdominal', 'abdomen', 'abdo', 'tummy'],
+  ['eye', 'ocular'],
+  ['mouth', 'oral'],
+  ['spine', 'spinal'],
+  ['testicle', 'testis', 'testicular'],
+  ['ovary', 'ovarian'],
+  ['uterus', 'uterine', 'womb'],
+  ['vulva', 'vulval', 'vulvar'],
+  ['pancreas', 'pancreatic'],
+  ['spleen', 'splenic'],
+  ['metastases', 'metastasis', 'metastatic', 'mets', 'secondaries'],
+  ['tuberculosis', 'tuberculous', 'tb'],
+  ['immunisation', 'vaccination', 'vaccine', 'jab'],
   ['1', 'one'],
   ['2', 'two'],
 ];
 
-const DETACHED_PREFIX_PATTERN = /\b(ante|hyper|hypo|non|peri|post|pre|sub) /gi;
-
-// The minimum lengths keep short words and abbreviations distinct: toe, four, ACS.
-function stemToken(token) {
-  return token
-    .replace(/(?<=.{3})ies$/, 'y')
-    .replace(/(?<=.{2}[^s])s$/, '')
-    .replace(/(?<=.{4})ing$/, '')
-    .replaceAll(/[ao]e(?=.)/g, 'e')
-    .replace(/(?<=.{3})our/, 'or')
-    .replace(/iz(?=[aei])/, 'is');
-}
+const DETACHED_PREFIX_PATTERN = /\b(ante|hyper|hypo|non|peri|post|pre|schizo|sub) /gi;
 
 const KEYS_BY_STEM = new Map(
-  INTERCHANGEABLE_WORDS.flatMap((words) => words.map((word) => [stemToken(word), words[0]])),
+  INTERCHANGEABLE_WORDS.flatMap((words) => words.map((word) => [removeInflection(word), words[0]])),
 );
 
 /** @returns {Term} */
 export function createTerm(token) {
-  const stem = stemToken(token);
+  const stem = removeInflection(token);
   return { text: token, stem, key: KEYS_BY_STEM.get(stem) ?? stem };
 }
 

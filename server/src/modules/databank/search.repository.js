@@ -1,5 +1,4 @@
-import { PAGE_SIZE } from '../../db/pagination.js';
-import { selectRows, selectValue, sql } from '../../db/statements.js';
+import { join, selectRows, selectValue, sql } from '../../db/statements.js';
 
 // The best plan depends on the words: the GIN index for rare ones, the date index for common ones.
 export const CUSTOM_PLAN = { isPrepared: false };
@@ -14,36 +13,51 @@ export function buildCategoryConditionSql(categoryId) {
   return categoryId ? sql`e.category_id = ${categoryId}` : sql`true`;
 }
 
-/** Returns the conditions of the relevance tiers, best first. No entry meets two of them. */
-export function buildTierConditions({ strictTsquery, prefixTsquery }) {
+/** Returns the relevance tiers, best first. No entry meets the conditions of two. */
+function buildTiers({ strictTsquery, prefixTsquery, rowCount }) {
   if (!prefixTsquery) {
-    return [sql`true`];
+    return [{ condition: sql`true`, limit: rowCount }];
   }
   const inTitle = sql`e.title_keywords @@ ${strictTsquery}::tsquery`;
   const inKeywords = sql`e.keywords @@ ${strictTsquery}::tsquery`;
-  const strictTiers = [inTitle, sql`${inKeywords} AND NOT ${inTitle}`];
+  const byPrefix = sql`e.keywords @@ ${prefixTsquery}::tsquery`;
+  // The planner overestimates a rare keyword. Given a constant LIMIT on a large table, it would
+  // expect early matches and scan the whole date index, so a subquery hides the value.
+  const opaqueLimit = sql`(SELECT ${rowCount}::integer)`;
+
+  const strictTiers = [
+    { condition: inTitle, limit: rowCount },
+    { condition: sql`${inKeywords} AND NOT ${inTitle}`, limit: opaqueLimit },
+  ];
   if (prefixTsquery === strictTsquery) {
     return strictTiers;
   }
-  return [...strictTiers, sql`e.keywords @@ ${prefixTsquery}::tsquery AND NOT ${inKeywords}`];
+  return [
+    ...strictTiers,
+    { condition: sql`${byPrefix} AND NOT ${inKeywords}`, limit: opaqueLimit },
+  ];
 }
 
-export function listTierEntries(db, { tierCondition, categoryId, offset, limit }) {
+/** Empty tsqueries match every entry. */
+export function listMatchingEntries(
+  db,
+  { strictTsquery, prefixTsquery, categoryId, offset, limit },
+) {
+  const tierSelects = buildTiers({ strictTsquery, prefixTsquery, rowCount: offset + limit }).map(
+    (tier) => sql`(
+      SELECT * FROM available_entries e
+      WHERE ${tier.condition} AND ${buildCategoryConditionSql(categoryId)}
+      ORDER BY e.accepted_at DESC, e.entry_number DESC LIMIT ${tier.limit}
+    )`,
+  );
+  // PostgreSQL runs branches that have a LIMIT in order, and skips the rest once the page is full.
+  // An outer ORDER BY would run them all.
   return selectRows(
     db,
-    sql`SELECT ${RESULT_COLUMNS} FROM available_entries e
-        WHERE ${tierCondition} AND ${buildCategoryConditionSql(categoryId)}
-        ORDER BY e.accepted_at DESC, e.entry_number DESC
-        OFFSET ${offset} LIMIT ${limit}`,
-    CUSTOM_PLAN,
-  );
-}
-
-export function countTierEntries(db, { tierCondition, categoryId }) {
-  return selectValue(
-    db,
-    sql`SELECT count(*) FROM available_entries e
-        WHERE ${tierCondition} AND ${buildCategoryConditionSql(categoryId)}`,
+    sql`SELECT ${RESULT_COLUMNS}
+        FROM (
+          SELECT * FROM (${join(tierSelects, ' UNION ALL ')}) tiers OFFSET ${offset} LIMIT ${limit}
+        ) e`,
     CUSTOM_PLAN,
   );
 }
@@ -59,15 +73,15 @@ export function buildCappedCountSql(select, maxCount) {
   )`;
 }
 
-/** Returns the number of available entries that each tsquery matches, up to one page. */
-export function countMatches(db, { tsqueries, categoryId }) {
+/** Returns the number of available entries that each tsquery matches, up to `maxCount`. */
+export function countMatches(db, { tsqueries, categoryId, maxCount }) {
   const matches = sql`
     SELECT FROM available_entries e
     WHERE e.keywords @@ search.tsquery AND ${buildCategoryConditionSql(categoryId)}`;
   return selectValue(
     db,
     sql`SELECT ARRAY (
-          SELECT ${buildCappedCountSql(matches, PAGE_SIZE)}
+          SELECT ${buildCappedCountSql(matches, maxCount)}
           FROM unnest(${tsqueries}::tsquery[]) WITH ORDINALITY AS search (tsquery, position)
           ORDER BY position
         )`,

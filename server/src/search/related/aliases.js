@@ -1,14 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { listConditions } from '../../modules/conditions/conditions.repository.js';
+import { removeInflection } from '../stemming.js';
 import { tokenizeText } from '../tokenizer.js';
-import { stemToken } from './stemming.js';
 import { AMBIGUOUS_ABBREVIATIONS } from './word-lists.js';
 
 const ALIASES_FILE = new URL('../../../data/search-aliases.json', import.meta.url);
 const MAX_PHRASE_LENGTH = 6;
 const MAX_UPPER_CASE_WORD_COUNT = 2;
 
-/** Returns the stem of each token, or its capitals when it is an ambiguous abbreviation. */
+/** Returns each token without its inflection, or in capitals when it is an ambiguous abbreviation. */
 function listPhraseKeys(text, tokens) {
   // Capitals mark nothing in a sentence that is written wholly in them.
   const isCaseSignificant =
@@ -18,7 +18,7 @@ function listPhraseKeys(text, tokens) {
       isCaseSignificant &&
       AMBIGUOUS_ABBREVIATIONS.has(token.text) &&
       /\p{Lu}/u.test(text.slice(token.start + 1, token.end));
-    return isAbbreviation ? token.text.toUpperCase() : stemToken(token.text);
+    return isAbbreviation ? token.text.toUpperCase() : removeInflection(token.text);
   });
 }
 
@@ -28,8 +28,14 @@ function listTokenSequences(words) {
 }
 
 function listPhraseSpellings(phrase) {
-  const tokenSequences = listTokenSequences(tokenizeText(phrase));
-  return tokenSequences.map((tokens) => listPhraseKeys(phrase, tokens).join(' '));
+  const words = tokenizeText(phrase);
+  const spellings = listTokenSequences(words).map((tokens) =>
+    listPhraseKeys(phrase, tokens).join(' '),
+  );
+  // Members also join two words: cdiff, hayfever.
+  return words.length === 2
+    ? [...spellings, removeInflection(words[0].text + words[1].text)]
+    : spellings;
 }
 
 function indexAliasGroups(groups) {
@@ -48,14 +54,21 @@ const termsByPhrase = indexAliasGroups([
   ...listConditions().map(({ title, aliases }) => [title, ...aliases]),
 ]);
 
+const firstKeys = new Set([...termsByPhrase.keys()].map((phrase) => phrase.split(' ')[0]));
+
 function findPhrases(text, tokens) {
   const keys = listPhraseKeys(text, tokens);
-  return tokens.flatMap(({ start }, startIndex) =>
-    tokens.slice(startIndex, startIndex + MAX_PHRASE_LENGTH).flatMap(({ end }, lastOffset) => {
-      const phrase = keys.slice(startIndex, startIndex + lastOffset + 1).join(' ');
-      return (termsByPhrase.get(phrase) ?? []).map((term) => ({ term, start, end }));
-    }),
-  );
+  return tokens.flatMap(({ start }, startIndex) => {
+    if (!firstKeys.has(keys[startIndex])) {
+      return [];
+    }
+    return tokens
+      .slice(startIndex, startIndex + MAX_PHRASE_LENGTH)
+      .flatMap(({ end }, lastOffset) => {
+        const phrase = keys.slice(startIndex, startIndex + lastOffset + 1).join(' ');
+        return (termsByPhrase.get(phrase) ?? []).map((term) => ({ term, start, end }));
+      });
+  });
 }
 
 /**

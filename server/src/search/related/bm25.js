@@ -16,7 +16,7 @@ const FIELDS = [
 ];
 
 // Bounds the work of one search. The terms left out are the commonest, which weigh least.
-const POSTING_BUDGET = 100_000;
+const POSTING_BUDGET = 50_000;
 // Below this count, a term's share of the entries says little about how common the word is.
 const MIN_COMMON_ENTRY_COUNT = 100;
 

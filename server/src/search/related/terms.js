@@ -1,6 +1,6 @@
+import { stemToken } from '../stemming.js';
 import { isNumber, tokenizeText } from '../tokenizer.js';
 import { findAliasOccurrences } from './aliases.js';
-import { stemToken } from './stemming.js';
 import { COMMON_WORDS, FUNCTION_WORDS } from './word-lists.js';
 
 const COMMON_STEMS = new Set([...COMMON_WORDS].map(stemToken));
@@ -59,8 +59,9 @@ export function buildSearchTerms(searchText) {
   });
   const aliasTerms = aliases.map(({ term, ...range }) => ({
     term,
-    weight: 1 / countCovering(aliases, range),
-    isDistinctive: true,
+    weight: 1 / countCovering([...stems, ...aliases], range),
+    // An alias term is # and the first name of its group: "twice daily" gives #bd.
+    isDistinctive: !COMMON_WORDS.has(term.slice(1)),
   }));
 
   const terms = [...initialismTerms, ...stemTerms, ...aliasTerms];

@@ -17,22 +17,23 @@ export const FUNCTION_WORDS = parseWordList(`
 
 /** Words that any query could hold. They add to a score, but never make an entry related. */
 export const COMMON_WORDS = parseWordList(`
-  add adult advice advise age aged ago already alternative always answer appreciate approach appropriate
-  ask available avoid bad best better care case cause change check choice choose clinic clinical
-  clinician colleague come common concern condition consider continue current currently daily day
-  different doctor dose drug effect experience explain female find first follow general get give
-  given go good got guidance guideline help high history hour idea important increase information
-  issue keep know known lady last less level like likely long look low made make male man manage
-  management medical medication medicine men mg month need new next normal nurse offer often ok okay
-  old one opinion option patient people person plan possible practice prescribe present problem query
-  question quick recent recently recommend recommendation reduce repeat require result review right
-  risk safe safely safety say second see seem seen short soon start stop suggest suggestion suitable
-  sure symptom take taken tell test thing think thought three time tip today treat treatment try two
+  add adult advice advise age aged ago already alternative always answer appreciate approach
+  appropriate ask available avoid bad bd best better care case cause change check choice choose
+  clinic clinical clinician colleague come common concern condition consider continue current
+  currently daily day different doctor dose drug effect experience explain female find first follow
+  four general get give given go good got gp guidance guideline help high history hour idea
+  important increase information issue keep kg know known lady last less level like likely long look
+  low made make male man manage management mcg medical medication medicine men mg ml month need new
+  next normal nurse offer often ok okay old one opinion option patient people person plan possible
+  practice practitioner prescribe present prn problem qds query question quick recent recently
+  recommend recommendation reduce repeat require result review right risk safe safely safety say
+  second see seem seen short soon start stop suggest suggestion suitable sure symptom tablet take
+  taken tds tell test thing think thought three time tip today treat treatment try twice two unit
   unsure use used useful usual usually want way week welcome well woman women wonder work worth year
 `);
 
 /** Abbreviations that are also ordinary words. Each counts only when it is written in capitals. */
 export const AMBIGUOUS_ABBREVIATIONS = new Set([
   ...FUNCTION_WORDS,
-  ...parseWordList('aids cap cup honk im mart mash ms pad pots prep prom'),
+  ...parseWordList('aids cap cup hit honk im mart mash ms pad pots prep prom'),
 ]);

@@ -1,0 +1,87 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+import {
+  ENTRY_WITHDRAWALS,
+  findRelatedAdvice,
+  listItemIds,
+  requestEntryUpdate,
+  searchDataBank,
+} from '../support/databank.js';
+import { expectError } from '../support/errors.js';
+import { createResolvedQuery } from '../support/queries.js';
+import { decideReports, hideTarget, reportTarget } from '../support/reports.js';
+import { requestAs, setUpTestServer } from '../support/server.js';
+import { listTablesContaining } from '../support/stored-text.js';
+
+setUpTestServer();
+
+describe.each(ENTRY_WITHDRAWALS)('when %s', (_description, withdrawEntry) => {
+  let author;
+  let reply;
+
+  beforeAll(async () => {
+    ({ author, reply } = await createResolvedQuery({ title: 'Warfarin and clarithromycin' }));
+    await withdrawEntry(reply);
+  });
+
+  it.each(['warfarin', 'wa', ''])('a search for %j omits the entry', async (q) => {
+    expect(listItemIds(await searchDataBank({ q }))).not.toContain(reply.queryId);
+  });
+
+  it('its words are not suggested', async () => {
+    expect((await searchDataBank({ q: 'warfrin' })).suggestions).toEqual([]);
+  });
+
+  it('related advice omits the entry', async () => {
+    expect(await findRelatedAdvice({ searchText: 'warfarin' })).toEqual({ items: [] });
+  });
+
+  it('GET /databank/:id returns 404', async () => {
+    expectError(await requestAs(author).get(`/databank/${reply.queryId}`), 404, 'not_found');
+  });
+});
+
+describe('a decision on the reports of a resolved query', () => {
+  async function createTarget(title) {
+    const { query } = await createResolvedQuery({ title });
+    return { targetType: 'query', targetId: query.id };
+  }
+
+  it('lists the entry again on dismissal', async () => {
+    const target = await createTarget('Starting allopurinol');
+    await hideTarget(target);
+
+    await decideReports(target, { decision: 'dismiss' });
+
+    expect(listItemIds(await searchDataBank({ q: 'allopurinol' }))).toEqual([target.targetId]);
+  });
+
+  it("does not undo a moderator's hiding on dismissal", async () => {
+    const target = await createTarget('Starting febuxostat');
+    await requestEntryUpdate(target.targetId, { hidden: true });
+    await hideTarget(target);
+
+    await decideReports(target, { decision: 'dismiss' });
+
+    expect(listItemIds(await searchDataBank({ q: 'febuxostat' }))).toEqual([]);
+  });
+
+  it('erases the words of the query from every search index with eraseText', async () => {
+    const target = await createTarget('Digoxin for Quillfork');
+    await reportTarget(target);
+
+    await decideReports(target, { decision: 'remove', eraseText: true });
+
+    expect(await listTablesContaining('quillfork')).toEqual([]);
+  });
+
+  it('keeps the words that another entry shares with eraseText', async () => {
+    const target = await createTarget('Lithium and ibuprofen');
+    const { targetId: otherEntryId } = await createTarget('Lithium and ramipril');
+    await reportTarget(target);
+
+    await decideReports(target, { decision: 'remove', eraseText: true });
+
+    expect((await searchDataBank({ q: 'lithum' })).suggestions).toEqual(['lithium']);
+    expect(listItemIds(await findRelatedAdvice({ searchText: 'lithium' }))).toEqual([otherEntryId]);
+  });
+});
