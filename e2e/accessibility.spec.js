@@ -1,0 +1,24 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
+import { openView } from './support/openView';
+import { VIEWS } from './views';
+
+const FAILING_IMPACTS = ['serious', 'critical'];
+
+async function listViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .include('#root')
+    .exclude('iframe')
+    .analyze();
+  return violations
+    .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+for (const view of VIEWS) {
+  test(`${view.name} has no serious or critical axe violation`, async ({ page }) => {
+    await openView(page, view);
+
+    expect(await listViolations(page)).toEqual([]);
+  });
+}

@@ -1,0 +1,79 @@
+import { expect, test } from '@playwright/test';
+import { fillFields, pressControls, signInAs, waitForText } from './support/actions';
+import { openView } from './support/openView';
+import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './support/settings';
+
+const TITLE = 'Miconazole oral gel for a patient on acenocoumarol';
+const ADVICE = 'Avoid the gel, because it raises the INR. Nystatin is the usual alternative.';
+
+test('a new member’s query gets advice that a Data Bank search then finds', async ({
+  page,
+  browser,
+}) => {
+  const moderatorPage = await browser.newPage();
+
+  await test.step('the clinician registers', async () => {
+    await page.goto('/');
+    await pressControls(page, 'Create account', 'Profession', 'Nurse', /^I will review any advice/);
+    await fillFields(page, {
+      'Full name': 'Nia Pritchard',
+      Email: 'nia.pritchard@example.org',
+      Password: 'harbour lantern moss',
+      'Registration number': '21b 7788w',
+      Specialty: 'District nursing',
+    });
+    await pressControls(page, 'Submit');
+    await waitForText(page, 'Verification pending');
+  });
+
+  await test.step('a moderator approves them', async () => {
+    await moderatorPage.goto('/');
+    await signInAs(moderatorPage, 'moderator');
+    await moderatorPage.setViewportSize({ ...PHONE_VIEWPORT, height: 2400 });
+    await pressControls(moderatorPage, 'Profile', /^Moderation/);
+    await pressControls(moderatorPage.getByRole('group', { name: 'Nia Pritchard' }), 'Approve');
+    await waitForText(moderatorPage, 'Nia Pritchard is now verified');
+  });
+
+  await test.step('they post a query', async () => {
+    await page.reload();
+    await pressControls(page, 'New query', 'Category', 'Prescribing');
+    await fillFields(page, {
+      Title: TITLE,
+      'Your query': 'Oral thrush after antibiotics. Is the gel safe with an anticoagulant?',
+    });
+    await pressControls(page, 'Post query');
+    await waitForText(page, 'Your colleagues’ advice will appear here.');
+  });
+
+  await test.step('a colleague replies', async () => {
+    await moderatorPage.reload();
+    await pressControls(moderatorPage, new RegExp(TITLE));
+    await fillFields(moderatorPage, { 'Your reply': ADVICE });
+    await pressControls(moderatorPage, 'Send reply');
+  });
+
+  await test.step('they accept the reply, which arrives live', async () => {
+    await pressControls(page, 'Accept', 'Accept advice');
+    await waitForText(page, 'Accepted advice');
+  });
+
+  await pressControls(page, 'Back', 'Data Bank');
+  await fillFields(page, { 'Search advice': 'micona' });
+
+  await expect(page.getByRole('button', { name: /Accepted/ })).toHaveText([new RegExp(TITLE)]);
+});
+
+test('Send stays on a small screen under a reply of fifteen lines', async ({ page }) => {
+  const keyboardHeight = 260;
+  await page.setViewportSize({
+    ...SMALL_PHONE_VIEWPORT,
+    height: SMALL_PHONE_VIEWPORT.height - keyboardHeight,
+  });
+  await openView(page, { path: ['Mine', /^Restarting an SGLT2 inhibitor/] });
+
+  await fillFields(page, { 'Your reply': 'One more line\n'.repeat(15) });
+
+  await expect(page.getByRole('button', { name: 'Send reply' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('textbox', { name: 'Your reply' })).toBeInViewport({ ratio: 1 });
+});

@@ -1,0 +1,114 @@
+import { fillFields, pressControls, waitForText } from '../support/actions';
+import { DETAIL_STATES, LIST_STATES, ROUTE_HANDLER_BY_STATE } from '../support/dataStates';
+import { API_URL } from '../support/settings';
+
+const OWN_QUERY = /^Restarting an SGLT2 inhibitor/;
+const COLLEAGUE_QUERY = /^Compression for a venous ulcer/;
+
+async function submitQuery(page, { title, body }) {
+  await fillFields(page, { Title: title, 'Your query': body });
+  await pressControls(page, 'Category', 'Dermatology', 'Post query');
+}
+
+export const QUERY_VIEWS = [
+  { name: 'queries', requestPath: /^\/queries$/, states: LIST_STATES },
+  {
+    name: 'queries-no-matches',
+    path: ['Resolved', 'Unanswered'],
+    prepare: (page) => waitForText(page, 'Clear filters'),
+  },
+  { name: 'category-filter-sheet', path: ['Category'] },
+  { name: 'query', path: [OWN_QUERY], requestPath: /^\/queries\/./, states: DETAIL_STATES },
+  { name: 'query-unanswered', path: [/^Afternoon hyperglycaemia/] },
+  { name: 'query-resolved', path: ['Mine', /^Warfarin and clarithromycin/] },
+  {
+    name: 'query-long-reply',
+    path: [COLLEAGUE_QUERY],
+    prepare: (page) =>
+      fillFields(page, { 'Your reply': 'Repeat the ABPI first.\n'.repeat(15).trim() }),
+  },
+  { name: 'query-invalid-reply', path: [COLLEAGUE_QUERY, 'Send reply'] },
+  {
+    name: 'query-unsent-reply',
+    path: [COLLEAGUE_QUERY],
+    async prepare(page) {
+      await fillFields(page, {
+        'Your reply': 'I would repeat the ABPI before starting compression.',
+      });
+      await page.route(`${API_URL}/queries/**`, ROUTE_HANDLER_BY_STATE.unavailable);
+      await pressControls(page, 'Back', COLLEAGUE_QUERY);
+      await waitForText(page, 'Your reply wasn’t sent');
+    },
+  },
+  { name: 'accept-sheet', path: [OWN_QUERY, 'Accept'] },
+  { name: 'query-menu', path: [COLLEAGUE_QUERY, 'Query options'] },
+  { name: 'report-sheet', path: [COLLEAGUE_QUERY, 'Query options', 'Report query'] },
+  {
+    name: 'report-sheet-invalid',
+    path: [COLLEAGUE_QUERY, 'Query options', 'Report query', 'Send report'],
+  },
+  { name: 'block-sheet', path: [COLLEAGUE_QUERY, 'Query options', /^Block/] },
+  { name: 'edit-query', path: [OWN_QUERY, 'Query options', 'Edit query'] },
+  {
+    name: 'edit-reply',
+    login: 'member',
+    path: [OWN_QUERY],
+    async prepare(page) {
+      await waitForText(page, 'sick day rules');
+      await page.getByRole('button', { name: 'Reply options' }).last().click();
+      await pressControls(page, 'Edit reply');
+    },
+  },
+  { name: 'new-query', path: ['New query'], states: ['offline'] },
+  { name: 'new-query-invalid', path: ['New query', 'Post query'] },
+  {
+    name: 'new-query-related-advice',
+    path: ['New query'],
+    async prepare(page) {
+      await fillFields(page, {
+        'Your query':
+          'Stable INR for a year, allergic to penicillin. Which antibiotic would you choose?',
+        Title: 'Macrolide for a patient on warfarin',
+      });
+      await waitForText(page, 'Related advice in the Data Bank');
+    },
+  },
+  {
+    name: 'new-query-identifier',
+    path: ['New query'],
+    async prepare(page) {
+      await submitQuery(page, {
+        title: 'Widespread rash on allopurinol',
+        body: 'Patient 485 777 3456 has a widespread rash three days after starting allopurinol.',
+      });
+      await waitForText(page, 'Remove patient identifiers');
+    },
+  },
+  {
+    name: 'identifier-review-sheet',
+    path: ['New query'],
+    async prepare(page) {
+      await submitQuery(page, {
+        title: 'Widespread rash on allopurinol',
+        body: 'DOB 03/04/1951, with a widespread rash three days after starting allopurinol.',
+      });
+      await waitForText(page, 'Could this identify a patient?');
+    },
+  },
+  {
+    name: 'condition-sheet',
+    path: ['New query', 'Add a condition'],
+    async prepare(page) {
+      await fillFields(page, { 'Search conditions': 'diab' });
+      await waitForText(page, 'Type 2 diabetes');
+    },
+  },
+  {
+    name: 'discard-sheet',
+    path: ['New query'],
+    async prepare(page) {
+      await fillFields(page, { 'Your query': 'An unfinished query' });
+      await pressControls(page, 'Discard draft');
+    },
+  },
+];

@@ -1,0 +1,32 @@
+import { defineConfig } from '@playwright/test';
+import { API_URL, LAUNCH_OPTIONS, PHONE_VIEWPORT, PREVIEW_URL } from './e2e/support/settings';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/globalSetup.js',
+  fullyParallel: true,
+  reporter: 'dot',
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  use: {
+    baseURL: PREVIEW_URL,
+    launchOptions: LAUNCH_OPTIONS,
+    viewport: PHONE_VIEWPORT,
+    hasTouch: true,
+    locale: 'en-GB',
+    actionTimeout: 30_000,
+  },
+  projects: [
+    { name: 'preview', testMatch: ['smoke.spec.js', 'accessibility.spec.js'] },
+    { name: 'screenshots', testMatch: 'screenshots.spec.js', use: { deviceScaleFactor: 2 } },
+    { name: 'bench', testMatch: 'bench.spec.js' },
+  ],
+  webServer: {
+    command: `npx expo start --no-dev --port ${new URL(PREVIEW_URL).port}`,
+    cwd: 'dev',
+    // CI stops Metro from watching files and reading keys.
+    env: { CI: '1', EXPO_PUBLIC_API_URL: API_URL },
+    url: PREVIEW_URL,
+    timeout: 180_000,
+  },
+});
