@@ -12,6 +12,7 @@ export function CrashScreen({ resetErrorBoundary }) {
         tone="danger"
         title={t('common.crash.title')}
         message={t('common.crash.message')}
+        isCompact
       >
         <Button label={t('common.crash.restart')} onPress={resetErrorBoundary} />
       </StatusMessage>

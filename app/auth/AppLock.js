@@ -46,6 +46,7 @@ function LockScreen() {
         icon="lock-closed-outline"
         title={t('auth.lock.title')}
         message={t('auth.lock.message')}
+        isCompact
       >
         <Button label={t('auth.lock.unlock')} icon="finger-print" onPress={unlockApp} />
         <TextButton label={t('auth.signOut.action')} onPress={requestSignOut} />

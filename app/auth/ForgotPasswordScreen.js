@@ -18,13 +18,13 @@ export function ForgotPasswordScreen({ navigation, route }) {
   const { contactEmail } = useServices().config.operator;
   const form = useForm({ defaultValues: { email: route.params.email } });
 
-  function openCodeEntry({ email }) {
-    navigation.navigate('ResetPassword', { email: email.trim() });
+  function openCodeEntry({ email, isCodeRequested }) {
+    navigation.navigate('ResetPassword', { email: email.trim(), isCodeRequested });
   }
 
-  const submission = useFormSubmission(form, async (values) => {
-    await requestPasswordReset(values.email);
-    openCodeEntry(values);
+  const submission = useFormSubmission(form, async ({ email }) => {
+    await requestPasswordReset(email);
+    openCodeEntry({ email, isCodeRequested: true });
   });
 
   return (

@@ -10,7 +10,7 @@ import { showToast } from '../../store/toastStore';
 
 export function ResetPasswordScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { email } = route.params;
+  const { email, isCodeRequested } = route.params;
   const form = useForm({ defaultValues: { oneTimeCode: '', password: '' } });
   const submission = useFormSubmission(form, async ({ oneTimeCode, password }) => {
     await confirmPasswordReset({ email, oneTimeCode, password });
@@ -27,7 +27,11 @@ export function ResetPasswordScreen({ navigation, route }) {
       submitLabel={t('auth.resetPassword.submit')}
     >
       <Title>{t('auth.resetPassword.heading')}</Title>
-      <Text color="textSecondary">{t('auth.resetPassword.message', { email })}</Text>
+      <Text color="textSecondary">
+        {isCodeRequested
+          ? t('auth.resetPassword.codeRequested', { email })
+          : t('auth.resetPassword.message', { email })}
+      </Text>
       <OneTimeCodeField nextFieldName="password" />
       <PasswordField
         isNew

@@ -1,4 +1,6 @@
 import { useCurrentUserRefresh } from '../../api/account';
+import { useEntrySearch } from '../../api/databank';
+import { useHubItemList } from '../../api/hub';
 import { useOfflineBookmarks } from '../../api/offlineBookmarks';
 import { usePushRegistration } from '../../hooks/usePush';
 import { useRealtimeEvents } from '../../hooks/useRealtimeEvents';
@@ -9,5 +11,9 @@ export function MemberSync() {
   useRealtimeEvents();
   useOfflineBookmarks();
   usePushRegistration();
+
+  // These tabs mount on their first visit, which then needs no request and works offline.
+  useEntrySearch({ searchText: '' });
+  useHubItemList({});
   return null;
 }

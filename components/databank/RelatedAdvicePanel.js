@@ -48,6 +48,6 @@ export function RelatedAdvicePanel() {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 0, paddingHorizontal: SPACING.md, paddingTop: SPACING.md, paddingBottom: 2 },
+  panel: { gap: 0, paddingHorizontal: SPACING.md, paddingTop: SPACING.md, paddingBottom: 6 },
   entry: { paddingVertical: SPACING.xs },
 });

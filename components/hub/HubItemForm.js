@@ -40,6 +40,10 @@ export function HubItemForm({ initialValues, onSaved }) {
         label={t('common.title')}
         rules={{ limits: LIMITS.HubItemTitle }}
         hasCounter
+        multiline
+        minLineCount={1}
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
       />
       <ChoiceField
         name="type"

@@ -92,6 +92,8 @@ export function QueryForm({ initialValues, onSaved }) {
         placeholder={t('queries.form.titlePlaceholder')}
         rules={{ limits: LIMITS.QueryTitle }}
         hasCounter
+        multiline
+        minLineCount={1}
         nextFieldName="body"
       />
       {!isEdit && <RelatedAdvicePanel />}

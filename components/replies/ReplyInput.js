@@ -100,6 +100,7 @@ export function ReplyInput({ form, submission }) {
           // Sending clears the input, which would lose text typed meanwhile.
           readOnly={submission.isSubmitting}
           multiline
+          hitSlop={SPACING.sm}
           frameStyle={styles.inputFrame}
           style={[styles.input, { maxHeight: windowHeight * MAX_HEIGHT_RATIO }]}
         />
@@ -112,8 +113,8 @@ export function ReplyInput({ form, submission }) {
 const styles = StyleSheet.create({
   counter: { flexShrink: 0 },
   inputRow: { alignItems: 'flex-end' },
-  inputFrame: { flex: 1, borderRadius: CONTROL_SIZE / 2 },
-  input: { paddingHorizontal: SPACING.lg },
+  inputFrame: { flex: 1, paddingVertical: SPACING.sm, borderRadius: CONTROL_SIZE / 2 },
+  input: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xs },
   sendButton: {
     width: CONTROL_SIZE,
     height: CONTROL_SIZE,

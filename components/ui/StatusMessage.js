@@ -1,13 +1,21 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { Circle } from './Circle';
 import { Column } from './Flex';
 import { Text } from './Text';
 
+// The usual height of the bars and the message together. Half of the rest goes above the message.
+const OCCUPIED_HEIGHT = 600;
+
 /** An empty, failed or waiting state. `children` hold the next action. */
 export function StatusMessage({ icon, tone = 'primary', title, message, isCompact, children }) {
+  const { height: windowHeight } = useWindowDimensions();
+  const paddingTop = isCompact
+    ? SPACING.lg
+    : Math.max((windowHeight - OCCUPIED_HEIGHT) / 2, SPACING.lg);
+
   return (
-    <Column gap="lg" style={[styles.container, isCompact && styles.compact]}>
+    <Column gap="lg" style={[styles.container, { paddingTop }]}>
       <Circle size={80} tone={tone} icon={icon} />
       <Column gap="sm">
         <Text role="heading" variant={message ? 'title' : 'cardTitle'} isCentered>
@@ -28,7 +36,6 @@ const styles = StyleSheet.create({
   container: {
     alignItems: 'center',
     paddingHorizontal: SPACING.lg,
-    paddingVertical: 3 * SPACING.xl,
+    paddingBottom: SPACING.lg,
   },
-  compact: { paddingVertical: SPACING.lg },
 });
