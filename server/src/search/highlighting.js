@@ -32,12 +32,16 @@ function findPrefixEnd(form, prefixLength) {
   return form.end;
 }
 
-/** One letter, or the "co" of "co-amoxiclav", would mark the start of many unrelated words. */
-function listSearchForms(searchWord) {
-  return listWordForms(searchWord).map(({ text, end }) => ({
-    text,
-    isPrefix: text.length > (end < searchWord.end ? MAX_SHORT_WORD_LENGTH : 1),
-  }));
+/** Returns the distinct `{ text, isPrefix }` forms of `searchWords`. */
+function listSearchForms(searchWords) {
+  const forms = searchWords.flatMap((word) =>
+    listWordForms(word).map(({ text, end }) => ({
+      text,
+      // One letter, or the "co" of "co-amoxiclav", would mark the start of many unrelated words.
+      isPrefix: text.length > (end < word.end ? MAX_SHORT_WORD_LENGTH : 1),
+    })),
+  );
+  return [...new Map(forms.map((form) => [`${form.text} ${form.isPrefix}`, form])).values()];
 }
 
 function findWordRanges(word, searchForms) {
@@ -70,7 +74,7 @@ function findChunkStart(text, index) {
  * in full would cost more than the search, so it tokenizes only the chunks that could match.
  */
 export function createPrefixHighlighter(searchWords) {
-  const searchForms = searchWords.flatMap(listSearchForms);
+  const searchForms = listSearchForms(searchWords);
   const candidatePattern = buildCandidatePattern(searchForms);
 
   return function findRanges(text) {

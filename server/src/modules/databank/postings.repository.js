@@ -3,6 +3,8 @@ import { buildCategoryConditionSql, CUSTOM_PLAN, RESULT_COLUMNS } from './search
 
 // A full block fits in one PostgreSQL page.
 const BLOCK_SIZE = 1024;
+// Avoids sorting every score, and leaves room for candidates that are not available.
+const MAX_CANDIDATE_COUNT = 200;
 
 function getBlockNumber(entryNumber) {
   return Math.floor(entryNumber / BLOCK_SIZE);
@@ -73,7 +75,7 @@ export function listTopScoringEntries(db, { terms, categoryId, limit }) {
           ) posting
           WHERE ${inCategory}
           GROUP BY posting.entry_number HAVING bool_or(t."isDistinctive")
-          ORDER BY score DESC, posting.entry_number DESC
+          ORDER BY score DESC, posting.entry_number DESC LIMIT ${MAX_CANDIDATE_COUNT}
         ) scores
         JOIN available_entries e USING (entry_number)
         ORDER BY scores.score DESC, scores.entry_number DESC LIMIT ${limit}`,
