@@ -6,9 +6,9 @@ const SAVEPOINT_STATEMENTS = new Map([
 
 /** Returns a pool whose transactions nest inside the one that is open on `client`. */
 export function createSavepointPool(client) {
-  function query(statement, values) {
+  function executeSql(statement, values) {
     return client.query(SAVEPOINT_STATEMENTS.get(statement) ?? statement, values);
   }
 
-  return { query, connect: async () => ({ query, release() {} }) };
+  return { query: executeSql, connect: async () => ({ query: executeSql, release() {} }) };
 }

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { requestRejection, requestResubmission } from '../support/applicants.js';
+import { expectError } from '../support/errors.js';
 import { setUpTestServer } from '../support/server.js';
 import { createUser } from '../support/users.js';
 
@@ -41,7 +42,7 @@ describe('PUT /me/application', () => {
   it.each(['verified', 'suspended'])('returns 403 to a %s user', async (status) => {
     const response = await requestResubmission(await createUser({ status }));
 
-    expect(response.status).toBe(403);
+    expectError(response, 403, 'forbidden');
   });
 
   it('requires regulatorName when regulator is other', async () => {

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { expectError, expectFieldError } from '../support/errors.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
 import { createUser, createVerifiedUser } from '../support/users.js';
 
@@ -51,7 +52,7 @@ describe('PATCH /me', () => {
       .patch('/me')
       .send({ [name]: value });
 
-    expect(response.body).toMatchObject({ code: 'validation_failed', fields: [{ name }] });
+    expectFieldError(response, name);
   });
 
   it('refuses a patient identifier in text that members can read', async () => {
@@ -59,6 +60,6 @@ describe('PATCH /me', () => {
 
     const response = await requestAs(user).patch('/me').send({ specialty: 'See 485 777 3456' });
 
-    expect(response.body.code).toBe('patient_identifier');
+    expectError(response, 422, 'patient_identifier');
   });
 });

@@ -1,4 +1,5 @@
 import { beforeAll, describe, expect, it } from 'vitest';
+import { createRoutes } from '../../src/routes.js';
 import { expectError } from '../support/errors.js';
 import { API_OPERATIONS, listOperationCases, requestOperation } from '../support/operations.js';
 import { requestAnonymously, requestAs, setUpTestServer } from '../support/server.js';
@@ -46,6 +47,12 @@ describe('openapi.yaml', () => {
     ['signed_in', SIGNED_IN_ROUTES],
   ])('gives %s access to the listed routes only', (accessLevel, expectedRoutes) => {
     expect(getRoutes(({ access }) => access === accessLevel)).toEqual(new Set(expectedRoutes));
+  });
+
+  it('has one handler for each operation, and no other handler', () => {
+    const operationIds = API_OPERATIONS.map(({ operationId }) => operationId);
+
+    expect(Object.keys(createRoutes({})).toSorted()).toEqual(operationIds.toSorted());
   });
 
   it('restricts /moderation/* and the listed routes to moderators', () => {

@@ -54,7 +54,12 @@ describe.each(TARGET_TYPES)('a bookmark with targetType %s', (targetType) => {
 
     const detailPath = `${PATHS_BY_TARGET_TYPE[targetType]}/${target.targetId}`;
     expect(bookmark.target).toEqual(await getResource(member, detailPath));
-    expect(bookmark.target.isBookmarked).toBe(true);
+  });
+
+  it('sets isBookmarked on its target', async () => {
+    const response = await requestBookmark(member, await createTarget(targetType));
+
+    expect(response.body.target.isBookmarked).toBe(true);
   });
 
   it('ignores a duplicate, even a concurrent one', async () => {

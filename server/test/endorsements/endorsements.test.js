@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { expectError } from '../support/errors.js';
-import { getIds, getResource, listAllItems } from '../support/lists.js';
-import { createQuery, createReply, requestAcceptance } from '../support/queries.js';
+import { createRows, getIds, getResource, listAllItems } from '../support/lists.js';
+import { createAnsweredQuery, createReply, requestAcceptance } from '../support/queries.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
 import { createVerifiedUser } from '../support/users.js';
 
@@ -12,9 +12,8 @@ let adviser;
 let reply;
 
 beforeEach(async () => {
-  author = await createVerifiedUser();
-  adviser = await createVerifiedUser();
-  reply = await createReply({ query: await createQuery({ author }), author: adviser });
+  [author, adviser] = await createRows(2, createVerifiedUser);
+  ({ reply } = await createAnsweredQuery(author, { adviser }));
 });
 
 function putEndorsement(user, replyId = reply.id) {

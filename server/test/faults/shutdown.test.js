@@ -3,7 +3,7 @@ import { lockRow } from '../support/locks.js';
 import { waitUntil } from '../support/polling.js';
 import { startServerProcess } from '../support/processes.js';
 import { createQuery, requestReply } from '../support/queries.js';
-import { setUpTestServer } from '../support/server.js';
+import { setUpTestServer, startSecondInstance } from '../support/server.js';
 import { openSocket } from '../support/sockets.js';
 import { createVerifiedUser } from '../support/users.js';
 
@@ -25,16 +25,21 @@ describe('graceful shutdown', () => {
     expect(await responseStatus).toBe(201);
   });
 
-  it.each(['SIGTERM', 'SIGINT'])(
-    'closes sockets with 1001 and exits with 0 on %s',
-    async (signal) => {
-      const server = await startServerProcess('start');
-      const client = await openSocket(await createVerifiedUser(), server);
+  it('closes sockets with 1001', async () => {
+    const server = await startSecondInstance();
+    const client = await openSocket(await createVerifiedUser(), server);
 
-      server.childProcess.kill(signal);
+    await server.stopServer();
 
-      expect(await client.closeCode).toBe(1001);
-      expect(await server.exitCode).toBe(0);
-    },
-  );
+    expect(await client.closeCode).toBe(1001);
+  });
+
+  it.each(['SIGTERM', 'SIGINT'])('exits with 0 on %s while a socket is open', async (signal) => {
+    const server = await startServerProcess('start');
+    await openSocket(await createVerifiedUser(), server);
+
+    server.childProcess.kill(signal);
+
+    expect(await server.exitCode).toBe(0);
+  });
 });

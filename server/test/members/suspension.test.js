@@ -10,7 +10,7 @@ import { createModerator, createUser, createVerifiedUser } from '../support/user
 setUpTestServer();
 
 describe('POST /moderation/users/:id/suspend', () => {
-  it("refuses the member's next content request", async () => {
+  it("refuses a suspended member's next content request", async () => {
     const user = await createVerifiedUser();
 
     await requestSuspension({ user });

@@ -51,6 +51,12 @@ async function listRoutesContaining(text, { reader, targets }) {
 }
 
 describe("a member's reads", () => {
+  it('may not be stored by a proxy or an HTTP cache', async () => {
+    const response = await requestAs(await createVerifiedUser()).get('/queries');
+
+    expect(response.headers['cache-control']).toBe('no-store');
+  });
+
   it.each([
     ['removed', 'Zebrinopathy', removeTarget],
     ['hidden by reports', 'Quaggamycin', hideTarget],

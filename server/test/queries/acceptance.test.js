@@ -2,7 +2,12 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { countStatuses } from '../support/concurrency.js';
 import { expectError } from '../support/errors.js';
 import { createRows, getIds, getResource, listAllItems } from '../support/lists.js';
-import { createQuery, createReply, requestAcceptance } from '../support/queries.js';
+import {
+  createAnsweredQuery,
+  createQuery,
+  createReply,
+  requestAcceptance,
+} from '../support/queries.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
 import { createModerator, createVerifiedUser, deleteAccount } from '../support/users.js';
 
@@ -14,10 +19,8 @@ let query;
 let reply;
 
 beforeEach(async () => {
-  author = await createVerifiedUser();
-  adviser = await createVerifiedUser();
-  query = await createQuery({ author });
-  reply = await createReply({ query, author: adviser });
+  [author, adviser] = await createRows(2, createVerifiedUser);
+  ({ query, reply } = await createAnsweredQuery(author, { adviser }));
 });
 
 async function listAcceptedReplies() {

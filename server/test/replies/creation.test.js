@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { countParallelStatuses } from '../support/concurrency.js';
 import { expectError, expectFieldError } from '../support/errors.js';
 import { getIds, getResource, listAllItems } from '../support/lists.js';
 import { createQuery, createReply, requestAcceptance, requestReply } from '../support/queries.js';
@@ -43,7 +44,7 @@ describe('POST /queries/:id/replies', () => {
   });
 
   it('counts each of 12 concurrent replies', async () => {
-    await Promise.all(Array.from({ length: 12 }, () => postReply()));
+    await countParallelStatuses(12, () => postReply());
 
     expect(await getResource(author, `/queries/${query.id}`)).toMatchObject({ replyCount: 12 });
   });

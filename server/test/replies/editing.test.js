@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { expectError } from '../support/errors.js';
-import { listAllItems } from '../support/lists.js';
-import { createQuery, createReply, requestAcceptance } from '../support/queries.js';
+import { createRows, listAllItems } from '../support/lists.js';
+import { createAnsweredQuery, createReply, requestAcceptance } from '../support/queries.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
 import { createVerifiedUser } from '../support/users.js';
 
@@ -15,10 +15,8 @@ let query;
 let reply;
 
 beforeEach(async () => {
-  author = await createVerifiedUser();
-  adviser = await createVerifiedUser();
-  query = await createQuery({ author });
-  reply = await createReply({ query, author: adviser });
+  [author, adviser] = await createRows(2, createVerifiedUser);
+  ({ query, reply } = await createAnsweredQuery(author, { adviser }));
 });
 
 function patchReply(user, body = EDITED_BODY) {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { countParallelStatuses } from '../support/concurrency.js';
 import { expectError } from '../support/errors.js';
 import { createRows } from '../support/lists.js';
 import {
@@ -65,7 +66,7 @@ describe.each(REPORT_TARGET_TYPES)('POST /reports with targetType %s', (targetTy
   });
 
   it('keeps one open report for a member who reports three times', async () => {
-    await Promise.all(Array.from({ length: 3 }, () => requestReport(target, { reporter })));
+    await countParallelStatuses(3, () => requestReport(target, { reporter }));
 
     expect(await findReportedTarget(target)).toMatchObject({
       reportCount: 1,

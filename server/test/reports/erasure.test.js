@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createRows, getResource } from '../support/lists.js';
 import { createReply, createResolvedQuery, requestAcceptance } from '../support/queries.js';
@@ -15,10 +14,12 @@ import { listTablesContaining } from '../support/stored-text.js';
 
 setUpTestServer();
 
+let wordCount = 0;
 let uniqueWord;
 
 beforeEach(() => {
-  uniqueWord = `zq${randomUUID().replaceAll(/[^a-f]/g, '')}x`;
+  wordCount += 1;
+  uniqueWord = `zqu${'a'.repeat(wordCount)}x`;
 });
 
 function buildTextFields(targetType) {
