@@ -1,0 +1,34 @@
+const { availableParallelism } = require('node:os');
+
+// Each worker has its own server, which needs CPU time and PostgreSQL connections.
+const MAX_WORKER_COUNT = 4;
+
+const PLATFORM_TESTS = ['<rootDir>/{test,services}/**/*.test.js'];
+const ALL_TESTS = ['<rootDir>/**/*.test.js'];
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    modulePathIgnorePatterns: ['<rootDir>/(server|e2e|dist)/'],
+    moduleNameMapper: {
+      // The preset's fetch is a stub, so requests go through axios's Node build.
+      '^axios$': require.resolve('axios'),
+      // Metro resolves this to src/. Jest would load a second copy of the library from lib/.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    setupFiles: ['react-native-gesture-handler/jestSetup', './test/support/nativeMocks.js'],
+    setupFilesAfterEnv: ['./test/support/failOnConsole.js'],
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios', ALL_TESTS), createProject('android', PLATFORM_TESTS)],
+  globalSetup: './test/support/globalSetup.js',
+  globalTeardown: './test/support/globalTeardown.js',
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  testTimeout: 180_000,
+};

@@ -1,0 +1,80 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { apiClient } from '../api/client';
+import { createPushService } from './pushService';
+
+// The automock has the library's real exports, so a call to a function that it lacks fails.
+jest.mock('expo-notifications');
+
+const data = { targetType: 'query', targetId: 'query-id' };
+const notification = { request: { content: { data } } };
+const sendRequest = jest.fn(async () => ({ status: 204 }));
+const removeListener = jest.fn();
+
+beforeAll(() => {
+  apiClient.defaults.adapter = sendRequest;
+  Notifications.addNotificationReceivedListener.mockReturnValue({ remove: removeListener });
+  Notifications.addNotificationResponseReceivedListener.mockReturnValue({ remove: removeListener });
+});
+
+test('it registers the device’s own token with its platform, and contacts no vendor', async () => {
+  Notifications.getDevicePushTokenAsync.mockResolvedValueOnce({ data: 'device-token' });
+  const pushService = createPushService();
+
+  await pushService.register(await pushService.getDeviceToken());
+
+  const [request] = sendRequest.mock.lastCall;
+  expect(request).toMatchObject({ method: 'post', url: '/devices' });
+  expect(JSON.parse(request.data)).toEqual({ token: 'device-token', platform: Platform.OS });
+  expect(Notifications.getExpoPushTokenAsync).not.toHaveBeenCalled();
+});
+
+test('only Android creates a channel, and does so before the permission prompt', async () => {
+  const callNames = [];
+  Notifications.setNotificationChannelAsync.mockImplementation(() => callNames.push('channel'));
+  Notifications.requestPermissionsAsync.mockImplementation(() => callNames.push('prompt'));
+
+  await createPushService().requestPermission();
+
+  expect(callNames).toEqual(Platform.select({ ios: ['prompt'], android: ['channel', 'prompt'] }));
+});
+
+test('unregistering stops and clears the phone’s pushes even when the request fails', async () => {
+  sendRequest.mockRejectedValueOnce(new Error('network is unreachable'));
+
+  await expect(createPushService().unregister()).rejects.toThrow('network is unreachable');
+
+  expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['addNotificationReceivedListener', false, notification],
+  ['addNotificationResponseReceivedListener', true, { notification }],
+])('a push from %s has isTapped %s', (functionName, isTapped, event) => {
+  const handlePush = jest.fn();
+  createPushService().onReceive(handlePush);
+
+  const [listener] = jest.requireMock('expo-notifications')[functionName].mock.lastCall;
+  listener(event);
+
+  expect(handlePush.mock.calls).toEqual([[{ data, isTapped }]]);
+});
+
+test('the tap that launched the app is delivered, then cleared', () => {
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification });
+  const handlePush = jest.fn();
+
+  createPushService().onReceive(handlePush);
+
+  expect(handlePush.mock.calls).toEqual([[{ data, isTapped: true }]]);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
+
+test('unsubscribing removes both listeners', () => {
+  const unsubscribe = createPushService().onReceive(jest.fn());
+
+  unsubscribe();
+
+  expect(removeListener).toHaveBeenCalledTimes(2);
+});

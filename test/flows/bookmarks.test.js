@@ -1,0 +1,129 @@
+import { screen } from '@testing-library/react-native/pure';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { createBookmark, createMember, createQuery, removeContent } from '../support/factories';
+import { openQuery, sendReply } from '../support/flows';
+import { pullToRefresh } from '../support/lists';
+import { waitForRequest, waitUntilIdle } from '../support/network';
+import { launchAppAs, phone } from '../support/phone';
+import {
+  expectControl,
+  expectText,
+  openTab,
+  pressButton,
+  pressButtons,
+  waitUntil,
+} from '../support/screen';
+import { sendRequest } from '../support/workerServer';
+
+let member;
+let query;
+
+beforeEach(async () => {
+  [member, query] = await Promise.all([createMember(), createQuery()]);
+});
+
+async function countBookmarks() {
+  const { items } = await sendRequest(member, 'GET /bookmarks?targetType=query');
+  return items.length;
+}
+
+describe('the bookmark button', () => {
+  beforeEach(async () => {
+    await launchAppAs(member);
+    await openQuery(query);
+  });
+
+  test('it changes before the server answers', async () => {
+    phone.network.holdResponses(/^POST \/bookmarks/);
+
+    await pressButton('Bookmark');
+
+    await expectControl('button', 'Remove bookmark');
+  });
+
+  test('it rolls back on failure, and offers Retry', async () => {
+    const removeFault = phone.network.refuseRequests(/bookmarks|queries/);
+
+    await pressButton('Bookmark');
+    await expectText(/^Conferwell is briefly unavailable/);
+    await expectControl('button', 'Bookmark');
+
+    removeFault();
+    await pressButton('Retry');
+    await waitUntil(async () => expect(await countBookmarks()).toBe(1));
+  });
+
+  test('quick toggles reach the server in order', async () => {
+    const releaseResponses = phone.network.holdResponses(/^POST \/bookmarks/);
+
+    await pressButtons('Bookmark', 'Remove bookmark');
+    await waitForRequest(/^POST \/bookmarks/);
+    expect(phone.network.listRequests(/^DELETE/)).toEqual([]);
+    releaseResponses();
+
+    await waitForRequest(/^DELETE \/bookmarks/);
+    expect(await countBookmarks()).toBe(0);
+  });
+});
+
+describe('the Bookmarks tab', () => {
+  beforeEach(async () => {
+    await createBookmark({ user: member, targetType: 'query', target: query });
+    await launchAppAs(member);
+    await openTab('Bookmarks');
+    await expectText(query.title);
+    await waitUntilIdle();
+  });
+
+  // A gesture has no role or label, so it is found by its component.
+  function swipeRowLeft() {
+    const [panDetector] = screen.UNSAFE_getAllByType(GestureDetector);
+    fireGestureHandler(panDetector.props.gesture, [{ translationX: -20 }, { translationX: -200 }]);
+  }
+
+  test('swiping a row removes its bookmark', async () => {
+    swipeRowLeft();
+
+    await expectText('No saved queries');
+    await waitUntil(async () => expect(await countBookmarks()).toBe(0));
+  });
+
+  test('Undo restores a removed bookmark', async () => {
+    await pressButton(`Remove bookmark: ${query.title}`);
+    await expectText('No saved queries');
+
+    await pressButton('Undo');
+
+    await expectText(query.title);
+    expect(await countBookmarks()).toBe(1);
+  });
+
+  test('a failed removal puts the row back', async () => {
+    phone.network.refuseRequests(/bookmarks/);
+
+    await pressButton(`Remove bookmark: ${query.title}`);
+
+    await expectText(/^Conferwell is briefly unavailable/);
+    await expectText(query.title);
+  });
+
+  test('a row shows the new reply count after the member replies', async () => {
+    await openQuery(query);
+
+    await sendReply();
+    await expectControl('heading', '1 reply');
+    await pressButton('Back');
+
+    await expectControl('button', /^Warfarin.*, 1 reply,/);
+  });
+
+  test('a removed target shows "No longer available", and its bookmark can be removed', async () => {
+    await removeContent({ targetType: 'query', targetId: query.id });
+
+    await pullToRefresh();
+    await pressButtons('No longer available', 'Remove bookmark');
+
+    await expectText('No saved queries');
+  });
+});

@@ -1,0 +1,205 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Dimensions, StyleSheet } from 'react-native';
+import { openAppLink, setAppState } from '../support/deviceEvents';
+import {
+  acceptReply,
+  createBookmark,
+  createMember,
+  createPharmacist,
+  createQuery,
+  createReply,
+  removeContent,
+  REPLY_BODY,
+} from '../support/factories';
+import { openNotifications, openQuery, sendReply } from '../support/flows';
+import { expectRows, pullToRefresh } from '../support/lists';
+import { waitForSocket, waitUntilIdle } from '../support/network';
+import { launchAppAs, phone, restartApp } from '../support/phone';
+import {
+  expectControl,
+  expectInputValue,
+  expectText,
+  getInput,
+  openTab,
+  pressButton,
+  typeText,
+} from '../support/screen';
+import { waitUntilErased, waitUntilStored } from '../support/storage';
+import { sendRequest } from '../support/workerServer';
+
+let author;
+let adviser;
+let query;
+
+beforeEach(async () => {
+  [author, adviser] = await Promise.all([createMember(), createPharmacist()]);
+  query = await createQuery({ author });
+});
+
+async function openComposer() {
+  await launchAppAs(adviser);
+  await openQuery(query);
+  await waitForSocket();
+  await waitUntilIdle();
+}
+
+async function sendWithLostResponse() {
+  const removeFault = phone.network.dropResponses(/^POST .*replies/);
+  await sendReply();
+  await expectText("Can't reach the server");
+  removeFault();
+}
+
+async function listReplyBodies() {
+  const { items } = await sendRequest(author, `GET /queries/${query.id}/replies`);
+  return items.map(({ body }) => body);
+}
+
+test('Retry after a lost response gives one reply and one notification', async () => {
+  await openComposer();
+  await sendWithLostResponse();
+
+  await pressButton('Retry');
+
+  await expectInputValue('Your reply', '');
+  await expectRows(REPLY_BODY, [REPLY_BODY]);
+  expect(await listReplyBodies()).toEqual([REPLY_BODY]);
+  expect(await sendRequest(author, 'GET /notifications')).toMatchObject({ unreadCount: 1 });
+});
+
+test('a reply that changed after a lost response is saved as an edit', async () => {
+  await openComposer();
+  await sendWithLostResponse();
+
+  await sendReply('Check the INR on day four.');
+  await pressButton('Save as an edit');
+
+  await expectRows(/^Check the INR/, ['Check the INR on day four.']);
+});
+
+test('a second reply from the same composer is a new reply', async () => {
+  await openComposer();
+  await sendReply('Check the INR on day three.');
+  await expectInputValue('Your reply', '');
+
+  await sendReply('Check the INR after the course.');
+
+  await expectRows(/^Check/, ['Check the INR on day three.', 'Check the INR after the course.']);
+});
+
+test('the counter and the server agree on 3,000 and 3,001 characters', async () => {
+  const longestBody = 'µ<💊\nx'.repeat(600);
+  await openComposer();
+
+  await typeText('Your reply', `${longestBody}\n`);
+  await expectText('3,000 / 3,000');
+  await pressButton('Send reply');
+  await expectInputValue('Your reply', '');
+  await sendReply(`${longestBody}x`);
+
+  await expectText('3,001 / 3,000');
+  await expectText('Use at most 3,000 characters');
+  await expect(createReply({ query, body: `${longestBody}x` })).rejects.toThrow('400');
+  expect(await listReplyBodies()).toEqual([longestBody]);
+});
+
+test('an NHS number in a reply is blocked and quoted, and the text stays', async () => {
+  const body = 'I saw 485 777 3456 last week.';
+  await openComposer();
+
+  await sendReply(body);
+
+  await expectText('Remove patient identifiers');
+  await expectText('“485 777 3456” looks like an NHS number.');
+  await expectInputValue('Your reply', body);
+});
+
+test('a reply to a query that was resolved meanwhile says why and keeps the text', async () => {
+  const reply = await createReply({ query, body: 'Use doxycycline instead.' });
+  await openComposer();
+  await typeText('Your reply', REPLY_BODY);
+
+  await acceptReply({ reply, queryAuthor: author });
+  await pressButton('Send reply');
+
+  await expectText('This query has been resolved, so it takes no new replies.');
+  await pressButton('Copy text');
+  expect(setStringAsync).toHaveBeenCalledWith(REPLY_BODY);
+});
+
+test('a reply to a query that was removed meanwhile says why, and its title is gone', async () => {
+  await createBookmark({ user: adviser, targetType: 'query', target: query });
+  await sendRequest(adviser, `PUT /queries/${query.id}/subscription`);
+  await createReply({ query, author, body: 'The last INR was 2.4.' });
+  await openComposer();
+  await typeText('Your reply', REPLY_BODY);
+  await waitUntilStored(query.title);
+
+  await removeContent({ targetType: 'query', targetId: query.id });
+  await pressButton('Send reply');
+
+  await expectText('This query is no longer available, so it takes no new replies.');
+  await pressButton('Back');
+  await openTab('Bookmarks');
+  await expectText('No longer available');
+  await openNotifications();
+  await expectControl('button', /replied to a query you follow, No longer available/);
+  await waitUntilErased(query.title);
+});
+
+test('the draft is intact after switching app and refreshing the thread', async () => {
+  await openComposer();
+  await typeText('Your reply', REPLY_BODY);
+
+  await setAppState('background');
+  await createReply({ query, body: 'Use doxycycline instead.' });
+  await setAppState('active');
+  await pullToRefresh();
+
+  await expectText('Use doxycycline instead.');
+  await expectInputValue('Your reply', REPLY_BODY);
+});
+
+test('a draft survives a restart, and belongs to its own query', async () => {
+  const otherQuery = await createQuery({ author, title: 'Digoxin in renal impairment' });
+  await openComposer();
+  await typeText('Your reply', REPLY_BODY);
+
+  await restartApp();
+
+  await openQuery(otherQuery);
+  await expectInputValue('Your reply', '');
+  await openAppLink(`conferwell://queries/${query.id}`);
+  await expectInputValue('Your reply', REPLY_BODY);
+});
+
+test('the composer is empty after sending, force-quitting and reopening', async () => {
+  await openComposer();
+  await sendReply();
+  await expectInputValue('Your reply', '');
+
+  await restartApp();
+  await openQuery(query);
+
+  await expectText(REPLY_BODY);
+  await expectInputValue('Your reply', '');
+});
+
+// The test renderer has no layout, so this checks the height that the input may grow to.
+test('fifteen lines on a small phone scroll inside the input, beside Send', async () => {
+  const smallWindow = { width: 320, height: 568, scale: 2, fontScale: 1 };
+  const keyboardHeight = 260;
+  const originalWindow = Dimensions.get('window');
+  Dimensions.set({ window: smallWindow });
+  await openComposer();
+
+  await typeText('Your reply', 'Check the INR.\n'.repeat(15));
+
+  const { style, multiline, scrollEnabled = true } = getInput('Your reply').props;
+  Dimensions.set({ window: originalWindow });
+  expect({ multiline, scrollEnabled }).toEqual({ multiline: true, scrollEnabled: true });
+  expect(StyleSheet.flatten(style).maxHeight).toBeLessThan(
+    (smallWindow.height - keyboardHeight) / 2,
+  );
+  await expectControl('button', 'Send reply', { disabled: false });
+});

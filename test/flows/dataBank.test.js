@@ -1,0 +1,194 @@
+import { setStringAsync } from 'expo-clipboard';
+import { executeSql } from '../support/database';
+import {
+  createCategory,
+  createEntry,
+  createMember,
+  createModerator,
+  createPharmacist,
+  QUERY_TEXT,
+} from '../support/factories';
+import { fillNewQuery, openEntry, openNotifications, searchDataBank } from '../support/flows';
+import { expectRows } from '../support/lists';
+import { launchAppAs, phone } from '../support/phone';
+import {
+  expectControl,
+  expectInputValue,
+  expectNoText,
+  expectText,
+  listTexts,
+  pressButton,
+  pressButtons,
+  toggleCheckbox,
+} from '../support/screen';
+import { sendRequest } from '../support/workerServer';
+
+const NO_MATCHES = 'No advice matches — try another term or ask a query';
+
+let adviser;
+let entry;
+let member;
+
+beforeEach(async () => {
+  [adviser, member] = await Promise.all([createPharmacist(), createMember()]);
+  entry = await createEntry({ adviser, adviceBody: 'Doxycycline interacts less than macrolides.' });
+});
+
+describe('searching', () => {
+  test('the category chip and the search text are combined with AND', async () => {
+    const category = await createCategory('Dental');
+    await createEntry({ title: 'Warfarin before an extraction', categoryId: category.id });
+    await createEntry({ title: 'Apixaban before an extraction', categoryId: category.id });
+    await launchAppAs(member);
+
+    await searchDataBank(' WARF ');
+    await toggleCheckbox('Dental');
+
+    await expectRows(/^(Warfarin|Apixaban) /, ['Warfarin before an extraction']);
+  });
+
+  test('a misspelling is corrected only when its suggestion is tapped', async () => {
+    await launchAppAs(member);
+
+    await searchDataBank('warfrin');
+    await expectText(NO_MATCHES);
+    await pressButton('Did you mean warfarin?');
+
+    await expectInputValue('Search advice', 'warfarin');
+    await expectText(entry.title);
+  });
+
+  test('an entry whose advice has the word is listed as related advice', async () => {
+    await launchAppAs(member);
+
+    await searchDataBank('doxycycline');
+
+    await expectText(NO_MATCHES);
+    await expectControl('heading', 'Related advice');
+    await expectText(entry.title);
+  });
+
+  test('related advice repeats no search result', async () => {
+    await createEntry({ title: 'Doxycycline in pregnancy' });
+    await launchAppAs(member);
+
+    await searchDataBank('doxycycline');
+
+    await expectControl('heading', 'Related advice');
+    await expectControl('button', 'Doxycycline in pregnancy');
+  });
+
+  test('"Ask a query" carries the search text into the title', async () => {
+    await launchAppAs(member);
+    await searchDataBank('insulin before surgery');
+
+    await pressButton('Ask a query');
+
+    await expectInputValue('Title', 'insulin before surgery');
+  });
+
+  test('"Ask a query" replaces an earlier draft only after a confirmation', async () => {
+    await launchAppAs(member);
+    await fillNewQuery({ title: 'Lithium and ramipril' });
+    await pressButton('Close');
+    await searchDataBank('insulin');
+
+    await pressButton('Ask a query');
+    await expectInputValue('Title', 'Lithium and ramipril');
+
+    await pressButtons('Ask about “insulin” instead', 'Discard');
+    await expectInputValue('Title', 'insulin');
+  });
+
+  test('opening related advice from New query keeps the draft', async () => {
+    await launchAppAs(member);
+    await fillNewQuery({ title: 'Is clarithromycin safe with warfarin?' });
+
+    await pressButton(entry.title);
+    await expectText(entry.adviceBody);
+    await pressButton('Back');
+
+    await expectInputValue('Title', 'Is clarithromycin safe with warfarin?');
+    await expectInputValue('Your query', QUERY_TEXT.body);
+  });
+});
+
+describe('an entry', () => {
+  async function launchAndOpenEntry() {
+    await launchAppAs(member);
+    await openEntry(entry);
+  }
+
+  test('it shows the query, the advice, the contributors, the date and the disclaimer', async () => {
+    await launchAndOpenEntry();
+
+    expect(listTexts(/./)).toEqual(
+      expect.arrayContaining([entry.queryBody, entry.adviceBody, 'Quentin Ash', 'Ben Carter']),
+    );
+    await expectText(/^Accepted \d+ \w+ \d{4}$/);
+    await expectText(/^Peer advice never replaces your clinical judgement/);
+    await expectNoText('Accepted over two years ago');
+  });
+
+  test('it opens its source query', async () => {
+    await launchAndOpenEntry();
+
+    await pressButton('Open source query');
+
+    await expectText('This query is resolved and closed to new replies.');
+  });
+
+  test('its shared and copied summary has the advice, but no names and no query body', async () => {
+    await launchAndOpenEntry();
+
+    await pressButtons('Share', 'Copy summary');
+
+    const [summary] = phone.services.shareService.shareText.mock.lastCall;
+    expect(setStringAsync).toHaveBeenCalledWith(summary);
+    expect(summary.split('\n\n')).toEqual([
+      entry.title,
+      entry.adviceBody,
+      expect.stringMatching(/^Adviser’s profession: Pharmacist. Accepted on Conferwell, [\w ]+.$/),
+      'Peer advice never replaces your clinical judgement. Review it before you act.',
+      `conferwell://databank/${entry.id}`,
+    ]);
+  });
+
+  test('a member can agree with its advice', async () => {
+    await launchAndOpenEntry();
+
+    await toggleCheckbox('Agree');
+
+    await expectText('1 doctor agrees');
+  });
+
+  test('advice over two years old warns, and offers the "Out of date" report', async () => {
+    await executeSql(`UPDATE data_bank_entries SET accepted_at = now() - interval '25 months'`);
+    await launchAndOpenEntry();
+    await expectText(/^Guidance may have changed/);
+
+    await pressButtons('Report as out of date', 'Send report');
+
+    await expectText(/^Report sent/);
+    const { items } = await sendRequest(await createModerator(), 'GET /moderation/reports');
+    expect(items).toMatchObject([{ targetId: entry.replyId, reports: [{ reason: 'outdated' }] }]);
+  });
+
+  test('a deleted adviser is "Former member", and no notification names them', async () => {
+    const ownEntry = await createEntry({
+      author: member,
+      adviser,
+      title: 'Digoxin and amiodarone',
+    });
+    await sendRequest(adviser, 'DELETE /me');
+    await launchAppAs(member);
+
+    await openEntry(ownEntry);
+    await expectText('Former member');
+    await pressButton('Back');
+    await openNotifications();
+
+    await expectText(/replied to your query/);
+    await expectNoText(/Ben Carter/);
+  });
+});

@@ -1,0 +1,137 @@
+import {
+  createBookmark,
+  createEntry,
+  createHubItem,
+  createMember,
+  createQuery,
+  createReply,
+  QUERY_TEXT,
+  REPLY_BODY,
+} from '../support/factories';
+import { fillNewQuery, openBookmarks, openQuery } from '../support/flows';
+import { pullToRefresh } from '../support/lists';
+import { setAirplaneMode } from '../support/network';
+import { launchApp, launchAppAs, phone, quitApp } from '../support/phone';
+import {
+  expectControl,
+  expectNoText,
+  expectText,
+  pressButton,
+  pressButtons,
+} from '../support/screen';
+import { waitForCacheSaves, waitUntilStored } from '../support/storage';
+
+let member;
+let query;
+
+beforeEach(async () => {
+  member = await createMember();
+  query = await createQuery({ author: member, title: 'Digoxin in renal impairment' });
+});
+
+async function restartInAirplaneMode() {
+  await quitApp();
+  await setAirplaneMode(true);
+  await launchApp();
+  await expectText(/^Offline/);
+}
+
+test('a launch in airplane mode keeps the session and the loaded lists', async () => {
+  await launchAppAs(member);
+  await waitUntilStored(query.title);
+
+  await restartInAirplaneMode();
+
+  await expectText(/^Offline · Last updated/);
+  await openQuery(query);
+});
+
+test('a refetch that fails offline does not empty the saved cache', async () => {
+  await launchAppAs(member);
+  await waitUntilStored(query.title);
+  await restartInAirplaneMode();
+  await pullToRefresh();
+  await waitForCacheSaves();
+
+  await restartInAirplaneMode();
+
+  await expectText(query.title);
+});
+
+test('bookmarks that were never opened are readable in full after an offline launch', async () => {
+  const [entry, hubItem] = await Promise.all([createEntry(), createHubItem()]);
+  const reply = await createReply({ query, body: 'Halve the dose and check a level.' });
+  await createBookmark({ user: member, targetType: 'query', target: query });
+  await createBookmark({ user: member, targetType: 'databank', target: entry });
+  await createBookmark({ user: member, targetType: 'hub', target: hubItem });
+  const bookmarks = [
+    { segmentName: 'Queries', title: query.title, text: reply.body },
+    { segmentName: 'Data Bank', title: entry.title, text: entry.adviceBody },
+    { segmentName: 'Learning Hub', title: hubItem.title, text: hubItem.summary },
+  ];
+  await launchAppAs(member);
+  for (const { text } of bookmarks) {
+    await waitUntilStored(text);
+  }
+
+  await restartInAirplaneMode();
+
+  for (const { segmentName, title, text } of bookmarks) {
+    await openBookmarks(segmentName);
+    await pressButton(title);
+    await expectText(text);
+    await pressButton('Back');
+  }
+});
+
+test('accepting and bookmarking are disabled offline, and a tap says why', async () => {
+  await createReply({ query });
+  await launchAppAs(member);
+  await openQuery(query);
+  await expectText(REPLY_BODY);
+
+  await setAirplaneMode(true);
+  await expectControl('button', 'Accept', { disabled: true });
+  await pressButtons('Accept', 'Bookmark');
+
+  await expectText('You can do this when you’re back online.');
+  expect(phone.network.listRequests(/^POST/)).toEqual([]);
+});
+
+test('posting is disabled offline with a reason, and the draft posts once online', async () => {
+  await launchAppAs(member);
+  await setAirplaneMode(true);
+
+  await fillNewQuery();
+  await expectControl('button', 'Post query', { disabled: true });
+  await expectText('You can do this when you’re back online.');
+
+  await setAirplaneMode(false);
+  await expectControl('button', 'Post query', { disabled: false });
+  await pressButton('Post query');
+  await expectControl('heading', QUERY_TEXT.title);
+});
+
+test('a server that cannot be reached counts as offline', async () => {
+  await launchAppAs(member);
+  await expectText(query.title);
+
+  phone.network.setReachable(false);
+  await pullToRefresh();
+
+  await expectText(/^Offline/);
+  await expectText(query.title);
+});
+
+test('reconnecting removes the bar and refreshes the list', async () => {
+  await launchAppAs(member);
+  await expectText(query.title);
+  await setAirplaneMode(true);
+  await expectText(/^Offline/);
+  const newQuery = await createQuery();
+
+  await setAirplaneMode(false);
+
+  await expectText(newQuery.title);
+  await expectNoText(/^Offline/);
+});

@@ -1,0 +1,233 @@
+import { screen } from '@testing-library/react-native/pure';
+import {
+  createEntry,
+  createHubItem,
+  createMember,
+  createModerator,
+  createQuery,
+  createReply,
+  createSequence,
+} from '../support/factories';
+import { openNotifications, openQuery } from '../support/flows';
+import { scrollToRow } from '../support/lists';
+import {
+  waitForRequest,
+  waitForRoundTrips,
+  waitForSocket,
+  waitUntilIdle,
+} from '../support/network';
+import { launchApp, launchAppAs, phone, quitApp } from '../support/phone';
+import {
+  expectText,
+  getControl,
+  getTextContent,
+  listTexts,
+  openTab,
+  pressButton,
+  pressButtons,
+  typeText,
+  waitUntil,
+} from '../support/screen';
+import { waitUntilStored } from '../support/storage';
+
+const MAX_MOUNTED_ROW_COUNT = 20;
+
+let member;
+
+beforeEach(async () => {
+  member = await createMember();
+});
+
+function holdAllResponses() {
+  return phone.network.holdResponses(/^\w+ \/(?!health)/);
+}
+
+function listRoutes() {
+  return new Set(phone.network.listRequests().map(({ route }) => route));
+}
+
+describe('on a slow connection', () => {
+  test('a returning member sees cached Queries without waiting for any request', async () => {
+    const query = await createQuery();
+    await launchAppAs(member);
+    await waitUntilStored(query.title);
+    await quitApp();
+    const earlierRequestCount = phone.network.listRequests().length;
+    phone.network.holdResponses(/./);
+
+    await launchApp();
+
+    await expectText(query.title);
+    const launchRequests = phone.network.listRequests().slice(earlierRequestCount);
+    expect(launchRequests.filter(({ state }) => state !== 'pending')).toEqual([]);
+  });
+
+  test.each([
+    ['Queries', createQuery],
+    ['Data Bank', createEntry],
+    ['Learning Hub', createHubItem],
+  ])('a detail in %s paints from its list row', async (tabName, createContent) => {
+    const { title } = await createContent();
+    await launchAppAs(member);
+    await openTab(tabName);
+    await expectText(title);
+    holdAllResponses();
+
+    await pressButton(title);
+
+    expect(getControl('heading', title)).toBeOnTheScreen();
+  });
+
+  test('no screen waits on two requests in sequence', async () => {
+    const moderator = await createModerator();
+    const [entry, hubItem] = await Promise.all([createEntry(), createHubItem()]);
+    const navigationSteps = [
+      () => launchAppAs(moderator),
+      () => pressButton(entry.title),
+      () => pressButton('Open in the Data Bank'),
+      () => pressButtons('Back', 'Back').then(() => openTab('Data Bank')),
+      () => typeText('Search advice', 'warfarin').then(() => waitForRequest(/q=warfarin/)),
+      () => openTab('Learning Hub'),
+      () => pressButton(hubItem.title),
+      () => pressButton('Back').then(() => openTab('Bookmarks')),
+      () => openNotifications(),
+      () => pressButton('Back').then(() => openTab('Profile')),
+      () => pressButton('My posts'),
+      () => pressButtons('Back', 'Moderation'),
+      () => pressButton('Members'),
+      () => pressButton('Ben Carter'),
+    ];
+
+    for (const openScreen of navigationSteps) {
+      const releaseResponses = holdAllResponses();
+      await openScreen();
+      await waitForRoundTrips();
+      const routesBeforeResponses = listRoutes();
+
+      releaseResponses();
+      await waitUntilIdle();
+
+      expect(listRoutes()).toEqual(routesBeforeResponses);
+    }
+  });
+});
+
+describe('search', () => {
+  const listSearches = () => phone.network.listRequests(/^GET \/databank\?q=/);
+
+  beforeEach(async () => {
+    await launchAppAs(member);
+    await openTab('Data Bank');
+  });
+
+  test('it sends one request for a burst of typing', async () => {
+    await typeText('Search advice', 'w', 'wa', 'war', 'warf');
+
+    await expectText(/^No advice matches/);
+    await waitUntilIdle();
+    expect(listSearches()).toMatchObject([{ route: 'GET /databank?q=warf&page=1' }]);
+  });
+
+  test('it cancels a request that newer text supersedes', async () => {
+    const releaseResponses = holdAllResponses();
+    await typeText('Search advice', 'warf');
+    await waitForRequest(/q=warf&/);
+
+    await typeText('Search advice', 'warfarin');
+    await waitForRequest(/q=warfarin&/);
+    releaseResponses();
+    await waitUntilIdle();
+
+    expect(listSearches()).toMatchObject([{ state: 'aborted' }, { state: 'answered' }]);
+  });
+});
+
+describe('rendering', () => {
+  const createNumberedQueries = (rowCount) =>
+    createSequence(rowCount, (rowNumber) =>
+      createQuery({ author: member, title: `Row number ${rowNumber}` }),
+    );
+
+  async function openNumberedThread(replyCount) {
+    const query = await createQuery();
+    await createSequence(replyCount, (rowNumber) =>
+      createReply({ query, author: member, body: `Row number ${rowNumber}` }),
+    );
+    await launchAppAs(member);
+    await openQuery(query);
+    await expectText('Row number 1');
+  }
+
+  /** Returns a function that lists the rows rendered since. A render gives an element new props. */
+  async function watchRowRenders() {
+    await waitForSocket();
+    await waitUntilIdle();
+    const listRows = () => screen.getAllByText(/^Row number/);
+    const initialProps = new Set(listRows().map(({ props }) => props));
+    return () =>
+      listRows()
+        .filter(({ props }) => !initialProps.has(props))
+        .map(getTextContent);
+  }
+
+  async function loadAllPages(rowCount, getRowText) {
+    for (let lastIndex = 19; lastIndex < rowCount; lastIndex += 20) {
+      await waitUntil(async () => {
+        await scrollToRow(lastIndex - 2);
+        expect(listTexts(getRowText(lastIndex))).toHaveLength(1);
+      });
+    }
+  }
+
+  test('typing in the composer re-renders no reply row', async () => {
+    await openNumberedThread(3);
+    const listRenderedRows = await watchRowRenders();
+
+    await typeText('Your reply', 'C', 'Ch', 'Check');
+
+    await expectText('5 / 3,000');
+    expect(listRenderedRows()).toEqual([]);
+  });
+
+  test('bookmarking a query re-renders no reply row', async () => {
+    await openNumberedThread(3);
+    const listRenderedRows = await watchRowRenders();
+
+    await pressButton('Bookmark');
+    await waitForRequest(/^POST \/bookmarks/);
+    await waitUntilIdle();
+
+    expect(listRenderedRows()).toEqual([]);
+  });
+
+  test('bookmarking a query re-renders no other row of Queries', async () => {
+    await createNumberedQueries(3);
+    await launchAppAs(member);
+    await expectText('Row number 1');
+    const listRenderedRows = await watchRowRenders();
+
+    await pressButtons('Row number 2', 'Bookmark');
+    await waitForRequest(/^POST \/bookmarks/);
+    await waitUntilIdle();
+    await pressButton('Back');
+
+    expect(listRenderedRows()).toEqual(['Row number 2']);
+  });
+
+  test('a list of 1,000 queries mounts only the rows near the screen', async () => {
+    await createNumberedQueries(1000);
+    await launchAppAs(member);
+
+    await loadAllPages(1000, (rowIndex) => `Row number ${1000 - rowIndex}`);
+
+    expect(listTexts(/^Row number/).length).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+  });
+
+  test('a thread of 300 replies mounts only the rows near the screen', async () => {
+    await openNumberedThread(300);
+
+    await loadAllPages(300, (rowIndex) => `Row number ${rowIndex + 1}`);
+
+    expect(listTexts(/^Row number/).length).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+  });
+});

@@ -1,0 +1,316 @@
+import { Platform } from 'react-native';
+import { pressAndroidBackButton } from '../support/deviceEvents';
+import {
+  createCategory,
+  createEntry,
+  createMember,
+  createQuery,
+  createReply,
+  createSequence,
+  QUERY_TEXT,
+} from '../support/factories';
+import { fillNewQuery, openQuery } from '../support/flows';
+import { expectRows, scrollThroughList, scrollToRow } from '../support/lists';
+import { waitUntilIdle } from '../support/network';
+import { launchAppAs, phone, restartApp } from '../support/phone';
+import {
+  expectControl,
+  expectInputValue,
+  expectNoControl,
+  expectText,
+  pickOption,
+  pressButton,
+  pressButtons,
+  toggleCheckbox,
+  typeText,
+} from '../support/screen';
+import { sendRequest } from '../support/workerServer';
+
+let member;
+
+beforeEach(async () => {
+  member = await createMember();
+});
+
+describe('the Queries list', () => {
+  test('open queries come first, newest first', async () => {
+    await createQuery({ title: 'Warfarin, older and open' });
+    await createQuery({ title: 'Warfarin, newer and open' });
+    await createEntry({ title: 'Warfarin, resolved' });
+
+    await launchAppAs(member);
+
+    await expectRows(/^Warfarin/, [
+      'Warfarin, newer and open',
+      'Warfarin, older and open',
+      'Warfarin, resolved',
+    ]);
+  });
+
+  test.each([
+    ['Mine', ['Warfarin, mine']],
+    ['Open', ['Warfarin, unanswered', 'Warfarin, mine']],
+    ['Resolved', ['Warfarin, resolved']],
+    ['Unanswered', ['Warfarin, unanswered']],
+  ])('the %s filter lists only its queries', async (filterName, expectedTitles) => {
+    await createReply({ query: await createQuery({ author: member, title: 'Warfarin, mine' }) });
+    await createQuery({ title: 'Warfarin, unanswered' });
+    await createEntry({ title: 'Warfarin, resolved', adviser: member });
+    await launchAppAs(member);
+
+    await toggleCheckbox(filterName);
+
+    await expectRows(/^Warfarin/, expectedTitles);
+  });
+
+  test('a category without queries offers to clear the filters', async () => {
+    const cardiology = await createCategory('Cardiology');
+    await createCategory('Renal');
+    const query = await createQuery({ categoryId: cardiology.id });
+    await launchAppAs(member);
+
+    await pickOption('Category', 'Renal');
+    await expectText('No queries match these filters');
+    await pressButton('Clear filters');
+
+    await expectText(query.title);
+  });
+
+  test('a query posted between page loads repeats and skips no row', async () => {
+    const queries = await createSequence(45, (rowNumber) =>
+      createQuery({ author: member, title: `Question number ${rowNumber}` }),
+    );
+    await launchAppAs(member);
+    await expectText('Question number 45');
+
+    await createQuery();
+    const titles = await scrollThroughList({ pattern: /^Question/, lastText: 'Question number 1' });
+
+    expect(titles).toEqual(queries.map(({ title }) => title).reverse());
+  });
+
+  test('a failed load offers Retry', async () => {
+    const query = await createQuery();
+    const removeFault = phone.network.dropResponses(/^GET \/queries/);
+    await launchAppAs(member);
+    await expectText("Can't reach the server");
+
+    removeFault();
+    await pressButton('Retry');
+
+    await expectText(query.title);
+  });
+
+  test('a failed later page keeps the rows and offers Retry', async () => {
+    await createSequence(21, (rowNumber) =>
+      createQuery({ author: member, title: `Question number ${rowNumber}` }),
+    );
+    const removeFault = phone.network.refuseRequests(/cursor=/);
+    await launchAppAs(member);
+    await scrollThroughList({ pattern: /^Question/, lastText: 'Question number 2' });
+    await expectText(/^Conferwell is briefly unavailable/);
+
+    removeFault();
+    await pressButton('Retry');
+
+    await expectNoControl('button', 'Retry');
+    await scrollToRow(19);
+    await expectText('Question number 1');
+  });
+});
+
+describe('posting a query', () => {
+  beforeEach(() => launchAppAs(member));
+
+  async function listQueryTitles() {
+    const { items } = await sendRequest(member, 'GET /queries');
+    return items.map(({ title }) => title);
+  }
+
+  async function postWithLostResponse() {
+    const removeFault = phone.network.dropResponses(/^POST \/queries$/);
+    await fillNewQuery();
+    await pressButton('Post query');
+    await expectText("Can't reach the server");
+    removeFault();
+  }
+
+  test('clinical symbols in a body are shown unchanged', async () => {
+    const body = 'eGFR <30 and K+ >5.5, 2*3*4 mg &amp; <b>{{dose}}</b> $t(common.no)';
+    await fillNewQuery({ body });
+
+    await pressButton('Post query');
+
+    await expectText(body);
+  });
+
+  test('Retry after a lost response posts one query', async () => {
+    await postWithLostResponse();
+
+    await pressButton('Retry');
+
+    await expectText(QUERY_TEXT.body);
+    expect(await listQueryTitles()).toEqual([QUERY_TEXT.title]);
+  });
+
+  test('a draft that changed after a lost response is saved as an edit', async () => {
+    await postWithLostResponse();
+    await typeText('Title', 'Warfarin and erythromycin');
+
+    await pressButtons('Post query', 'Save as an edit');
+
+    await expectText(/Edited/);
+    expect(await listQueryTitles()).toEqual(['Warfarin and erythromycin']);
+  });
+
+  test('a possible identifier is quoted, and Edit returns to the unposted text', async () => {
+    const body = 'She lives at SW1A 1AA and cannot travel to the INR clinic.';
+    await fillNewQuery({ body });
+
+    await pressButton('Post query');
+    await expectText('“SW1A 1AA” looks like a postcode.');
+    await pressButton('Edit');
+
+    await expectInputValue('Your query', body);
+    expect(await listQueryTitles()).toEqual([]);
+  });
+
+  test('a possible identifier is posted once the member says that it is not one', async () => {
+    const body = 'Does the INR clinic at SW1A 1AA take direct referrals?';
+    await fillNewQuery({ body });
+
+    await pressButtons('Post query', "It's not patient information");
+
+    await expectText(body);
+  });
+
+  test('a condition found by its abbreviation tags the query', async () => {
+    await fillNewQuery();
+
+    await pressButton('Add a condition');
+    await typeText('Search conditions', ' copd');
+    const { items } = await sendRequest(member, 'GET /conditions?q=COPD');
+    await pressButtons(items[0].title, 'Post query');
+
+    await expectText(QUERY_TEXT.body);
+    await expectText(/J44.*Chronic obstructive pulmonary disease/);
+  });
+
+  test('a draft survives a restart', async () => {
+    await fillNewQuery();
+
+    await restartApp();
+    await pressButton('New query');
+
+    await expectInputValue('Title', QUERY_TEXT.title);
+    await expectInputValue('Your query', QUERY_TEXT.body);
+  });
+
+  test('posting leaves no draft', async () => {
+    await fillNewQuery();
+
+    await pressButtons('Post query', 'Back', 'New query');
+
+    await expectInputValue('Title', '');
+  });
+
+  test('a discarded draft does not return', async () => {
+    await fillNewQuery();
+
+    await pressButtons('Discard draft', 'Discard');
+    await expectInputValue('Title', '');
+    await pressButtons('Close', 'New query');
+
+    await expectInputValue('Your query', '');
+  });
+
+  test('the first category, added while the form is open, can be chosen', async () => {
+    await fillNewQuery();
+    await waitUntilIdle();
+    await createCategory('Cardiology');
+
+    await pressButton('Post query');
+    await pickOption('Category', 'Cardiology');
+    await pressButton('Post query');
+
+    await expectText(QUERY_TEXT.body);
+  });
+});
+
+describe('changing a query', () => {
+  test('an edit shows in the detail and the list', async () => {
+    const query = await createQuery({ author: member });
+    await launchAppAs(member);
+    await openQuery(query);
+
+    await pressButtons('Query options', 'Edit query');
+    await typeText('Title', 'Warfarin and erythromycin');
+    await pressButton('Save changes');
+
+    await expectText(/Edited/);
+    await pressButton('Back');
+    await expectRows(/^Warfarin/, ['Warfarin and erythromycin']);
+  });
+
+  test('a deleted query leaves the list', async () => {
+    const query = await createQuery({ author: member });
+    await launchAppAs(member);
+    await openQuery(query);
+
+    await pressButtons('Query options', 'Delete query', 'Delete query');
+
+    await expectText('No queries yet — ask the first');
+  });
+
+  test('a query with a reply cannot be deleted', async () => {
+    const query = await createQuery({ author: member });
+    await createReply({ query });
+    await launchAppAs(member);
+    await openQuery(query);
+
+    await pressButton('Query options');
+
+    await expectControl('button', 'Edit query');
+    await expectNoControl('button', 'Delete query');
+  });
+
+  test('a resolved query is read-only, and takes no new replies', async () => {
+    await createEntry({ author: member });
+    await launchAppAs(member);
+
+    await openQuery(QUERY_TEXT);
+
+    await expectText('Accepted advice');
+    await expectNoControl('button', /^(Query options|Accept|Send reply)$/);
+  });
+});
+
+if (Platform.OS === 'android') {
+  describe('Android’s back button', () => {
+    beforeEach(async () => {
+      const query = await createQuery();
+      await launchAppAs(member);
+      await openQuery(query);
+      await pressButton('Query options');
+    });
+
+    test('it closes a sheet before it leaves the screen', async () => {
+      await pressAndroidBackButton();
+      await expectText(QUERY_TEXT.body);
+
+      await pressAndroidBackButton();
+      await expectControl('tab', 'Queries');
+    });
+
+    test('it asks before it closes a sheet with typed text', async () => {
+      await pressButton('Report query');
+      await typeText('Note (optional)', 'The dose is wrong');
+
+      await pressAndroidBackButton();
+      await expectText('Discard what you’ve typed?');
+      await pressAndroidBackButton();
+
+      await expectInputValue('Note (optional)', 'The dose is wrong');
+    });
+  });
+}

@@ -1,0 +1,218 @@
+import { leaveAndReturn } from '../support/deviceEvents';
+import {
+  createBookmark,
+  createEntry,
+  createHubItem,
+  createMember,
+  createModerator,
+  createPharmacist,
+  createQuery,
+  createReply,
+  createReports,
+  QUERY_TEXT,
+  removeContent,
+  REPLY_BODY,
+} from '../support/factories';
+import {
+  openBookmarks,
+  openEntry,
+  openHubItem,
+  openNotifications,
+  openQuery,
+  openSecurity,
+  searchDataBank,
+} from '../support/flows';
+import { expectRows } from '../support/lists';
+import { launchAppAs } from '../support/phone';
+import {
+  expectControl,
+  expectNoText,
+  expectText,
+  openTab,
+  pressButton,
+  pressButtons,
+  selectRadio,
+  typeText,
+} from '../support/screen';
+import { waitUntilErased, waitUntilStored } from '../support/storage';
+import { sendRequest } from '../support/workerServer';
+
+let member;
+
+beforeEach(async () => {
+  member = await createMember();
+});
+
+describe('reporting', () => {
+  test('a report needs a reason, and reaches the moderators with its note', async () => {
+    const hubItem = await createHubItem();
+    await launchAppAs(member);
+    await openHubItem(hubItem);
+    await pressButtons('Item options', 'Report item', 'Send report');
+    await expectText('Choose one to continue');
+
+    await selectRadio('Advertising');
+    await typeText('Note (optional)', 'Written by the manufacturer');
+    await pressButton('Send report');
+
+    await expectText(/^Report sent/);
+    const { items } = await sendRequest(await createModerator(), 'GET /moderation/reports');
+    expect(items[0].reports).toMatchObject([
+      { reason: 'advertising', note: 'Written by the manufacturer' },
+    ]);
+  });
+
+  test('the third report hides a query from its reporter at once', async () => {
+    const query = await createQuery();
+    await createReports(2, { targetType: 'query', targetId: query.id });
+    await launchAppAs(member);
+    await openQuery(query);
+
+    await pressButtons('Query options', 'Report query');
+    await selectRadio('Patient details');
+    await pressButtons('Send report', 'Go back');
+
+    await expectText('No queries yet — ask the first');
+  });
+
+  test('when reports hide one of two replies, the detail and the list both count one', async () => {
+    const query = await createQuery();
+    const reply = await createReply({ query, body: 'Check nothing, it is safe.' });
+    await createReply({ query });
+    await launchAppAs(member);
+    await expectControl('button', /, 2 replies,/);
+
+    await createReports(3, { targetType: 'reply', targetId: reply.id });
+    await openQuery(query);
+
+    await expectControl('heading', '1 reply');
+    await expectRows(/^Check/, [REPLY_BODY]);
+    await pressButton('Back');
+    await expectControl('button', /, 1 reply,/);
+  });
+});
+
+describe('removed content', () => {
+  async function cacheEntry(entry) {
+    await launchAppAs(member);
+    await openEntry(entry);
+    await pressButton('Back');
+    await waitUntilStored(entry.adviceBody);
+  }
+
+  test('removed advice leaves the search, and its bookmark is "No longer available"', async () => {
+    const entry = await createEntry();
+    await createBookmark({ user: member, targetType: 'databank', target: entry });
+    await cacheEntry(entry);
+
+    await removeContent({ targetType: 'reply', targetId: entry.replyId });
+    await leaveAndReturn();
+
+    await searchDataBank('warfarin');
+    await expectText(/^No advice matches/);
+    await openBookmarks('Data Bank');
+    await expectText('No longer available');
+    await waitUntilErased(entry.adviceBody);
+  });
+
+  test('a query is erased from its reporter’s cache when they hear of its removal', async () => {
+    const query = await createQuery();
+    await launchAppAs(member);
+    await openQuery(query);
+    await pressButton('Back');
+    await waitUntilStored(query.body);
+
+    await removeContent({ targetType: 'query', targetId: query.id, reporter: member });
+
+    await openNotifications();
+    await expectText('A query you reported was removed');
+    await waitUntilErased(query.body);
+  });
+
+  test('accepted advice is erased from its reporter’s cache, with its entry', async () => {
+    const entry = await createEntry();
+    await cacheEntry(entry);
+
+    await removeContent({ targetType: 'reply', targetId: entry.replyId, reporter: member });
+
+    await waitUntilErased(entry.adviceBody);
+  });
+
+  test('a source query that says its entry was withdrawn erases the cached entry', async () => {
+    const entry = await createEntry();
+    await cacheEntry(entry);
+    await removeContent({ targetType: 'reply', targetId: entry.replyId });
+
+    await openTab('Queries');
+    await openQuery(QUERY_TEXT);
+
+    await expectText(/it has been withdrawn from the Data Bank/);
+    await waitUntilErased(entry.adviceBody);
+  });
+
+  test('a removed reply does not make its query unavailable', async () => {
+    const query = await createQuery({ author: member });
+    const reply = await createReply({ query });
+    await launchAppAs(member);
+    await openQuery(query);
+    await waitUntilStored(reply.body);
+    await pressButton('Back');
+
+    await removeContent({ targetType: 'reply', targetId: reply.id });
+    await openNotifications();
+    await expectText('No longer available');
+    await pressButton('Back');
+
+    await waitUntilErased(reply.body);
+    await expectText(query.title);
+  });
+});
+
+describe('blocking', () => {
+  let blockedUser;
+
+  beforeEach(async () => {
+    blockedUser = await createPharmacist();
+  });
+
+  test('a blocked member’s queries and hub items leave the loaded lists', async () => {
+    await createQuery({ author: blockedUser });
+    const hubItem = await createHubItem({ author: blockedUser });
+    await launchAppAs(member);
+    await openHubItem(hubItem);
+
+    await pressButtons('Item options', 'Block Ben Carter', 'Block', 'Back');
+
+    await expectText(/^Nothing here yet/);
+    await openTab('Queries');
+    await expectText('No queries yet — ask the first');
+  });
+
+  test('a blocked member’s reply is collapsed behind Show', async () => {
+    const query = await createQuery({ author: member });
+    await createReply({ query, author: blockedUser });
+    await sendRequest(member, `PUT /blocked-users/${blockedUser.id}`);
+    await launchAppAs(member);
+    await openQuery(query);
+    await expectText('Reply from a member you blocked');
+    await expectNoText(REPLY_BODY);
+
+    await pressButton('Show');
+
+    await expectText(REPLY_BODY);
+  });
+
+  test('unblocking brings a member’s queries back', async () => {
+    const query = await createQuery({ author: blockedUser });
+    await sendRequest(member, `PUT /blocked-users/${blockedUser.id}`);
+    await launchAppAs(member);
+    await openSecurity();
+
+    await pressButtons('Blocked members', 'Unblock Ben Carter');
+
+    await expectText('You haven’t blocked anyone');
+    await pressButtons('Back', 'Back');
+    await openTab('Queries');
+    await expectText(query.title);
+  });
+});

@@ -1,0 +1,262 @@
+import { REQUEST_TIMEOUT_MS } from '../../api/client';
+import { setAppState } from '../support/deviceEvents';
+import {
+  buildRegistration,
+  createApplicant,
+  createMember,
+  createQuery,
+  decideApplication,
+  suspendUser,
+} from '../support/factories';
+import { DISCLAIMER_CHECKBOX, fillRegistrationForm, signIn } from '../support/flows';
+import { waitUntilIdle } from '../support/network';
+import { launchApp, launchAppAs, phone, restartApp } from '../support/phone';
+import {
+  expectControl,
+  expectInputValue,
+  expectNoControl,
+  expectText,
+  pickOption,
+  pressButton,
+  pressButtons,
+  toggleCheckbox,
+  typeText,
+  waitUntil,
+} from '../support/screen';
+import { readStorage, waitUntilStored } from '../support/storage';
+import { readOneTimeCode, sendRequest } from '../support/workerServer';
+
+const NEW_PASSWORD = 'meadow biscuit compass';
+
+describe('signing in', () => {
+  test('an email with capitals and spaces signs in', async () => {
+    const { email } = await createMember();
+    await launchApp();
+
+    await signIn({ email: ` ${email.toUpperCase()} ` });
+
+    await expectText('No queries yet — ask the first');
+  });
+
+  test('a wrong password shows an inline error and keeps the email', async () => {
+    const { email } = await createMember();
+    await launchApp();
+
+    await signIn({ email, password: 'not the password' });
+
+    await expectText(/^That email and password don’t match/);
+    await expectInputValue('Email', email);
+    await expectNoControl('button', 'Retry');
+  });
+
+  test('a sign-in that times out after 10 seconds shows "Can\'t reach the server"', async () => {
+    const member = await createMember();
+    phone.network.holdResponses(/login/);
+    await launchApp();
+
+    await signIn(member);
+
+    await expectText("Can't reach the server");
+    await expectControl('button', 'Retry');
+    expect(REQUEST_TIMEOUT_MS).toBe(10_000);
+  });
+
+  test('a 429 says how long to wait', async () => {
+    const member = await createMember();
+    const wrongCredentials = { email: member.email, password: 'not the password' };
+    await Promise.allSettled(
+      Array.from({ length: 10 }, () => sendRequest(null, 'POST /auth/login', wrongCredentials)),
+    );
+    await launchApp();
+
+    await signIn(member);
+
+    await expectText(/^That’s too many attempts in a short time. Try again in 1[45] minutes.$/);
+  });
+
+  test('the session survives a restart, and its token is only in secure storage', async () => {
+    const [member, query] = await Promise.all([createMember(), createQuery()]);
+    await launchApp();
+    await signIn(member);
+    await waitUntilStored(query.title);
+
+    await restartApp();
+
+    await expectControl('tab', 'Queries');
+    expect(await readStorage()).not.toContain(await phone.services.tokenStorage.getToken());
+  });
+
+  test('a token that secure storage cannot read leads to Sign in and is reported', async () => {
+    const { crashReporter, tokenStorage } = phone.services;
+    const error = new Error('the keystore cannot decrypt the token');
+    tokenStorage.getToken.mockRejectedValueOnce(error);
+
+    await launchAppAs(await createMember());
+
+    await expectControl('button', 'Sign in');
+    expect(crashReporter.captureError).toHaveBeenCalledWith(error);
+    crashReporter.captureError.mockClear();
+  });
+
+  test('the community rules and the operator’s contact are readable before sign-up', async () => {
+    await launchApp();
+
+    await pressButton('Community rules');
+    await expectText('Not for emergencies');
+    await pressButtons('Back', 'Privacy and contact');
+
+    await expectText('support@example.org');
+  });
+});
+
+describe('registration', () => {
+  async function submitRegistration() {
+    await toggleCheckbox(DISCLAIMER_CHECKBOX);
+    await pressButton('Submit');
+  }
+
+  test('a registration number with spaces, hyphens and lower case is accepted', async () => {
+    await launchApp();
+    await fillRegistrationForm(buildRegistration({ registrationNumber: ' 12a-3456 e' }));
+    await pickOption('Profession', 'Nurse');
+
+    await submitRegistration();
+
+    await expectText('NMC 12A3456E');
+  });
+
+  test('each invalid field shows its own error, and nothing is sent', async () => {
+    await launchApp();
+    await fillRegistrationForm(
+      buildRegistration({ name: ' ', email: 'a@nhs', password: 'short', registrationNumber: '12' }),
+    );
+
+    await submitRegistration();
+
+    await expectText('Fill this in to continue');
+    await expectText('Enter an email like name@nhs.net');
+    await expectText('Use at least 8 characters');
+    await expectText('Use 4 to 12 letters and digits');
+    expect(phone.network.listRequests(/register/)).toEqual([]);
+  });
+
+  test('"Other UK" takes the regulator’s name and explains a three-digit number', async () => {
+    await launchApp();
+    await fillRegistrationForm(buildRegistration({ registrationNumber: '123' }));
+    await pickOption('Regulator', 'Other UK');
+    await typeText('Regulator’s name', 'General Dental Council');
+
+    await submitRegistration();
+    await expectText('Put a zero before a three-digit GDC number.');
+    await typeText('Registration number', '0123');
+    await pressButton('Submit');
+
+    await expectText('General Dental Council 0123');
+  });
+
+  test('an email in use is refused, and the other input stays', async () => {
+    const { email } = await createMember();
+    await launchApp();
+    await fillRegistrationForm(buildRegistration({ email, name: 'Zoë O’Brien' }));
+
+    await submitRegistration();
+
+    await expectText('An account already uses this email');
+    await expectInputValue('Full name', 'Zoë O’Brien');
+  });
+});
+
+describe('verification status', () => {
+  test('approval opens the tabs when the applicant returns to the app', async () => {
+    const applicant = await createApplicant();
+    await launchAppAs(applicant);
+    await waitUntilIdle();
+
+    await setAppState('background');
+    await decideApplication(applicant, 'approve');
+    await setAppState('active');
+
+    await expectControl('tab', 'Queries');
+  });
+
+  test('approval opens the tabs while the applicant waits on the screen', async () => {
+    const applicant = await createApplicant();
+    await launchAppAs(applicant);
+    await waitUntilIdle();
+
+    await decideApplication(applicant, 'approve');
+
+    await expectControl('tab', 'Queries');
+  });
+
+  test('a rejected applicant sees the reason, and resubmits to become pending', async () => {
+    const applicant = await createApplicant();
+    await decideApplication(applicant, 'reject', { reason: 'The number is not on the register' });
+    await launchAppAs(applicant);
+    await expectText('The number is not on the register');
+
+    await pressButton('Edit and resubmit');
+    await typeText('Registration number', '0765432');
+    await pressButton('Resubmit');
+
+    await expectText('Verification pending');
+    await expectText('GMC 0765432');
+  });
+
+  test('a suspended user sees the reason, no tabs and no way to resubmit', async () => {
+    const member = await createMember();
+    await suspendUser(member, 'Repeated advertising');
+    await launchApp();
+
+    await signIn(member);
+
+    await expectText('Account suspended');
+    await expectText('Repeated advertising');
+    await expectNoControl('tab');
+    await expectNoControl('button', /^Edit/);
+  });
+});
+
+describe('one-time codes', () => {
+  test('the emailed code confirms the address, also when typed with a space', async () => {
+    const applicant = await createApplicant();
+    await launchAppAs(applicant);
+
+    await pressButtons('Confirm your email', 'Email me a code');
+    const code = await waitUntil(() => readOneTimeCode({ ...applicant, subject: 'Confirm' }));
+    await typeText('6-digit code', `${code.slice(0, 3)} ${code.slice(3)}`);
+    await pressButton('Confirm email');
+
+    await expectText('Verification pending');
+    await expectNoControl('button', 'Confirm your email');
+  });
+
+  test('a wrong code is refused under its field', async () => {
+    await launchAppAs(await createApplicant());
+    await pressButton('Confirm your email');
+
+    await typeText('6-digit code', '123456');
+    await pressButton('Confirm email');
+
+    await expectText('That code is wrong or has expired');
+  });
+
+  test('a forgotten password is replaced with the emailed code', async () => {
+    const member = await createMember();
+    const { email } = member;
+    await sendRequest(member, 'POST /me/email-confirmation');
+    await launchApp();
+    const oneTimeCode = await waitUntil(() => readOneTimeCode({ email, subject: 'Confirm' }));
+    await sendRequest(member, 'POST /me/email-confirmation/confirm', { oneTimeCode });
+
+    await typeText('Email', email);
+    await pressButtons('Forgot password?', 'Email me a code');
+    const resetCode = await waitUntil(() => readOneTimeCode({ email, subject: 'Reset' }));
+    await typeText('6-digit code', resetCode);
+    await typeText('New password', NEW_PASSWORD);
+    await pressButton('Save and sign in');
+
+    await expectControl('tab', 'Queries');
+    await expect(sendRequest(member, 'GET /me')).rejects.toThrow('invalid_token');
+  });
+});

@@ -1,0 +1,16 @@
+import { act } from '@testing-library/react-native/pure';
+import { DeviceEventEmitter } from 'react-native';
+
+function emitDeviceEvent(eventName, payload) {
+  return act(async () => DeviceEventEmitter.emit(eventName, payload));
+}
+
+/** @param {'active' | 'inactive' | 'background'} appState */
+export const setAppState = (appState) => emitDeviceEvent('change', appState);
+export const openAppLink = (url) => emitDeviceEvent('url', { url });
+export const pressAndroidBackButton = () => emitDeviceEvent('hardwareBackPress');
+
+export async function leaveAndReturn() {
+  await setAppState('background');
+  await setAppState('active');
+}

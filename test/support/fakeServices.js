@@ -1,0 +1,73 @@
+import axios from 'axios';
+import { useImperativeHandle } from 'react';
+import { View } from 'react-native';
+import { createFakePushService } from '../../dev/fakePushService';
+import { SAMPLE_OPERATOR } from '../../dev/sampleOperator';
+
+function createFakeTokenStorage() {
+  let storedToken = null;
+  return {
+    getToken: jest.fn(async () => storedToken),
+    async setToken(token) {
+      storedToken = token;
+    },
+    async deleteToken() {
+      storedToken = null;
+    },
+  };
+}
+
+/** Like the real monitor, it probes /health when a listener is added and when the app asks. */
+function createFakeNetworkMonitor(apiUrl) {
+  const listeners = new Set();
+  let latestProbe;
+
+  async function checkConnection() {
+    const probe = axios.get(`${apiUrl}/health`).then(
+      () => true,
+      () => false,
+    );
+    latestProbe = probe;
+    const isOnline = await probe;
+    if (probe === latestProbe) {
+      listeners.forEach((listener) => listener(isOnline));
+    }
+  }
+
+  function addListener(listener) {
+    listeners.add(listener);
+    checkConnection();
+    return () => listeners.delete(listener);
+  }
+
+  return { checkConnection, addListener };
+}
+
+/** Loads nothing. A test finds it by its label, and fires the WebView's events on it. */
+function createFakeWebView() {
+  const goBack = jest.fn();
+
+  function FakeWebView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ goBack }));
+    return <View aria-label="Web page" {...props} />;
+  }
+
+  return Object.assign(FakeWebView, { goBack });
+}
+
+export function createFakeServices(apiUrl) {
+  return {
+    config: { apiUrl, operator: SAMPLE_OPERATOR },
+    crashReporter: { captureError: jest.fn() },
+    deviceLock: {
+      isAvailable: jest.fn(async () => true),
+      authenticateOwner: jest.fn(async () => true),
+      setPreviewHidden: jest.fn(),
+    },
+    networkMonitor: createFakeNetworkMonitor(apiUrl),
+    pushService: createFakePushService(),
+    shareService: { shareText: jest.fn(), shareJsonFile: jest.fn(), deleteSharedFiles: jest.fn() },
+    tokenStorage: createFakeTokenStorage(),
+    WebView: createFakeWebView(),
+  };
+}

@@ -1,0 +1,94 @@
+// Importing this module gives each test an empty database and a phone with a new installation.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanupAsync, render, screen } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter, Linking } from 'react-native';
+import { App } from '../../app/App';
+import { setIsOnline } from '../../store/connectivityStore';
+import { useDraftStore } from '../../store/draftStore';
+import { usePendingTargetStore } from '../../store/pendingTargetStore';
+import { usePreferenceStore } from '../../store/preferenceStore';
+import { setSession, useSessionStore } from '../../store/sessionStore';
+import { useToastStore } from '../../store/toastStore';
+import { listUnlabelledControls } from './accessibility';
+import { closeDatabase, deleteAllRows } from './database';
+import { createFakeServices } from './fakeServices';
+import { startProxy } from './proxy';
+import { expectText } from './screen';
+import { clearCacheTimers, readStorageEntries } from './storage';
+import { workerServer } from './workerServer';
+
+const STORES = [
+  useDraftStore,
+  usePendingTargetStore,
+  usePreferenceStore,
+  useSessionStore,
+  useToastStore,
+];
+
+/** The current test's `network`, which is a proxy, and its fake device `services`. */
+export const phone = {};
+
+// Real responses and socket frames update the app at any time, so act() cannot enclose them.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
+for (const nativeModule of [AppState, Linking]) {
+  nativeModule.addEventListener.mockImplementation((eventName, listener) =>
+    DeviceEventEmitter.addListener(eventName, listener),
+  );
+}
+Linking.openURL.mockResolvedValue(true);
+
+/** Force-quits the app: its memory is lost, and its storage stays. */
+export async function quitApp() {
+  const storageEntries = await readStorageEntries();
+  await cleanupAsync();
+  clearCacheTimers();
+  STORES.forEach((store) => store.setState(store.getInitialState()));
+  setIsOnline(true);
+  onlineManager.setOnline(true);
+  focusManager.setFocused(undefined);
+  await AsyncStorage.clear();
+  await Promise.all(storageEntries.map(([key, value]) => AsyncStorage.setItem(key, value)));
+}
+
+export async function launchApp() {
+  render(<App services={phone.services} />);
+  await expectText(/./);
+}
+
+export async function restartApp() {
+  await quitApp();
+  await launchApp();
+}
+
+/** Saves a session on the phone, as an earlier sign-in would have. */
+export async function saveSession({ token, ...user }) {
+  setSession({ token, user });
+  await phone.services.tokenStorage.setToken(token);
+  await quitApp();
+}
+
+export async function launchAppAs(user) {
+  await saveSession(user);
+  await launchApp();
+}
+
+beforeEach(async () => {
+  await deleteAllRows();
+  await AsyncStorage.clear();
+  phone.network = await startProxy(workerServer.apiUrl);
+  phone.services = createFakeServices(phone.network.url);
+});
+
+afterEach(async () => {
+  const unlabelledControls = screen.isDetached ? [] : listUnlabelledControls(screen.UNSAFE_root);
+  await quitApp();
+  await phone.network.stopProxy();
+
+  expect(unlabelledControls).toEqual([]);
+  expect(phone.services.crashReporter.captureError).not.toHaveBeenCalled();
+});
+
+afterAll(closeDatabase);

@@ -1,0 +1,150 @@
+import { once } from 'node:events';
+import { Agent, createServer, request as createRequest } from 'node:http';
+import { connect } from 'node:net';
+import { pipeline } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+
+function createGate() {
+  let openGate;
+  const opening = new Promise((resolve) => {
+    openGate = resolve;
+  });
+  return { opening, openGate };
+}
+
+/**
+ * Starts a loopback proxy between the app and `upstreamUrl`, which records requests and injects
+ * network faults. A `pattern` is a RegExp for a request's route, such as "GET /queries?state=open".
+ */
+export async function startProxy(upstreamUrl) {
+  const { hostname: host, port } = new URL(upstreamUrl);
+  const agent = new Agent({ keepAlive: true });
+  const requests = [];
+  const faults = new Set();
+  const upstreamResponses = [];
+  const webSockets = new Set();
+  let isReachable = true;
+  let areSocketsAllowed = true;
+
+  async function fetchUpstream({ method, url: path, headers }, body) {
+    const upstreamRequest = createRequest({ host, port, agent, method, path, headers }).end(body);
+    const [response] = await once(upstreamRequest, 'response');
+    return { status: response.statusCode, headers: response.headers, body: await buffer(response) };
+  }
+
+  async function handleRequest(request, response) {
+    const route = `${request.method} ${request.url}`;
+    const record = { route, state: 'pending' };
+    requests.push(record);
+    response.on('close', () => {
+      record.state = response.writableFinished ? 'answered' : 'aborted';
+    });
+    if (!isReachable) {
+      throw new Error(`${route} was sent while the server is unreachable`);
+    }
+
+    const requestBody = await buffer(request);
+    async function forwardRequest() {
+      const upstreamResponse = fetchUpstream(request, requestBody);
+      upstreamResponses.push(upstreamResponse);
+      record.upstreamStatus = (await upstreamResponse).status;
+      return upstreamResponse;
+    }
+    const fault = [...faults].find(({ pattern }) => pattern.test(route));
+    const { status, headers, body } = await (fault?.getResponse ?? forwardRequest)(forwardRequest);
+    response.writeHead(status, headers).end(body);
+  }
+
+  function handleUpgrade({ url, headers }, socket) {
+    if (!isReachable || !areSocketsAllowed) {
+      socket.destroy();
+      return;
+    }
+    const headerLines = Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`);
+    const upstreamSocket = connect(port, host);
+    upstreamSocket.write(`GET ${url} HTTP/1.1\r\n${headerLines.join('')}\r\n`);
+    webSockets.add(socket);
+    pipeline(socket, upstreamSocket, socket, () => webSockets.delete(socket));
+  }
+
+  function closeWebSockets() {
+    webSockets.forEach((socket) => socket.destroy());
+  }
+
+  /** Returns a function that removes the fault. */
+  function addFault(pattern, getResponse) {
+    const fault = { pattern, getResponse };
+    faults.add(fault);
+    return () => faults.delete(fault);
+  }
+
+  // Any failure reaches the app as a closed connection, as it does on a phone.
+  const server = createServer((request, response) => {
+    handleRequest(request, response).catch(() => response.destroy());
+  });
+  // A timeout could close an idle connection just as the app reuses it.
+  server.keepAliveTimeout = 0;
+  await once(server.on('upgrade', handleUpgrade).listen(0, '127.0.0.1'), 'listening');
+
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+
+    listRequests: (pattern = /./) => requests.filter(({ route }) => pattern.test(route)),
+
+    countOpenSockets: () => [...webSockets].filter(({ bytesWritten }) => bytesWritten > 0).length,
+
+    /** The server handles the requests, but the app waits until the returned function is called. */
+    holdResponses(pattern) {
+      const { opening, openGate } = createGate();
+      const removeFault = addFault(pattern, async (forwardRequest) => {
+        const [response] = await Promise.all([forwardRequest(), opening]);
+        return response;
+      });
+      return () => {
+        removeFault();
+        openGate();
+      };
+    },
+
+    /** The server handles the requests, but the app gets no response. */
+    dropResponses: (pattern) =>
+      addFault(pattern, async (forwardRequest) => {
+        await forwardRequest();
+        throw new Error(`the response to ${pattern} was dropped`);
+      }),
+
+    /** Answers with an API error. The server does not get the requests. */
+    refuseRequests: (pattern, { status = 503, code = 'database_unavailable', headers } = {}) =>
+      addFault(pattern, () => ({
+        status,
+        headers: { 'content-type': 'application/json', ...headers },
+        body: JSON.stringify({ code, message: `the proxy refused ${pattern}` }),
+      })),
+
+    /** Closes and refuses WebSockets until the returned function is called. */
+    blockSockets() {
+      areSocketsAllowed = false;
+      closeWebSockets();
+      return () => {
+        areSocketsAllowed = true;
+      };
+    },
+
+    /** Fails the HTTP requests that are in flight. */
+    closeConnections: () => server.closeAllConnections(),
+
+    setReachable(value) {
+      isReachable = value;
+      closeWebSockets();
+    },
+
+    /** Waits for the server's work, which would otherwise overlap the next test. */
+    async stopProxy() {
+      isReachable = false;
+      closeWebSockets();
+      server.close().closeAllConnections();
+      await Promise.allSettled(upstreamResponses);
+      agent.destroy();
+    },
+  };
+}
