@@ -1,9 +1,9 @@
 // The session store owns the current user, so the cache holds none of these responses.
 import { useQuery } from '@tanstack/react-query';
-import { setCurrentUser } from '../store/sessionStore';
 import { TRANSIENT_OPTIONS } from './cache/cacheClient';
 import { CACHE_KEYS } from './cache/keys';
-import { apiClient, refreshCurrentUser } from './client';
+import { useWrite } from './cache/writes';
+import { apiClient, refreshCurrentUser, storeSavedUser } from './client';
 
 /** Refreshes the current user on mount, on reconnecting and on returning to the foreground. */
 export function useCurrentUserRefresh(options) {
@@ -19,11 +19,19 @@ export function useCurrentUserRefresh(options) {
 }
 
 export async function updateProfile(changes) {
-  setCurrentUser(await apiClient.patch('/me', changes));
+  storeSavedUser(await apiClient.patch('/me', changes));
+}
+
+/** Like updateProfile, and also refetches the lists that show the member's name and specialty. */
+export function useUpdateProfile() {
+  return useWrite({
+    sendRequest: updateProfile,
+    staleKeys: [CACHE_KEYS.queryLists, CACHE_KEYS.hubLists, CACHE_KEYS.bookmarks],
+  });
 }
 
 export async function resubmitApplication(application) {
-  setCurrentUser(await apiClient.put('/me/application', application));
+  storeSavedUser(await apiClient.put('/me/application', application));
 }
 
 export function requestEmailConfirmation() {
@@ -31,11 +39,11 @@ export function requestEmailConfirmation() {
 }
 
 export async function confirmEmail({ oneTimeCode }) {
-  setCurrentUser(await apiClient.post('/me/email-confirmation/confirm', { oneTimeCode }));
+  storeSavedUser(await apiClient.post('/me/email-confirmation/confirm', { oneTimeCode }));
 }
 
 export async function changeEmail({ email, currentPassword }) {
-  setCurrentUser(await apiClient.put('/me/email', { email, currentPassword }));
+  storeSavedUser(await apiClient.put('/me/email', { email, currentPassword }));
 }
 
 export function changePassword({ currentPassword, password }) {

@@ -1,8 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { invalidateKeys } from './cache/cacheClient';
-import { getDetailKey } from './cache/details';
-import { evictTarget } from './cache/eviction';
-import { CACHE_KEYS } from './cache/keys';
+import { withTargetEviction } from './cache/eviction';
+import { CACHE_KEYS, getDetailKey } from './cache/keys';
 import {
   createListOptions,
   removeListItems,
@@ -22,16 +21,7 @@ export function useBookmarkList(targetType) {
     path: '/bookmarks',
     params: { targetType },
   });
-
-  async function fetchPage(context) {
-    const page = await options.queryFn(context);
-    for (const bookmark of page.items.filter(({ target }) => !target)) {
-      evictTarget(context.client, bookmark);
-    }
-    return page;
-  }
-
-  return usePaginatedList({ ...options, queryFn: fetchPage });
+  return usePaginatedList(withTargetEviction(options));
 }
 
 function sendBookmarkChange({ targetType, targetId, isBookmarked }) {

@@ -10,8 +10,21 @@ export const REQUEST_TIMEOUT_MS = 10_000;
 /** Its methods resolve to the response body, and reject with a RequestError. */
 export const apiClient = create({ timeout: REQUEST_TIMEOUT_MS });
 
+let userWriteCount = 0;
+
+/** Stores the user that a write returned. */
+export function storeSavedUser(user) {
+  userWriteCount += 1;
+  setCurrentUser(user);
+}
+
+/** Discards the response if a write returned a newer user while the request was in flight. */
 export async function refreshCurrentUser() {
-  setCurrentUser(await apiClient.get('/me'));
+  const initialWriteCount = userWriteCount;
+  const user = await apiClient.get('/me');
+  if (userWriteCount === initialWriteCount) {
+    setCurrentUser(user);
+  }
 }
 
 function getAuthorization() {

@@ -1,8 +1,8 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { TRANSIENT_OPTIONS } from './cache/cacheClient';
-import { getDetailKey, useContentDetail } from './cache/details';
+import { useContentDetail } from './cache/details';
 import { evictTarget } from './cache/eviction';
-import { CACHE_KEYS } from './cache/keys';
+import { CACHE_KEYS, getDetailKey } from './cache/keys';
 import { findListItem, usePaginatedList } from './cache/lists';
 import { useWrite } from './cache/writes';
 import { apiClient } from './client';

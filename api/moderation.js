@@ -80,14 +80,6 @@ export function useDecideApplication({ id: applicantId, applicationVersion }, de
   });
 }
 
-function evictRemovedContent(cacheClient, { targetType, targetId }) {
-  if (targetType === 'reply') {
-    removeListItems(cacheClient, CACHE_KEYS.replies, ({ id }) => id === targetId);
-  } else {
-    evictTarget(cacheClient, { targetType, targetId });
-  }
-}
-
 /** @param {'dismiss' | 'remove'} decision */
 export function useDecideReports({ targetType, targetId }, decision) {
   return useWrite({
@@ -100,7 +92,7 @@ export function useDecideReports({ targetType, targetId }, decision) {
         (item) => item.targetId === targetId,
       );
       if (decision === 'remove') {
-        evictRemovedContent(cacheClient, { targetType, targetId });
+        evictTarget(cacheClient, { targetType, targetId });
       }
     },
     staleKeys: [

@@ -1,4 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { withTargetEviction } from './cache/eviction';
 import { CACHE_KEYS } from './cache/keys';
 import {
   createListOptions,
@@ -9,10 +10,9 @@ import {
 import { useWrite } from './cache/writes';
 import { apiClient } from './client';
 
-const LIST_OPTIONS = createListOptions({
-  queryKey: CACHE_KEYS.notifications,
-  path: '/notifications',
-});
+const LIST_OPTIONS = withTargetEviction(
+  createListOptions({ queryKey: CACHE_KEYS.notifications, path: '/notifications' }),
+);
 
 export function useNotificationList() {
   return usePaginatedList(LIST_OPTIONS);

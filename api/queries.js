@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { getDetailKey, useContentDetail } from './cache/details';
+import { useContentDetail } from './cache/details';
 import { evictTarget } from './cache/eviction';
-import { CACHE_KEYS } from './cache/keys';
+import { CACHE_KEYS, getDetailKey } from './cache/keys';
 import {
   createListOptions,
   updateCachedData,

@@ -1,5 +1,4 @@
-import { getDetailKey } from './cache/details';
-import { CACHE_KEYS } from './cache/keys';
+import { CACHE_KEYS, getDetailKey } from './cache/keys';
 import {
   createListOptions,
   removeListItems,
@@ -42,12 +41,17 @@ function cacheSavedReply(cacheClient, reply, { isEdit }) {
   }));
 }
 
+function listReplyDependentKeys(queryId) {
+  const unansweredListsKey = [...CACHE_KEYS.queryLists, { unanswered: true }];
+  return [getQueryKey(queryId), getRepliesKey(queryId), CACHE_KEYS.ownReplies, unansweredListsKey];
+}
+
 export function useSaveReply(queryId) {
   return useWrite({
     sendRequest: (fields) =>
       saveResource({ createPath: `/queries/${queryId}/replies`, editPath: '/replies' }, fields),
     updateCache: cacheSavedReply,
-    staleKeys: [getQueryKey(queryId), getRepliesKey(queryId), CACHE_KEYS.ownReplies],
+    staleKeys: listReplyDependentKeys(queryId),
   });
 }
 
@@ -56,7 +60,7 @@ export function useDeleteReply({ id: replyId, queryId }) {
     sendRequest: () => apiClient.delete(`/replies/${replyId}`),
     updateCache: (cacheClient) =>
       removeListItems(cacheClient, getRepliesKey(queryId), ({ id }) => id === replyId),
-    staleKeys: [getQueryKey(queryId), getRepliesKey(queryId), CACHE_KEYS.ownReplies],
+    staleKeys: listReplyDependentKeys(queryId),
   });
 }
 

@@ -13,7 +13,10 @@ const tones = Object.values(TONES);
 const TEXT_PAIRS = [
   ...tones,
   ...combineColors(['text', ...tones.map((tone) => tone.foreground)], ['background', 'surface']),
-  ...combineColors(['text', 'textSecondary'], tones.map((tone) => tone.background)),
+  ...combineColors(
+    ['text', 'textSecondary'],
+    tones.map((tone) => tone.background),
+  ),
   { foreground: 'onPrimary', background: 'primaryFill' },
 ];
 const CONTROL_PAIRS = combineColors(['borderStrong'], ['background', 'surface']);

@@ -1,12 +1,14 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestError } from '../api/RequestError';
+import { isSignedInAs, useCurrentUserId } from '../store/sessionStore';
 import { showToast } from '../store/toastStore';
 import { getErrorMessage } from '../utils/errorMessages';
 
 /** Returns `runRequest(sendRequest)`, which reports a failed request in a toast. */
 export function useRequestRunner() {
   const { t } = useTranslation();
+  const userId = useCurrentUserId();
 
   return async function runRequest(sendRequest) {
     try {
@@ -14,6 +16,10 @@ export function useRequestRunner() {
     } catch (error) {
       if (!(error instanceof RequestError)) {
         throw error;
+      }
+      // Retry would send the request with the next account's token.
+      if (!isSignedInAs(userId)) {
+        return;
       }
       const retryAction = { label: t('common.retry'), onPress: () => runRequest(sendRequest) };
       showToast(getErrorMessage(error), error.isRetryable ? retryAction : undefined);

@@ -5,6 +5,8 @@ import { createPushService } from './pushService';
 
 // The automock has the library's real exports, so a call to a function that it lacks fails.
 jest.mock('expo-notifications');
+// The preset's native modules imitate Expo Go, in which the library refuses to load.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
 const data = { targetType: 'query', targetId: 'query-id' };
 const notification = { request: { content: { data } } };

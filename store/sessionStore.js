@@ -15,9 +15,13 @@ export function clearSession() {
   useSessionStore.setState(SIGNED_OUT_STATE);
 }
 
+export function isSignedInAs(userId) {
+  return useSessionStore.getState().user?.id === userId;
+}
+
 /** Ignores a `user` whose response arrives after that account signed out. */
 export function setCurrentUser(user) {
-  if (useSessionStore.getState().user?.id === user.id) {
+  if (isSignedInAs(user.id)) {
     useSessionStore.setState({ user });
   }
 }

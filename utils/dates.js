@@ -44,6 +44,10 @@ export function formatAge(timestamp) {
 
 /** Returns "2 days ago". */
 export function formatLongAge(timestamp) {
+  // This includes a time in the future, as on a phone whose clock is slow.
+  if (differenceInMinutes(Date.now(), timestamp) < 1) {
+    return t('common.age.now');
+  }
   return formatDistanceToNowStrict(timestamp, { addSuffix: true });
 }
 

@@ -16,7 +16,7 @@ test.each([
 });
 
 test('a post is never in the future on a phone whose clock is slow', () => {
-  expect(formatLongAge('2027-06-15T12:05')).toBe('0 seconds ago');
+  expect(formatLongAge('2027-06-15T12:05')).toBe('Just now');
 });
 
 test.each([

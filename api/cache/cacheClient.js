@@ -26,9 +26,20 @@ export function createCacheClient() {
   });
 }
 
+async function invalidateKey(cacheClient, queryKey) {
+  const loadingRecords = cacheClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+
+  await cacheClient.invalidateQueries({ queryKey });
+  // TanStack restarts a refetch in flight but not a first load, whose response may be out of date.
+  await cacheClient.invalidateQueries({ predicate: (record) => loadingRecords.includes(record) });
+}
+
 /** Starts the refetches without waiting for them. */
 export function invalidateKeys(cacheClient, ...cacheKeys) {
   for (const queryKey of cacheKeys) {
-    cacheClient.invalidateQueries({ queryKey });
+    invalidateKey(cacheClient, queryKey);
   }
 }

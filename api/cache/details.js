@@ -1,12 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { apiClient } from '../client';
 import { evictTarget } from './eviction';
-import { CACHE_KEYS, DETAIL_KEY_BY_TARGET_TYPE } from './keys';
+import { CACHE_KEYS, getDetailKey } from './keys';
 import { findListItem, updateListItems } from './lists';
-
-export function getDetailKey({ targetType, targetId }) {
-  return [...DETAIL_KEY_BY_TARGET_TYPE[targetType], targetId];
-}
 
 function findCachedCopy(cacheClient, { targetType, targetId, listKey }) {
   const bookmark = findListItem(
@@ -18,6 +14,21 @@ function findCachedCopy(cacheClient, { targetType, targetId, listKey }) {
     return { item: bookmark.item.target, updatedAt: bookmark.updatedAt };
   }
   return listKey && findListItem(cacheClient, listKey, ({ id }) => id === targetId);
+}
+
+function updateCachedCopies(cacheClient, { targetType, listKey }, detail) {
+  updateListItems(
+    cacheClient,
+    [...CACHE_KEYS.bookmarks, targetType],
+    ({ targetId }) => targetId === detail.id,
+    { target: detail },
+  );
+  if (listKey) {
+    updateListItems(cacheClient, listKey, ({ id }) => id === detail.id, detail);
+  }
+  if (detail.state === 'resolved' && !detail.isEntryAvailable) {
+    evictTarget(cacheClient, { targetType: 'databank', targetId: detail.id });
+  }
 }
 
 /**
@@ -34,9 +45,7 @@ export function useContentDetail({ targetType, targetId, path, listKey }) {
   async function fetchDetail({ signal }) {
     try {
       const detail = await apiClient.get(path, { signal });
-      if (listKey) {
-        updateListItems(cacheClient, listKey, ({ id }) => id === targetId, detail);
-      }
+      updateCachedCopies(cacheClient, { targetType, listKey }, detail);
       return detail;
     } catch (error) {
       if (error.code !== 'not_found') {

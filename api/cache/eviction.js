@@ -1,12 +1,13 @@
-import { CACHE_KEYS, DETAIL_KEY_BY_TARGET_TYPE } from './keys';
+import { CACHE_KEYS, getDetailKey } from './keys';
 import { removeListItems, updateCachedData, updateListItems } from './lists';
 
-/** Erases every cached copy of content that the server reports as no longer available. */
-export function evictTarget(cacheClient, { targetType, targetId }) {
-  const hasTargetId = ({ id }) => id === targetId;
-  const belongsToTarget = ({ queryId }) => queryId === targetId;
+function hasId(expectedId) {
+  return ({ id }) => id === expectedId;
+}
 
-  updateCachedData(cacheClient, [...DETAIL_KEY_BY_TARGET_TYPE[targetType], targetId], () => null);
+/** Sets the detail, and the `target` of its bookmark and notifications, to null. */
+function markUnavailable(cacheClient, { targetType, targetId }) {
+  updateCachedData(cacheClient, getDetailKey({ targetType, targetId }), () => null);
   updateListItems(
     cacheClient,
     [...CACHE_KEYS.bookmarks, targetType],
@@ -16,23 +17,72 @@ export function evictTarget(cacheClient, { targetType, targetId }) {
   updateListItems(
     cacheClient,
     CACHE_KEYS.notifications,
-    ({ target }) => target?.type === targetType && hasTargetId(target),
+    ({ target }) => target?.type === targetType && target.id === targetId,
     { target: null },
   );
+}
 
-  if (targetType === 'query') {
-    removeListItems(cacheClient, CACHE_KEYS.queryLists, hasTargetId);
-    removeListItems(cacheClient, [...CACHE_KEYS.replies, targetId], belongsToTarget);
-    removeListItems(cacheClient, CACHE_KEYS.ownReplies, belongsToTarget);
-    evictTarget(cacheClient, { targetType: 'databank', targetId });
+function evictEntry(cacheClient, entryId) {
+  markUnavailable(cacheClient, { targetType: 'databank', targetId: entryId });
+  removeListItems(cacheClient, CACHE_KEYS.entryLists, hasId(entryId));
+  updateCachedData(cacheClient, CACHE_KEYS.relatedEntries, ({ items }) => ({
+    items: items.filter(({ id }) => id !== entryId),
+  }));
+}
+
+function evictQuery(cacheClient, queryId) {
+  const belongsToQuery = (reply) => reply.queryId === queryId;
+
+  markUnavailable(cacheClient, { targetType: 'query', targetId: queryId });
+  removeListItems(cacheClient, CACHE_KEYS.queryLists, hasId(queryId));
+  removeListItems(cacheClient, [...CACHE_KEYS.replies, queryId], belongsToQuery);
+  removeListItems(cacheClient, CACHE_KEYS.ownReplies, belongsToQuery);
+  // An entry has the id of its query.
+  evictEntry(cacheClient, queryId);
+}
+
+function evictReply(cacheClient, replyId) {
+  removeListItems(cacheClient, CACHE_KEYS.replies, hasId(replyId));
+  removeListItems(cacheClient, CACHE_KEYS.ownReplies, hasId(replyId));
+
+  for (const [, entry] of cacheClient.getQueriesData({ queryKey: CACHE_KEYS.entryDetails })) {
+    if (entry?.replyId === replyId) {
+      evictEntry(cacheClient, entry.id);
+    }
   }
-  if (targetType === 'databank') {
-    removeListItems(cacheClient, CACHE_KEYS.entryLists, hasTargetId);
-    updateCachedData(cacheClient, CACHE_KEYS.relatedEntries, ({ items }) => ({
-      items: items.filter((entry) => !hasTargetId(entry)),
-    }));
+}
+
+function evictHubItem(cacheClient, hubItemId) {
+  markUnavailable(cacheClient, { targetType: 'hub', targetId: hubItemId });
+  removeListItems(cacheClient, CACHE_KEYS.hubLists, hasId(hubItemId));
+}
+
+const EVICTORS_BY_TARGET_TYPE = {
+  query: evictQuery,
+  reply: evictReply,
+  databank: evictEntry,
+  hub: evictHubItem,
+};
+
+/** Erases every cached copy of content that the server reports as no longer available. */
+export function evictTarget(cacheClient, { targetType, targetId }) {
+  EVICTORS_BY_TARGET_TYPE[targetType](cacheClient, targetId);
+}
+
+// A reply's notification names the query, but loses its target when only the reply is removed.
+function getMissingTarget({ kind, replyId, targetType, targetId }) {
+  return kind === 'reply' ? { targetType: 'reply', targetId: replyId } : { targetType, targetId };
+}
+
+/** Extends a list of bookmarks or notifications, so that a row whose `target` is null evicts it. */
+export function withTargetEviction(listOptions) {
+  async function fetchPage(context) {
+    const page = await listOptions.queryFn(context);
+    for (const item of page.items.filter(({ target }) => !target)) {
+      evictTarget(context.client, getMissingTarget(item));
+    }
+    return page;
   }
-  if (targetType === 'hub') {
-    removeListItems(cacheClient, CACHE_KEYS.hubLists, hasTargetId);
-  }
+
+  return { ...listOptions, queryFn: fetchPage };
 }

@@ -22,11 +22,15 @@ export const CACHE_KEYS = {
   push: ['push'],
 };
 
-export const DETAIL_KEY_BY_TARGET_TYPE = {
+const DETAIL_KEY_BY_TARGET_TYPE = {
   query: CACHE_KEYS.queryDetails,
   databank: CACHE_KEYS.entryDetails,
   hub: CACHE_KEYS.hubDetails,
 };
+
+export function getDetailKey({ targetType, targetId }) {
+  return [...DETAIL_KEY_BY_TARGET_TYPE[targetType], targetId];
+}
 
 export function hasKeyPrefix(cacheKey, [prefix]) {
   return cacheKey[0] === prefix;

@@ -1,18 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { useSessionStore } from '../../store/sessionStore';
 import { CACHE_KEYS, hasKeyPrefix } from './keys';
 
+const STORAGE_KEY = 'conferwell.cache';
 const MAX_AGE_MS = 30 * 24 * 60 * 60_000;
 // Android writes a value over about 2 MB, but cannot read it back.
-export const MAX_CACHE_BYTES = 1_800_000;
+const MAX_CACHE_BYTES = 1_800_000;
+const MAX_BOOKMARK_LIST_BYTES = 1_200_000;
 const MAX_LIST_PAGE_COUNT = 10;
 
 function isUnexpired(record) {
   return Date.now() - record.state.dataUpdatedAt < MAX_AGE_MS;
 }
 
-function countBytes(record) {
-  return new TextEncoder().encode(JSON.stringify(record)).length;
+function countBytes(value) {
+  return new TextEncoder().encode(JSON.stringify(value)).length;
 }
 
 function limitPages(record, pageCount) {
@@ -22,6 +25,16 @@ function limitPages(record, pageCount) {
   }
   const data = { pages: pages.slice(0, pageCount), pageParams: pageParams.slice(0, pageCount) };
   return { ...record, state: { ...record.state, data } };
+}
+
+/** Returns a list with the leading pages that fit in `maxBytes`. */
+function limitListBytes(record, maxBytes) {
+  let byteCount = countBytes(limitPages(record, 0));
+  const firstExcessIndex = record.state.data.pages.findIndex((page) => {
+    byteCount += countBytes(page);
+    return byteCount > maxBytes;
+  });
+  return firstExcessIndex === -1 ? record : limitPages(record, firstExcessIndex);
 }
 
 /** Returns the bookmarks and the replies to bookmarked queries, then the rest, newest first. */
@@ -43,7 +56,11 @@ function prioritizeRecords(records) {
     .filter((record) => !bookmarkRecords.has(record))
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .map((record) => limitPages(record, MAX_LIST_PAGE_COUNT));
-  return [...bookmarkRecords, ...otherRecords];
+  return [
+    ...bookmarkLists.map((record) => limitListBytes(record, MAX_BOOKMARK_LIST_BYTES)),
+    ...bookmarkedReplies,
+    ...otherRecords,
+  ];
 }
 
 function replaceRecords(persistedClient, records) {
@@ -56,7 +73,7 @@ function clearFailure(record) {
   return { ...record, state };
 }
 
-export function serializeCache(persistedClient) {
+function serializeCache(persistedClient) {
   const records = [];
   let remainingBytes = MAX_CACHE_BYTES;
   for (const record of prioritizeRecords(persistedClient.clientState.queries)) {
@@ -69,23 +86,33 @@ export function serializeCache(persistedClient) {
   return JSON.stringify(replaceRecords(persistedClient, records));
 }
 
-export function deserializeCache(json) {
+function deserializeCache(json) {
   const persistedClient = JSON.parse(json);
   return replaceRecords(persistedClient, persistedClient.clientState.queries.filter(isUnexpired));
 }
 
-const persister = createAsyncStoragePersister({
-  key: 'conferwell.cache',
-  storage: AsyncStorage,
-  serialize: serializeCache,
-  deserialize: deserializeCache,
-});
+// Saves are throttled, so one can run after the member has signed out and the cache was erased.
+function createMemberStorage(memberId) {
+  async function setItem(key, value) {
+    const { user } = useSessionStore.getState();
+    if (user?.id === memberId && user.status === 'verified') {
+      await AsyncStorage.setItem(key, value);
+    }
+  }
 
-export function createPersistOptions(userId) {
+  return { getItem: AsyncStorage.getItem, setItem, removeItem: AsyncStorage.removeItem };
+}
+
+export function createPersistOptions(memberId) {
   return {
-    persister,
+    persister: createAsyncStoragePersister({
+      key: STORAGE_KEY,
+      storage: createMemberStorage(memberId),
+      serialize: serializeCache,
+      deserialize: deserializeCache,
+    }),
     // A cache that another account saved is discarded instead of restored.
-    buster: userId,
+    buster: memberId,
     maxAge: MAX_AGE_MS,
     dehydrateOptions: {
       // The default drops data whose refetch failed, which would empty the cache while offline.
@@ -95,5 +122,5 @@ export function createPersistOptions(userId) {
 }
 
 export function erasePersistedCache() {
-  return persister.removeClient();
+  return AsyncStorage.removeItem(STORAGE_KEY);
 }

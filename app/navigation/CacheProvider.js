@@ -10,6 +10,7 @@ import { createPersistOptions, erasePersistedCache } from '../../api/cache/persi
  */
 export function CacheProvider({ memberId, children }) {
   const [cacheClient] = useState(createCacheClient);
+  const [persistOptions] = useState(() => createPersistOptions(memberId));
 
   useEffect(() => {
     if (!memberId) {
@@ -17,14 +18,14 @@ export function CacheProvider({ memberId, children }) {
     }
   }, [memberId]);
 
+  // A write that is queued behind another would otherwise be sent with the next account's token.
+  useEffect(() => () => cacheClient.getMutationCache().clear(), [cacheClient]);
+
   if (!memberId) {
     return <QueryClientProvider client={cacheClient}>{children}</QueryClientProvider>;
   }
   return (
-    <PersistQueryClientProvider
-      client={cacheClient}
-      persistOptions={createPersistOptions(memberId)}
-    >
+    <PersistQueryClientProvider client={cacheClient} persistOptions={persistOptions}>
       {children}
     </PersistQueryClientProvider>
   );

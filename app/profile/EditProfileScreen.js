@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { updateProfile } from '../../api/account';
+import { useUpdateProfile } from '../../api/account';
 import { NameField, SpecialtyField } from '../../components/account/AccountFields';
 import { CareSettingField } from '../../components/form/CareSettingField';
 import { SaveFormScreen } from '../../components/form/SaveFormScreen';
@@ -13,6 +13,7 @@ export function EditProfileScreen() {
   const { t } = useTranslation();
   const { closeScreen } = useScreenExit();
   const { name, specialty, careSetting } = useCurrentUser();
+  const { mutateAsync: updateProfile } = useUpdateProfile();
   const form = useForm({ defaultValues: { name, specialty, careSetting } });
   const submission = useFormSubmission(form, async (changes) => {
     await updateProfile(changes);

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { fetchAccountExport } from '../../api/account';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
+import { isSignedInAs } from '../../store/sessionStore';
 import { ActionRow } from '../ui/ActionRow';
 import { Spinner } from '../ui/Spinner';
 
@@ -11,8 +12,11 @@ export function ExportDataRow() {
   const { t } = useTranslation();
   const { shareService } = useServices();
   const { runAction: exportData, isRunning } = useAction(async () => {
-    const content = JSON.stringify(await fetchAccountExport(), null, 2);
-    await shareService.shareJsonFile({ fileName: EXPORT_FILE_NAME, content });
+    const accountExport = await fetchAccountExport();
+    if (isSignedInAs(accountExport.user.id)) {
+      const content = JSON.stringify(accountExport, null, 2);
+      await shareService.shareJsonFile({ fileName: EXPORT_FILE_NAME, content });
+    }
   });
 
   return (

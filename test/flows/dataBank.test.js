@@ -135,7 +135,7 @@ describe('an entry', () => {
 
     await pressButton('Open source query');
 
-    await expectText('This query is resolved and closed to new replies.');
+    await expectText('Resolved, and closed to new replies');
   });
 
   test('its shared and copied summary has the advice, but no names and no query body', async () => {

@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native/pure';
 import { DeviceEventEmitter } from 'react-native';
 
 function emitDeviceEvent(eventName, payload) {
-  return act(async () => DeviceEventEmitter.emit(eventName, payload));
+  act(() => DeviceEventEmitter.emit(eventName, payload));
 }
 
 /** @param {'active' | 'inactive' | 'background'} appState */

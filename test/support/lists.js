@@ -1,9 +1,4 @@
-import {
-  fireEvent,
-  fireEventAsync,
-  isHiddenFromAccessibility,
-  screen,
-} from '@testing-library/react-native/pure';
+import { fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native/pure';
 import { StyleSheet } from 'react-native';
 import { ROW_LAYOUT, VIEWPORT_LAYOUT } from './listLayout';
 import { getTextContent, waitUntil } from './screen';
@@ -23,7 +18,7 @@ export function pullToRefresh() {
 }
 
 export function scrollToRow(rowIndex) {
-  return fireEventAsync.scroll(getScrollView(), {
+  fireEvent.scroll(getScrollView(), {
     nativeEvent: {
       contentOffset: { x: 0, y: rowIndex * ROW_LAYOUT.height },
       contentSize: VIEWPORT_LAYOUT,

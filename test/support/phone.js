@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import '@testing-library/react-native/dont-cleanup-after-each';
-import { cleanupAsync, render, screen } from '@testing-library/react-native';
+import { cleanup, render, screen } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, Linking } from 'react-native';
 import { App } from '../../app/App';
 import { setIsOnline } from '../../store/connectivityStore';
@@ -31,6 +31,7 @@ const STORES = [
 export const phone = {};
 
 // Real responses and socket frames update the app at any time, so act() cannot enclose them.
+// An asynchronous act() sets this flag while it waits, so the tests use only the synchronous form.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
 for (const nativeModule of [AppState, Linking]) {
@@ -43,7 +44,7 @@ Linking.openURL.mockResolvedValue(true);
 /** Force-quits the app: its memory is lost, and its storage stays. */
 export async function quitApp() {
   const storageEntries = await readStorageEntries();
-  await cleanupAsync();
+  cleanup();
   clearCacheTimers();
   STORES.forEach((store) => store.setState(store.getInitialState()));
   setIsOnline(true);
