@@ -15,11 +15,12 @@ function createProject(platform, testMatch) {
     moduleNameMapper: {
       // The preset's fetch is a stub, so requests go through axios's Node build.
       '^axios$': require.resolve('axios'),
-      // Metro resolves this to src/. Jest would load a second copy of the library from lib/.
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
-    setupFiles: ['react-native-gesture-handler/jestSetup', './test/support/nativeMocks.js'],
+    setupFiles: [
+      '@testing-library/react-native/dont-cleanup-after-each',
+      'react-native-gesture-handler/jestSetup',
+      './test/support/nativeMocks.js',
+    ],
     setupFilesAfterEnv: ['./test/support/failOnConsole.js'],
     clearMocks: true,
   };

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native/pure';
+import { screen } from '@testing-library/react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { createBookmark, createMember, createQuery, removeContent } from '../support/factories';

@@ -151,9 +151,9 @@ test('the draft is intact after switching app and refreshing the thread', async 
   await openComposer();
   await typeText('Your reply', REPLY_BODY);
 
-  await setAppState('background');
+  setAppState('background');
   await createReply({ query, body: 'Use doxycycline instead.' });
-  await setAppState('active');
+  setAppState('active');
   await pullToRefresh();
 
   await expectText('Use doxycycline instead.');
@@ -169,7 +169,7 @@ test('a draft survives a restart, and belongs to its own query', async () => {
 
   await openQuery(otherQuery);
   await expectInputValue('Your reply', '');
-  await openAppLink(`conferwell://queries/${query.id}`);
+  openAppLink(`conferwell://queries/${query.id}`);
   await expectInputValue('Your reply', REPLY_BODY);
 });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native/pure';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { pressAndroidBackButton } from '../support/deviceEvents';
 import { createHubItem, createMember } from '../support/factories';
@@ -196,7 +196,7 @@ describe('the in-app browser', () => {
       await openBrowser();
       fireEvent(queryWebView(), 'navigationStateChange', { url: PAGE_URL, canGoBack: true });
 
-      await pressAndroidBackButton();
+      pressAndroidBackButton();
 
       expect(phone.services.WebView.goBack).toHaveBeenCalledTimes(1);
       expect(queryWebView()).toBeOnTheScreen();

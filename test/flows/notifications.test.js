@@ -60,7 +60,7 @@ describe('the bell and the list', () => {
     await waitUntilIdle();
     await createReply({ query });
 
-    await leaveAndReturn();
+    leaveAndReturn();
 
     await expectUnreadCount(1);
   });
@@ -106,7 +106,7 @@ describe('app links and push taps', () => {
     const hubItem = await createHubItem();
     await launchAppAs(member);
 
-    await openAppLink(`conferwell://hub/${hubItem.id}`);
+    openAppLink(`conferwell://hub/${hubItem.id}`);
 
     await expectText(hubItem.summary);
   });
@@ -125,7 +125,7 @@ describe('app links and push taps', () => {
   test('a link never bypasses sign-in, and opens after it', async () => {
     await launchApp();
 
-    await openAppLink(`conferwell://queries/${query.id}`);
+    openAppLink(`conferwell://queries/${query.id}`);
     await waitUntilIdle();
     expect(phone.network.listRequests(/queries/)).toEqual([]);
     await signIn(member);
@@ -136,7 +136,7 @@ describe('app links and push taps', () => {
   test('a link opens nothing for a user who is not verified', async () => {
     await launchAppAs(await createApplicant());
 
-    await openAppLink(`conferwell://queries/${query.id}`);
+    openAppLink(`conferwell://queries/${query.id}`);
     await waitUntilIdle();
 
     await expectText('Verification pending');

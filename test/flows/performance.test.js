@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native/pure';
+import { screen } from '@testing-library/react-native';
 import {
   createEntry,
   createHubItem,
@@ -173,7 +173,7 @@ describe('rendering', () => {
   async function loadAllPages(rowCount, getRowText) {
     for (let lastIndex = 19; lastIndex < rowCount; lastIndex += 20) {
       await waitUntil(async () => {
-        await scrollToRow(lastIndex - 2);
+        scrollToRow(lastIndex - 2);
         expect(listTexts(getRowText(lastIndex))).toHaveLength(1);
       });
     }

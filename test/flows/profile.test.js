@@ -169,7 +169,7 @@ describe('Security and privacy', () => {
     test('it hides the app after the background, until the owner authenticates', async () => {
       await enableAppLock();
 
-      await leaveAndReturn();
+      leaveAndReturn();
       await expectText('Conferwell is locked');
       await expectNoControl('switch', 'App lock');
 

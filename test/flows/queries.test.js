@@ -114,7 +114,7 @@ describe('the Queries list', () => {
     await pressButton('Retry');
 
     await expectNoControl('button', 'Retry');
-    await scrollToRow(19);
+    scrollToRow(19);
     await expectText('Question number 1');
   });
 });
@@ -295,10 +295,10 @@ if (Platform.OS === 'android') {
     });
 
     test('it closes a sheet before it leaves the screen', async () => {
-      await pressAndroidBackButton();
+      pressAndroidBackButton();
       await expectText(QUERY_TEXT.body);
 
-      await pressAndroidBackButton();
+      pressAndroidBackButton();
       await expectControl('tab', 'Queries');
     });
 
@@ -306,9 +306,9 @@ if (Platform.OS === 'android') {
       await pressButton('Report query');
       await typeText('Note (optional)', 'The dose is wrong');
 
-      await pressAndroidBackButton();
+      pressAndroidBackButton();
       await expectText('Discard what you’ve typed?');
-      await pressAndroidBackButton();
+      pressAndroidBackButton();
 
       await expectInputValue('Note (optional)', 'The dose is wrong');
     });

@@ -106,7 +106,7 @@ describe('removed content', () => {
     await cacheEntry(entry);
 
     await removeContent({ targetType: 'reply', targetId: entry.replyId });
-    await leaveAndReturn();
+    leaveAndReturn();
 
     await searchDataBank('warfarin');
     await expectText(/^No advice matches/);

@@ -172,9 +172,9 @@ describe('verification status', () => {
     await launchAppAs(applicant);
     await waitUntilIdle();
 
-    await setAppState('background');
+    setAppState('background');
     await decideApplication(applicant, 'approve');
-    await setAppState('active');
+    setAppState('active');
 
     await expectControl('tab', 'Queries');
   });

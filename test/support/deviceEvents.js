@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native/pure';
+import { act } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 function emitDeviceEvent(eventName, payload) {
@@ -10,7 +10,7 @@ export const setAppState = (appState) => emitDeviceEvent('change', appState);
 export const openAppLink = (url) => emitDeviceEvent('url', { url });
 export const pressAndroidBackButton = () => emitDeviceEvent('hardwareBackPress');
 
-export async function leaveAndReturn() {
-  await setAppState('background');
-  await setAppState('active');
+export function leaveAndReturn() {
+  setAppState('background');
+  setAppState('active');
 }

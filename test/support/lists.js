@@ -1,4 +1,4 @@
-import { fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native/pure';
+import { fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { ROW_LAYOUT, VIEWPORT_LAYOUT } from './listLayout';
 import { getTextContent, waitUntil } from './screen';
@@ -13,8 +13,10 @@ function getScrollView() {
   );
 }
 
-export function pullToRefresh() {
-  return fireEvent(getScrollView().findByProps({ refreshing: false }), 'refresh');
+/** Resolves when the refresh has finished. */
+export async function pullToRefresh() {
+  const refreshControl = await waitUntil(() => getScrollView().findByProps({ refreshing: false }));
+  await fireEvent(refreshControl, 'refresh');
 }
 
 export function scrollToRow(rowIndex) {
@@ -46,8 +48,8 @@ export function listRowTexts(pattern) {
 export async function scrollThroughList({ pattern, lastText }) {
   const seenTexts = new Set();
   while (!seenTexts.has(lastText)) {
-    const mountedTexts = await waitUntil(async () => {
-      await scrollToRow(Math.max(seenTexts.size - 1, 0));
+    const mountedTexts = await waitUntil(() => {
+      scrollToRow(Math.max(seenTexts.size - 1, 0));
       const texts = listRowTexts(pattern);
       expect(texts.some((text) => !seenTexts.has(text))).toBe(true);
       return texts;

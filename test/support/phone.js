@@ -1,8 +1,7 @@
 // Importing this module gives each test an empty database and a phone with a new installation.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import '@testing-library/react-native/dont-cleanup-after-each';
-import { cleanup, render, screen } from '@testing-library/react-native';
+import { cleanupAsync, render, screen } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, Linking } from 'react-native';
 import { App } from '../../app/App';
 import { setIsOnline } from '../../store/connectivityStore';
@@ -31,7 +30,7 @@ const STORES = [
 export const phone = {};
 
 // Real responses and socket frames update the app at any time, so act() cannot enclose them.
-// An asynchronous act() sets this flag while it waits, so the tests use only the synchronous form.
+// An asynchronous act() sets this flag while it waits, so none runs while the app is mounted.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
 for (const nativeModule of [AppState, Linking]) {
@@ -44,7 +43,10 @@ Linking.openURL.mockResolvedValue(true);
 /** Force-quits the app: its memory is lost, and its storage stays. */
 export async function quitApp() {
   const storageEntries = await readStorageEntries();
-  cleanup();
+  if (!screen.isDetached) {
+    screen.unmount();
+  }
+  await cleanupAsync();
   clearCacheTimers();
   STORES.forEach((store) => store.setState(store.getInitialState()));
   setIsOnline(true);

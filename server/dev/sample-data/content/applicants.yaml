@@ -4,6 +4,7 @@
   age: 2d
   name: Rosa Whitlock
   login: pending
+  emailConfirmed: false
   profession: nurse
   regulator: nmc
   registrationNumber: '99Z0118E'
