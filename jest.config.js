@@ -3,7 +3,7 @@ const { availableParallelism } = require('node:os');
 // Each worker has its own server, which needs CPU time and PostgreSQL connections.
 const MAX_WORKER_COUNT = 4;
 
-const PLATFORM_TESTS = ['<rootDir>/{test,services}/**/*.test.js'];
+const PLATFORM_TESTS = ['<rootDir>/test/**/*.test.js'];
 const ALL_TESTS = ['<rootDir>/**/*.test.js'];
 
 function createProject(platform, testMatch) {
@@ -15,6 +15,9 @@ function createProject(platform, testMatch) {
     moduleNameMapper: {
       // The preset's fetch is a stub, so requests go through axios's Node build.
       '^axios$': require.resolve('axios'),
+      // Metro resolves this to src/. Jest would load lib/, whose callbacks are not worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     setupFiles: [
       '@testing-library/react-native/dont-cleanup-after-each',

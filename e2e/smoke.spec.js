@@ -77,3 +77,18 @@ test('Send stays on a small screen under a reply of fifteen lines', async ({ pag
   await expect(page.getByRole('button', { name: 'Send reply' })).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('textbox', { name: 'Your reply' })).toBeInViewport({ ratio: 1 });
 });
+
+test('dragging a bookmark to the left removes it, and offers Undo', async ({ page }) => {
+  await openView(page, { login: 'member', path: ['Bookmarks'] });
+  const removeButton = page.getByRole('button', { name: /^Remove bookmark/ }).first();
+  const name = await removeButton.getAttribute('aria-label');
+  const { x, y, height } = await removeButton.boundingBox();
+
+  await page.mouse.move(x - 20, y + height);
+  await page.mouse.down();
+  await page.mouse.move(x - 220, y + height, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await expect(page.getByRole('button', { name })).toBeHidden();
+});

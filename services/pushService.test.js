@@ -19,26 +19,34 @@ beforeAll(() => {
   Notifications.addNotificationResponseReceivedListener.mockReturnValue({ remove: removeListener });
 });
 
-test('it registers the device’s own token with its platform, and contacts no vendor', async () => {
-  Notifications.getDevicePushTokenAsync.mockResolvedValueOnce({ data: 'device-token' });
-  const pushService = createPushService();
+test.each(['ios', 'android'])(
+  'it registers an %s device’s own token, and contacts no vendor',
+  async (platform) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    Notifications.getDevicePushTokenAsync.mockResolvedValueOnce({ data: 'device-token' });
+    const pushService = createPushService();
 
-  await pushService.register(await pushService.getDeviceToken());
+    await pushService.register(await pushService.getDeviceToken());
 
-  const [request] = sendRequest.mock.lastCall;
-  expect(request).toMatchObject({ method: 'post', url: '/devices' });
-  expect(JSON.parse(request.data)).toEqual({ token: 'device-token', platform: Platform.OS });
-  expect(Notifications.getExpoPushTokenAsync).not.toHaveBeenCalled();
-});
+    const [request] = sendRequest.mock.lastCall;
+    expect(request).toMatchObject({ method: 'post', url: '/devices' });
+    expect(JSON.parse(request.data)).toEqual({ token: 'device-token', platform });
+    expect(Notifications.getExpoPushTokenAsync).not.toHaveBeenCalled();
+  },
+);
 
-test('only Android creates a channel, and does so before the permission prompt', async () => {
+test.each([
+  ['ios', ['prompt']],
+  ['android', ['channel', 'prompt']],
+])('requesting permission on %s calls %j', async (platform, expectedCallNames) => {
+  jest.replaceProperty(Platform, 'OS', platform);
   const callNames = [];
   Notifications.setNotificationChannelAsync.mockImplementation(() => callNames.push('channel'));
   Notifications.requestPermissionsAsync.mockImplementation(() => callNames.push('prompt'));
 
   await createPushService().requestPermission();
 
-  expect(callNames).toEqual(Platform.select({ ios: ['prompt'], android: ['channel', 'prompt'] }));
+  expect(callNames).toEqual(expectedCallNames);
 });
 
 test('unregistering stops and clears the phone’s pushes even when the request fails', async () => {

@@ -90,7 +90,7 @@ export const QUERY_VIEWS = [
     async prepare(page) {
       await submitQuery(page, {
         title: 'Widespread rash on allopurinol',
-        body: 'DOB 03/04/1951, with a widespread rash three days after starting allopurinol.',
+        body: 'Mrs Hargreaves has a widespread rash three days after starting allopurinol.',
       });
       await waitForText(page, 'Could this identify a patient?');
     },

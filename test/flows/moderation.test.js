@@ -222,6 +222,15 @@ describe('members', () => {
     await expectText(/^Morag Stewart/);
   });
 
+  test('an audit log row opens the member that it names', async () => {
+    await suspendUser(await createPharmacist(), 'Repeated advertising');
+    await launchModeration();
+
+    await pressButtons('Audit log', /Member suspended/);
+
+    await expectControl('button', 'Reinstate member');
+  });
+
   test('applicants’ details are never saved on the moderator’s phone', async () => {
     const { email } = await createApplicant();
     await launchModeration();
