@@ -23,9 +23,7 @@ function createApiRouter(dependencies) {
   const parseJson = express.json({ limit: MAX_BODY_BYTES });
   const validator = createValidator(dependencies);
 
-  for (const { method, path, access, operationId } of operations.filter(
-    (o) => handlers[o.operationId],
-  )) {
+  for (const { method, path, access, operationId } of operations) {
     router[method](
       path.replaceAll(/{(\w+)}/g, ':$1'),
       createAccessControl(dependencies.pool, access),

@@ -14,15 +14,20 @@ const ELIGIBLE_DEVICES = sql`
   JOIN sessions s ON s.user_id = u.id AND s.last_used_at > now() - ${SESSION_IDLE_TIMEOUT}
   JOIN device_tokens d ON d.session_id = s.id`;
 
+const JOB_SPEC = sql`
+  json_populate_record(NULL::graphile_worker.job_spec, json_build_object(
+    'identifier', 'send_push',
+    'payload', json_build_object('notificationId', n.id, 'sessionId', s.id),
+    'max_attempts', ${MAX_ATTEMPT_COUNT}::integer
+  ))`;
+
 /** Queues one job for each device, so that a retry repeats no other device's push. */
 export function insertPushJobs(client, notificationIds) {
   return executeStatement(
     client,
-    sql`SELECT graphile_worker.add_job(
-          'send_push', json_build_object('notificationId', n.id, 'sessionId', s.id),
-          max_attempts => ${MAX_ATTEMPT_COUNT}
-        )
-        FROM ${ELIGIBLE_DEVICES} WHERE n.id = ANY(${notificationIds})`,
+    sql`SELECT (graphile_worker.add_jobs(array_agg(${JOB_SPEC}))).id
+        FROM ${ELIGIBLE_DEVICES} WHERE n.id = ANY(${notificationIds})
+        HAVING count(*) > 0`,
   );
 }
 

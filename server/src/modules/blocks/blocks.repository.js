@@ -9,8 +9,9 @@ const NEWEST_FIRST = {
 
 /** Each argument is an id or a SQL column. */
 export function buildIsBlockedSql({ blockerId, blockedId }) {
+  // OFFSET 0 keeps this one index lookup. As a join, it compares a row with each of a user's blocks.
   return sql`EXISTS (
-    SELECT FROM blocks WHERE blocker_id = ${blockerId} AND blocked_id = ${blockedId}
+    SELECT FROM blocks WHERE blocker_id = ${blockerId} AND blocked_id = ${blockedId} OFFSET 0
   )`;
 }
 

@@ -32,16 +32,19 @@ export function insertPostings(db, entries) {
 export async function deletePostings(client, entryNumber) {
   const inBlock = sql`block_number = ${getBlockNumber(entryNumber)}`;
   const position = sql`array_position(entry_numbers, ${entryNumber})`;
-  await executeStatement(
+  const updatedRows = await selectRows(
     client,
     sql`UPDATE term_postings
         SET entry_numbers = array_remove(entry_numbers, ${entryNumber}),
           weights = weights[:${position} - 1] || weights[${position} + 1:]
-        WHERE ${inBlock} AND ${entryNumber} = ANY (entry_numbers)`,
+        WHERE ${inBlock} AND ${entryNumber} = ANY (entry_numbers)
+        RETURNING term`,
   );
+  const terms = updatedRows.map(({ term }) => term);
   await executeStatement(
     client,
-    sql`DELETE FROM term_postings WHERE ${inBlock} AND entry_numbers = '{}'`,
+    sql`DELETE FROM term_postings
+        WHERE term = ANY (${terms}) AND ${inBlock} AND entry_numbers = '{}'`,
   );
 }
 

@@ -3,6 +3,11 @@ import { buildCappedCountSql, CUSTOM_PLAN } from './search.repository.js';
 
 const MAX_SIMILAR_WORD_COUNT = 50;
 
+// A GIN lookup reads every match. A sample of entries shows that the common words are in use.
+const SAMPLED_KEYWORDS = sql`
+  SELECT unnest(tsvector_to_array(keywords))
+  FROM (SELECT keywords FROM data_bank_entries LIMIT 100) sample`;
+
 export function insertWords(db, words) {
   // ORDER BY makes concurrent transactions lock rows in the same order.
   return executeStatement(
@@ -20,7 +25,8 @@ export async function deleteUnusedWords(client, words) {
   await executeStatement(
     client,
     sql`DELETE FROM vocabulary
-        WHERE word = ANY (${words}) AND ${buildCappedCountSql(matches, 1)} = 0`,
+        WHERE word = ANY (ARRAY (SELECT unnest(${words}::text[]) EXCEPT ${SAMPLED_KEYWORDS}))
+          AND ${buildCappedCountSql(matches, 1)} = 0`,
     CUSTOM_PLAN,
   );
 }
