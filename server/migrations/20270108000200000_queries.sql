@@ -31,6 +31,8 @@ CREATE TABLE queries (
 );
 CREATE INDEX queries_list_idx ON queries (state, created_at, id) WHERE is_visible;
 CREATE INDEX queries_unanswered_idx ON queries (state, created_at, id) WHERE is_unanswered;
+CREATE INDEX queries_unanswered_category_idx ON queries (category_id, state, created_at, id)
+  WHERE is_unanswered;
 CREATE INDEX queries_category_idx ON queries (category_id, state, created_at, id);
 CREATE INDEX queries_author_idx ON queries (author_id, state, created_at, id);
 

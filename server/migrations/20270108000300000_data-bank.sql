@@ -58,8 +58,6 @@ CREATE TRIGGER replies_update_entry AFTER UPDATE ON replies
   FOR EACH ROW WHEN (NEW.accepted AND OLD.is_visible <> NEW.is_visible)
   EXECUTE FUNCTION update_entry_source_visibility();
 
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
-
 -- The distinct keywords of all entries, available or not: the candidates for a respelling.
 CREATE TABLE vocabulary (word text COLLATE "C" PRIMARY KEY);
 CREATE INDEX vocabulary_trigram_idx ON vocabulary USING gin (word gin_trgm_ops)

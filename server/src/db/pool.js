@@ -11,9 +11,21 @@ const TCP_KEEP_ALIVE_DELAY_MS = 30_000;
 // Enforced by the client, because a database that stops answering cannot report a statement timeout.
 export const READ_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 1_000;
 
+// JIT compilation takes longer than any statement here takes to run.
+const SESSION_SETTINGS_SQL = "SET jit = off; SET timezone = 'UTC'; SET datestyle = 'ISO'";
+
+/**
+ * Converts '2027-01-08 08:00:40.12+00', the form that SESSION_SETTINGS_SQL selects, to
+ * '2027-01-08T08:00:40.120Z'. Going through Date takes a twentieth of a list request's time.
+ */
+function formatIsoTimestamp(text) {
+  const milliseconds = text.slice(20, -'+00'.length).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
+
 function createTypeParsers() {
   const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, formatIsoTimestamp);
   types.setTypeParser(pg.types.builtins.INT8, Number);
   return types;
 }
@@ -29,8 +41,7 @@ export async function connectDatabase({ databaseUrl, logger, readTimeoutMs }) {
     query_timeout: readTimeoutMs,
     keepAlive: true,
     keepAliveInitialDelayMillis: TCP_KEEP_ALIVE_DELAY_MS,
-    // JIT compilation takes longer than any statement here takes to run.
-    options: '-c jit=off',
+    onConnect: (client) => client.query(SESSION_SETTINGS_SQL),
     types: createTypeParsers(),
   });
 

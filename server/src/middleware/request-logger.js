@@ -14,6 +14,8 @@ function describeRequest(request, response, { responseTime }) {
 export function createRequestLogger(logger) {
   return pinoHttp({
     logger,
+    serializers: { req: () => undefined },
+    wrapSerializers: false,
     quietReqLogger: true,
     quietResLogger: true,
     customSuccessObject: describeRequest,
