@@ -1,9 +1,10 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { TRANSIENT_OPTIONS } from './cache/cacheClient';
 import { evictTarget } from './cache/eviction';
 import { CACHE_KEYS } from './cache/keys';
 import {
   createListOptions,
+  findListItem,
   removeListItems,
   updateCachedData,
   usePaginatedList,
@@ -15,11 +16,12 @@ function getModerationKey(resourcePath) {
   return [...CACHE_KEYS.moderation, resourcePath];
 }
 
-function useModerationResource(resourcePath) {
+function useModerationResource(resourcePath, options) {
   return useQuery({
     queryKey: getModerationKey(resourcePath),
     queryFn: ({ signal }) => apiClient.get(`/moderation/${resourcePath}`, { signal }),
     ...TRANSIENT_OPTIONS,
+    ...options,
   });
 }
 
@@ -60,7 +62,11 @@ export function useUserSearch(searchText) {
 }
 
 export function useUserDetail(userId) {
-  return useModerationResource(`users/${userId}`);
+  const cacheClient = useQueryClient();
+  return useModerationResource(`users/${userId}`, {
+    placeholderData: () =>
+      findListItem(cacheClient, getModerationKey('users'), ({ id }) => id === userId)?.item,
+  });
 }
 
 /**

@@ -4,10 +4,7 @@ export function countCharacters(text) {
 }
 
 export function getInitials(name) {
-  const initials = name
-    .trim()
-    .split(/\s+/)
-    .map(([firstCharacter]) => firstCharacter);
+  const initials = name.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);
   const firstAndLast = initials.length > 1 ? [initials[0], initials.at(-1)] : initials;
   return firstAndLast.join('').toUpperCase();
 }

@@ -7,6 +7,7 @@ test('characters are counted as code points, after trimming', () => {
 test.each([
   ['Amara', 'A'],
   [' amara  ngozi okafor ', 'AO'],
+  ['Jo (Lewis) *', 'JL'],
   ['Éilis Ó', 'ÉÓ'],
   ['𠮷田 花子', '𠮷花'],
 ])('the initials of "%s" are %s', (name, expectedInitials) => {

@@ -1,4 +1,4 @@
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
 import { FONTS, TYPOGRAPHY } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 
@@ -8,8 +8,9 @@ export function Text({ variant = 'body', color = 'text', isBold, isCentered, sty
   return (
     <NativeText
       style={[
+        styles.bounds,
         TYPOGRAPHY[variant],
-        { color: colors[color], flexShrink: 1 },
+        { color: colors[color] },
         isBold && { fontFamily: FONTS.semiBold },
         isCentered && { textAlign: 'center' },
         style,
@@ -18,3 +19,6 @@ export function Text({ variant = 'body', color = 'text', isBold, isCentered, sty
     />
   );
 }
+
+// A word that is wider than the parent breaks, instead of overflowing it.
+const styles = StyleSheet.create({ bounds: { flexShrink: 1, minWidth: 0, maxWidth: '100%' } });

@@ -18,7 +18,7 @@ const AUTHOR_KEYS = ['author', 'authorId', 'queryAuthor', 'adviceAuthor', 'advic
 
 function padToMaxLength(key, value) {
   const maxLength = MAX_LENGTH_BY_KEY[key];
-  return maxLength && value ? value.padEnd(maxLength, PADDING_TEXT) : value;
+  return maxLength && typeof value === 'string' ? value.padEnd(maxLength, PADDING_TEXT) : value;
 }
 
 /** Returns a route handler that passes the server's JSON through the reviver `replaceValue`. */

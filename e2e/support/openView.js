@@ -41,8 +41,9 @@ function waitForAnimations(page) {
 /** @param {View} view */
 export async function openView(page, view, state = 'content') {
   const { login = 'moderator', path = [], prepare, requestPath } = view;
-  await page.route('https://**', (route) =>
-    route.fulfill({ contentType: 'text/html; charset=utf-8', body: EXTERNAL_PAGE }),
+  await page.route(
+    (url) => url.protocol === 'https:',
+    (route) => route.fulfill({ contentType: 'text/html; charset=utf-8', body: EXTERNAL_PAGE }),
   );
   if (state in ROUTE_HANDLER_BY_STATE) {
     await page.route(

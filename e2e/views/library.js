@@ -30,7 +30,18 @@ export const LIBRARY_VIEWS = [
     prepare: (page) =>
       searchDataBank(page, { searchText: 'coumadin', expectedText: 'Related advice' }),
   },
-  { name: 'entry', path: ENTRY_PATH, requestPath: /^\/databank\/./, states: DETAIL_STATES },
+  {
+    name: 'entry-bookmarked',
+    path: ENTRY_PATH,
+    requestPath: /^\/databank\/./,
+    states: ['unavailable'],
+  },
+  {
+    name: 'entry',
+    path: ['Data Bank', /^Pain relief for a knee flare/],
+    requestPath: /^\/databank\/./,
+    states: DETAIL_STATES,
+  },
   {
     name: 'entry-old-advice',
     path: ['Data Bank'],

@@ -28,8 +28,7 @@ export const MODERATION_VIEWS = [
   },
   {
     name: 'member',
-    path: [...MODERATION_PATH, 'Members'],
-    prepare: openMember,
+    path: [...REPORTS_PATH, 'Report options', /^View/],
     requestPath: /\/users\/./,
     states: ['loading', 'error', 'longest-text'],
   },

@@ -1,5 +1,5 @@
-const MAX_EXCERPT_LENGTH = 160;
-// A result card shows two lines, so a match that ends later than this would be out of sight.
+const MAX_EXCERPT_LENGTH = 120;
+// A match that ends later than this moves the excerpt's start, so that some text follows it.
 const MAX_MATCH_END = 70;
 const MAX_CONTEXT_LENGTH = 30;
 const ELLIPSIS = '…';

@@ -67,6 +67,10 @@ describe('searchConditions', () => {
     expect(searchCodes('glauc')).toEqual(['H40', 'H40.2']);
   });
 
+  it('ranks a matching title before part of an alias', () => {
+    expect(searchCodes('diab').slice(0, 4)).toEqual(expect.arrayContaining(['E10', 'E11']));
+  });
+
   it('finds an abbreviation that is also a prefix of another word', () => {
     expect(searchCodes('surgery AF')).toContain('I48');
   });

@@ -8,7 +8,7 @@ describe('buildExcerpt', () => {
   });
 
   it('ends a long text at a word boundary, with an ellipsis', () => {
-    expect(buildExcerpt('warfarin '.repeat(50), []).text).toMatch(/^(warfarin ){16}warfarin…$/);
+    expect(buildExcerpt('warfarin '.repeat(50), []).text).toMatch(/^(warfarin ){12}warfarin…$/);
   });
 
   it('does not split a surrogate pair', () => {

@@ -45,9 +45,10 @@ function findPrefixMatches(searchTerms) {
   const phrases = [...firstSet].filter((phrase) => otherSets.every((set) => set.has(phrase)));
   return sortPhrases(phrases, (phrase) => [
     -new Set(listSharedTerms(phrase, searchTerms).map(({ key }) => key)).size,
-    phrase.terms.length,
-    phrase.code.length,
+    phrase.terms.length <= searchTerms.length ? 0 : 1,
     phrase.isTitle ? 0 : 1,
+    phrase.code.length,
+    phrase.terms.length,
     phrase.text.length,
   ]);
 }
