@@ -9,7 +9,7 @@ export class RequestError extends Error {
     this.code = code;
     /** @type {import('./generated/schema').components['schemas']['FieldError'][]} */
     this.fields = response?.data?.fields ?? [];
-    this.isRetryable = !response || response.status >= 500;
+    this.isRetryable = !response || (response.status >= 500 && code !== 'mail_not_configured');
     this.retryAfterSeconds = Number(response?.headers['retry-after']) || undefined;
   }
 }

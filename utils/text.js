@@ -1,10 +1,15 @@
+const HONORIFIC_PATTERN = /^\s*(dr|prof|professor|mr|mrs|ms|miss|mx)\.?\s+/i;
+
 /** Counts as the server does: Unicode code points, after trimming. */
 export function countCharacters(text) {
   return [...text.trim()].length;
 }
 
 export function getInitials(name) {
-  const initials = name.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);
+  const initials = name
+    .replace(HONORIFIC_PATTERN, '')
+    .split(/\s+/)
+    .flatMap((word) => word.match(/\p{L}/u) ?? []);
   const firstAndLast = initials.length > 1 ? [initials[0], initials.at(-1)] : initials;
   return firstAndLast.join('').toUpperCase();
 }

@@ -8,6 +8,8 @@ test.each([
   ['Amara', 'A'],
   [' amara  ngozi okafor ', 'AO'],
   ['Jo (Lewis) *', 'JL'],
+  ['Dr. Aoife Byrne', 'AB'],
+  ['Drew Byrne', 'DB'],
   ['Éilis Ó', 'ÉÓ'],
   ['𠮷田 花子', '𠮷花'],
 ])('the initials of "%s" are %s', (name, expectedInitials) => {

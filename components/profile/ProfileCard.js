@@ -25,11 +25,13 @@ export function ProfileCard() {
           <Text variant="caption" color="textSecondary">
             {describeRole(user)}
           </Text>
-          <Badge
-            tone="info"
-            icon="shield-checkmark"
-            label={joinDetails(t('enums.UserStatus.verified'), getRegulatorName(user))}
-          />
+          <Row>
+            <Badge
+              tone="info"
+              icon="shield-checkmark"
+              label={joinDetails(t('enums.UserStatus.verified'), getRegulatorName(user))}
+            />
+          </Row>
         </Column>
         <TextButton
           label={t('common.edit')}
@@ -41,4 +43,4 @@ export function ProfileCard() {
   );
 }
 
-const styles = StyleSheet.create({ details: { alignItems: 'flex-start', gap: 2 } });
+const styles = StyleSheet.create({ details: { gap: 2 } });

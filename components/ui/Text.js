@@ -21,4 +21,4 @@ export function Text({ variant = 'body', color = 'text', isBold, isCentered, sty
 }
 
 // A word that is wider than the parent breaks, instead of overflowing it.
-const styles = StyleSheet.create({ bounds: { flexShrink: 1, minWidth: 0, maxWidth: '100%' } });
+const styles = StyleSheet.create({ bounds: { flexShrink: 1, minWidth: 0 } });
