@@ -29,10 +29,11 @@ export function AppearanceRow() {
       label={label}
       aria-label={joinLabel(label, valueLabel)}
       onPress={() => openSheet(optionSheet)}
-    >
-      <Text variant="bodySmall" color="textSecondary">
-        {valueLabel}
-      </Text>
-    </NavigationRow>
+      accessory={
+        <Text variant="bodySmall" color="textSecondary">
+          {valueLabel}
+        </Text>
+      }
+    />
   );
 }

@@ -21,8 +21,7 @@ export function ModerationRow() {
       icon="shield-outline"
       label={label}
       aria-label={joinLabel(label, waitingLabel)}
-    >
-      {waitingLabel && <Badge tone="primary" label={waitingLabel} />}
-    </ScreenLinkRow>
+      accessory={waitingLabel && <Badge tone="primary" label={waitingLabel} />}
+    />
   );
 }

@@ -6,14 +6,28 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A row of a Group or a sheet. `children` appear at its end. */
-export function ActionRow({ icon, label, description, isDestructive, children, ...props }) {
+/**
+ * A row of a Group or a sheet. `children` appear at its end. `accessory` appears before them, or
+ * under the label when both do not fit.
+ */
+export function ActionRow({
+  icon,
+  label,
+  description,
+  accessory,
+  isDestructive,
+  children,
+  ...props
+}) {
   return (
     <Touchable aria-label={joinLabel(label, description)} style={styles.row} {...props}>
       <Row gap="md">
         {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
         <Column isFlexible>
-          <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
+          <Row gap="xs" isSpread isWrapping>
+            <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
+            {accessory}
+          </Row>
           {description && (
             <Text variant="caption" color="textSecondary">
               {description}
