@@ -5,6 +5,14 @@ import { apiClient, configureApiClient } from '../api/client';
 import { setSession } from '../store/sessionStore';
 import { createCrashReporter } from './crashReporter';
 
+// The SDK starts an interval on import, which would keep the Jest worker from exiting.
+jest.mock('@sentry/react-native', () => {
+  jest.useFakeTimers();
+  const sentryModule = jest.requireActual('@sentry/react-native');
+  jest.useRealTimers();
+  return sentryModule;
+});
+
 const PRIVATE_TEXTS = {
   queryText: 'warfarin-query-text',
   replyText: 'doxycycline-reply-text',
