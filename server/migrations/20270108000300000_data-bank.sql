@@ -18,6 +18,8 @@ CREATE TABLE data_bank_entries (
 -- Searches filter on these two columns, so a long row moves its bodies out of line first.
 ALTER TABLE data_bank_entries
   ALTER title_keywords SET STORAGE MAIN, ALTER keywords SET STORAGE MAIN;
+-- With the default sample of keywords, the planner takes a common short prefix for a rare one.
+ALTER TABLE data_bank_entries ALTER keywords SET STATISTICS 500;
 
 -- With fastupdate, every search would also scan a list of pending insertions.
 CREATE INDEX data_bank_entries_title_keywords_idx ON data_bank_entries USING gin (title_keywords)

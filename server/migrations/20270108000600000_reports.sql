@@ -17,6 +17,7 @@ CREATE TABLE reports (
 );
 CREATE UNIQUE INDEX reports_open_key ON reports (target_type, target_id, reporter_id)
   WHERE state = 'open';
+CREATE INDEX reports_queue_idx ON reports (created_at, target_id) WHERE state = 'open';
 CREATE INDEX reports_target_idx ON reports (target_id);
 CREATE INDEX reports_reporter_idx ON reports (reporter_id);
 CREATE INDEX reports_target_author_idx ON reports (target_author_id);

@@ -11,10 +11,13 @@ const OLDEST_REPORT_FIRST = {
 };
 
 /** The oldest open report of each target, which gives the queue one row for each target. */
-export const FIRST_OPEN_REPORTS = sql`(
-  SELECT DISTINCT ON (target_type, target_id) target_type, target_id, target_author_id, created_at
-  FROM reports WHERE state = 'open'
-  ORDER BY target_type, target_id, created_at
+const FIRST_OPEN_REPORTS = sql`(
+  SELECT * FROM reports r
+  WHERE r.state = 'open' AND NOT EXISTS (
+    SELECT FROM reports
+    WHERE state = 'open' AND target_type = r.target_type AND target_id = r.target_id
+      AND (created_at, id) < (r.created_at, r.id)
+  )
 )`;
 
 const OPEN_REPORTS_JSON = sql`(
