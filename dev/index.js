@@ -4,7 +4,8 @@ import { Platform } from 'react-native';
 import { App } from '../app/App';
 import { createDeviceServices } from '../services/deviceServices';
 import { createFakePushService } from './fakePushService';
-import { addPreviewStyles, createPreviewServices } from './preview/previewServices';
+import { createPreviewServices } from './preview/previewServices';
+import { addPreviewStyles } from './preview/previewStyles';
 import { SAMPLE_OPERATOR } from './sampleOperator';
 
 const API_PORT = 3000;

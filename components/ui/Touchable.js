@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { t } from '../../i18n';
 import { useIsOnline } from '../../store/connectivityStore';
 import { showToast } from '../../store/toastStore';
 
 /** The base of every control. With `isWrite`, it is disabled while offline, and a press says why. */
 export function Touchable({ role = 'button', isWrite, isDisabled, onPress, style, ...props }) {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isOfflineWrite = isWrite && !isOnline;
   const isInactive = Boolean(isDisabled || isOfflineWrite);

@@ -10,14 +10,6 @@ function downloadJsonFile({ fileName, content }) {
   URL.revokeObjectURL(link.href);
 }
 
-/** A multiline input grows with its text on a phone. A browser's needs this rule. */
-export function addPreviewStyles() {
-  document.head.insertAdjacentHTML(
-    'beforeend',
-    '<style>textarea { field-sizing: content; }</style>',
-  );
-}
-
 /** Stand-ins for the device services that a browser lacks. */
 export function createPreviewServices() {
   return {
