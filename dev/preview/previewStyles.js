@@ -4,9 +4,6 @@ const PREVIEW_CSS = `
 
   /* A covered screen keeps its layout. Without one, FlashList would mount all of its rows. */
   #root [style*='display: none'] { display: flex !important; visibility: hidden; }
-
-  /* Recycling a row does not change the scroll offset. */
-  #root * { overflow-anchor: none; }
 `;
 
 /** Makes a browser lay out views as a phone does. */
