@@ -2,14 +2,18 @@ import { phone } from './phone';
 import { waitUntil } from './screen';
 import { sendRequest } from './workerServer';
 
-const ROUND_TRIP_COUNT = 3;
+const MIN_IDLE_ROUND_TRIP_COUNT = 5;
 
 /** Lets the app render what it has received, and its resulting requests reach the proxy. */
 export async function waitForRoundTrips() {
-  for (let index = 0; index < ROUND_TRIP_COUNT; index += 1) {
+  let idleRoundTripCount = 0;
+  while (idleRoundTripCount < MIN_IDLE_ROUND_TRIP_COUNT) {
+    const previousRequestCount = phone.network.listRequests().length;
     // TanStack notifies components from a zero-delay timer, so this one fires after it.
     await new Promise((resolve) => setTimeout(resolve));
     await sendRequest(null, 'GET /health');
+    const isIdle = phone.network.listRequests().length === previousRequestCount;
+    idleRoundTripCount = isIdle ? idleRoundTripCount + 1 : 0;
   }
 }
 
