@@ -67,7 +67,7 @@ export async function restartApp() {
 }
 
 /** Saves a session on the phone, as an earlier sign-in would have. */
-export async function saveSession({ token, ...user }) {
+async function saveSession({ token, ...user }) {
   setSession({ token, user });
   await phone.services.tokenStorage.setToken(token);
   await quitApp();
