@@ -1,5 +1,6 @@
 import { assertMigrated } from '../src/db/migrations.js';
 import { ApiError, OperatorError } from '../src/errors.js';
+import { normalizeEmail } from '../src/middleware/input-normalization.js';
 import { findUserByEmail } from '../src/modules/users/users.repository.js';
 import { runOperatorCommand } from './operator-command.js';
 
@@ -8,7 +9,7 @@ function parseEmailArgument(commandName) {
   if (commandArguments.length !== 1 || !commandArguments[0].includes('@')) {
     throw new OperatorError(`Usage: npm run ${commandName} -- EMAIL`);
   }
-  return commandArguments[0].trim().toLowerCase();
+  return normalizeEmail(commandArguments[0]);
 }
 
 /** Runs `main(pool, user)` as an operator command whose only argument is the user's email. */

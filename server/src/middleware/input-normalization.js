@@ -5,13 +5,17 @@ import { createFieldError } from '../errors.js';
 const SEPARATOR_PATTERN = /[\s\p{Dash}\p{Cf}]/gu;
 const INVISIBLE_PATTERN = /[\p{Cc}\p{Cf}]/gu;
 
+export function normalizeEmail(text) {
+  return text.replaceAll(INVISIBLE_PATTERN, '').trim().toLowerCase();
+}
+
 function normalizeField(name, text) {
   switch (name) {
     case 'password':
     case 'currentPassword':
       return text;
     case 'email':
-      return text.replaceAll(INVISIBLE_PATTERN, '').trim().toLowerCase();
+      return normalizeEmail(text);
     case 'registrationNumber':
     case 'oneTimeCode':
       return text.replaceAll(SEPARATOR_PATTERN, '').toUpperCase();

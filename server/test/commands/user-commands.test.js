@@ -28,6 +28,14 @@ describe('promote-moderator', () => {
     },
   );
 
+  it('finds a pasted email that has invisible characters', async () => {
+    const user = await createUser();
+
+    await runUserCommand('promote-moderator', `\u202a${user.email}\u202c`);
+
+    expect(await getResource(user, '/me')).toMatchObject({ role: 'moderator' });
+  });
+
   it('refuses a suspended user', async () => {
     const { email } = await createUser({ status: 'suspended' });
 
