@@ -100,12 +100,20 @@ describe('applicants', () => {
     await expectText('0765432');
   });
 
-  test('a rejection needs a reason, which the applicant gets', async () => {
+  test('a rejection needs a reason', async () => {
+    await createApplicant();
+    await launchModeration();
+
+    await pressButtons('Reject', 'Reject application');
+
+    await expectText('Fill this in to continue');
+  });
+
+  test('a rejected applicant gets the reason', async () => {
     const applicant = await createApplicant();
     await launchModeration();
-    await pressButtons('Reject', 'Reject application');
-    await expectText('Fill this in to continue');
 
+    await pressButton('Reject');
     await typeText('Reason', 'Not on the register');
     await pressButton('Reject application');
 
@@ -194,7 +202,7 @@ describe('reports', () => {
 });
 
 describe('members', () => {
-  test('a member found by name can be suspended, then reinstated', async () => {
+  test('a member found by name can be suspended', async () => {
     await createPharmacist();
     await launchModeration();
     await pressButton('Members');
@@ -203,7 +211,16 @@ describe('members', () => {
 
     await pressButtons('Ben Carter', 'Suspend member');
     await typeText('Reason', 'Repeated advertising');
-    await pressButtons('Suspend', 'Reinstate member');
+    await pressButton('Suspend');
+
+    await expectControl('button', 'Reinstate member');
+  });
+
+  test('a suspended member can be reinstated', async () => {
+    await suspendUser(await createPharmacist());
+    await launchModeration();
+
+    await pressButtons('Members', 'Ben Carter', 'Reinstate member');
     await typeText('Reason', 'Appeal upheld');
     await pressButton('Reinstate');
 
@@ -258,11 +275,15 @@ describe('categories', () => {
     await pressButton('Save');
   }
 
-  test('a new category needs an unused name, and is listed last', async () => {
+  test('a new category needs an unused name', async () => {
     await pressButton('Add category');
     await saveCategoryName(' renal');
-    await expectText('A category already has this name');
 
+    await expectText('A category already has this name');
+  });
+
+  test('a new category is listed last', async () => {
+    await pressButton('Add category');
     await saveCategoryName('Nephrology');
 
     await expectRows(CATEGORY_NAMES, ['Cardiology', 'Renal', 'Nephrology']);
@@ -282,12 +303,18 @@ describe('categories', () => {
     await expectRows(CATEGORY_NAMES, ['Renal', 'Cardiology']);
   });
 
-  test('only an unused category can be deleted', async () => {
+  test('a category in use cannot be deleted', async () => {
     await createQuery({ categoryId: cardiology.id });
 
     await pressButtons('Options for Cardiology', 'Delete category', 'Delete category');
+
     await expectText(/so it can’t be deleted/);
-    await pressButtons('Cancel', 'Options for Renal', 'Delete category', 'Delete category');
+    await pressButton('Cancel');
+    await expectRows(CATEGORY_NAMES, ['Cardiology', 'Renal']);
+  });
+
+  test('an unused category can be deleted', async () => {
+    await pressButtons('Options for Renal', 'Delete category', 'Delete category');
 
     await expectRows(CATEGORY_NAMES, ['Cardiology']);
   });

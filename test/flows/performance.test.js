@@ -172,7 +172,7 @@ describe('rendering', () => {
 
   async function loadAllPages(rowCount, getRowText) {
     for (let lastIndex = 19; lastIndex < rowCount; lastIndex += 20) {
-      await waitUntil(async () => {
+      await waitUntil(() => {
         scrollToRow(lastIndex - 2);
         expect(listTexts(getRowText(lastIndex))).toHaveLength(1);
       });

@@ -44,12 +44,23 @@ beforeEach(async () => {
 });
 
 describe('reporting', () => {
-  test('a report needs a reason, and reaches the moderators with its note', async () => {
+  async function openReportSheet() {
     const hubItem = await createHubItem();
     await launchAppAs(member);
     await openHubItem(hubItem);
-    await pressButtons('Item options', 'Report item', 'Send report');
+    await pressButtons('Item options', 'Report item');
+  }
+
+  test('a report needs a reason', async () => {
+    await openReportSheet();
+
+    await pressButton('Send report');
+
     await expectText('Choose one to continue');
+  });
+
+  test('a report reaches the moderators with its note', async () => {
+    await openReportSheet();
 
     await selectRadio('Advertising');
     await typeText('Note (optional)', 'Written by the manufacturer');

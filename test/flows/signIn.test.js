@@ -74,15 +74,24 @@ describe('signing in', () => {
     await expectText(/^That’s too many attempts in a short time. Try again in 1[45] minutes.$/);
   });
 
-  test('the session survives a restart, and its token is only in secure storage', async () => {
-    const [member, query] = await Promise.all([createMember(), createQuery()]);
+  test('the session survives a restart', async () => {
+    const member = await createMember();
     await launchApp();
     await signIn(member);
-    await waitUntilStored(query.title);
+    await waitUntilStored(member.email);
 
     await restartApp();
 
     await expectControl('tab', 'Queries');
+  });
+
+  test('the token is only in secure storage', async () => {
+    const [member, query] = await Promise.all([createMember(), createQuery()]);
+    await launchApp();
+
+    await signIn(member);
+    await waitUntilStored(query.title);
+
     expect(await readStorage()).not.toContain(await phone.services.tokenStorage.getToken());
   });
 
