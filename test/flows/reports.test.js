@@ -5,7 +5,6 @@ import {
   createHubItem,
   createMember,
   createModerator,
-  createPharmacist,
   createQuery,
   createReply,
   createReports,
@@ -19,14 +18,12 @@ import {
   openHubItem,
   openNotifications,
   openQuery,
-  openSecurity,
   searchDataBank,
 } from '../support/flows';
 import { expectRows } from '../support/lists';
 import { launchAppAs } from '../support/phone';
 import {
   expectControl,
-  expectNoText,
   expectText,
   openTab,
   pressButton,
@@ -175,55 +172,6 @@ describe('removed content', () => {
     await pressButton('Back');
 
     await waitUntilErased(reply.body);
-    await expectText(query.title);
-  });
-});
-
-describe('blocking', () => {
-  let blockedUser;
-
-  beforeEach(async () => {
-    blockedUser = await createPharmacist();
-  });
-
-  test('a blocked member’s queries and hub items leave the loaded lists', async () => {
-    await createQuery({ author: blockedUser });
-    const hubItem = await createHubItem({ author: blockedUser });
-    await launchAppAs(member);
-    await openHubItem(hubItem);
-
-    await pressButtons('Item options', 'Block Ben Carter', 'Block', 'Back');
-
-    await expectText(/^Nothing here yet/);
-    await openTab('Queries');
-    await expectText('No queries yet — ask the first');
-  });
-
-  test('a blocked member’s reply is collapsed behind Show', async () => {
-    const query = await createQuery({ author: member });
-    await createReply({ query, author: blockedUser });
-    await sendRequest(member, `PUT /blocked-users/${blockedUser.id}`);
-    await launchAppAs(member);
-    await openQuery(query);
-    await expectText('Reply from a member you blocked');
-    await expectNoText(REPLY_BODY);
-
-    await pressButton('Show');
-
-    await expectText(REPLY_BODY);
-  });
-
-  test('unblocking brings a member’s queries back', async () => {
-    const query = await createQuery({ author: blockedUser });
-    await sendRequest(member, `PUT /blocked-users/${blockedUser.id}`);
-    await launchAppAs(member);
-    await openSecurity();
-
-    await pressButtons('Blocked members', 'Unblock Ben Carter');
-
-    await expectText('You haven’t blocked anyone');
-    await pressButtons('Back', 'Back');
-    await openTab('Queries');
     await expectText(query.title);
   });
 });

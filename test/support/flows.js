@@ -1,4 +1,5 @@
-import { PASSWORD, QUERY_TEXT, REPLY_BODY } from './factories';
+import { createHubItem, PASSWORD, QUERY_TEXT, REPLY_BODY } from './factories';
+import { launchAppAs } from './phone';
 import {
   expectControl,
   expectText,
@@ -88,4 +89,12 @@ export async function searchDataBank(searchText) {
 
 export function expectUnreadCount(count) {
   return expectControl('button', count > 0 ? `Notifications, ${count} unread` : 'Notifications');
+}
+
+/** Creates a hub item with `fields`, and opens it as `user`. */
+export async function launchAndOpenHubItem(user, fields) {
+  const hubItem = await createHubItem(fields);
+  await launchAppAs(user);
+  await openHubItem(hubItem);
+  return hubItem;
 }

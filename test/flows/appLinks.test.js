@@ -1,0 +1,94 @@
+import { Linking } from 'react-native';
+import { createFakePushService } from '../../dev/fakePushService';
+import { openAppLink } from '../support/deviceEvents';
+import {
+  createApplicant,
+  createEntry,
+  createHubItem,
+  createMember,
+  createQuery,
+  createReply,
+  REPLY_BODY,
+} from '../support/factories';
+import { signIn } from '../support/flows';
+import { waitForRequest, waitUntilIdle } from '../support/network';
+import { launchApp, launchAppAs, phone } from '../support/phone';
+import { expectControl, expectText, pressButton } from '../support/screen';
+import { sendRequest } from '../support/workerServer';
+
+let member;
+let query;
+
+beforeEach(async () => {
+  member = await createMember();
+  query = await createQuery({ author: member });
+});
+
+describe('app links and push taps', () => {
+  test('a link opens its target in the running app', async () => {
+    const hubItem = await createHubItem();
+    await launchAppAs(member);
+
+    openAppLink(`conferwell://hub/${hubItem.id}`);
+
+    await expectText(hubItem.summary);
+  });
+
+  test('a link that launches the app opens its target, above the tabs', async () => {
+    const entry = await createEntry();
+    Linking.getInitialURL.mockResolvedValueOnce(`conferwell://databank/${entry.id}`);
+
+    await launchAppAs(member);
+
+    await expectText(entry.adviceBody);
+    await pressButton('Back');
+    await expectControl('tab', 'Queries');
+  });
+
+  test('a link never bypasses sign-in, and opens after it', async () => {
+    await launchApp();
+
+    openAppLink(`conferwell://queries/${query.id}`);
+    await waitUntilIdle();
+    expect(phone.network.listRequests(/queries/)).toEqual([]);
+    await signIn(member);
+
+    await expectText(query.body);
+  });
+
+  test('a link opens nothing for a user who is not verified', async () => {
+    await launchAppAs(await createApplicant());
+
+    openAppLink(`conferwell://queries/${query.id}`);
+    await waitUntilIdle();
+
+    await expectText('Verification pending');
+    expect(phone.network.listRequests(/queries/)).toEqual([]);
+  });
+
+  test('a push tapped while the app is closed opens its target and marks it read', async () => {
+    await createReply({ query });
+    const { items } = await sendRequest(member, 'GET /notifications');
+    phone.services.pushService = createFakePushService({
+      launchPush: { notificationId: items[0].id, targetType: 'query', targetId: query.id },
+    });
+
+    await launchAppAs(member);
+
+    await expectText(REPLY_BODY);
+    await waitForRequest(/\/read$/);
+    expect(await sendRequest(member, 'GET /notifications')).toMatchObject({ unreadCount: 0 });
+  });
+
+  test('a push opens its target only when it is tapped', async () => {
+    const data = { targetType: 'query', targetId: query.id };
+    await launchAppAs(member);
+
+    phone.services.pushService.emitPush({ data, isTapped: false });
+    await waitUntilIdle();
+    await expectControl('tab', 'Queries');
+
+    phone.services.pushService.emitPush({ data, isTapped: true });
+    await expectText(query.body);
+  });
+});
