@@ -78,6 +78,18 @@ describe('on a slow connection', () => {
     expect(getControl('heading', title)).toBeOnTheScreen();
   });
 
+  test('a member’s details paint from the search row', async () => {
+    await launchAppAs(await createModerator());
+    await openTab('Profile');
+    await pressButtons('Moderation', 'Members');
+    await expectText(member.name);
+    holdAllResponses();
+
+    await pressButton(member.name);
+
+    expect(listTexts(member.email)).toHaveLength(1);
+  });
+
   test('no screen waits on two requests in sequence', async () => {
     const moderator = await createModerator();
     const [entry, hubItem] = await Promise.all([createEntry(), createHubItem()]);
