@@ -8,6 +8,41 @@ const ROUTES = '**/*.routes.js';
 const SERVICES = '**/*.service.js';
 const SQL_STATEMENTS = '**/db/statements.js';
 
+/** A directory of src/ imports only from the layers after its own. docs/architecture.md lists them. */
+const LAYERS = [
+  ['realtime', 'jobs', 'adapters'],
+  ['middleware'],
+  ['modules/account', 'modules/moderation', 'modules/health'],
+  ['modules/bookmarks'],
+  ['modules/queries', 'modules/hub'],
+  ['modules/databank'],
+  ['modules/categories', 'modules/conditions', 'modules/notifications'],
+  ['modules/auth'],
+  ['modules/users', 'modules/audit', 'modules/rate-limits'],
+  ['db', 'text'],
+  ['common'],
+];
+
+const LAYER_ZONES = LAYERS.flatMap((directories, index) =>
+  directories.map((directory) => ({
+    target: `src/${directory}`,
+    from: 'src',
+    except: [directory, ...LAYERS.slice(index + 1).flat()],
+    message: `src/${directory} may import only from the layers after it in eslint.config.js.`,
+  })),
+);
+
+// A directory that LAYERS omits may import nothing, so that a new module must be given a layer.
+const UNLISTED_ZONE = {
+  target: 'src',
+  from: 'src',
+  message: 'Add this directory to LAYERS in eslint.config.js.',
+};
+
+function restrictPaths(zones) {
+  return { 'import/no-restricted-paths': ['error', { zones, basePath: import.meta.dirname }] };
+}
+
 function restrictImports(files, layerPatterns) {
   const patterns = [...NON_PRODUCT_PATTERNS, ...layerPatterns];
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
@@ -31,6 +66,8 @@ export default defineConfig([
     },
     settings: { 'import/ignore': ['node_modules'] },
   },
+  { files: ['src/*/**'], rules: restrictPaths([UNLISTED_ZONE]) },
+  { files: LAYER_ZONES.map(({ target }) => `${target}/**`), rules: restrictPaths(LAYER_ZONES) },
   // Imports run one way: routes -> services -> repositories. Routes and services hold no SQL.
   restrictImports(['src/**', 'scripts/**'], [ROUTES]),
   restrictImports(['src/routes.js'], []),

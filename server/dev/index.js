@@ -1,10 +1,10 @@
 import { parseArgs } from 'node:util';
 import { runCommand } from '../src/command.js';
+import { OperatorError } from '../src/common/errors.js';
 import { loadConfig } from '../src/config.js';
 import { migrateDatabase } from '../src/db/migrations.js';
 import { connectDatabase } from '../src/db/pool.js';
 import { hasSampleData } from '../src/db/sample-data-marker.js';
-import { OperatorError } from '../src/errors.js';
 import { createLogger } from '../src/logger.js';
 import { startServer } from '../src/server.js';
 import { enableGracefulShutdown } from '../src/shutdown.js';

@@ -1,4 +1,4 @@
-import { demoteModerator } from '../src/modules/members/roles.service.js';
+import { demoteModerator } from '../src/modules/moderation/roles.service.js';
 import { runUserCommand } from './user-command.js';
 
 await runUserCommand('demote-moderator', async (pool, { id, email }) => {

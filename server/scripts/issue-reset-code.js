@@ -1,6 +1,6 @@
-import { OperatorError } from '../src/errors.js';
+import { OperatorError } from '../src/common/errors.js';
+import { CODE_LIFETIME_MINUTES } from '../src/modules/auth/one-time-codes.repository.js';
 import { issueResetCode } from '../src/modules/auth/password-changes.service.js';
-import { CODE_LIFETIME_MINUTES } from '../src/modules/one-time-codes/one-time-codes.repository.js';
 import { runUserCommand } from './user-command.js';
 
 await runUserCommand('issue-reset-code', async (pool, { id, email }) => {

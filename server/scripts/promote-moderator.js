@@ -1,4 +1,4 @@
-import { promoteModerator } from '../src/modules/members/roles.service.js';
+import { promoteModerator } from '../src/modules/moderation/roles.service.js';
 import { runUserCommand } from './user-command.js';
 
 await runUserCommand('promote-moderator', async (pool, { id, email }) => {

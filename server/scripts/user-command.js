@@ -1,5 +1,5 @@
+import { ApiError, OperatorError } from '../src/common/errors.js';
 import { assertMigrated } from '../src/db/migrations.js';
-import { ApiError, OperatorError } from '../src/errors.js';
 import { normalizeEmail } from '../src/middleware/input-normalization.js';
 import { findUserByEmail } from '../src/modules/users/users.repository.js';
 import { runOperatorCommand } from './operator-command.js';

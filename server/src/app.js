@@ -1,12 +1,12 @@
 import express from 'express';
 import helmet from 'helmet';
+import { operations } from './common/openapi.js';
 import { createAccessControl } from './middleware/access-control.js';
 import { createErrorHandler, handleUnknownRoute } from './middleware/error-handler.js';
 import { normalizeInput, parseQueryString } from './middleware/input-normalization.js';
 import { createRateLimit } from './middleware/rate-limit.js';
 import { createRequestLogger } from './middleware/request-logger.js';
 import { createValidator } from './middleware/validator.js';
-import { operations } from './openapi.js';
 import { createRoutes } from './routes.js';
 
 const MAX_BODY_BYTES = 64 * 1024;

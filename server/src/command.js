@@ -1,4 +1,4 @@
-import { OperatorError } from './errors.js';
+import { OperatorError } from './common/errors.js';
 
 /** Runs an entry point's or operator command's main function. */
 export async function runCommand(main) {

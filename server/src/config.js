@@ -1,6 +1,6 @@
 import { cleanEnv, EnvError, EnvMissingError, makeValidator, str } from 'envalid';
 import express from 'express';
-import { OperatorError } from './errors.js';
+import { OperatorError } from './common/errors.js';
 
 const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'];
 const MAX_PORT = 65_535;

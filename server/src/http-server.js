@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { OperatorError } from './errors.js';
+import { OperatorError } from './common/errors.js';
 
 // Longer than a proxy's usual 60 s, so that the proxy never reuses a connection as it closes.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;

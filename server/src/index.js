@@ -1,8 +1,8 @@
+import { createGorushSender } from './adapters/gorush-sender.js';
+import { createSmtpMailer } from './adapters/smtp-mailer.js';
 import { runCommand } from './command.js';
 import { loadConfig } from './config.js';
 import { createLogger } from './logger.js';
-import { createSmtpMailer } from './mail/smtp-mailer.js';
-import { createGorushSender } from './push/gorush-sender.js';
 import { startServer } from './server.js';
 import { enableGracefulShutdown } from './shutdown.js';
 

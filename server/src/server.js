@@ -15,14 +15,16 @@ import { startSocketServer } from './realtime/socket-server.js';
  * @param {{ sendMail: Function }} [options.mailer]
  * @param {{ sendPush: Function }} [options.pushSender]
  * @param {import('express').RequestHandler[]} [options.middleware] Runs before the routes.
+ * @param {number} [options.statementTimeoutMs]
  * @param {boolean} [options.validateResponses] Checks each response against openapi.yaml.
  */
 export async function startServer(options) {
-  const { config, logger, pushSender } = options;
+  const { config, logger, pushSender, statementTimeoutMs } = options;
   const pool = await connectDatabase({
     databaseUrl: config.databaseUrl,
     logger,
     readTimeoutMs: READ_TIMEOUT_MS,
+    statementTimeoutMs,
   });
   const stopFunctions = [];
   let shutdown;

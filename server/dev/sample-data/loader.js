@@ -1,42 +1,39 @@
+import { randomUUID } from 'node:crypto';
 import { markSampleDatabase } from '../../src/db/sample-data-marker.js';
-import { executeStatement, selectValue, sql } from '../../src/db/statements.js';
+import { selectValue, sql } from '../../src/db/statements.js';
 import { withTransaction } from '../../src/db/transaction.js';
-import { createBackdatingBuilder } from './backdating.js';
+import { deleteUser } from '../../src/modules/users/users.repository.js';
+import { insertSampleCategories } from './categories.js';
 import { readSampleContent } from './content.js';
-import { scheduleHubItem } from './hub-events.js';
-import { scheduleCategories, scheduleQuery } from './query-events.js';
-import { createSavepointPool } from './savepoint-pool.js';
-import { createTimeline } from './timeline.js';
-import { scheduleUser } from './user-events.js';
+import { insertSampleHubItem } from './hub-items.js';
+import { insertSampleQuery } from './queries.js';
+import { insertSampleBlocks, insertSampleUser } from './users.js';
 
-function buildEvents(pool) {
+function generateIds(keys) {
+  return Object.fromEntries(keys.map((key) => [key, randomUUID()]));
+}
+
+async function insertSampleContent(db) {
   const { users, categories, queries, hubItems } = readSampleContent();
-  // Events fill userIds (by key) and categoryIds (by name) when they run.
-  const context = { pool, timeline: createTimeline(), userIds: {}, categoryIds: {} };
+  const userIds = generateIds(users.map(({ key }) => key));
+  const context = { db, userIds, categoryIds: generateIds(categories.names) };
 
-  users.forEach((user) => scheduleUser(context, user));
-  scheduleCategories(context, categories);
-  queries.forEach((query) => scheduleQuery(context, query));
-  hubItems.forEach((hubItem) => scheduleHubItem(context, hubItem));
-  return context.timeline.listEvents();
-}
-
-async function replayEvents(client, events) {
-  const buildBackdatingSql = await createBackdatingBuilder(client);
-
-  await client.query('ALTER TABLE audit_events DISABLE TRIGGER audit_events_append_only');
-  for (const { timeMs, action } of events) {
-    await action();
-    await executeStatement(client, buildBackdatingSql(new Date(timeMs)));
+  for (const user of users) {
+    await insertSampleUser(context, user);
   }
-  await client.query('ALTER TABLE audit_events ENABLE TRIGGER audit_events_append_only');
-}
-
-function markOldNotificationsRead(db) {
-  return executeStatement(
-    db,
-    sql`UPDATE notifications SET read = true WHERE created_at < now() - interval '6 hours'`,
-  );
+  for (const user of users) {
+    await insertSampleBlocks(context, user);
+  }
+  await insertSampleCategories(context, categories);
+  for (const query of queries) {
+    await insertSampleQuery(context, query);
+  }
+  for (const hubItem of hubItems) {
+    await insertSampleHubItem(context, hubItem);
+  }
+  for (const user of users.filter(({ isDeleted }) => isDeleted)) {
+    await deleteUser(db, userIds[user.key]);
+  }
 }
 
 /**
@@ -51,7 +48,6 @@ export function loadSampleData(pool) {
     }
 
     await markSampleDatabase(client);
-    await replayEvents(client, buildEvents(createSavepointPool(client)));
-    await markOldNotificationsRead(client);
+    await insertSampleContent(client);
   });
 }

@@ -1,4 +1,4 @@
-import { createFieldError } from '../errors.js';
+import { createFieldError } from '../common/errors.js';
 
 const SEPARATOR = ',';
 

@@ -3,8 +3,8 @@ import { parse } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
-import { OperatorError } from '../errors.js';
-import { createJobLogger } from '../jobs/job-logger.js';
+import { OperatorError } from '../common/errors.js';
+import { createJobLogger } from '../common/job-logger.js';
 import { selectRows, selectValue, sql } from './statements.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { OperatorError } from '../errors.js';
+import { OperatorError } from '../common/errors.js';
 
 // Two of these stay checked out for LISTEN: one for realtime events and one for jobs.
 const MAX_CONNECTION_COUNT = 10;
@@ -31,12 +31,17 @@ function createTypeParsers() {
 }
 
 /** Returns a pool whose rows hold timestamps as ISO 8601 strings and counts as numbers. */
-export async function connectDatabase({ databaseUrl, logger, readTimeoutMs }) {
+export async function connectDatabase({
+  databaseUrl,
+  logger,
+  readTimeoutMs,
+  statementTimeoutMs = STATEMENT_TIMEOUT_MS,
+}) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    statement_timeout: STATEMENT_TIMEOUT_MS,
+    statement_timeout: statementTimeoutMs,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     query_timeout: readTimeoutMs,
     keepAlive: true,

@@ -1,4 +1,4 @@
-import { OperatorError } from '../errors.js';
+import { OperatorError } from '../common/errors.js';
 import { executeStatement, selectValue, sql } from './statements.js';
 
 /** The marker is an empty table, so that a dump of the database carries it too. */

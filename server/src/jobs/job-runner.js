@@ -1,8 +1,8 @@
 import { EventEmitter } from 'node:events';
 import { run } from 'graphile-worker';
+import { createJobLogger } from '../common/job-logger.js';
+import { superviseService } from '../common/supervisor.js';
 import { executeStatement, sql } from '../db/statements.js';
-import { superviseService } from '../supervisor.js';
-import { createJobLogger } from './job-logger.js';
 import { createTaskList, CRONTAB } from './tasks.js';
 
 const WORKER_OPTIONS = {

@@ -1,9 +1,9 @@
 import { makeWorkerUtils } from 'graphile-worker';
+import { createJobLogger } from '../common/job-logger.js';
+import { deleteExpiredOneTimeCodes } from '../modules/auth/one-time-codes.repository.js';
 import { deleteExpiredSessions } from '../modules/auth/sessions.repository.js';
-import { deleteExpiredOneTimeCodes } from '../modules/one-time-codes/one-time-codes.repository.js';
+import { deliverPush } from '../modules/notifications/push.service.js';
 import { deleteExpiredRateLimits } from '../modules/rate-limits/rate-limits.repository.js';
-import { deliverPush } from '../push/push.service.js';
-import { createJobLogger } from './job-logger.js';
 
 // Hourly, on one instance. A failed run is not retried, because the next one does its work.
 export const CRONTAB = '17 * * * * delete_expired_rows ?max=1';

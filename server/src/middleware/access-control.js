@@ -1,4 +1,4 @@
-import { ApiError } from '../errors.js';
+import { ApiError } from '../common/errors.js';
 import { authenticateToken } from '../modules/auth/sessions.service.js';
 
 export function assertVerified(user) {

@@ -1,5 +1,5 @@
+import { ApiError } from '../common/errors.js';
 import { isDatabaseUnavailable, isForeignKeyViolation } from '../db/errors.js';
-import { ApiError } from '../errors.js';
 
 const MAX_FIELD_ERROR_COUNT = 20;
 

@@ -1,5 +1,5 @@
 import { parse } from 'node:querystring';
-import { createFieldError } from '../errors.js';
+import { createFieldError } from '../common/errors.js';
 
 // Spaces, dashes and the invisible formatting characters that pasted text can carry.
 const SEPARATOR_PATTERN = /[\s\p{Dash}\p{Cf}]/gu;

@@ -1,5 +1,5 @@
 import OpenApiValidator from 'express-openapi-validator';
-import { apiSpec } from '../openapi.js';
+import { apiSpec } from '../common/openapi.js';
 
 export function createValidator({ validateResponses = false }) {
   return OpenApiValidator.middleware({

@@ -1,16 +1,7 @@
-import { executeStatement, sql } from '../db/statements.js';
-import { superviseService } from '../supervisor.js';
+import { superviseService } from '../common/supervisor.js';
 
 // Longer than the pool's read timeout, so that health checks never overlap.
 const HEALTH_CHECK_INTERVAL_MS = 10_000;
-
-/** Every instance receives the event when `client` commits. Triggers publish the other events. */
-export function publishReplyCreated(client, { queryId, replyId }) {
-  return executeStatement(
-    client,
-    sql`SELECT publish_realtime_event('reply.created', ${JSON.stringify({ queryId, replyId })})`,
-  );
-}
 
 /**
  * Calls `onEvent({ type, data })` for each published event, and `onListen()` after each connection

@@ -1,4 +1,4 @@
-import { ApiError } from '../errors.js';
+import { ApiError } from '../common/errors.js';
 import { assertVerified } from '../middleware/access-control.js';
 import { convertError } from '../middleware/error-handler.js';
 import { authenticateToken } from '../modules/auth/sessions.service.js';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { listConditions } from '../../src/modules/conditions/conditions.repository.js';
 import { searchConditions } from '../../src/modules/conditions/conditions.service.js';
+import { listConditions } from '../../src/text/search/condition-list.js';
 
 // The expected first code for each searchText. Model-labelled.
 const EXPECTED_CODES_BY_KIND = {

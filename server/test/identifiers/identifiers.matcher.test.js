@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { findIdentifiers } from '../../src/modules/identifiers/identifiers.matcher.js';
-import { IDENTIFIER_RULES } from '../../src/modules/identifiers/identifiers.rules.js';
+import { findIdentifiers } from '../../src/text/identifiers/matcher.js';
+import { IDENTIFIER_RULES } from '../../src/text/identifiers/rules.js';
 import { ALLOWED_TEXTS, BLOCKED_TEXTS, WARNED_TEXTS } from './identifier-cases.js';
 
 describe.each([

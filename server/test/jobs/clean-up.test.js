@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { executeStatement, selectValue, sql } from '../../src/db/statements.js';
-import { issueOneTimeCode } from '../../src/modules/one-time-codes/one-time-codes.service.js';
+import { issueOneTimeCode } from '../../src/modules/auth/one-time-codes.service.js';
 import { createUserWithDevice } from '../support/devices.js';
 import { listJobs, runJob, waitForEmptyJobQueue } from '../support/jobs.js';
 import { createRows } from '../support/lists.js';

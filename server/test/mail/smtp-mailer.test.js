@@ -1,6 +1,6 @@
 import { text as readText } from 'node:stream/consumers';
 import { describe, expect, it } from 'vitest';
-import { createSmtpMailer } from '../../src/mail/smtp-mailer.js';
+import { createSmtpMailer } from '../../src/adapters/smtp-mailer.js';
 import { startSmtpServer } from '../support/smtp-server.js';
 
 const MESSAGE = { to: "sian.o'neill@example.org", subject: 'Your code', text: 'Enter 123456.' };

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { issueOneTimeCode } from '../../src/modules/one-time-codes/one-time-codes.service.js';
+import { issueOneTimeCode } from '../../src/modules/auth/one-time-codes.service.js';
 import { requestConfirmationCode, requestEmailChange, requestResetCode } from '../support/auth.js';
 import { countParallelStatuses } from '../support/concurrency.js';
 import { expectError } from '../support/errors.js';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createGorushSender } from '../../src/push/gorush-sender.js';
+import { createGorushSender } from '../../src/adapters/gorush-sender.js';
 import { createUserWithDevice } from '../support/devices.js';
 import { waitForEmptyJobQueue } from '../support/jobs.js';
 import { createFailureResponder, setUpPushGateway } from '../support/push-gateway.js';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { computeTermWeights, selectScoredTerms } from '../../src/search/related/bm25.js';
+import { computeTermWeights, selectScoredTerms } from '../../src/text/search/bm25.js';
 
 function computeGoutWeight(textsByField) {
   const emptyFields = { title: '', tagText: '', queryBody: '', adviceBody: '' };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { buildExcerpt } from '../../src/search/excerpt.js';
+import { buildExcerpt } from '../../src/text/search/excerpt.js';
 
 describe('buildExcerpt', () => {
   it('returns a short text on one line', () => {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { createPrefixHighlighter } from '../../src/search/highlighting.js';
-import { parseSearchWords } from '../../src/search/keywords.js';
+import { createPrefixHighlighter } from '../../src/text/search/highlighting.js';
+import { parseSearchWords } from '../../src/text/search/keywords.js';
 
 describe('createPrefixHighlighter', () => {
   it.each([

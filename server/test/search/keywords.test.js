@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { extractKeywords, parseSearchWords } from '../../src/search/keywords.js';
+import { extractKeywords, parseSearchWords } from '../../src/text/search/keywords.js';
 
 describe('extractKeywords', () => {
   it.each([

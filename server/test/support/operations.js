@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { apiSpec, operations } from '../../src/openapi.js';
+import { apiSpec, operations } from '../../src/common/openapi.js';
 
 const DEFAULT_PATH_PARAMS = {
   id: randomUUID(),

@@ -31,10 +31,14 @@ async function startTestServer({ databaseUrl, environment, ...options }) {
   return { ...server, databaseUrl, url: `http://127.0.0.1:${server.port}` };
 }
 
+function copyTemplateDatabase() {
+  return copyDatabase(inject('templateUrl'));
+}
+
 /** Gives the test file its own database and instance. */
-export function setUpTestServer(options) {
+export function setUpTestServer({ createDatabase = copyTemplateDatabase, ...options } = {}) {
   beforeAll(async () => {
-    const databaseUrl = await copyDatabase(inject('templateUrl'));
+    const databaseUrl = await createDatabase();
     Object.assign(testServer, await startTestServer({ databaseUrl, ...options }));
   });
 

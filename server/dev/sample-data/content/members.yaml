@@ -180,7 +180,7 @@
   careSetting: primary
   specialty: Advanced practice
   approval: { moderator: helen, delay: 5h }
-  deletion: { delay: 815d }
+  isDeleted: true
 
 - key: marcus
   age: 60d

@@ -1,15 +1,11 @@
+import { ApiError, assertFound } from '../../common/errors.js';
 import { withTransaction } from '../../db/transaction.js';
-import { ApiError, assertFound } from '../../errors.js';
+import { lockUserQueries } from '../queries/queries.repository.js';
 import { assertValidProfileText, validateApplication } from '../users/application.service.js';
+import { deleteUser, replaceApplication, updateProfileFields } from '../users/users.repository.js';
 import { getUser, lockUser } from '../users/users.service.js';
-import {
-  deleteUser,
-  insertSuspendedRegistration,
-  lockUserQueries,
-  replaceApplication,
-  updateProfileFields,
-} from './account.repository.js';
 import { listUserRows } from './export.repository.js';
+import { insertSuspendedRegistration } from './suspended-registrations.repository.js';
 
 const RESUBMITTABLE_STATUSES = ['pending', 'rejected'];
 

@@ -1,17 +1,13 @@
-import { ApiError } from '../../errors.js';
-import {
-  isDuplicateEmail,
-  markEmailConfirmed,
-  updateEmail,
-} from '../auth/credentials.repository.js';
+import { ApiError } from '../../common/errors.js';
+import { assertMailConfigured, sendCodeMail } from '../auth/code-mail.js';
 import { createDuplicateEmailError, withCurrentPassword } from '../auth/credentials.service.js';
-import { assertMailConfigured, sendCodeMail } from '../one-time-codes/code-mail.js';
-import { deleteUserOneTimeCodes } from '../one-time-codes/one-time-codes.repository.js';
+import { deleteUserOneTimeCodes } from '../auth/one-time-codes.repository.js';
 import {
   issueOneTimeCode,
   limitCodeRequests,
   redeemOneTimeCode,
-} from '../one-time-codes/one-time-codes.service.js';
+} from '../auth/one-time-codes.service.js';
+import { isDuplicateEmail, markEmailConfirmed, updateEmail } from '../users/users.repository.js';
 import { getUser } from '../users/users.service.js';
 
 const PURPOSE = 'email_confirmation';

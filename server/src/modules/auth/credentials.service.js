@@ -1,5 +1,5 @@
+import { ApiError } from '../../common/errors.js';
 import { withTransaction } from '../../db/transaction.js';
-import { ApiError } from '../../errors.js';
 import { getUser } from '../users/users.service.js';
 import { findCredentialsByEmail, findPasswordHashForUpdate } from './credentials.repository.js';
 import { throttlePasswordCheck } from './password-throttle.service.js';

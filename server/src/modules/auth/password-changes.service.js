@@ -1,13 +1,12 @@
-import { assertMailConfigured, sendCodeMail } from '../one-time-codes/code-mail.js';
-import { deleteUserOneTimeCodes } from '../one-time-codes/one-time-codes.repository.js';
+import { findUserByEmail, updatePasswordHash } from '../users/users.repository.js';
+import { assertMailConfigured, sendCodeMail } from './code-mail.js';
+import { withCurrentPassword } from './credentials.service.js';
+import { deleteUserOneTimeCodes } from './one-time-codes.repository.js';
 import {
   issueOneTimeCode,
   limitCodeRequests,
   redeemOneTimeCode,
-} from '../one-time-codes/one-time-codes.service.js';
-import { findUserByEmail } from '../users/users.repository.js';
-import { updatePasswordHash } from './credentials.repository.js';
-import { withCurrentPassword } from './credentials.service.js';
+} from './one-time-codes.service.js';
 import { hashNewPassword } from './passwords.js';
 import { deleteUserSessions } from './sessions.repository.js';
 

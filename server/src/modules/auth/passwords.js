@@ -1,6 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
 import { dictionary } from '@zxcvbn-ts/language-common';
-import { createFieldError } from '../../errors.js';
+import { createFieldError } from '../../common/errors.js';
 
 const COMMON_PASSWORDS = new Set(dictionary['passwords-common']);
 

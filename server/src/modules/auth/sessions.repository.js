@@ -45,3 +45,8 @@ export function deleteUserSessions(db, { userId, exceptSessionId = null }) {
     sql`DELETE FROM sessions WHERE user_id = ${userId} AND id IS DISTINCT FROM ${exceptSessionId}`,
   );
 }
+
+/** Serializes concurrent registrations for one session, which can hold only one token. */
+export function lockSession(client, sessionId) {
+  return executeStatement(client, sql`SELECT FROM sessions WHERE id = ${sessionId} FOR UPDATE`);
+}

@@ -1,5 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
-import { ApiError } from '../../errors.js';
+import { ApiError } from '../../common/errors.js';
 import { findActiveSession, insertSession, updateSessionLastUse } from './sessions.repository.js';
 
 const TOKEN_BYTES = 32;

@@ -5,13 +5,6 @@ const BOOKMARK_COLUMNS = sql`
   id, user_id AS "userId", target_type AS "targetType", target_id AS "targetId",
   created_at AS "createdAt"`;
 
-export function buildIsBookmarkedSql({ userId, targetType, targetIdColumn }) {
-  return sql`EXISTS (
-    SELECT FROM bookmarks
-    WHERE user_id = ${userId} AND target_type = ${targetType} AND target_id = ${targetIdColumn}
-  )`;
-}
-
 export function listBookmarksByUser(db, { userId, targetType, cursor }) {
   return selectPage(db, {
     select: sql`SELECT ${BOOKMARK_COLUMNS} FROM bookmarks`,

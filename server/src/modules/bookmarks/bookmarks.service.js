@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { assertFound } from '../../common/errors.js';
 import { withTransaction } from '../../db/transaction.js';
-import { assertFound } from '../../errors.js';
 import { listEntriesByIds } from '../databank/entries.repository.js';
 import { listHubItemsByIds } from '../hub/hub.repository.js';
 import { listQueriesByIds } from '../queries/queries.repository.js';

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
+import { ApiError, assertFound, createFieldError } from '../../common/errors.js';
 import { isForeignKeyViolation } from '../../db/errors.js';
 import { withTransaction } from '../../db/transaction.js';
-import { ApiError, assertFound, createFieldError } from '../../errors.js';
+import { assertNoPatientIdentifiers } from '../../text/identifiers/guard.js';
 import { insertAuditEvent } from '../audit/audit.repository.js';
-import { assertNoPatientIdentifiers } from '../identifiers/identifiers.service.js';
 import {
   deleteCategoryById,
   insertCategory,

@@ -1,6 +1,6 @@
 import measureEditDistance from 'damerau-levenshtein';
 
-import { listConditions } from './conditions.repository.js';
+import { listConditions } from '../../text/search/condition-list.js';
 import { createTerm, parseTermLists } from './conditions.terms.js';
 
 /**

@@ -1,3 +1,4 @@
+import { findConditionByCode, listConditions } from '../../text/search/condition-list.js';
 import {
   findEqualPhrases,
   findPhrasesByPrefix,
@@ -6,7 +7,6 @@ import {
   joinTerms,
   sumTermWeights,
 } from './conditions.index.js';
-import { findConditionByCode, listConditions } from './conditions.repository.js';
 import { parseTermLists } from './conditions.terms.js';
 
 const MAX_RESULT_COUNT = 20;

@@ -1,5 +1,5 @@
-import { parseSearchWords } from '../../search/keywords.js';
-import { removeInflection } from '../../search/stemming.js';
+import { parseSearchWords } from '../../text/search/keywords.js';
+import { removeInflection } from '../../text/search/stemming.js';
 
 /**
  * @typedef {object} Term

@@ -1,5 +1,3 @@
-import { curateEntry } from './curation.service.js';
-import { listHiddenEntries } from './entries.repository.js';
 import { getEntry } from './entries.service.js';
 import { findRelatedEntries } from './related.service.js';
 import { searchEntries } from './search.service.js';
@@ -17,16 +15,6 @@ export function createDataBankRoutes({ pool }) {
 
     async getEntry({ params, user }, response) {
       response.json(await getEntry(pool, { entryId: params.id, viewerId: user.id }));
-    },
-
-    async updateEntry({ params, body, user }, response) {
-      response.json(
-        await curateEntry(pool, { entryId: params.id, moderatorId: user.id, input: body }),
-      );
-    },
-
-    async listHiddenEntries({ query: params, user }, response) {
-      response.json(await listHiddenEntries(pool, { cursor: params.cursor, viewerId: user.id }));
     },
   };
 }

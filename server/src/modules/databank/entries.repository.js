@@ -1,8 +1,10 @@
+import {
+  buildAuthorSql,
+  buildEndorsementJoinSql,
+  buildIsBookmarkedSql,
+} from '../../db/fragments.js';
 import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
 import { executeStatement, selectRow, selectRows, sql } from '../../db/statements.js';
-import { buildIsBookmarkedSql } from '../bookmarks/bookmarks.repository.js';
-import { buildEndorsementJoinSql } from '../endorsements/endorsements.repository.js';
-import { buildAuthorSql } from '../users/users.repository.js';
 
 const NEWEST_FIRST = {
   direction: 'DESC',

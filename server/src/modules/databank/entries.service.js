@@ -1,6 +1,6 @@
-import { assertFound } from '../../errors.js';
-import { buildIndexColumns } from '../../search/index-columns.js';
-import { isSpellable } from '../../search/spelling.js';
+import { assertFound } from '../../common/errors.js';
+import { buildIndexColumns } from '../../text/search/index-columns.js';
+import { isSpellable } from '../../text/search/spelling.js';
 import {
   clearEntryText,
   findEntryForUpdate,

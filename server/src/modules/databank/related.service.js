@@ -1,6 +1,6 @@
-import { mergeRanges } from '../../search/highlighting.js';
-import { selectScoredTerms } from '../../search/related/bm25.js';
-import { buildSearchTerms, findTermOccurrences } from '../../search/related/terms.js';
+import { selectScoredTerms } from '../../text/search/bm25.js';
+import { mergeRanges } from '../../text/search/highlighting.js';
+import { buildSearchTerms, findTermOccurrences } from '../../text/search/terms.js';
 import { listTermCounts, listTopScoringEntries } from './postings.repository.js';
 import { buildSearchResult } from './search-results.js';
 

@@ -1,4 +1,4 @@
-import { buildExcerpt } from '../../search/excerpt.js';
+import { buildExcerpt } from '../../text/search/excerpt.js';
 
 function selectExcerpt({ queryBody, adviceBody, hasTitleMatch }, findRanges) {
   const adviceRanges = findRanges(adviceBody);

@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from '../../db/pagination.js';
-import { createPrefixHighlighter } from '../../search/highlighting.js';
-import { parseSearchWords } from '../../search/keywords.js';
-import { buildPrefixTsquery, buildStrictTsquery } from '../../search/tsquery.js';
+import { createPrefixHighlighter } from '../../text/search/highlighting.js';
+import { parseSearchWords } from '../../text/search/keywords.js';
+import { buildPrefixTsquery, buildStrictTsquery } from '../../text/search/tsquery.js';
 import { buildSearchResult } from './search-results.js';
 import { listMatchingEntries } from './search.repository.js';
 import { suggestSpellings } from './suggestions.service.js';

@@ -1,6 +1,6 @@
-import { parseSearchWords } from '../../search/keywords.js';
-import { isSpellable, listSingleEdits, selectCorrections } from '../../search/spelling.js';
-import { buildPrefixTsquery, formatLexeme } from '../../search/tsquery.js';
+import { parseSearchWords } from '../../text/search/keywords.js';
+import { isSpellable, listSingleEdits, selectCorrections } from '../../text/search/spelling.js';
+import { buildPrefixTsquery, formatLexeme } from '../../text/search/tsquery.js';
 import { countMatches } from './search.repository.js';
 import { listSimilarWords } from './vocabulary.repository.js';
 

@@ -1,8 +1,6 @@
+import { buildAuthorSql, buildIsBlockedSql, buildIsBookmarkedSql } from '../../db/fragments.js';
 import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
 import { executeStatement, selectRow, selectRows, sql } from '../../db/statements.js';
-import { buildIsBlockedSql } from '../blocks/blocks.repository.js';
-import { buildIsBookmarkedSql } from '../bookmarks/bookmarks.repository.js';
-import { buildAuthorSql } from '../users/users.repository.js';
 
 const STORED_COLUMNS = sql`
   h.id, h.author_id AS "authorId", h.title, h.type, h.therapeutic_area AS "therapeuticArea",
@@ -77,4 +75,25 @@ export function updateHubItemContent(db, { id, title, type, therapeuticArea, sum
 
 export function deleteHubItemById(db, hubItemId) {
   return executeStatement(db, sql`DELETE FROM hub_items WHERE id = ${hubItemId}`);
+}
+
+export function setHubItemHiddenByReports(db, hubItemId, isHidden) {
+  return executeStatement(
+    db,
+    sql`UPDATE hub_items SET hidden_by_reports = ${isHidden} WHERE id = ${hubItemId}`,
+  );
+}
+
+export function markHubItemRemoved(db, hubItemId) {
+  return executeStatement(
+    db,
+    sql`UPDATE hub_items SET state = 'removed', hidden_by_reports = false WHERE id = ${hubItemId}`,
+  );
+}
+
+export function eraseHubItemText(db, hubItemId) {
+  return executeStatement(
+    db,
+    sql`UPDATE hub_items SET title = '', summary = '', url = NULL WHERE id = ${hubItemId}`,
+  );
 }

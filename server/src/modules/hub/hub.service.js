@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { assertFound, createFieldError } from '../../common/errors.js';
+import { assertRepeatedCreate } from '../../common/idempotency.js';
 import { withTransaction } from '../../db/transaction.js';
-import { assertFound, createFieldError } from '../../errors.js';
-import { assertRepeatedCreate } from '../../idempotency.js';
-import { assertNoPatientIdentifiers } from '../identifiers/identifiers.service.js';
+import { assertNoPatientIdentifiers } from '../../text/identifiers/guard.js';
 import { assertAuthor } from '../users/authorship.js';
 import {
   deleteHubItemById,

@@ -1,6 +1,6 @@
+import { buildIsBlockedSql } from '../../db/fragments.js';
 import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
 import { executeStatement, selectRows, sql } from '../../db/statements.js';
-import { buildIsBlockedSql } from '../blocks/blocks.repository.js';
 
 const SORT_KEYS = [createTimestampKey('n.created_at'), createIdKey('n.id')];
 

@@ -1,4 +1,4 @@
-import { assertFound } from '../../errors.js';
+import { assertFound } from '../../common/errors.js';
 import { markAllNotificationsRead, markNotificationRead } from './notifications.repository.js';
 import { listNotifications } from './notifications.service.js';
 

@@ -1,10 +1,10 @@
-import { insertPushJobs } from '../../push/push.repository.js';
-import { formatNotificationText } from './notification-text.js';
+import { formatNotificationText } from './notification-kinds.js';
 import {
   countUnreadNotifications,
   insertNotifications,
   listNotificationsByUser,
 } from './notifications.repository.js';
+import { insertPushJobs } from './push.repository.js';
 
 /**
  * Notifies each recipient, in the transaction of the write that causes it. A trigger publishes

@@ -1,11 +1,11 @@
+import { ApiError } from '../../common/errors.js';
 import { withTransaction } from '../../db/transaction.js';
-import { ApiError } from '../../errors.js';
 import { createEntry } from '../databank/entries.service.js';
 import { createNotifications } from '../notifications/notifications.service.js';
-import { findReplyById, markReplyAccepted } from '../replies/replies.repository.js';
 import { assertAuthor } from '../users/authorship.js';
 import { findQueryDetail, markQueryResolved } from './queries.repository.js';
 import { assertQueryOpen, lockQuery } from './queries.service.js';
+import { findReplyById, markReplyAccepted } from './replies.repository.js';
 
 async function getAcceptableReply(client, { query, replyId, replyVersion }) {
   const reply = await findReplyById(client, { replyId, viewerId: query.authorId });

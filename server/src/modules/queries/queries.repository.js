@@ -1,8 +1,6 @@
+import { buildAuthorSql, buildIsBlockedSql, buildIsBookmarkedSql } from '../../db/fragments.js';
 import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
 import { executeStatement, selectRow, selectRows, selectValue, sql } from '../../db/statements.js';
-import { buildIsBlockedSql } from '../blocks/blocks.repository.js';
-import { buildIsBookmarkedSql } from '../bookmarks/bookmarks.repository.js';
-import { buildAuthorSql } from '../users/users.repository.js';
 
 const OPEN_THEN_NEWEST_FIRST = {
   direction: 'DESC',
@@ -117,4 +115,38 @@ export async function deleteUnreferencedQuery(db, queryId) {
           )`,
   );
   return rowCount === 1;
+}
+
+/** Locks the queries that the user wrote or replied to, in an order that all callers share. */
+export function lockUserQueries(client, userId) {
+  return executeStatement(
+    client,
+    sql`SELECT FROM queries
+        WHERE id IN (
+          SELECT id FROM queries WHERE author_id = ${userId}
+          UNION SELECT query_id FROM replies WHERE author_id = ${userId}
+        )
+        ORDER BY id FOR NO KEY UPDATE`,
+  );
+}
+
+export function setQueryHiddenByReports(db, queryId, isHidden) {
+  return executeStatement(
+    db,
+    sql`UPDATE queries SET hidden_by_reports = ${isHidden} WHERE id = ${queryId}`,
+  );
+}
+
+export function markQueryRemoved(db, queryId) {
+  return executeStatement(
+    db,
+    sql`UPDATE queries SET state = 'removed', hidden_by_reports = false WHERE id = ${queryId}`,
+  );
+}
+
+export function eraseQueryText(db, queryId) {
+  return executeStatement(
+    db,
+    sql`UPDATE queries SET title = '', body = '', condition_tags = '[]' WHERE id = ${queryId}`,
+  );
 }

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { ApiError, assertFound, createFieldError } from '../../common/errors.js';
+import { assertRepeatedCreate } from '../../common/idempotency.js';
 import { withTransaction } from '../../db/transaction.js';
-import { ApiError, assertFound, createFieldError } from '../../errors.js';
-import { assertRepeatedCreate } from '../../idempotency.js';
+import { assertNoPatientIdentifiers } from '../../text/identifiers/guard.js';
+import { findConditionByCode } from '../../text/search/condition-list.js';
 import { assertValidCategoryId } from '../categories/categories.service.js';
-import { findConditionByCode } from '../conditions/conditions.repository.js';
-import { assertNoPatientIdentifiers } from '../identifiers/identifiers.service.js';
-import { insertSubscription } from '../subscriptions/subscriptions.repository.js';
 import { assertAuthor } from '../users/authorship.js';
 import {
   deleteUnreferencedQuery,
@@ -15,6 +14,7 @@ import {
   isQueryVisible,
   updateQueryContent,
 } from './queries.repository.js';
+import { insertSubscription } from './subscriptions.repository.js';
 
 function resolveConditionTags(conditionCodes) {
   const uniqueCodes = new Set(conditionCodes.map((code) => code.toUpperCase()));

@@ -1,5 +1,5 @@
 import { RateLimiterRes } from 'rate-limiter-flexible';
-import { ApiError } from '../../errors.js';
+import { ApiError } from '../../common/errors.js';
 import { buildRateLimitKey } from './rate-limit-keys.js';
 import { createLimiter } from './rate-limits.repository.js';
 

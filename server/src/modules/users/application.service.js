@@ -1,5 +1,5 @@
-import { createFieldError } from '../../errors.js';
-import { assertNoPatientIdentifiers } from '../identifiers/identifiers.service.js';
+import { createFieldError } from '../../common/errors.js';
+import { assertNoPatientIdentifiers } from '../../text/identifiers/guard.js';
 
 const INVISIBLE_TEXT_PATTERN = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}]+$/u;
 

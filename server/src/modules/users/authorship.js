@@ -1,4 +1,4 @@
-import { ApiError } from '../../errors.js';
+import { ApiError } from '../../common/errors.js';
 
 /** `content` is a query, a reply or a hub item. */
 export function assertAuthor(content, userId) {

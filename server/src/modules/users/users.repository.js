@@ -1,4 +1,4 @@
-import { selectRow, sql } from '../../db/statements.js';
+import { executeStatement, selectRow, sql } from '../../db/statements.js';
 
 /** The API's User, selected from `users u`. */
 export const USER_COLUMNS = sql`
@@ -10,11 +10,6 @@ export const USER_COLUMNS = sql`
   json_build_object('replies', u.push_replies, 'accepted', u.push_accepted) AS "pushEnabled",
   u.disclaimer_accepted_at AS "disclaimerAcceptedAt", u.applied_at AS "appliedAt",
   u.created_at AS "createdAt"`;
-
-/** Builds the expression for the API's Author, which is null for a former member. */
-export function buildAuthorSql(authorIdColumn) {
-  return sql`(SELECT profile FROM author_profiles WHERE id = ${authorIdColumn})`;
-}
 
 export function findUserById(db, userId) {
   return selectRow(db, sql`SELECT ${USER_COLUMNS} FROM users u WHERE u.id = ${userId}`);
@@ -32,7 +27,7 @@ export function findUserForUpdate(client, userId) {
 }
 
 /** Applies `assignments`, the content of a SET clause, and returns the API's User. */
-export function updateUser(db, userId, assignments) {
+function updateUser(db, userId, assignments) {
   return selectRow(
     db,
     sql`UPDATE users u SET ${assignments} WHERE u.id = ${userId} RETURNING ${USER_COLUMNS}`,
@@ -54,4 +49,85 @@ export function insertUser(db, user) {
         ON CONFLICT (email) DO NOTHING
         RETURNING ${USER_COLUMNS}`,
   );
+}
+
+/** An undefined field keeps its stored value. */
+export function updateProfileFields(db, userId, { name, specialty, careSetting, pushEnabled }) {
+  return updateUser(
+    db,
+    userId,
+    sql`name = coalesce(${name}, name), specialty = coalesce(${specialty}, specialty),
+        care_setting = coalesce(${careSetting}, care_setting),
+        push_replies = coalesce(${pushEnabled?.replies}, push_replies),
+        push_accepted = coalesce(${pushEnabled?.accepted}, push_accepted)`,
+  );
+}
+
+/** A pending applicant keeps applied_at, and so their position in the moderators' queue. */
+export function replaceApplication(db, userId, application) {
+  return updateUser(
+    db,
+    userId,
+    sql`name = ${application.name}, profession = ${application.profession},
+        regulator = ${application.regulator}, regulator_name = ${application.regulatorName},
+        registration_number = ${application.registrationNumber},
+        care_setting = ${application.careSetting}, specialty = ${application.specialty},
+        status = 'pending', reject_reason = NULL, application_version = application_version + 1,
+        applied_at = CASE WHEN status = 'pending' THEN applied_at ELSE now() END`,
+  );
+}
+
+export function updatePasswordHash(db, { userId, passwordHash }) {
+  return updateUser(db, userId, sql`password_hash = ${passwordHash}`);
+}
+
+export function isDuplicateEmail(error) {
+  return error.constraint === 'users_email_key';
+}
+
+/** Throws an error that isDuplicateEmail matches when another account has the email. */
+export function updateEmail(db, { userId, email }) {
+  return updateUser(
+    db,
+    userId,
+    sql`email = ${email}, email_confirmed = email_confirmed AND email = ${email}`,
+  );
+}
+
+export function markEmailConfirmed(db, userId) {
+  return updateUser(db, userId, sql`email_confirmed = true`);
+}
+
+/** Whether markUserVerified failed because a verified or suspended user has the same number. */
+export function isDuplicateRegistration(error) {
+  return error.constraint === 'users_registration_key';
+}
+
+export function markUserVerified(db, userId) {
+  return updateUser(
+    db,
+    userId,
+    sql`status = 'verified', verified_name = name, reject_reason = NULL`,
+  );
+}
+
+export function markUserRejected(db, { userId, reason }) {
+  return updateUser(db, userId, sql`status = 'rejected', reject_reason = ${reason}`);
+}
+
+export function markUserSuspended(db, { userId, reason }) {
+  return updateUser(db, userId, sql`status = 'suspended', suspension_reason = ${reason}`);
+}
+
+export function markUserReinstated(db, userId) {
+  return updateUser(db, userId, sql`status = 'verified', suspension_reason = NULL`);
+}
+
+export function updateUserRole(db, { userId, role }) {
+  return updateUser(db, userId, sql`role = ${role}`);
+}
+
+/** Foreign keys delete the user's private rows and set the author of their posts to null. */
+export function deleteUser(db, userId) {
+  return executeStatement(db, sql`DELETE FROM users WHERE id = ${userId}`);
 }

@@ -1,4 +1,4 @@
-import { ApiError, assertFound } from '../../errors.js';
+import { ApiError, assertFound } from '../../common/errors.js';
 import { findUserById, findUserForUpdate } from './users.repository.js';
 
 export async function getUser(db, userId) {

@@ -1,0 +1,20 @@
+import { executeStatement, selectRow, sql } from '../../db/statements.js';
+
+// The row whose lock serializes writes to each targetType. For a reply, it is the reply's query.
+const LOCKED_ROW_BUILDERS = {
+  query: (id) => sql`queries WHERE id = ${id}`,
+  reply: (id) => sql`queries WHERE id = (SELECT query_id FROM replies WHERE id = ${id})`,
+  hub: (id) => sql`hub_items WHERE id = ${id}`,
+};
+
+/** Locks and returns the target's content in any state. Undefined when its author deleted it. */
+export async function findContentForUpdate(client, { targetType, targetId }) {
+  const buildLockedRow = LOCKED_ROW_BUILDERS[targetType];
+  await executeStatement(client, sql`SELECT FROM ${buildLockedRow(targetId)} FOR NO KEY UPDATE`);
+  return selectRow(
+    client,
+    sql`SELECT id, entry_id AS "entryId", author_id AS "authorId", full_text AS "fullText",
+          is_visible AS "isVisible", is_removed AS "isRemoved", body = '' AS "isErased"
+        FROM report_targets WHERE type = ${targetType} AND id = ${targetId}`,
+  );
+}
