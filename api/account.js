@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { TRANSIENT_OPTIONS } from './cache/cacheClient';
 import { CACHE_KEYS } from './cache/keys';
 import { useWrite } from './cache/writes';
-import { apiClient, refreshCurrentUser, storeSavedUser } from './client';
+import { apiClient, refreshCurrentUser, storeSavedUser } from './http/client';
 
 /** Refreshes the current user on mount, on reconnecting and on returning to the foreground. */
 export function useCurrentUserRefresh(options) {

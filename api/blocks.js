@@ -1,7 +1,7 @@
 import { CACHE_KEYS } from './cache/keys';
 import { createListOptions, usePaginatedList } from './cache/lists';
 import { useWrite } from './cache/writes';
-import { toggleResource } from './client';
+import { toggleResource } from './http/client';
 
 export function useBlockedUserList() {
   return usePaginatedList(

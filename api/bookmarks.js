@@ -8,7 +8,7 @@ import {
   updateCachedData,
   usePaginatedList,
 } from './cache/lists';
-import { apiClient } from './client';
+import { apiClient } from './http/client';
 
 function getBookmarksKey(targetType) {
   return [...CACHE_KEYS.bookmarks, targetType];

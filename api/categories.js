@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { CACHE_KEYS } from './cache/keys';
 import { useWrite } from './cache/writes';
-import { apiClient } from './client';
+import { apiClient } from './http/client';
 
 /** @typedef {import('./generated/schema').components['schemas']['Category']} Category */
 

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { TRANSIENT_OPTIONS } from './cache/cacheClient';
 import { CACHE_KEYS } from './cache/keys';
-import { apiClient } from './client';
+import { apiClient } from './http/client';
 
 /** @typedef {import('./generated/schema').components['schemas']['Condition']} Condition */
 

@@ -5,7 +5,7 @@ import { evictTarget } from './cache/eviction';
 import { CACHE_KEYS, getDetailKey } from './cache/keys';
 import { findListItem, usePaginatedList } from './cache/lists';
 import { useWrite } from './cache/writes';
-import { apiClient } from './client';
+import { apiClient } from './http/client';
 
 /** @typedef {import('./generated/schema').components['schemas']['DataBankEntry']} DataBankEntry */
 

@@ -4,7 +4,7 @@ import { evictTarget } from './cache/eviction';
 import { CACHE_KEYS, getDetailKey } from './cache/keys';
 import { createListOptions, usePaginatedList } from './cache/lists';
 import { useWrite } from './cache/writes';
-import { apiClient, saveResource } from './client';
+import { apiClient, saveResource } from './http/client';
 
 /** @typedef {import('./generated/schema').components['schemas']['HubItemDetail']} HubItemDetail */
 

@@ -10,7 +10,7 @@ import {
   usePaginatedList,
 } from './cache/lists';
 import { useWrite } from './cache/writes';
-import { apiClient } from './client';
+import { apiClient } from './http/client';
 
 function getModerationKey(resourcePath) {
   return [...CACHE_KEYS.moderation, resourcePath];

@@ -8,7 +8,7 @@ import {
   usePaginatedList,
 } from './cache/lists';
 import { useWrite } from './cache/writes';
-import { apiClient } from './client';
+import { apiClient } from './http/client';
 
 const LIST_OPTIONS = withTargetEviction(
   createListOptions({ queryKey: CACHE_KEYS.notifications, path: '/notifications' }),

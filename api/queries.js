@@ -9,11 +9,11 @@ import {
   usePaginatedList,
 } from './cache/lists';
 import { useWrite } from './cache/writes';
-import { apiClient, saveResource, toggleResource } from './client';
+import { apiClient, saveResource, toggleResource } from './http/client';
 
 /** @typedef {import('./generated/schema').components['schemas']['QueryDetail']} QueryDetail */
 
-export function getQueryKey(queryId) {
+export function getQueryDetailKey(queryId) {
   return getDetailKey({ targetType: 'query', targetId: queryId });
 }
 
@@ -50,7 +50,8 @@ export function useSaveQuery() {
         { createPath: '/queries' },
         { ...fields, conditionCodes: conditionTags.map(({ code }) => code) },
       ),
-    updateCache: (cacheClient, query) => cacheClient.setQueryData(getQueryKey(query.id), query),
+    updateCache: (cacheClient, query) =>
+      cacheClient.setQueryData(getQueryDetailKey(query.id), query),
     staleKeys: [CACHE_KEYS.queryLists, CACHE_KEYS.categories, [...CACHE_KEYS.bookmarks, 'query']],
   });
 }
@@ -60,7 +61,7 @@ export function useDeleteQuery(queryId) {
     sendRequest: () => apiClient.delete(`/queries/${queryId}`),
     updateCache: (cacheClient) =>
       evictTarget(cacheClient, { targetType: 'query', targetId: queryId }),
-    staleKeys: [getQueryKey(queryId), getRepliesKey(queryId)],
+    staleKeys: [getQueryDetailKey(queryId), getRepliesKey(queryId)],
   });
 }
 
@@ -72,13 +73,13 @@ export function useAcceptReply(queryId) {
         replyVersion: reply.version,
       }),
     updateCache(cacheClient, query, reply) {
-      cacheClient.setQueryData(getQueryKey(queryId), query);
+      cacheClient.setQueryData(getQueryDetailKey(queryId), query);
       updateListItems(cacheClient, getRepliesKey(queryId), ({ id }) => id === reply.id, {
         accepted: true,
       });
     },
     staleKeys: [
-      getQueryKey(queryId),
+      getQueryDetailKey(queryId),
       getRepliesKey(queryId),
       CACHE_KEYS.queryLists,
       CACHE_KEYS.entryLists,
@@ -90,7 +91,10 @@ export function useSetSubscription(queryId) {
   return useWrite({
     sendRequest: (isSubscribed) => toggleResource(`/queries/${queryId}/subscription`, isSubscribed),
     updateCache: (cacheClient, _response, isSubscribed) =>
-      updateCachedData(cacheClient, getQueryKey(queryId), (query) => ({ ...query, isSubscribed })),
-    staleKeys: [getQueryKey(queryId)],
+      updateCachedData(cacheClient, getQueryDetailKey(queryId), (query) => ({
+        ...query,
+        isSubscribed,
+      })),
+    staleKeys: [getQueryDetailKey(queryId)],
   });
 }

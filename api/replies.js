@@ -8,8 +8,8 @@ import {
   usePaginatedList,
 } from './cache/lists';
 import { useWrite } from './cache/writes';
-import { apiClient, saveResource, toggleResource } from './client';
-import { getQueryKey, getRepliesKey } from './queries';
+import { apiClient, saveResource, toggleResource } from './http/client';
+import { getQueryDetailKey, getRepliesKey } from './queries';
 
 export function createReplyListOptions(queryId) {
   return createListOptions({
@@ -43,7 +43,12 @@ function cacheSavedReply(cacheClient, reply, { isEdit }) {
 
 function listReplyDependentKeys(queryId) {
   const unansweredListsKey = [...CACHE_KEYS.queryLists, { unanswered: true }];
-  return [getQueryKey(queryId), getRepliesKey(queryId), CACHE_KEYS.ownReplies, unansweredListsKey];
+  return [
+    getQueryDetailKey(queryId),
+    getRepliesKey(queryId),
+    CACHE_KEYS.ownReplies,
+    unansweredListsKey,
+  ];
 }
 
 export function useSaveReply(queryId) {

@@ -1,6 +1,6 @@
 import { CACHE_KEYS } from './cache/keys';
 import { useWrite } from './cache/writes';
-import { apiClient } from './client';
+import { apiClient } from './http/client';
 
 export function useCreateReport({ targetType, targetId }) {
   return useWrite({

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequestError } from '../api/RequestError';
+import { RequestError } from '../api/http/RequestError';
 import { isSignedInAs, useCurrentUserId } from '../store/sessionStore';
 import { showToast } from '../store/toastStore';
 import { getErrorMessage } from '../utils/errorMessages';

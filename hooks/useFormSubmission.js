@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { RequestError } from '../api/RequestError';
+import { RequestError } from '../api/http/RequestError';
 import { getFieldErrors } from '../utils/fieldErrors';
 
 /** Shows the error under the fields that it concerns. Returns false when the form has none of them. */

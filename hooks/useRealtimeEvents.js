@@ -10,6 +10,7 @@ import { useIsForeground } from './useIsForeground';
 export function useRealtimeEvents() {
   const cacheClient = useQueryClient();
   const { apiUrl } = useServices().config;
+  const { minReconnectDelayMs } = useServices().durations;
   const token = useSessionStore((state) => state.token);
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
@@ -18,6 +19,6 @@ export function useRealtimeEvents() {
     if (!isOnline || !isForeground) {
       return undefined;
     }
-    return subscribeToEvents(cacheClient, { apiUrl, token });
-  }, [cacheClient, apiUrl, token, isOnline, isForeground]);
+    return subscribeToEvents(cacheClient, { apiUrl, token, minReconnectDelayMs });
+  }, [cacheClient, apiUrl, token, minReconnectDelayMs, isOnline, isForeground]);
 }

@@ -7,7 +7,7 @@ const MIN_REFETCH_INTERVAL_MS = 15_000;
 export function useRefetchOnFocus(result) {
   const isFocused = useIsFocused();
 
-  const refetchIfOld = useEffectEvent(() => {
+  const refetchIfStale = useEffectEvent(() => {
     if (result.isFetched && Date.now() - result.dataUpdatedAt > MIN_REFETCH_INTERVAL_MS) {
       result.refetch({ cancelRefetch: false });
     }
@@ -15,7 +15,7 @@ export function useRefetchOnFocus(result) {
 
   useEffect(() => {
     if (isFocused) {
-      refetchIfOld();
+      refetchIfStale();
     }
   }, [isFocused]);
 }

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { t } from '.';
 import { ENUMS } from '../api/generated/constraints';
+import { t } from '.';
 
 const SOURCE_DIRECTORIES = ['api', 'app', 'components', 'hooks', 'services', 'utils'];
 const UNDISPLAYED_ENUMS = ['DevicePlatform', 'NotificationKind', 'UserRole'];

@@ -1,7 +1,7 @@
 import * as Sentry from '@sentry/react-native';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { apiClient, configureApiClient } from '../api/client';
+import { apiClient, configureApiClient } from '../api/http/client';
 import { setSession } from '../store/sessionStore';
 import { createCrashReporter } from './crashReporter';
 

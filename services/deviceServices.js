@@ -1,4 +1,6 @@
+import { Switch } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { DURATIONS } from '../constants/durations';
 import { deviceLock } from './deviceLock';
 import { createNetworkMonitor } from './networkMonitor';
 import { shareService } from './shareService';
@@ -8,9 +10,11 @@ import { tokenStorage } from './tokenStorage';
 export function createDeviceServices(apiUrl) {
   return {
     deviceLock,
+    durations: DURATIONS,
     networkMonitor: createNetworkMonitor(apiUrl),
     shareService,
     tokenStorage,
+    Switch,
     WebView,
   };
 }

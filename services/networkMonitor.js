@@ -1,5 +1,5 @@
 import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
-import { REQUEST_TIMEOUT_MS } from '../api/client';
+import { DURATIONS } from '../constants/durations';
 
 /** Online means that our server answers, which it does not behind a Wi-Fi sign-in page. */
 export function createNetworkMonitor(apiUrl) {
@@ -7,7 +7,7 @@ export function createNetworkMonitor(apiUrl) {
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.status === 204,
-    reachabilityRequestTimeout: REQUEST_TIMEOUT_MS,
+    reachabilityRequestTimeout: DURATIONS.requestTimeoutMs,
     useNativeReachability: false,
   });
 

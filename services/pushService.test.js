@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { apiClient } from '../api/client';
+import { apiClient } from '../api/http/client';
 import { createPushService } from './pushService';
 
 // The automock has the library's real exports, so a call to a function that it lacks fails.

@@ -11,7 +11,7 @@ function shouldRetryRead(failureCount, error) {
 }
 
 /** TanStack's QueryClient is `cacheClient` here, because `query` means a clinical query. */
-export function createCacheClient() {
+export function createCacheClient({ readRetryDelayMs }) {
   return new QueryClient({
     // With networkMode 'always', an offline request fails instead of being sent later.
     defaultOptions: {
@@ -20,6 +20,7 @@ export function createCacheClient() {
         refetchOnReconnect: true,
         gcTime: Infinity,
         retry: shouldRetryRead,
+        retryDelay: readRetryDelayMs,
       },
       mutations: { networkMode: 'always', gcTime: 0 },
     },

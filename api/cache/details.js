@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { apiClient } from '../client';
+import { apiClient } from '../http/client';
 import { evictTarget } from './eviction';
 import { CACHE_KEYS, getDetailKey } from './keys';
 import { findListItem, updateListItems } from './lists';

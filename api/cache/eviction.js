@@ -1,3 +1,4 @@
+import { POST_TYPES } from '../../constants/postTypes';
 import { CACHE_KEYS, getDetailKey } from './keys';
 import { removeListItems, updateCachedData, updateListItems } from './lists';
 
@@ -8,6 +9,7 @@ function hasId(expectedId) {
 /** Sets the detail, and the `target` of its bookmark and notifications, to null. */
 function markUnavailable(cacheClient, { targetType, targetId }) {
   updateCachedData(cacheClient, getDetailKey({ targetType, targetId }), () => null);
+  removeListItems(cacheClient, POST_TYPES[targetType].listKey, hasId(targetId));
   updateListItems(
     cacheClient,
     [...CACHE_KEYS.bookmarks, targetType],
@@ -24,7 +26,6 @@ function markUnavailable(cacheClient, { targetType, targetId }) {
 
 function evictEntry(cacheClient, entryId) {
   markUnavailable(cacheClient, { targetType: 'databank', targetId: entryId });
-  removeListItems(cacheClient, CACHE_KEYS.entryLists, hasId(entryId));
   updateCachedData(cacheClient, CACHE_KEYS.relatedEntries, ({ items }) => ({
     items: items.filter(({ id }) => id !== entryId),
   }));
@@ -34,7 +35,6 @@ function evictQuery(cacheClient, queryId) {
   const belongsToQuery = (reply) => reply.queryId === queryId;
 
   markUnavailable(cacheClient, { targetType: 'query', targetId: queryId });
-  removeListItems(cacheClient, CACHE_KEYS.queryLists, hasId(queryId));
   removeListItems(cacheClient, [...CACHE_KEYS.replies, queryId], belongsToQuery);
   removeListItems(cacheClient, CACHE_KEYS.ownReplies, belongsToQuery);
   // An entry has the id of its query.
@@ -52,16 +52,11 @@ function evictReply(cacheClient, replyId) {
   }
 }
 
-function evictHubItem(cacheClient, hubItemId) {
-  markUnavailable(cacheClient, { targetType: 'hub', targetId: hubItemId });
-  removeListItems(cacheClient, CACHE_KEYS.hubLists, hasId(hubItemId));
-}
-
 const EVICTORS_BY_TARGET_TYPE = {
   query: evictQuery,
   reply: evictReply,
   databank: evictEntry,
-  hub: evictHubItem,
+  hub: (cacheClient, targetId) => markUnavailable(cacheClient, { targetType: 'hub', targetId }),
 };
 
 /** Erases every cached copy of content that the server reports as no longer available. */

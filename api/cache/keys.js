@@ -1,18 +1,20 @@
+import { POST_TYPES } from '../../constants/postTypes';
+
 /**
  * The prefix of every cache key. A key appends an id or the list's params. They are in one module
  * because a write to one resource changes the cached data of others.
  */
 export const CACHE_KEYS = {
   currentUser: ['currentUser'],
-  queryLists: ['queryLists'],
-  queryDetails: ['queryDetails'],
+  queryLists: POST_TYPES.query.listKey,
+  queryDetails: POST_TYPES.query.detailKey,
   replies: ['replies'],
   ownReplies: ['ownReplies'],
-  entryLists: ['entryLists'],
+  entryLists: POST_TYPES.databank.listKey,
   relatedEntries: ['relatedEntries'],
-  entryDetails: ['entryDetails'],
-  hubLists: ['hubLists'],
-  hubDetails: ['hubDetails'],
+  entryDetails: POST_TYPES.databank.detailKey,
+  hubLists: POST_TYPES.hub.listKey,
+  hubDetails: POST_TYPES.hub.detailKey,
   bookmarks: ['bookmarks'],
   notifications: ['notifications'],
   categories: ['categories'],
@@ -22,14 +24,8 @@ export const CACHE_KEYS = {
   push: ['push'],
 };
 
-const DETAIL_KEY_BY_TARGET_TYPE = {
-  query: CACHE_KEYS.queryDetails,
-  databank: CACHE_KEYS.entryDetails,
-  hub: CACHE_KEYS.hubDetails,
-};
-
 export function getDetailKey({ targetType, targetId }) {
-  return [...DETAIL_KEY_BY_TARGET_TYPE[targetType], targetId];
+  return [...POST_TYPES[targetType].detailKey, targetId];
 }
 
 export function hasKeyPrefix(cacheKey, [prefix]) {

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { getIsOnline } from '../../store/connectivityStore';
-import { apiClient } from '../client';
+import { apiClient } from '../http/client';
 
 /** Returns the TanStack options for a list that the server pages by cursor. */
 export function createListOptions({ queryKey, path, params }) {

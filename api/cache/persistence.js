@@ -103,10 +103,11 @@ function createMemberStorage(memberId) {
   return { getItem: AsyncStorage.getItem, setItem, removeItem: AsyncStorage.removeItem };
 }
 
-export function createPersistOptions(memberId) {
+export function createPersistOptions(memberId, { cacheSaveThrottleMs }) {
   return {
     persister: createAsyncStoragePersister({
       key: STORAGE_KEY,
+      throttleTime: cacheSaveThrottleMs,
       storage: createMemberStorage(memberId),
       serialize: serializeCache,
       deserialize: deserializeCache,

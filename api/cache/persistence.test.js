@@ -3,6 +3,7 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
+import { DURATIONS } from '../../constants/durations';
 import { clearSession, setSession } from '../../store/sessionStore';
 import { createCacheClient, TRANSIENT_OPTIONS } from './cacheClient';
 import { CACHE_KEYS } from './keys';
@@ -27,15 +28,15 @@ function buildList(pageCount, item) {
 async function saveCache() {
   const saving = persistQueryClientSave({
     queryClient: cacheClient,
-    ...createPersistOptions(MEMBER.id),
+    ...createPersistOptions(MEMBER.id, DURATIONS),
   });
   await jest.advanceTimersByTimeAsync(1_000);
   await saving;
 }
 
 async function restoreCache(userId = MEMBER.id) {
-  const queryClient = createCacheClient();
-  await persistQueryClientRestore({ queryClient, ...createPersistOptions(userId) });
+  const queryClient = createCacheClient(DURATIONS);
+  await persistQueryClientRestore({ queryClient, ...createPersistOptions(userId, DURATIONS) });
   return queryClient;
 }
 
@@ -57,7 +58,7 @@ beforeAll(() => jest.useFakeTimers());
 beforeEach(async () => {
   await AsyncStorage.clear();
   setSession({ token: 'token', user: MEMBER });
-  cacheClient = createCacheClient();
+  cacheClient = createCacheClient(DURATIONS);
 });
 
 test('the saved cache stays within the size that Android can read back', async () => {

@@ -1,9 +1,10 @@
 import { invalidateKeys } from '../cache/cacheClient';
 import { CACHE_KEYS, hasKeyPrefix } from '../cache/keys';
-import { refreshCurrentUser } from '../client';
+import { refreshCurrentUser } from '../http/client';
+import { ignoreRequestError } from '../http/RequestError';
+import { getNotificationKind } from '../notificationKinds';
 import { setUnreadCount } from '../notifications';
-import { getQueryKey, getRepliesKey } from '../queries';
-import { ignoreRequestError } from '../RequestError';
+import { getQueryDetailKey, getRepliesKey } from '../queries';
 import { openSocket } from './socket';
 
 const SESSION_ENDED_CLOSE_CODE = 4401;
@@ -11,21 +12,15 @@ const NOT_VERIFIED_CLOSE_CODE = 4403;
 
 const THREAD_KEYS = [CACHE_KEYS.queryDetails, CACHE_KEYS.replies];
 
-const STALE_KEYS_BY_NOTIFICATION_KIND = {
-  reply: [CACHE_KEYS.queryLists],
-  accepted: [CACHE_KEYS.queryLists, CACHE_KEYS.entryLists, ...THREAD_KEYS],
-  report_outcome: Object.values(CACHE_KEYS),
-};
-
 function applyFrame(cacheClient, { type, data }) {
   if (type === 'unread.count') {
     setUnreadCount(cacheClient, data.count);
   }
   if (type === 'reply.created') {
-    invalidateKeys(cacheClient, getQueryKey(data.queryId), getRepliesKey(data.queryId));
+    invalidateKeys(cacheClient, getQueryDetailKey(data.queryId), getRepliesKey(data.queryId));
   }
   if (type === 'notification.created') {
-    const staleKeys = STALE_KEYS_BY_NOTIFICATION_KIND[data.kind] ?? [];
+    const { staleKeys } = getNotificationKind(data.kind);
     invalidateKeys(cacheClient, CACHE_KEYS.notifications, ...staleKeys);
   }
 }
@@ -38,9 +33,10 @@ function listOpenQueryIds(cacheClient) {
 }
 
 /** Applies the server's events to the cache until the returned function is called. */
-export function subscribeToEvents(cacheClient, { apiUrl, token }) {
+export function subscribeToEvents(cacheClient, { apiUrl, token, minReconnectDelayMs }) {
   const { sendFrame, closeSocket } = openSocket({
     url: `${apiUrl.replace(/^http/, 'ws')}/ws?token=${token}`,
+    minReconnectDelayMs,
     onFrame: (frame) => applyFrame(cacheClient, frame),
 
     onOpen() {

@@ -1,15 +1,17 @@
 const HEARTBEAT_INTERVAL_MS = 25_000;
-const MIN_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
 // The jitter keeps phones from reconnecting together after a server restart.
-function getReconnectDelay(failureCount) {
-  const maxDelay = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
+function getReconnectDelay(failureCount, minReconnectDelayMs) {
+  const maxDelay = Math.min(minReconnectDelayMs * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
   return (maxDelay * (1 + Math.random())) / 2;
 }
 
-/** Holds a WebSocket of JSON frames open, with a heartbeat and exponential backoff. */
-export function openSocket({ url, onOpen, onFrame, onClose }) {
+/**
+ * Holds a WebSocket of JSON frames open, with a heartbeat and exponential backoff. partysocket has
+ * no heartbeat, and needs a global MessageEvent, which React Native does not define.
+ */
+export function openSocket({ url, minReconnectDelayMs, onOpen, onFrame, onClose }) {
   let socket;
   let heartbeatTimer;
   let reconnectTimer;
@@ -33,7 +35,10 @@ export function openSocket({ url, onOpen, onFrame, onClose }) {
 
   function scheduleReconnect() {
     closeSocket();
-    reconnectTimer = setTimeout(connectSocket, getReconnectDelay(failureCount));
+    reconnectTimer = setTimeout(
+      connectSocket,
+      getReconnectDelay(failureCount, minReconnectDelayMs),
+    );
     failureCount += 1;
   }
 

@@ -42,7 +42,7 @@ beforeEach(() => {
   globalThis.WebSocket = FakeWebSocket;
   sockets = [];
   handlers = { onOpen: jest.fn(), onFrame: jest.fn(), onClose: jest.fn() };
-  connection = openSocket({ url: 'wss://example.org/ws', ...handlers });
+  connection = openSocket({ url: 'wss://example.org/ws', minReconnectDelayMs: 1_000, ...handlers });
 });
 
 afterEach(() => {

@@ -10,9 +10,8 @@ import { PaginatedList } from '../../components/lists/PaginatedList';
 import { Button } from '../../components/ui/Button';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { StatusMessage } from '../../components/ui/StatusMessage';
+import { POST_TYPES } from '../../constants/postTypes';
 import { buildOptions } from '../../utils/labels';
-
-const TAB_NAME_BY_TARGET_TYPE = { query: 'Queries', databank: 'DataBank', hub: 'Hub' };
 
 function renderBookmark({ item }) {
   return <BookmarkRow key={item.id} bookmark={item} />;
@@ -31,7 +30,7 @@ export function BookmarksScreen({ navigation }) {
     >
       <Button
         label={t(`bookmarks.browse.${targetType}`)}
-        onPress={() => navigation.navigate(TAB_NAME_BY_TARGET_TYPE[targetType])}
+        onPress={() => navigation.navigate(POST_TYPES[targetType].tabName)}
       />
     </StatusMessage>
   );

@@ -17,7 +17,7 @@ import { useSearchText } from '../../hooks/useSearchText';
 const MAX_SHORT_RESULT_COUNT = 4;
 
 function renderEntry({ item }) {
-  return <EntryCard entry={item} />;
+  return <EntryCard post={item} />;
 }
 
 /** Related advice follows only a short or empty result, and repeats none of it. */

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useHubItemDetail } from '../../api/hub';
 import { BookmarkButton } from '../../components/bookmarks/BookmarkButton';
+import { Byline } from '../../components/content/Byline';
 import { DetailFallback } from '../../components/content/DetailFallback';
 import { ShareButton } from '../../components/content/ShareButton';
 import { HubItemLabels } from '../../components/hub/HubItemLabels';
@@ -8,7 +9,6 @@ import { HubItemMenu } from '../../components/hub/HubItemMenu';
 import { BackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
-import { Byline } from '../../components/people/Byline';
 import { BodyText } from '../../components/ui/BodyText';
 import { Card } from '../../components/ui/Card';
 import { Group } from '../../components/ui/Group';

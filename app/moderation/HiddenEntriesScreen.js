@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useCurateEntry } from '../../api/databank';
 import { useHiddenEntryList } from '../../api/moderation';
+import { Byline } from '../../components/content/Byline';
 import { CategoryLine } from '../../components/content/CategoryLine';
 import { BackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { PaginatedList } from '../../components/lists/PaginatedList';
-import { Byline } from '../../components/people/Byline';
 import { BodyText } from '../../components/ui/BodyText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';

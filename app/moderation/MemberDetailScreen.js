@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useUserDetail } from '../../api/moderation';
+import { RegistrationDetails } from '../../components/account/RegistrationDetails';
+import { StatusReasonNotice } from '../../components/account/StatusReasonNotice';
 import { BackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { UserHeading } from '../../components/moderation/UserHeading';
 import { UserStatusBadge } from '../../components/moderation/UserStatusBadge';
 import { UserStatusSheet } from '../../components/moderation/UserStatusSheet';
-import { RegistrationDetails } from '../../components/people/RegistrationDetails';
-import { StatusReasonNotice } from '../../components/people/StatusReasonNotice';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { DetailRow } from '../../components/ui/DetailRow';

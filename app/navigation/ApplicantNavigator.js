@@ -1,6 +1,6 @@
 import { usePushRegistration } from '../../hooks/usePush';
-import { EditApplicationScreen } from '../auth/EditApplicationScreen';
-import { VerificationStatusScreen } from '../auth/VerificationStatusScreen';
+import { EditApplicationScreen } from '../account/EditApplicationScreen';
+import { VerificationStatusScreen } from '../account/VerificationStatusScreen';
 import { EMAIL_SCREENS, PUBLIC_SCREENS } from './sharedScreens';
 import { Stack, STACK_OPTIONS } from './stack';
 

@@ -3,14 +3,16 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useEffect, useState } from 'react';
 import { createCacheClient } from '../../api/cache/cacheClient';
 import { createPersistOptions, erasePersistedCache } from '../../api/cache/persistence';
+import { useServices } from '../../context/ServicesContext';
 
 /**
  * Provides a new cache, which is saved on the phone for `memberId`. Without a `memberId`, because
  * the user is signed out or not verified, the saved cache is erased.
  */
 export function CacheProvider({ memberId, children }) {
-  const [cacheClient] = useState(createCacheClient);
-  const [persistOptions] = useState(() => createPersistOptions(memberId));
+  const { durations } = useServices();
+  const [cacheClient] = useState(() => createCacheClient(durations));
+  const [persistOptions] = useState(() => createPersistOptions(memberId, durations));
 
   useEffect(() => {
     if (!memberId) {

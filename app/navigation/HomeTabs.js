@@ -2,10 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { TabBar } from '../../components/layout/TabBar';
 import { useOpenPendingTarget } from '../../hooks/useOpenPendingTarget';
+import { ProfileScreen } from '../account/ProfileScreen';
 import { BookmarksScreen } from '../bookmarks/BookmarksScreen';
 import { DataBankScreen } from '../databank/DataBankScreen';
 import { HubListScreen } from '../hub/HubListScreen';
-import { ProfileScreen } from '../profile/ProfileScreen';
 import { QueryListScreen } from '../queries/QueryListScreen';
 
 const Tab = createBottomTabNavigator();

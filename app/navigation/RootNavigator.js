@@ -2,13 +2,11 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { SheetProvider } from '../../components/sheets/SheetProvider';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useCurrentUserId, useIsVerified } from '../../store/sessionStore';
-import { AppLock } from '../auth/AppLock';
+import { AppLock } from '../account/AppLock';
 import { ApplicantNavigator } from './ApplicantNavigator';
 import { CacheProvider } from './CacheProvider';
 import { MemberNavigator } from './MemberNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
-
-const DOCUMENT_TITLE = { enabled: false };
 
 function useNavigationTheme() {
   const { colors, isDark } = useAppearance();
@@ -32,7 +30,7 @@ export function RootNavigator() {
   return (
     <CacheProvider key={`${userId}:${isVerified}`} memberId={isVerified ? userId : undefined}>
       <AppLock>
-        <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+        <NavigationContainer theme={theme}>
           <SheetProvider>
             <SessionNavigator isSignedIn={Boolean(userId)} isVerified={isVerified} />
           </SheetProvider>

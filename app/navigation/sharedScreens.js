@@ -1,9 +1,9 @@
 import { CommunityRulesScreen } from '../about/CommunityRulesScreen';
 import { DisclaimerScreen } from '../about/DisclaimerScreen';
 import { PrivacyScreen } from '../about/PrivacyScreen';
-import { ChangeEmailScreen } from '../auth/ChangeEmailScreen';
-import { ConfirmEmailScreen } from '../auth/ConfirmEmailScreen';
-import { BrowserScreen } from '../hub/BrowserScreen';
+import { ChangeEmailScreen } from '../account/ChangeEmailScreen';
+import { ConfirmEmailScreen } from '../account/ConfirmEmailScreen';
+import { BrowserScreen } from '../browser/BrowserScreen';
 import { Stack } from './stack';
 
 /** Reachable in every session state. */

@@ -1,8 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import * as Linking from 'expo-linking';
 import { AppState, Keyboard } from 'react-native';
-import { refreshCurrentUser } from '../../api/client';
-import { ignoreRequestError } from '../../api/RequestError';
+import { refreshCurrentUser } from '../../api/http/client';
+import { ignoreRequestError } from '../../api/http/RequestError';
 import { setIsOnline } from '../../store/connectivityStore';
 import { setPendingTarget } from '../../store/pendingTargetStore';
 import { usePreferenceStore } from '../../store/preferenceStore';

@@ -1,6 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { configureApiClient } from '../../api/client';
+import { configureApiClient } from '../../api/http/client';
 import { useSessionStore } from '../../store/sessionStore';
 import { subscribeToDeviceEvents } from './deviceEvents';
 import { loadFonts } from './loadFonts';
@@ -22,8 +22,12 @@ function saveTokenChanges({ tokenStorage }) {
 }
 
 async function prepareApp(services) {
-  const { config, networkMonitor, shareService } = services;
-  configureApiClient({ apiUrl: config.apiUrl, checkConnection: networkMonitor.checkConnection });
+  const { config, durations, networkMonitor, shareService } = services;
+  configureApiClient({
+    apiUrl: config.apiUrl,
+    timeoutMs: durations.requestTimeoutMs,
+    checkConnection: networkMonitor.checkConnection,
+  });
   await Promise.all([restoreState(services), loadFonts()]);
   shareService.deleteSharedFiles();
 }

@@ -11,21 +11,13 @@ import { IconButton } from '../ui/IconButton';
 import { SwipeToRemove } from './SwipeToRemove';
 import { UnavailableBookmarkCard } from './UnavailableBookmarkCard';
 
-function TargetCard({ bookmark: { targetType, target }, ...props }) {
-  switch (targetType) {
-    case 'query':
-      return <QueryCard query={target} {...props} />;
-    case 'databank':
-      return <EntryCard entry={target} {...props} />;
-    default:
-      return <HubItemCard hubItem={target} {...props} />;
-  }
-}
+const CARD_BY_TARGET_TYPE = { query: QueryCard, databank: EntryCard, hub: HubItemCard };
 
 export const BookmarkRow = memo(function BookmarkRow({ bookmark }) {
   const { t } = useTranslation();
   const changeBookmark = useChangeBookmark();
   const { targetType, targetId, target } = bookmark;
+  const PostCard = CARD_BY_TARGET_TYPE[targetType];
 
   function removeBookmark() {
     changeBookmark({ targetType, targetId, isBookmarked: false });
@@ -40,7 +32,7 @@ export const BookmarkRow = memo(function BookmarkRow({ bookmark }) {
   return (
     <SwipeToRemove onRemove={removeBookmark}>
       {target ? (
-        <TargetCard bookmark={bookmark} style={styles.card} />
+        <PostCard post={target} style={styles.card} />
       ) : (
         <UnavailableBookmarkCard bookmark={bookmark} onRemove={removeBookmark} />
       )}

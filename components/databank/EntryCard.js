@@ -9,7 +9,7 @@ import { IconCaption } from '../ui/IconCaption';
 import { HighlightedText } from './HighlightedText';
 
 /** `entry` is a search result, or a full entry, which has no excerpt and no highlights. */
-export const EntryCard = memo(function EntryCard({ entry, ...props }) {
+export const EntryCard = memo(function EntryCard({ post: entry, ...props }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { title, excerpt, highlightRanges, categoryName } = entry;

@@ -22,7 +22,7 @@ export function RelatedEntries({ entries }) {
         </Text>
       </Column>
       {entries.map((entry) => (
-        <EntryCard key={entry.id} entry={entry} />
+        <EntryCard key={entry.id} post={entry} />
       ))}
     </Column>
   );

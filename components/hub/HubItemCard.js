@@ -9,7 +9,7 @@ import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { HubItemLabels } from './HubItemLabels';
 
-export const HubItemCard = memo(function HubItemCard({ hubItem, ...props }) {
+export const HubItemCard = memo(function HubItemCard({ post: hubItem, ...props }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const details = [

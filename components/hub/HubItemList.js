@@ -2,7 +2,7 @@ import { PaginatedList } from '../lists/PaginatedList';
 import { HubItemCard } from './HubItemCard';
 
 function renderHubItem({ item }) {
-  return <HubItemCard hubItem={item} />;
+  return <HubItemCard post={item} />;
 }
 
 export function HubItemList(props) {

@@ -33,7 +33,10 @@ function TabButton({ title, icon, isSelected, onPress }) {
   );
 }
 
-/** Each tab's options hold its `title` and `icon`. */
+/**
+ * Each tab's options hold its `title` and `icon`. The bar of bottom-tabs has a fixed height and
+ * one-line labels of equal width, which truncate "Learning Hub" at large font scales.
+ */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const { colors } = useAppearance();
 

@@ -5,18 +5,18 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
+import { useServices } from '../../context/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { hideToast, useToastStore } from '../../store/toastStore';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 
-const MESSAGE_DURATION_MS = 4_000;
-const ACTION_DURATION_MS = 8_000;
 // Clears the tab bar and the reply composer.
 const BOTTOM_OFFSET = 84;
 
 export function ToastHost() {
   const { colors } = useAppearance();
+  const { toastMs, actionToastMs } = useServices().durations;
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const toast = useToastStore((state) => state.toast);
@@ -26,9 +26,9 @@ export function ToastHost() {
     if (!toast) {
       return undefined;
     }
-    const timer = setTimeout(hideToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+    const timer = setTimeout(hideToast, toast.action ? actionToastMs : toastMs);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, toastMs, actionToastMs]);
 
   if (!toast) {
     return null;

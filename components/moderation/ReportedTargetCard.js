@@ -5,7 +5,7 @@ import { SPACING } from '../../constants/theme';
 import { useOpenSheet } from '../../context/SheetContext';
 import { useAction } from '../../hooks/useAction';
 import { showToast } from '../../store/toastStore';
-import { Byline } from '../people/Byline';
+import { Byline } from '../content/Byline';
 import { Badge } from '../ui/Badge';
 import { BodyText } from '../ui/BodyText';
 import { Button } from '../ui/Button';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { describeRole } from '../../utils/labels';
 import { joinDetails } from '../../utils/text';
-import { Avatar } from '../people/Avatar';
+import { Avatar } from '../ui/Avatar';
 import { Column, Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
 

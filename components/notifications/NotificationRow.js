@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getNotificationKind } from '../../api/notificationKinds';
 import { useMarkNotificationRead } from '../../api/notifications';
 import { RADIUS } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
@@ -13,19 +14,13 @@ import { Column, Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-const CIRCLE_PROPS_BY_KIND = {
-  reply: { icon: 'chatbubble', tone: 'info' },
-  accepted: { icon: 'checkmark-circle', tone: 'success' },
-  verification: { icon: 'shield-checkmark', tone: 'primary' },
-  report_outcome: { icon: 'flag', tone: 'warning' },
-};
-
 export const NotificationRow = memo(function NotificationRow({ notification }) {
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const openTarget = useOpenTarget();
   const { mutate: markNotificationRead } = useMarkNotificationRead();
   const { text, target, outcome, read: isRead, createdAt } = notification;
+  const { icon, tone } = getNotificationKind(notification.kind);
   const detail =
     target?.title ?? t([`notifications.outcomes.${outcome}`, 'content.unavailable.title']);
 
@@ -51,7 +46,7 @@ export const NotificationRow = memo(function NotificationRow({ notification }) {
       onPress={handlePress}
     >
       <Row gap="md" isTopAligned style={styles.row}>
-        <Circle size={40} {...CIRCLE_PROPS_BY_KIND[notification.kind]} />
+        <Circle size={40} icon={icon} tone={tone} />
         <Column isFlexible>
           <Text variant="bodySmall" isBold={!isRead}>
             {text}

@@ -9,7 +9,7 @@ import { IconCaption } from '../ui/IconCaption';
 import { Text } from '../ui/Text';
 import { QueryStateBadge } from './QueryStateBadge';
 
-export const QueryCard = memo(function QueryCard({ query, ...props }) {
+export const QueryCard = memo(function QueryCard({ post: query, ...props }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const replyCountText = t('queries.replyCount', { count: query.replyCount });

@@ -2,7 +2,7 @@ import { PaginatedList } from '../lists/PaginatedList';
 import { QueryCard } from './QueryCard';
 
 function renderQuery({ item }) {
-  return <QueryCard query={item} />;
+  return <QueryCard post={item} />;
 }
 
 export function QueryList(props) {

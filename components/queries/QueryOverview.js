@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { Byline } from '../content/Byline';
 import { CategoryLine } from '../content/CategoryLine';
 import { ConditionTags } from '../content/ConditionTags';
-import { Byline } from '../people/Byline';
 import { BodyText } from '../ui/BodyText';
 import { Column, Row } from '../ui/Flex';
 import { Group } from '../ui/Group';

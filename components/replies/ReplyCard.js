@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useOpenSheet } from '../../context/SheetContext';
 import { useCurrentUserId } from '../../store/sessionStore';
-import { Byline } from '../people/Byline';
+import { Byline } from '../content/Byline';
 import { BodyText } from '../ui/BodyText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

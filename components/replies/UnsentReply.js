@@ -29,7 +29,7 @@ export function UnsentReply({ draft, reason }) {
         message={reason}
         maxFontScale={MAX_BAR_FONT_SCALE}
       />
-      <ScrollView tabIndex={0} style={styles.text}>
+      <ScrollView style={styles.text}>
         <Text selectable>{body}</Text>
       </ScrollView>
       <ButtonRow>

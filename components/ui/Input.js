@@ -60,7 +60,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
     fontFamily: TYPOGRAPHY.body.fontFamily,
     fontSize: TYPOGRAPHY.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

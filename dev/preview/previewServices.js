@@ -1,3 +1,4 @@
+import { PreviewSwitch } from './PreviewSwitch';
 import { PreviewWebView } from './PreviewWebView';
 
 const TOKEN_KEY = 'conferwell.preview-token';
@@ -13,6 +14,7 @@ function downloadJsonFile({ fileName, content }) {
 /** Stand-ins for the device services that a browser lacks. */
 export function createPreviewServices() {
   return {
+    Switch: PreviewSwitch,
     WebView: PreviewWebView,
     tokenStorage: {
       getToken: async () => localStorage.getItem(TOKEN_KEY),

@@ -1,7 +1,7 @@
 import which from 'which';
 
-export const API_URL = 'http://127.0.0.1:3091';
-export const PREVIEW_URL = 'http://localhost:8091';
+export const API_URL = `http://127.0.0.1:${process.env.E2E_API_PORT ?? 3091}`;
+export const PREVIEW_URL = `http://localhost:${process.env.E2E_PREVIEW_PORT ?? 8091}`;
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };

@@ -1,6 +1,6 @@
 import { createApp } from './app.js';
 import { assertMigrated } from './db/migrations.js';
-import { connectDatabase, READ_TIMEOUT_MS } from './db/pool.js';
+import { connectDatabase, SERVER_TIMEOUTS } from './db/pool.js';
 import { assertNoSampleDataInProduction } from './db/sample-data-marker.js';
 import { bindPort, createHttpServer, drainHttpServer } from './http-server.js';
 import { startJobRunner } from './jobs/job-runner.js';
@@ -15,16 +15,15 @@ import { startSocketServer } from './realtime/socket-server.js';
  * @param {{ sendMail: Function }} [options.mailer]
  * @param {{ sendPush: Function }} [options.pushSender]
  * @param {import('express').RequestHandler[]} [options.middleware] Runs before the routes.
- * @param {number} [options.statementTimeoutMs]
+ * @param {typeof SERVER_TIMEOUTS} [options.databaseTimeouts]
  * @param {boolean} [options.validateResponses] Checks each response against openapi.yaml.
  */
 export async function startServer(options) {
-  const { config, logger, pushSender, statementTimeoutMs } = options;
+  const { config, logger, pushSender, databaseTimeouts = SERVER_TIMEOUTS } = options;
   const pool = await connectDatabase({
     databaseUrl: config.databaseUrl,
     logger,
-    readTimeoutMs: READ_TIMEOUT_MS,
-    statementTimeoutMs,
+    timeouts: databaseTimeouts,
   });
   const stopFunctions = [];
   let shutdown;

@@ -1,4 +1,5 @@
 import { COLORS } from '../../constants/theme';
+import { device, launchApp, launchAppAs, quitApp } from '../support/device';
 import {
   buildRegistration,
   createApplicant,
@@ -30,7 +31,6 @@ import {
 } from '../support/flows';
 import { expectRows, listRowTexts } from '../support/lists';
 import { setAirplaneMode } from '../support/network';
-import { launchApp, launchAppAs, phone, quitApp } from '../support/phone';
 import {
   expectControl,
   expectNoControl,
@@ -67,7 +67,7 @@ test('Disclaimer is required', async () => {
   expect(getControl('checkbox', DISCLAIMER_CHECKBOX)).toHaveStyle({
     borderColor: COLORS.light.danger,
   });
-  expect(phone.network.listRequests(/register/)).toEqual([]);
+  expect(device.network.listRequests(/register/)).toEqual([]);
 });
 
 test('Approval opens the app', async () => {

@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 import { createFakePushService } from '../../dev/fakePushService';
+import { device, launchApp, launchAppAs } from '../support/device';
 import { openAppLink } from '../support/deviceEvents';
 import {
   createApplicant,
@@ -12,7 +13,6 @@ import {
 } from '../support/factories';
 import { signIn } from '../support/flows';
 import { waitForRequest, waitUntilIdle } from '../support/network';
-import { launchApp, launchAppAs, phone } from '../support/phone';
 import { expectControl, expectText, pressButton } from '../support/screen';
 import { sendRequest } from '../support/workerServer';
 
@@ -34,23 +34,37 @@ describe('app links and push taps', () => {
     await expectText(hubItem.summary);
   });
 
-  test('a link that launches the app opens its target, above the tabs', async () => {
+  test('a link that launches the app opens its target', async () => {
     const entry = await createEntry();
     Linking.getInitialURL.mockResolvedValueOnce(`conferwell://databank/${entry.id}`);
 
     await launchAppAs(member);
 
     await expectText(entry.adviceBody);
+  });
+
+  test('Back from a link that launched the app shows the tabs', async () => {
+    Linking.getInitialURL.mockResolvedValueOnce(`conferwell://queries/${query.id}`);
+    await launchAppAs(member);
+
     await pressButton('Back');
+
     await expectControl('tab', 'Queries');
   });
 
-  test('a link never bypasses sign-in, and opens after it', async () => {
+  test('a link never bypasses sign-in', async () => {
     await launchApp();
 
     openAppLink(`conferwell://queries/${query.id}`);
     await waitUntilIdle();
-    expect(phone.network.listRequests(/queries/)).toEqual([]);
+
+    expect(device.network.listRequests(/queries/)).toEqual([]);
+  });
+
+  test('a link that arrives while signed out opens after sign-in', async () => {
+    await launchApp();
+    openAppLink(`conferwell://queries/${query.id}`);
+
     await signIn(member);
 
     await expectText(query.body);
@@ -63,13 +77,13 @@ describe('app links and push taps', () => {
     await waitUntilIdle();
 
     await expectText('Verification pending');
-    expect(phone.network.listRequests(/queries/)).toEqual([]);
+    expect(device.network.listRequests(/queries/)).toEqual([]);
   });
 
   test('a push tapped while the app is closed opens its target and marks it read', async () => {
     await createReply({ query });
     const { items } = await sendRequest(member, 'GET /notifications');
-    phone.services.pushService = createFakePushService({
+    device.services.pushService = createFakePushService({
       launchPush: { notificationId: items[0].id, targetType: 'query', targetId: query.id },
     });
 
@@ -80,15 +94,22 @@ describe('app links and push taps', () => {
     expect(await sendRequest(member, 'GET /notifications')).toMatchObject({ unreadCount: 0 });
   });
 
-  test('a push opens its target only when it is tapped', async () => {
+  test('a push that is not tapped opens nothing', async () => {
     const data = { targetType: 'query', targetId: query.id };
     await launchAppAs(member);
 
-    phone.services.pushService.emitPush({ data, isTapped: false });
+    device.services.pushService.emitPush({ data, isTapped: false });
     await waitUntilIdle();
-    await expectControl('tab', 'Queries');
 
-    phone.services.pushService.emitPush({ data, isTapped: true });
+    await expectControl('tab', 'Queries');
+  });
+
+  test('a tapped push opens its target', async () => {
+    const data = { targetType: 'query', targetId: query.id };
+    await launchAppAs(member);
+
+    device.services.pushService.emitPush({ data, isTapped: true });
+
     await expectText(query.body);
   });
 });

@@ -1,3 +1,4 @@
+import { launchAppAs } from '../support/device';
 import {
   createHubItem,
   createMember,
@@ -7,7 +8,6 @@ import {
   REPLY_BODY,
 } from '../support/factories';
 import { openHubItem, openQuery, openSecurity } from '../support/flows';
-import { launchAppAs } from '../support/phone';
 import { expectNoText, expectText, openTab, pressButton, pressButtons } from '../support/screen';
 import { sendRequest } from '../support/workerServer';
 
@@ -24,6 +24,14 @@ describe('blocking', () => {
     blockedUser = await createPharmacist();
   });
 
+  async function openBlockedReply() {
+    const query = await createQuery({ author: member });
+    await createReply({ query, author: blockedUser });
+    await sendRequest(member, `PUT /blocked-users/${blockedUser.id}`);
+    await launchAppAs(member);
+    await openQuery(query);
+  }
+
   test('a blocked member’s queries and hub items leave the loaded lists', async () => {
     await createQuery({ author: blockedUser });
     const hubItem = await createHubItem({ author: blockedUser });
@@ -37,14 +45,15 @@ describe('blocking', () => {
     await expectText('No queries yet — ask the first');
   });
 
-  test('a blocked member’s reply is collapsed behind Show', async () => {
-    const query = await createQuery({ author: member });
-    await createReply({ query, author: blockedUser });
-    await sendRequest(member, `PUT /blocked-users/${blockedUser.id}`);
-    await launchAppAs(member);
-    await openQuery(query);
+  test('a blocked member’s reply is collapsed', async () => {
+    await openBlockedReply();
+
     await expectText('Reply from a member you blocked');
     await expectNoText(REPLY_BODY);
+  });
+
+  test('Show expands a blocked member’s reply', async () => {
+    await openBlockedReply();
 
     await pressButton('Show');
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { device, launchAppAs } from '../support/device';
 import { createBookmark, createMember, createQuery, removeContent } from '../support/factories';
 import { openQuery, sendReply } from '../support/flows';
 import { pullToRefresh } from '../support/lists';
 import { waitForRequest, waitUntilIdle } from '../support/network';
-import { launchAppAs, phone } from '../support/phone';
 import {
   expectControl,
   expectText,
@@ -33,31 +33,39 @@ describe('the bookmark button', () => {
   });
 
   test('it changes before the server answers', async () => {
-    phone.network.holdResponses(/^POST \/bookmarks/);
+    device.network.holdResponses(/^POST \/bookmarks/);
 
     await pressButton('Bookmark');
 
     await expectControl('button', 'Remove bookmark');
   });
 
-  test('it rolls back on failure, and offers Retry', async () => {
-    const removeFault = phone.network.refuseRequests(/bookmarks|queries/);
+  test('it rolls back on failure', async () => {
+    device.network.rejectRequests(/bookmarks|queries/);
 
     await pressButton('Bookmark');
+
     await expectText(/^Conferwell is briefly unavailable/);
     await expectControl('button', 'Bookmark');
+  });
 
+  test('Retry saves a bookmark whose request failed', async () => {
+    const removeFault = device.network.rejectRequests(/bookmarks/);
+    await pressButton('Bookmark');
+    await expectText(/^Conferwell is briefly unavailable/);
     removeFault();
+
     await pressButton('Retry');
+
     await waitUntil(async () => expect(await countBookmarks()).toBe(1));
   });
 
   test('quick toggles reach the server in order', async () => {
-    const releaseResponses = phone.network.holdResponses(/^POST \/bookmarks/);
+    const releaseResponses = device.network.holdResponses(/^POST \/bookmarks/);
 
     await pressButtons('Bookmark', 'Remove bookmark');
     await waitForRequest(/^POST \/bookmarks/);
-    expect(phone.network.listRequests(/^DELETE/)).toEqual([]);
+    expect(device.network.listRequests(/^DELETE/)).toEqual([]);
     releaseResponses();
 
     await waitForRequest(/^DELETE \/bookmarks/);
@@ -93,7 +101,7 @@ describe('the Bookmarks tab', () => {
   });
 
   test('a failed removal puts the row back', async () => {
-    phone.network.refuseRequests(/bookmarks/);
+    device.network.rejectRequests(/bookmarks/);
 
     await pressButton(`Remove bookmark: ${query.title}`);
 
@@ -111,10 +119,18 @@ describe('the Bookmarks tab', () => {
     await expectControl('button', /^Warfarin.*, 1 reply,/);
   });
 
-  test('a removed target shows "No longer available", and its bookmark can be removed', async () => {
+  test('a removed target shows "No longer available"', async () => {
     await removeContent({ targetType: 'query', targetId: query.id });
 
     await pullToRefresh();
+
+    await expectText('No longer available');
+  });
+
+  test('the bookmark of a removed target can be removed', async () => {
+    await removeContent({ targetType: 'query', targetId: query.id });
+    await pullToRefresh();
+
     await pressButtons('No longer available', 'Remove bookmark');
 
     await expectText('No saved queries');

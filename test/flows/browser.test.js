@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
+import { device } from '../support/device';
 import { pressAndroidBackButton } from '../support/deviceEvents';
 import { createMember } from '../support/factories';
 import { launchAndOpenHubItem } from '../support/flows';
-import { phone } from '../support/phone';
 import {
   expectControl,
   expectNoControl,
@@ -100,7 +100,7 @@ describe('the in-app browser', () => {
 
       pressAndroidBackButton();
 
-      expect(phone.services.WebView.goBack).toHaveBeenCalledTimes(1);
+      expect(device.services.WebView.goBack).toHaveBeenCalledTimes(1);
       expect(queryWebView()).toBeOnTheScreen();
     });
   }

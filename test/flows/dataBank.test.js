@@ -1,5 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { executeSql } from '../support/database';
+import { device, launchAppAs } from '../support/device';
 import {
   createCategory,
   createEntry,
@@ -10,7 +11,6 @@ import {
 } from '../support/factories';
 import { fillNewQuery, openEntry, openNotifications, searchDataBank } from '../support/flows';
 import { expectRows } from '../support/lists';
-import { launchAppAs, phone } from '../support/phone';
 import {
   expectControl,
   expectInputValue,
@@ -35,6 +35,13 @@ beforeEach(async () => {
 });
 
 describe('searching', () => {
+  async function searchWithDraft() {
+    await launchAppAs(member);
+    await fillNewQuery({ title: 'Lithium and ramipril' });
+    await pressButton('Close');
+    await searchDataBank('insulin');
+  }
+
   test('the category chip and the search text are combined with AND', async () => {
     const category = await createCategory('Dental');
     await createEntry({ title: 'Warfarin before an extraction', categoryId: category.id });
@@ -47,11 +54,19 @@ describe('searching', () => {
     await expectRows(/^(Warfarin|Apixaban) /, ['Warfarin before an extraction']);
   });
 
-  test('a misspelling is corrected only when its suggestion is tapped', async () => {
+  test('a misspelling is not corrected automatically', async () => {
     await launchAppAs(member);
 
     await searchDataBank('warfrin');
-    await expectText(NO_MATCHES);
+
+    await expectControl('button', 'Did you mean warfarin?');
+    await expectInputValue('Search advice', 'warfrin');
+  });
+
+  test('tapping a suggestion searches for it', async () => {
+    await launchAppAs(member);
+    await searchDataBank('warfrin');
+
     await pressButton('Did you mean warfarin?');
 
     await expectInputValue('Search advice', 'warfarin');
@@ -87,16 +102,19 @@ describe('searching', () => {
     await expectInputValue('Title', 'insulin before surgery');
   });
 
-  test('"Ask a query" replaces an earlier draft only after a confirmation', async () => {
-    await launchAppAs(member);
-    await fillNewQuery({ title: 'Lithium and ramipril' });
-    await pressButton('Close');
-    await searchDataBank('insulin');
+  test('"Ask a query" keeps an earlier draft', async () => {
+    await searchWithDraft();
 
     await pressButton('Ask a query');
-    await expectInputValue('Title', 'Lithium and ramipril');
 
-    await pressButtons('Ask about “insulin” instead', 'Discard');
+    await expectInputValue('Title', 'Lithium and ramipril');
+  });
+
+  test('the search text replaces an earlier draft after a confirmation', async () => {
+    await searchWithDraft();
+
+    await pressButtons('Ask a query', 'Ask about “insulin” instead', 'Discard');
+
     await expectInputValue('Title', 'insulin');
   });
 
@@ -143,7 +161,7 @@ describe('an entry', () => {
 
     await pressButtons('Share', 'Copy summary');
 
-    const [summary] = phone.services.shareService.shareText.mock.lastCall;
+    const [summary] = device.services.shareService.shareText.mock.lastCall;
     expect(setStringAsync).toHaveBeenCalledWith(summary);
     expect(summary.split('\n\n')).toEqual([
       entry.title,
@@ -174,18 +192,19 @@ describe('an entry', () => {
     expect(items).toMatchObject([{ targetId: entry.replyId, reports: [{ reason: 'outdated' }] }]);
   });
 
-  test('a deleted adviser is "Former member", and no notification names them', async () => {
-    const ownEntry = await createEntry({
-      author: member,
-      adviser,
-      title: 'Digoxin and amiodarone',
-    });
+  test('a deleted adviser is "Former member"', async () => {
+    await sendRequest(adviser, 'DELETE /me');
+
+    await launchAndOpenEntry();
+
+    await expectText('Former member');
+  });
+
+  test('no notification names a deleted adviser', async () => {
+    await createEntry({ author: member, adviser });
     await sendRequest(adviser, 'DELETE /me');
     await launchAppAs(member);
 
-    await openEntry(ownEntry);
-    await expectText('Former member');
-    await pressButton('Back');
     await openNotifications();
 
     await expectText(/replied to your query/);

@@ -1,9 +1,10 @@
+import { device, launchAppAs, restartApp } from '../support/device';
 import { createHubItem, createMember } from '../support/factories';
 import { launchAndOpenHubItem } from '../support/flows';
 import { expectRows } from '../support/lists';
-import { launchAppAs, phone, restartApp } from '../support/phone';
 import {
   expectControl,
+  expectInputValue,
   expectNoControl,
   expectText,
   openTab,
@@ -54,12 +55,20 @@ describe('Learning Hub items', () => {
     await expectText('Enter a link that starts with https:// and has no spaces');
   });
 
-  test('a draft without a link survives a restart, and can be posted', async () => {
-    await fillNewItem('');
+  test('a draft survives a restart', async () => {
+    await fillNewItem(PAGE_URL);
 
     await restartApp();
     await openTab('Learning Hub');
-    await pressButtons('New item', 'Post item');
+    await pressButton('New item');
+
+    await expectInputValue('Summary', 'Covers diagnosis and inhaler choice.');
+  });
+
+  test('an item without a link can be posted', async () => {
+    await fillNewItem('');
+
+    await pressButton('Post item');
 
     await expectText('Covers diagnosis and inhaler choice.');
     await expectNoControl('button', 'Open link');
@@ -101,7 +110,7 @@ describe('Learning Hub items', () => {
 
     await pressButton('Share');
 
-    expect(phone.services.shareService.shareText).toHaveBeenCalledWith(
+    expect(device.services.shareService.shareText).toHaveBeenCalledWith(
       `${title}\n\n${PAGE_URL}\n\nconferwell://hub/${id}`,
     );
   });

@@ -1,5 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { executeSql } from '../support/database';
+import { launchAppAs } from '../support/device';
 import {
   createApplicant,
   createCategory,
@@ -12,13 +13,13 @@ import {
   createReply,
   createReport,
   createReports,
+  hideEntry,
   REPLY_BODY,
   suspendUser,
 } from '../support/factories';
 import { openEntry, openModeration } from '../support/flows';
 import { expectRows } from '../support/lists';
 import { waitUntilIdle } from '../support/network';
-import { launchAppAs } from '../support/phone';
 import {
   expectControl,
   expectNoControl,
@@ -29,12 +30,7 @@ import {
   selectRadio,
   typeText,
 } from '../support/screen';
-import {
-  readStorage,
-  waitForCacheSaves,
-  waitUntilErased,
-  waitUntilStored,
-} from '../support/storage';
+import { readStorage, waitUntilErased, waitUntilStored } from '../support/storage';
 import { sendRequest } from '../support/workerServer';
 
 let moderator;
@@ -48,16 +44,22 @@ async function launchModeration() {
   await openModeration();
 }
 
-test('a member who is not a moderator has no moderation controls', async () => {
-  const entry = await createEntry();
+test('a member has no Moderation row', async () => {
   await launchAppAs(await createMember());
 
   await openTab('Profile');
+
   await expectControl('button', 'My posts');
   await expectNoControl('button', 'Moderation');
+});
 
+test('a member cannot hide an entry', async () => {
+  const entry = await createEntry();
+  await launchAppAs(await createMember());
   await openEntry(entry);
+
   await pressButton('Entry options');
+
   await expectControl('button', 'Report advice');
   await expectNoControl('button', 'Hide entry');
 });
@@ -73,10 +75,17 @@ describe('applicants', () => {
     expect(setStringAsync).toHaveBeenCalledWith(registrationNumber);
   });
 
-  test('a number that a verified account holds is flagged, and cannot be approved', async () => {
+  test('a number that a verified account holds is flagged', async () => {
+    await createApplicant({ registrationNumber: moderator.registrationNumber });
+
+    await launchModeration();
+
+    await expectText('Another account holds this number.');
+  });
+
+  test('a number that a verified account holds cannot be approved', async () => {
     await createApplicant({ registrationNumber: moderator.registrationNumber });
     await launchModeration();
-    await expectText('Another account holds this number.');
 
     await pressButton('Approve');
 
@@ -202,14 +211,21 @@ describe('reports', () => {
 });
 
 describe('members', () => {
-  test('a member found by name can be suspended', async () => {
+  test('a member is found by name', async () => {
     await createPharmacist();
     await launchModeration();
     await pressButton('Members');
-    await typeText('Name, email or number', 'CARTER');
-    await expectRows(/^(Ben|Morag) /, ['Ben Carter']);
 
-    await pressButtons('Ben Carter', 'Suspend member');
+    await typeText('Name, email or number', 'CARTER');
+
+    await expectRows(/^(Ben|Morag) /, ['Ben Carter']);
+  });
+
+  test('a member can be suspended', async () => {
+    await createPharmacist();
+    await launchModeration();
+
+    await pressButtons('Members', 'Ben Carter', 'Suspend member');
     await typeText('Reason', 'Repeated advertising');
     await pressButton('Suspend');
 
@@ -253,7 +269,7 @@ describe('members', () => {
     await launchModeration();
     await expectText(email);
 
-    await waitForCacheSaves();
+    await waitUntilIdle();
 
     expect(await readStorage()).not.toContain(email);
   });
@@ -336,18 +352,26 @@ describe('curating the Data Bank', () => {
     await expectControl('button', /^Warfarin and clarithromycin, Cardiology/);
   });
 
-  test('a hidden entry leaves the Data Bank until it is unhidden', async () => {
+  test('a hidden entry leaves the Data Bank', async () => {
     const entry = await createEntry();
     await launchAppAs(moderator);
     await openEntry(entry);
 
     await pressButtons('Entry options', 'Hide entry', 'Hide entry');
-    await expectText(/^No advice yet/);
 
-    await openModeration();
+    await expectText(/^No advice yet/);
+  });
+
+  test('an unhidden entry returns to the Data Bank', async () => {
+    const entry = await createEntry();
+    await hideEntry(entry);
+    await launchModeration();
+
     await pressButtons('Hidden entries', 'Unhide');
     await expectText('Nothing is hidden');
+
     await pressButtons('Back', 'Back');
-    await openEntry(entry);
+    await openTab('Data Bank');
+    await expectText(entry.title);
   });
 });

@@ -1,4 +1,5 @@
-import { leaveAndReturn } from '../support/deviceEvents';
+import { device, launchAppAs } from '../support/device';
+import { cycleAppState } from '../support/deviceEvents';
 import {
   createMember,
   createQuery,
@@ -8,7 +9,6 @@ import {
 } from '../support/factories';
 import { expectUnreadCount, openNotifications } from '../support/flows';
 import { waitForSocket, waitUntilIdle } from '../support/network';
-import { launchAppAs, phone } from '../support/phone';
 import { expectText, pressButton, pressButtons } from '../support/screen';
 
 let member;
@@ -31,25 +31,35 @@ describe('the bell and the list', () => {
   });
 
   test('without a socket, the bell refreshes when the app regains focus', async () => {
-    phone.network.blockSockets();
+    device.network.blockSockets();
     await launchAppAs(member);
     await waitUntilIdle();
     await createReply({ query });
 
-    leaveAndReturn();
+    cycleAppState();
 
     await expectUnreadCount(1);
   });
 
-  test('tapping a notification opens its target and marks it read', async () => {
+  test('tapping a notification opens its target', async () => {
     await createReply({ query });
     await launchAppAs(member);
+    await expectUnreadCount(1);
     await openNotifications();
 
     await pressButton('Ben Carter replied to your query');
 
     await expectText(REPLY_BODY);
-    await pressButtons('Back', 'Back');
+  });
+
+  test('tapping a notification marks it read', async () => {
+    await createReply({ query });
+    await launchAppAs(member);
+    await expectUnreadCount(1);
+    await openNotifications();
+
+    await pressButtons('Ben Carter replied to your query', 'Back', 'Back');
+
     await expectUnreadCount(0);
   });
 

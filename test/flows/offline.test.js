@@ -1,3 +1,4 @@
+import { device, launchApp, launchAppAs, quitApp } from '../support/device';
 import {
   createBookmark,
   createEntry,
@@ -10,8 +11,7 @@ import {
 } from '../support/factories';
 import { fillNewQuery, openBookmarks, openQuery } from '../support/flows';
 import { pullToRefresh } from '../support/lists';
-import { setAirplaneMode } from '../support/network';
-import { launchApp, launchAppAs, phone, quitApp } from '../support/phone';
+import { setAirplaneMode, waitUntilIdle } from '../support/network';
 import {
   expectControl,
   expectNoText,
@@ -19,7 +19,7 @@ import {
   pressButton,
   pressButtons,
 } from '../support/screen';
-import { waitForCacheSaves, waitUntilStored } from '../support/storage';
+import { waitUntilStored } from '../support/storage';
 
 let member;
 let query;
@@ -51,7 +51,7 @@ test('a refetch that fails offline does not empty the saved cache', async () => 
   await waitUntilStored(query.title);
   await restartInAirplaneMode();
   await pullToRefresh();
-  await waitForCacheSaves();
+  await waitUntilIdle();
 
   await restartInAirplaneMode();
 
@@ -95,20 +95,28 @@ test('accepting and bookmarking are disabled offline, and a tap says why', async
   await pressButtons('Accept', 'Bookmark');
 
   await expectText('You can do this when you’re back online.');
-  expect(phone.network.listRequests(/^POST/)).toEqual([]);
+  expect(device.network.listRequests(/^POST/)).toEqual([]);
 });
 
-test('posting is disabled offline with a reason, and the draft posts once online', async () => {
+test('posting is disabled offline, with a reason', async () => {
   await launchAppAs(member);
   await setAirplaneMode(true);
 
   await fillNewQuery();
+
   await expectControl('button', 'Post query', { disabled: true });
   await expectText('You can do this when you’re back online.');
+});
+
+test('a draft written offline can be posted once online', async () => {
+  await launchAppAs(member);
+  await setAirplaneMode(true);
+  await fillNewQuery();
 
   await setAirplaneMode(false);
   await expectControl('button', 'Post query', { disabled: false });
   await pressButton('Post query');
+
   await expectControl('heading', QUERY_TEXT.title);
 });
 
@@ -116,7 +124,7 @@ test('a server that cannot be reached counts as offline', async () => {
   await launchAppAs(member);
   await expectText(query.title);
 
-  phone.network.setReachable(false);
+  device.network.setReachable(false);
   await pullToRefresh();
 
   await expectText(/^Offline/);

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { Text } from '../../components/ui/Text';
+import { device, launchApp, launchAppAs, quitApp } from '../support/device';
 import {
   createEntry,
   createHubItem,
@@ -12,15 +13,13 @@ import { openNotifications, openQuery } from '../support/flows';
 import { scrollToRow } from '../support/lists';
 import {
   waitForRequest,
-  waitForRoundTrips,
   waitForSocket,
   waitUntilIdle,
+  waitUntilRequestsSent,
 } from '../support/network';
-import { launchApp, launchAppAs, phone, quitApp } from '../support/phone';
 import {
   expectText,
   getControl,
-  getTextContent,
   listTexts,
   openTab,
   pressButton,
@@ -29,6 +28,10 @@ import {
   waitUntil,
 } from '../support/screen';
 import { waitUntilStored } from '../support/storage';
+
+jest.mock('../../components/ui/Text', () => ({
+  Text: jest.fn(jest.requireActual('../../components/ui/Text').Text),
+}));
 
 const MAX_MOUNTED_ROW_COUNT = 20;
 
@@ -39,11 +42,11 @@ beforeEach(async () => {
 });
 
 function holdAllResponses() {
-  return phone.network.holdResponses(/^\w+ \/(?!health)/);
+  return device.network.holdResponses(/^\w+ \/(?!health)/);
 }
 
 function listRoutes() {
-  return new Set(phone.network.listRequests().map(({ route }) => route));
+  return new Set(device.network.listRequests().map(({ route }) => route));
 }
 
 describe('on a slow connection', () => {
@@ -52,13 +55,13 @@ describe('on a slow connection', () => {
     await launchAppAs(member);
     await waitUntilStored(query.title);
     await quitApp();
-    const earlierRequestCount = phone.network.listRequests().length;
-    phone.network.holdResponses(/./);
+    const earlierRequestCount = device.network.listRequests().length;
+    device.network.holdResponses(/./);
 
     await launchApp();
 
     await expectText(query.title);
-    const launchRequests = phone.network.listRequests().slice(earlierRequestCount);
+    const launchRequests = device.network.listRequests().slice(earlierRequestCount);
     expect(launchRequests.filter(({ state }) => state !== 'pending')).toEqual([]);
   });
 
@@ -113,7 +116,7 @@ describe('on a slow connection', () => {
     for (const openScreen of navigationSteps) {
       const releaseResponses = holdAllResponses();
       await openScreen();
-      await waitForRoundTrips();
+      await waitUntilRequestsSent();
       const routesBeforeResponses = listRoutes();
 
       releaseResponses();
@@ -125,7 +128,7 @@ describe('on a slow connection', () => {
 });
 
 describe('search', () => {
-  const listSearches = () => phone.network.listRequests(/^GET \/databank\?q=/);
+  const listSearches = () => device.network.listRequests(/^GET \/databank\?q=/);
 
   beforeEach(async () => {
     await launchAppAs(member);
@@ -170,16 +173,15 @@ describe('rendering', () => {
     await expectText('Row number 1');
   }
 
-  /** Returns a function that lists the rows rendered since. A render gives an element new props. */
+  /** Returns a function that lists the title or body of each row that has rendered since. */
   async function watchRowRenders() {
     await waitForSocket();
     await waitUntilIdle();
-    const listRows = () => screen.getAllByText(/^Row number/);
-    const initialProps = new Set(listRows().map(({ props }) => props));
-    return () =>
-      listRows()
-        .filter(({ props }) => !initialProps.has(props))
-        .map(getTextContent);
+    Text.mockClear();
+    return () => {
+      const texts = new Set(Text.mock.calls.flatMap(([{ children }]) => children));
+      return [...texts].filter((text) => /^Row number/.test(text));
+    };
   }
 
   async function loadAllPages(rowCount, getRowText) {

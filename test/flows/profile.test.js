@@ -1,4 +1,5 @@
 import { COLORS } from '../../constants/theme';
+import { launchAppAs, restartApp } from '../support/device';
 import {
   createHubItem,
   createMember,
@@ -7,7 +8,6 @@ import {
   REPLY_BODY,
 } from '../support/factories';
 import { expectRows } from '../support/lists';
-import { launchAppAs, restartApp } from '../support/phone';
 import {
   expectControl,
   expectInputValue,
@@ -52,14 +52,21 @@ describe('Profile', () => {
     await expectText(/Amara Reid/);
   });
 
-  test('leaving a form with unsaved input asks first', async () => {
+  test('"Keep it" stays on a form with unsaved input', async () => {
     await launchAppAs(await createMember());
     await editName('Amara Reid');
 
     await pressButtons('Back', 'Keep it');
+
     await expectInputValue('Full name', 'Amara Reid');
+  });
+
+  test('Discard leaves a form without saving its input', async () => {
+    await launchAppAs(await createMember());
+    await editName('Amara Reid');
 
     await pressButtons('Back', 'Discard');
+
     await expectText('Amara Okafor');
   });
 

@@ -1,10 +1,10 @@
 import { Linking } from 'react-native';
 import { createFakePushService } from '../../dev/fakePushService';
 import { executeSql } from '../support/database';
+import { device, launchAppAs } from '../support/device';
 import { createApplicant, createMember, createPharmacist, createQuery } from '../support/factories';
 import { openQuery, sendReply, signIn, signOut } from '../support/flows';
 import { setAirplaneMode, waitForRequest, waitUntilIdle } from '../support/network';
-import { launchAppAs, phone } from '../support/phone';
 import {
   expectControl,
   expectText,
@@ -35,11 +35,16 @@ describe('push permission and registration', () => {
     });
   }
 
-  test('permission is asked after the first post, never at launch', async () => {
+  test('permission is not requested at launch', async () => {
+    await launchAppAs(member);
+    await waitUntilIdle();
+
+    expect(device.services.pushService.calls).toEqual([]);
+  });
+
+  test('permission is requested after the first post', async () => {
     await launchAppAs(member);
     await openQuery(query);
-    await waitUntilIdle();
-    expect(phone.services.pushService.calls).toEqual([]);
 
     await sendReply();
 
@@ -56,7 +61,7 @@ describe('push permission and registration', () => {
   });
 
   test('after a denial, Profile shows how to enable notifications', async () => {
-    phone.services.pushService = createFakePushService({ permissionStatus: 'denied' });
+    device.services.pushService = createFakePushService({ permissionStatus: 'denied' });
     await launchAppAs(member);
     await openTab('Profile');
 
@@ -79,7 +84,7 @@ describe('push permission and registration', () => {
   });
 
   test('a slow read of the profile does not undo a toggle that was saved after it', async () => {
-    const releaseResponses = phone.network.holdResponses(/^GET \/me$/);
+    const releaseResponses = device.network.holdResponses(/^GET \/me$/);
     await launchAppAs(member);
     await openTab('Profile');
     await waitForRequest(/^GET \/me$/);
@@ -94,7 +99,7 @@ describe('push permission and registration', () => {
 
   test('after an offline sign-out, the device token belongs only to the next account', async () => {
     const nextMember = await createPharmacist();
-    phone.services.pushService = createFakePushService({ permissionStatus: 'granted' });
+    device.services.pushService = createFakePushService({ permissionStatus: 'granted' });
     await launchAppAs(member);
     await expectDeviceOwners([member]);
     await setAirplaneMode(true);

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { device, launchAppAs, restartApp } from '../support/device';
 import { pressAndroidBackButton } from '../support/deviceEvents';
 import {
   createCategory,
@@ -12,7 +13,6 @@ import {
 import { fillNewQuery, openQuery } from '../support/flows';
 import { expectRows, scrollThroughList, scrollToRow } from '../support/lists';
 import { waitUntilIdle } from '../support/network';
-import { launchAppAs, phone, restartApp } from '../support/phone';
 import {
   expectControl,
   expectInputValue,
@@ -63,14 +63,20 @@ describe('the Queries list', () => {
     await expectRows(/^Warfarin/, expectedTitles);
   });
 
-  test('a category without queries offers to clear the filters', async () => {
-    const cardiology = await createCategory('Cardiology');
+  test('a category without queries says so', async () => {
     await createCategory('Renal');
-    const query = await createQuery({ categoryId: cardiology.id });
     await launchAppAs(member);
 
     await pickOption('Category', 'Renal');
+
     await expectText('No queries match these filters');
+  });
+
+  test('"Clear filters" lists every query', async () => {
+    const query = await createQuery();
+    await launchAppAs(member);
+    await toggleCheckbox('Mine');
+
     await pressButton('Clear filters');
 
     await expectText(query.title);
@@ -91,7 +97,7 @@ describe('the Queries list', () => {
 
   test('a failed load offers Retry', async () => {
     const query = await createQuery();
-    const removeFault = phone.network.dropResponses(/^GET \/queries/);
+    const removeFault = device.network.dropResponses(/^GET \/queries/);
     await launchAppAs(member);
     await expectText("Can't reach the server");
 
@@ -105,7 +111,7 @@ describe('the Queries list', () => {
     await createSequence(21, (rowNumber) =>
       createQuery({ author: member, title: `Question number ${rowNumber}` }),
     );
-    const removeFault = phone.network.refuseRequests(/cursor=/);
+    const removeFault = device.network.rejectRequests(/cursor=/);
     await launchAppAs(member);
     await scrollThroughList({ pattern: /^Question/, lastText: 'Question number 2' });
     await expectText(/^Conferwell is briefly unavailable/);
@@ -128,7 +134,7 @@ describe('posting a query', () => {
   }
 
   async function postWithLostResponse() {
-    const removeFault = phone.network.dropResponses(/^POST \/queries$/);
+    const removeFault = device.network.dropResponses(/^POST \/queries$/);
     await fillNewQuery();
     await pressButton('Post query');
     await expectText("Can't reach the server");
@@ -163,13 +169,20 @@ describe('posting a query', () => {
     expect(await listQueryTitles()).toEqual(['Warfarin and erythromycin']);
   });
 
-  test('a possible identifier is quoted, and Edit returns to the unposted text', async () => {
+  test('a possible identifier is quoted', async () => {
     const body = 'She lives at SW1A 1AA and cannot travel to the INR clinic.';
     await fillNewQuery({ body });
 
     await pressButton('Post query');
+
     await expectText('“SW1A 1AA” looks like a postcode.');
-    await pressButton('Edit');
+  });
+
+  test('Edit on an identifier warning returns to the unposted text', async () => {
+    const body = 'She lives at SW1A 1AA and cannot travel to the INR clinic.';
+    await fillNewQuery({ body });
+
+    await pressButtons('Post query', 'Edit');
 
     await expectInputValue('Your query', body);
     expect(await listQueryTitles()).toEqual([]);
@@ -294,11 +307,18 @@ if (Platform.OS === 'android') {
       await pressButton('Query options');
     });
 
-    test('it closes a sheet before it leaves the screen', async () => {
+    test('it closes a sheet and stays on the screen', async () => {
       pressAndroidBackButton();
+
       await expectText(QUERY_TEXT.body);
+    });
+
+    test('it leaves the screen when no sheet is open', async () => {
+      pressAndroidBackButton();
+      await expectNoControl('button', 'Report query');
 
       pressAndroidBackButton();
+
       await expectControl('tab', 'Queries');
     });
 
@@ -307,7 +327,16 @@ if (Platform.OS === 'android') {
       await typeText('Note (optional)', 'The dose is wrong');
 
       pressAndroidBackButton();
+
       await expectText('Discard what you’ve typed?');
+    });
+
+    test('it cancels the discard confirmation and keeps the typed text', async () => {
+      await pressButton('Report query');
+      await typeText('Note (optional)', 'The dose is wrong');
+      pressAndroidBackButton();
+      await expectText('Discard what you’ve typed?');
+
       pressAndroidBackButton();
 
       await expectInputValue('Note (optional)', 'The dose is wrong');

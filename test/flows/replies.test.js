@@ -1,3 +1,4 @@
+import { device, launchAppAs } from '../support/device';
 import {
   createMember,
   createPharmacist,
@@ -10,7 +11,6 @@ import {
 import { expectUnreadCount, openNotifications, openQuery, sendReply } from '../support/flows';
 import { expectRows, scrollThroughList } from '../support/lists';
 import { waitForRequest, waitForSocket, waitUntilIdle } from '../support/network';
-import { launchAppAs, phone } from '../support/phone';
 import {
   expectControl,
   expectInputValue,
@@ -119,6 +119,16 @@ describe('changing a reply', () => {
 });
 
 describe('accepting', () => {
+  async function acceptEditedReply() {
+    await openThreadAs(author);
+    await pressButton('Accept');
+    await waitForSocket();
+    await waitUntilIdle();
+    await sendRequest(adviser, `PATCH /replies/${reply.id}`, { body: NEW_BODY });
+    await pressButton('Accept advice');
+    await expectText('This reply was edited after you read it. It now says:');
+  }
+
   test('only the query’s author can accept a reply', async () => {
     await openThreadAs(await createMember({ name: 'Priya Nair' }));
 
@@ -131,40 +141,45 @@ describe('accepting', () => {
     await pressButtons('Accept', 'Cancel');
 
     await expectControl('button', 'Send reply');
-    expect(phone.network.listRequests(/accept/)).toEqual([]);
+    expect(device.network.listRequests(/accept/)).toEqual([]);
   });
 
-  test('a reply that changed after it was read is shown, and needs a second confirmation', async () => {
-    await openThreadAs(author);
-    await pressButton('Accept');
-    await waitForSocket();
-    await waitUntilIdle();
-    await sendRequest(adviser, `PATCH /replies/${reply.id}`, { body: NEW_BODY });
+  test('a reply that changed after it was read is shown and not accepted', async () => {
+    await acceptEditedReply();
 
-    await pressButton('Accept advice');
-    await expectText('This reply was edited after you read it. It now says:');
     await expectText(NEW_BODY);
     expect(await sendRequest(author, `GET /queries/${query.id}`)).toMatchObject({ state: 'open' });
+  });
+
+  test('a second confirmation accepts the changed text', async () => {
+    await acceptEditedReply();
 
     await pressButtons('Accept advice', 'Open in the Data Bank');
+
     await expectControl('button', 'Open source query');
     await expectText(NEW_BODY);
   });
 });
 
 describe('endorsements', () => {
-  test('agreement is counted by profession, and can be taken back', async () => {
-    const pharmacists = await Promise.all([createPharmacist(), createPharmacist()]);
-    await Promise.all(
-      pharmacists.map((user) => sendRequest(user, `PUT /replies/${reply.id}/endorsement`)),
-    );
+  test('agreement is counted by profession', async () => {
+    await sendRequest(await createPharmacist(), `PUT /replies/${reply.id}/endorsement`);
+    await sendRequest(await createPharmacist(), `PUT /replies/${reply.id}/endorsement`);
     await openThreadAs(author);
 
     await toggleCheckbox('Agree');
+
     await expectText('2 pharmacists and 1 doctor agree');
+  });
+
+  test('agreement can be withdrawn', async () => {
+    await sendRequest(await createPharmacist(), `PUT /replies/${reply.id}/endorsement`);
+    await sendRequest(author, `PUT /replies/${reply.id}/endorsement`);
+    await openThreadAs(author);
 
     await toggleCheckbox('Agree');
-    await expectText('2 pharmacists agree');
+
+    await expectText('1 pharmacist agrees');
   });
 
   test('a member cannot agree with their own reply', async () => {
@@ -187,11 +202,18 @@ describe('following', () => {
     await expectText('Amara Okafor replied to a query you follow');
   });
 
-  test('replying follows the query, and unfollowing stops its notifications', async () => {
+  test('replying follows the query', async () => {
+    await openThreadAs(adviser);
+
+    await expectControl('switch', 'Following', { checked: true });
+  });
+
+  test('unfollowing stops a query’s notifications', async () => {
     await openThreadAs(adviser);
 
     await toggleSwitch('Following');
     await expectControl('switch', 'Follow', { checked: false });
+    await waitUntilIdle();
     await createReply({ query, author });
 
     expect(await sendRequest(adviser, 'GET /notifications')).toMatchObject({ unreadCount: 0 });
@@ -211,7 +233,7 @@ describe('live replies', () => {
   });
 
   test('a reply that is posted while the thread loads appears', async () => {
-    const releaseResponses = phone.network.holdResponses(/^GET .*replies/);
+    const releaseResponses = device.network.holdResponses(/^GET .*replies/);
     await launchAppAs(author);
     await waitForSocket();
     await openQuery(query);
@@ -229,7 +251,7 @@ describe('live replies', () => {
     await openThreadAs(author);
     await waitForSocket();
     await waitUntilIdle();
-    const unblockSockets = phone.network.blockSockets();
+    const unblockSockets = device.network.blockSockets();
 
     await createReply({ query, author: adviser, body: NEW_BODY });
     unblockSockets();

@@ -1,4 +1,5 @@
-import { leaveAndReturn } from '../support/deviceEvents';
+import { launchAppAs } from '../support/device';
+import { cycleAppState } from '../support/deviceEvents';
 import {
   createBookmark,
   createEntry,
@@ -21,7 +22,6 @@ import {
   searchDataBank,
 } from '../support/flows';
 import { expectRows } from '../support/lists';
-import { launchAppAs } from '../support/phone';
 import {
   expectControl,
   expectText,
@@ -108,16 +108,25 @@ describe('removed content', () => {
     await waitUntilStored(entry.adviceBody);
   }
 
-  test('removed advice leaves the search, and its bookmark is "No longer available"', async () => {
+  test('removed advice leaves the search', async () => {
+    const entry = await createEntry();
+    await cacheEntry(entry);
+
+    await removeContent({ targetType: 'reply', targetId: entry.replyId });
+    cycleAppState();
+
+    await searchDataBank('warfarin');
+    await expectText(/^No advice matches/);
+  });
+
+  test('the bookmark of removed advice loses its text', async () => {
     const entry = await createEntry();
     await createBookmark({ user: member, targetType: 'databank', target: entry });
     await cacheEntry(entry);
 
     await removeContent({ targetType: 'reply', targetId: entry.replyId });
-    leaveAndReturn();
+    cycleAppState();
 
-    await searchDataBank('warfarin');
-    await expectText(/^No advice matches/);
     await openBookmarks('Data Bank');
     await expectText('No longer available');
     await waitUntilErased(entry.adviceBody);

@@ -1,7 +1,7 @@
-import { leaveAndReturn } from '../support/deviceEvents';
+import { device, launchAppAs, restartApp } from '../support/device';
+import { cycleAppState } from '../support/deviceEvents';
 import { createMember, createQuery, PASSWORD } from '../support/factories';
 import { openSecurity } from '../support/flows';
-import { launchAppAs, phone, restartApp } from '../support/phone';
 import {
   expectControl,
   expectNoControl,
@@ -53,7 +53,7 @@ describe('Security and privacy', () => {
     await submitPasswordChange({ currentPassword: 'wrong', password: 'meadow biscuit compass' });
 
     await expectText('That isn’t your current password');
-    expect(await phone.services.tokenStorage.getToken()).toBe(member.token);
+    expect(await device.services.tokenStorage.getToken()).toBe(member.token);
   });
 
   test('a common password is refused', async () => {
@@ -63,7 +63,7 @@ describe('Security and privacy', () => {
   });
 
   test('the export is shared as a JSON file', async () => {
-    const { shareJsonFile } = phone.services.shareService;
+    const { shareJsonFile } = device.services.shareService;
     const query = await createQuery({ author: member });
 
     await pressButton('Export my data');
@@ -77,18 +77,26 @@ describe('Security and privacy', () => {
     async function enableAppLock() {
       await toggleSwitch('App lock');
       await expectControl('switch', 'App lock', { checked: true });
-      phone.services.deviceLock.authenticateOwner.mockResolvedValue(false);
+      device.services.deviceLock.authenticateOwner.mockResolvedValue(false);
     }
 
-    test('it hides the app after the background, until the owner authenticates', async () => {
+    test('it hides the app after the background', async () => {
       await enableAppLock();
 
-      leaveAndReturn();
+      cycleAppState();
+
       await expectText('Conferwell is locked');
       await expectNoControl('switch', 'App lock');
+    });
 
-      phone.services.deviceLock.authenticateOwner.mockResolvedValue(true);
+    test('it shows the app once the owner authenticates', async () => {
+      await enableAppLock();
+      cycleAppState();
+      await expectText('Conferwell is locked');
+      device.services.deviceLock.authenticateOwner.mockResolvedValue(true);
+
       await pressButton('Unlock');
+
       await expectControl('switch', 'App lock');
     });
 
@@ -96,22 +104,29 @@ describe('Security and privacy', () => {
       await enableAppLock();
 
       await waitUntil(() =>
-        expect(phone.services.deviceLock.setPreviewHidden).toHaveBeenLastCalledWith(true),
+        expect(device.services.deviceLock.setPreviewHidden).toHaveBeenLastCalledWith(true),
       );
     });
 
-    test('it locks a launch, and offers Sign out', async () => {
+    test('it locks a launch', async () => {
       await enableAppLock();
 
       await restartApp();
+
       await expectText('Conferwell is locked');
+    });
+
+    test('it offers Sign out', async () => {
+      await enableAppLock();
+      await restartApp();
+
       await pressButton('Sign out');
 
       await expectControl('button', 'Sign in');
     });
 
     test('it stays off on a phone without a passcode', async () => {
-      phone.services.deviceLock.isAvailable.mockResolvedValue(false);
+      device.services.deviceLock.isAvailable.mockResolvedValue(false);
 
       await toggleSwitch('App lock');
 

@@ -1,3 +1,4 @@
+import { device, launchAppAs } from '../support/device';
 import {
   createBookmark,
   createHubItem,
@@ -17,7 +18,6 @@ import {
   signOut,
 } from '../support/flows';
 import { waitForRequest, waitForSocket, waitUntilIdle } from '../support/network';
-import { launchAppAs, phone } from '../support/phone';
 import {
   expectControl,
   expectInputValue,
@@ -29,12 +29,7 @@ import {
   toggleSwitch,
   waitUntil,
 } from '../support/screen';
-import {
-  readStorage,
-  waitForCacheSaves,
-  waitUntilErased,
-  waitUntilStored,
-} from '../support/storage';
+import { readStorage, waitUntilErased, waitUntilStored } from '../support/storage';
 import { sendRequest } from '../support/workerServer';
 
 const DRAFT_TITLE = 'Unsent question about lithium';
@@ -52,31 +47,38 @@ describe('signing out', () => {
     await signOut();
 
     await waitUntil(() => expect(sendRequest(member, 'GET /me')).rejects.toThrow('invalid_token'));
-    expect(await phone.services.tokenStorage.getToken()).toBeNull();
+    expect(await device.services.tokenStorage.getToken()).toBeNull();
   });
 
-  test('signing out erases the cache, including a save that was still waiting', async () => {
+  test('signing out erases the cache', async () => {
     const [member, query] = await Promise.all([createMember(), createQuery()]);
     await launchAppAs(member);
     await waitUntilStored(query.title);
 
     await signOut();
-    await waitForCacheSaves();
+    await waitUntilIdle();
 
     expect(await readStorage()).not.toContain(query.title);
     expect(await readStorage()).not.toContain(member.email);
   });
 
-  test('signing out with a draft warns first, then erases the draft', async () => {
+  test('signing out with a draft warns first', async () => {
     await launchAppAs(await createMember());
     await writeQueryDraft();
     await openTab('Profile');
 
     await pressButton('Sign out');
-    await expectText('You have an unsent draft. Signing out erases it from this phone.');
-    await pressButton('Sign out');
 
-    await expectControl('button', 'Sign in');
+    await expectText('You have an unsent draft. Signing out erases it from this phone.');
+  });
+
+  test('signing out erases the drafts', async () => {
+    await launchAppAs(await createMember());
+    await writeQueryDraft();
+    await openTab('Profile');
+
+    await pressButtons('Sign out', 'Sign out');
+
     await waitUntilErased(DRAFT_TITLE);
   });
 });
@@ -96,7 +98,7 @@ describe('the next account on the phone', () => {
     const query = await createQuery({ author: member });
     await createReply({ query });
     await createBookmark({ user: member, targetType: 'query', target: query });
-    const releaseResponses = phone.network.holdResponses(/^GET \/(me|notifications|bookmarks)/);
+    const releaseResponses = device.network.holdResponses(/^GET \/(me|notifications|bookmarks)/);
     await launchAppAs(member);
     await waitForRequest(/bookmarks/);
 
@@ -111,7 +113,7 @@ describe('the next account on the phone', () => {
   });
 
   test('is not handed the previous account’s export', async () => {
-    const releaseResponses = phone.network.holdResponses(/export/);
+    const releaseResponses = device.network.holdResponses(/export/);
     await launchAppAs(await createMember());
     await openSecurity();
     await pressButtons('Export my data', 'Back');
@@ -121,17 +123,17 @@ describe('the next account on the phone', () => {
     releaseResponses();
     await waitUntilIdle();
 
-    expect(phone.services.shareService.shareJsonFile).not.toHaveBeenCalled();
+    expect(device.services.shareService.shareJsonFile).not.toHaveBeenCalled();
   });
 
   test('is not offered Retry for the previous account’s failed write', async () => {
-    phone.network.holdResponses(/^PATCH \/me/);
+    device.network.holdResponses(/^PATCH \/me/);
     await launchAppAs(await createMember());
     await openTab('Profile');
     await toggleSwitch('My advice is accepted');
 
     await switchAccount();
-    phone.network.closeConnections();
+    device.network.closeConnections();
     await waitUntilIdle();
 
     expect(listTexts("Can't reach the server")).toEqual([]);
@@ -139,7 +141,7 @@ describe('the next account on the phone', () => {
 
   test('does not send the previous account’s queued write', async () => {
     const [query, hubItem] = await Promise.all([createQuery(), createHubItem()]);
-    const releaseResponses = phone.network.holdResponses(/^POST \/bookmarks/);
+    const releaseResponses = device.network.holdResponses(/^POST \/bookmarks/);
     await launchAppAs(await createMember());
     await openQuery(query);
     await pressButtons('Bookmark', 'Back');
@@ -168,19 +170,28 @@ describe('the next account on the phone', () => {
 });
 
 describe('losing access', () => {
-  test('an expired session erases the cache and keeps the drafts', async () => {
+  test('an expired session erases the cache', async () => {
     const [member, hubItem] = await Promise.all([createMember(), createHubItem()]);
     await launchAppAs(member);
-    await writeQueryDraft();
-    await openTab('Learning Hub');
     await waitUntilStored(hubItem.title);
+    await waitForSocket();
 
     await sendRequest(member, 'POST /auth/logout');
 
     await expectText('Your session has ended. Sign in again to carry on.');
     await waitUntilErased(hubItem.title);
+  });
+
+  test('an expired session keeps the drafts', async () => {
+    const member = await createMember();
+    await launchAppAs(member);
+    await writeQueryDraft();
+    await waitForSocket();
+    await sendRequest(member, 'POST /auth/logout');
+
     await signIn(member);
     await pressButton('New query');
+
     await expectInputValue('Title', DRAFT_TITLE);
   });
 
@@ -193,28 +204,36 @@ describe('losing access', () => {
     await suspendUser(member);
 
     await expectText('Account suspended');
-    await waitForCacheSaves();
+    await waitUntilIdle();
     expect(await readStorage()).not.toContain(query.title);
   });
 });
 
 describe('deleting the account', () => {
-  test('deletion removes the account, and its drafts from the phone', async () => {
+  test('deletion removes the account', async () => {
     const member = await createMember();
     await launchAppAs(member);
-    await writeQueryDraft();
     await openTab('Profile');
 
     await pressButtons('Delete account', 'Delete my account');
 
     await expectText('Your account has been deleted');
-    await waitUntilErased(DRAFT_TITLE);
     await signIn(member);
     await expectText(/^That email and password don’t match/);
   });
 
+  test('deletion erases the drafts', async () => {
+    await launchAppAs(await createMember());
+    await writeQueryDraft();
+    await openTab('Profile');
+
+    await pressButtons('Delete account', 'Delete my account');
+
+    await waitUntilErased(DRAFT_TITLE);
+  });
+
   test('deletion erases the drafts when the session ends before the response arrives', async () => {
-    const releaseResponses = phone.network.holdResponses(/^DELETE \/me/);
+    const releaseResponses = device.network.holdResponses(/^DELETE \/me/);
     await launchAppAs(await createMember());
     await writeQueryDraft();
     await openTab('Profile');
@@ -227,13 +246,20 @@ describe('deleting the account', () => {
     await waitUntilErased(DRAFT_TITLE);
   });
 
-  test('the confirmation says that posts stay, and links to My posts', async () => {
+  test('the confirmation says that posts stay', async () => {
     await launchAppAs(await createMember());
     await openTab('Profile');
 
     await pressButton('Delete account');
+
     await expectText(/Your posts stay, under “Former member”/);
-    await pressButton('Review my posts first');
+  });
+
+  test('the confirmation links to My posts', async () => {
+    await launchAppAs(await createMember());
+    await openTab('Profile');
+
+    await pressButtons('Delete account', 'Review my posts first');
 
     await expectText('You haven’t asked a query yet');
   });

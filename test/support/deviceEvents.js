@@ -10,7 +10,7 @@ export const setAppState = (appState) => emitDeviceEvent('change', appState);
 export const openAppLink = (url) => emitDeviceEvent('url', { url });
 export const pressAndroidBackButton = () => emitDeviceEvent('hardwareBackPress');
 
-export function leaveAndReturn() {
+export function cycleAppState() {
   setAppState('background');
   setAppState('active');
 }

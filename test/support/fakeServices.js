@@ -1,8 +1,22 @@
 import axios from 'axios';
 import { useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { Switch, View } from 'react-native';
 import { createFakePushService } from '../../dev/fakePushService';
 import { SAMPLE_OPERATOR } from '../../dev/sampleOperator';
+import { sendCountedRequest } from './pendingWork';
+
+const HOUR_MS = 3_600_000;
+
+// Nothing expires during a test, and nothing is delayed, unless the test sets that duration.
+const TEST_DURATIONS = {
+  requestTimeoutMs: HOUR_MS,
+  readRetryDelayMs: 0,
+  minReconnectDelayMs: 20,
+  statusPollIntervalMs: HOUR_MS,
+  cacheSaveThrottleMs: 0,
+  toastMs: HOUR_MS,
+  actionToastMs: HOUR_MS,
+};
 
 function createFakeTokenStorage() {
   let storedToken = null;
@@ -23,7 +37,7 @@ function createFakeNetworkMonitor(apiUrl) {
   let latestProbe;
 
   async function checkConnection() {
-    const probe = axios.get(`${apiUrl}/health`).then(
+    const probe = axios.get(`${apiUrl}/health`, { adapter: sendCountedRequest }).then(
       () => true,
       () => false,
     );
@@ -58,7 +72,8 @@ function createFakeWebView() {
 export function createFakeServices(apiUrl) {
   return {
     config: { apiUrl, operator: SAMPLE_OPERATOR },
-    crashReporter: { captureError: jest.fn() },
+    crashReporter: { captureError: jest.fn((error) => console.error(error)) },
+    durations: { ...TEST_DURATIONS },
     deviceLock: {
       isAvailable: jest.fn(async () => true),
       authenticateOwner: jest.fn(async () => true),
@@ -68,6 +83,7 @@ export function createFakeServices(apiUrl) {
     pushService: createFakePushService(),
     shareService: { shareText: jest.fn(), shareJsonFile: jest.fn(), deleteSharedFiles: jest.fn() },
     tokenStorage: createFakeTokenStorage(),
+    Switch,
     WebView: createFakeWebView(),
   };
 }

@@ -1,5 +1,5 @@
+import { launchAppAs } from './device';
 import { createHubItem, PASSWORD, QUERY_TEXT, REPLY_BODY } from './factories';
-import { launchAppAs } from './phone';
 import {
   expectControl,
   expectText,

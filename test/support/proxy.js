@@ -4,12 +4,12 @@ import { connect } from 'node:net';
 import { pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
-function createGate() {
-  let openGate;
-  const opening = new Promise((resolve) => {
-    openGate = resolve;
+function createDeferred() {
+  let resolvePromise;
+  const promise = new Promise((resolve) => {
+    resolvePromise = resolve;
   });
-  return { opening, openGate };
+  return { promise, resolvePromise };
 }
 
 /**
@@ -95,14 +95,14 @@ export async function startProxy(upstreamUrl) {
 
     /** The server handles the requests, but the app waits until the returned function is called. */
     holdResponses(pattern) {
-      const { opening, openGate } = createGate();
+      const { promise, resolvePromise } = createDeferred();
       const removeFault = addFault(pattern, async (forwardRequest) => {
-        const [response] = await Promise.all([forwardRequest(), opening]);
+        const [response] = await Promise.all([forwardRequest(), promise]);
         return response;
       });
       return () => {
         removeFault();
-        openGate();
+        resolvePromise();
       };
     },
 
@@ -114,14 +114,14 @@ export async function startProxy(upstreamUrl) {
       }),
 
     /** Answers with an API error. The server does not get the requests. */
-    refuseRequests: (pattern, { status = 503, code = 'database_unavailable', headers } = {}) =>
+    rejectRequests: (pattern, { status = 503, code = 'database_unavailable', headers } = {}) =>
       addFault(pattern, () => ({
         status,
         headers: { 'content-type': 'application/json', ...headers },
-        body: JSON.stringify({ code, message: `the proxy refused ${pattern}` }),
+        body: JSON.stringify({ code, message: `the proxy rejected ${pattern}` }),
       })),
 
-    /** Closes and refuses WebSockets until the returned function is called. */
+    /** Closes and rejects WebSockets until the returned function is called. */
     blockSockets() {
       areSocketsAllowed = false;
       closeWebSockets();

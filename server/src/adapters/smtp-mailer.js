@@ -4,11 +4,15 @@ import { createTransport } from 'nodemailer';
 const CONNECTION_TIMEOUT_MS = 4_000;
 const SOCKET_TIMEOUT_MS = 8_000;
 
-export function createSmtpMailer({ smtpUrl, mailFrom }) {
+export function createSmtpMailer({
+  smtpUrl,
+  mailFrom,
+  connectionTimeoutMs = CONNECTION_TIMEOUT_MS,
+}) {
   const transport = createTransport({
     url: smtpUrl,
-    dnsTimeout: CONNECTION_TIMEOUT_MS,
-    connectionTimeout: CONNECTION_TIMEOUT_MS,
+    dnsTimeout: connectionTimeoutMs,
+    connectionTimeout: connectionTimeoutMs,
     socketTimeout: SOCKET_TIMEOUT_MS,
   });
 

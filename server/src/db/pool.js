@@ -3,13 +3,12 @@ import { OperatorError } from '../common/errors.js';
 
 // Two of these stay checked out for LISTEN: one for realtime events and one for jobs.
 const MAX_CONNECTION_COUNT = 10;
-const CONNECTION_TIMEOUT_MS = 5_000;
-const STATEMENT_TIMEOUT_MS = 8_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 15_000;
 const TCP_KEEP_ALIVE_DELAY_MS = 30_000;
 
-// Enforced by the client, because a database that stops answering cannot report a statement timeout.
-export const READ_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 1_000;
+const COMMAND_TIMEOUTS = { connectionMs: 5_000, statementMs: 8_000 };
+// The client enforces readMs, because an unresponsive database cannot report a statement timeout.
+export const SERVER_TIMEOUTS = { ...COMMAND_TIMEOUTS, readMs: 9_000 };
 
 // JIT compilation takes longer than any statement here takes to run.
 const SESSION_SETTINGS_SQL = "SET jit = off; SET timezone = 'UTC'; SET datestyle = 'ISO'";
@@ -31,19 +30,14 @@ function createTypeParsers() {
 }
 
 /** Returns a pool whose rows hold timestamps as ISO 8601 strings and counts as numbers. */
-export async function connectDatabase({
-  databaseUrl,
-  logger,
-  readTimeoutMs,
-  statementTimeoutMs = STATEMENT_TIMEOUT_MS,
-}) {
+export async function connectDatabase({ databaseUrl, logger, timeouts = COMMAND_TIMEOUTS }) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    statement_timeout: statementTimeoutMs,
+    connectionTimeoutMillis: timeouts.connectionMs,
+    statement_timeout: timeouts.statementMs,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-    query_timeout: readTimeoutMs,
+    query_timeout: timeouts.readMs,
     keepAlive: true,
     keepAliveInitialDelayMillis: TCP_KEEP_ALIVE_DELAY_MS,
     onConnect: (client) => client.query(SESSION_SETTINGS_SQL),

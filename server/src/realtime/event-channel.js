@@ -1,7 +1,7 @@
 import { superviseService } from '../common/supervisor.js';
 
-// Longer than the pool's read timeout, so that health checks never overlap.
-const HEALTH_CHECK_INTERVAL_MS = 10_000;
+// The interval as a multiple of the pool's read timeout. Above 1, health checks never overlap.
+const HEALTH_CHECK_INTERVAL_FACTOR = 1.1;
 
 /**
  * Calls `onEvent({ type, data })` for each published event, and `onListen()` after each connection
@@ -25,7 +25,7 @@ export function listenForEvents({ pool, logger, onEvent, onListen }) {
       // A connection that stops answering emits no error, so only a statement's timeout reveals it.
       healthCheckTimer = setInterval(
         () => client.query('SELECT 1').catch(resolve),
-        HEALTH_CHECK_INTERVAL_MS,
+        pool.options.query_timeout * HEALTH_CHECK_INTERVAL_FACTOR,
       );
     });
 

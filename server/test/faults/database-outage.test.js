@@ -2,9 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { startDatabaseProxy } from '../support/database-proxy.js';
 import { lockRow } from '../support/locks.js';
 import { waitUntil } from '../support/polling.js';
-import { startServerProcess } from '../support/processes.js';
 import { createAnsweredQuery, createQuery } from '../support/queries.js';
-import { requestAs, setUpTestServer, testServer } from '../support/server.js';
+import { requestAs, setUpTestServer, startSecondInstance, testServer } from '../support/server.js';
 import { openSocket } from '../support/sockets.js';
 import { createVerifiedUser } from '../support/users.js';
 
@@ -12,8 +11,9 @@ setUpTestServer();
 
 async function startProxiedServer() {
   const proxy = await startDatabaseProxy(testServer.databaseUrl);
-  const server = await startServerProcess('start', {
-    environment: { DATABASE_URL: proxy.databaseUrl },
+  const server = await startSecondInstance({
+    databaseUrl: proxy.databaseUrl,
+    databaseTimeouts: { connectionMs: 1_500, readMs: 1_500 },
   });
   return { proxy, server, user: await createVerifiedUser() };
 }

@@ -5,9 +5,9 @@ import { startSmtpServer } from '../support/smtp-server.js';
 
 const MESSAGE = { to: "sian.o'neill@example.org", subject: 'Your code', text: 'Enter 123456.' };
 
-async function createMailer(handlers) {
+async function createMailer(handlers, options) {
   const smtpUrl = await startSmtpServer(handlers);
-  return createSmtpMailer({ smtpUrl, mailFrom: 'Conferwell <accounts@example.org>' });
+  return createSmtpMailer({ smtpUrl, mailFrom: 'Conferwell <accounts@example.org>', ...options });
 }
 
 describe('createSmtpMailer', () => {
@@ -40,7 +40,7 @@ describe('createSmtpMailer', () => {
   });
 
   it('rejects when the server never sends its greeting', async () => {
-    const mailer = await createMailer({ onConnect() {} });
+    const mailer = await createMailer({ onConnect() {} }, { connectionTimeoutMs: 50 });
 
     await expect(mailer.sendMail(MESSAGE)).rejects.toMatchObject({ code: 'ETIMEDOUT' });
   });

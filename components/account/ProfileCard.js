@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useCurrentUser } from '../../store/sessionStore';
 import { describeRole, getRegulatorName } from '../../utils/labels';
 import { joinDetails } from '../../utils/text';
-import { Avatar } from '../people/Avatar';
+import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';

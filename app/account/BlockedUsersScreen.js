@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useBlockedUserList } from '../../api/blocks';
+import { Byline } from '../../components/content/Byline';
 import { BackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { PaginatedList } from '../../components/lists/PaginatedList';
-import { Byline } from '../../components/people/Byline';
 import { Card } from '../../components/ui/Card';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { TextButton } from '../../components/ui/TextButton';

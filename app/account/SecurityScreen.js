@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { AppLockRow } from '../../components/account/AppLockRow';
 import { ChangeEmailRow } from '../../components/account/ChangeEmailRow';
 import { ConfirmEmailRow } from '../../components/account/ConfirmEmailRow';
+import { ExportDataRow } from '../../components/account/ExportDataRow';
 import { BackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
-import { AppLockRow } from '../../components/profile/AppLockRow';
-import { ExportDataRow } from '../../components/profile/ExportDataRow';
 import { Group } from '../../components/ui/Group';
 import { ScreenLinkRow } from '../../components/ui/ScreenLinkRow';
 import { useCurrentUser } from '../../store/sessionStore';

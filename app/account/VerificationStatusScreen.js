@@ -6,12 +6,12 @@ import { ContactRow } from '../../components/about/ContactRow';
 import { ChangeEmailRow } from '../../components/account/ChangeEmailRow';
 import { ConfirmEmailRow } from '../../components/account/ConfirmEmailRow';
 import { DeleteAccountRow } from '../../components/account/DeleteAccountRow';
+import { RegistrationDetails } from '../../components/account/RegistrationDetails';
+import { StatusReasonNotice } from '../../components/account/StatusReasonNotice';
 import { useRequestSignOut } from '../../components/account/useRequestSignOut';
 import { Header, HeaderTextButton } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
-import { RegistrationDetails } from '../../components/people/RegistrationDetails';
-import { StatusReasonNotice } from '../../components/people/StatusReasonNotice';
 import { NavigationRow } from '../../components/ui/ActionRow';
 import { Button } from '../../components/ui/Button';
 import { Group } from '../../components/ui/Group';
@@ -23,8 +23,6 @@ import { usePushPermission } from '../../hooks/usePush';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useCurrentUser } from '../../store/sessionStore';
 import { getRegulatorName } from '../../utils/labels';
-
-const POLL_INTERVAL_MS = 15_000;
 
 const APPEARANCE_BY_STATUS = {
   pending: { icon: 'hourglass-outline', tone: 'warning' },
@@ -54,7 +52,8 @@ export function VerificationStatusScreen({ navigation }) {
   const user = useCurrentUser();
   const { status } = user;
   const pushPermission = usePushPermission();
-  const userResult = useCurrentUserRefresh({ refetchInterval: POLL_INTERVAL_MS });
+  const { durations } = useServices();
+  const userResult = useCurrentUserRefresh({ refetchInterval: durations.statusPollIntervalMs });
   useRefetchOnFocus(userResult);
 
   return (

@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 export function DisclaimerField() {
   const { t } = useTranslation();
   const {
-    value: isTicked,
+    value: isChecked,
     onChange,
     errorMessage,
     containerRef,
@@ -25,19 +25,19 @@ export function DisclaimerField() {
     <Field ref={containerRef} errorMessage={errorMessage}>
       <Card
         role="checkbox"
-        aria-checked={isTicked}
+        aria-checked={isChecked}
         aria-label={t('auth.fields.disclaimer')}
         accessibilityHint={errorMessage}
         background={errorMessage ? 'dangerSoft' : 'surface'}
         border={errorMessage ? 'danger' : 'border'}
         style={styles.card}
-        onPress={() => onChange(!isTicked)}
+        onPress={() => onChange(!isChecked)}
       >
         <Row gap="md" isTopAligned>
           <Icon
-            name={isTicked ? 'checkbox' : 'square-outline'}
+            name={isChecked ? 'checkbox' : 'square-outline'}
             size={28}
-            color={isTicked ? 'primary' : untickedColor}
+            color={isChecked ? 'primary' : untickedColor}
           />
           <Text variant="bodySmall">{t('auth.fields.disclaimer')}</Text>
         </Row>

@@ -1,14 +1,12 @@
 import { create, isCancel } from 'axios';
-import { t } from '../i18n';
-import { getIsOnline } from '../store/connectivityStore';
-import { clearSession, setCurrentUser, useSessionStore } from '../store/sessionStore';
-import { showToast } from '../store/toastStore';
+import { t } from '../../i18n';
+import { getIsOnline } from '../../store/connectivityStore';
+import { clearSession, setCurrentUser, useSessionStore } from '../../store/sessionStore';
+import { showToast } from '../../store/toastStore';
 import { ignoreRequestError, RequestError } from './RequestError';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
-
 /** Its methods resolve to the response body, and reject with a RequestError. */
-export const apiClient = create({ timeout: REQUEST_TIMEOUT_MS });
+export const apiClient = create();
 
 let userWriteCount = 0;
 
@@ -53,7 +51,7 @@ function updateSessionFromError(error, requestConfig) {
 }
 
 /** `checkConnection` runs when a request's outcome contradicts the connectivity store. */
-export function configureApiClient({ apiUrl, checkConnection }) {
+export function configureApiClient({ apiUrl, timeoutMs, checkConnection }) {
   function handleResponse(response) {
     if (!getIsOnline()) {
       checkConnection();
@@ -72,6 +70,7 @@ export function configureApiClient({ apiUrl, checkConnection }) {
 
   const { defaults, interceptors } = apiClient;
   defaults.baseURL = apiUrl;
+  defaults.timeout = timeoutMs;
   interceptors.request.clear();
   // Synchronous, so that a request carries the token of the session that made it.
   interceptors.request.use(addAuthorization, null, { synchronous: true });

@@ -1,6 +1,6 @@
 import { fillFields, pressControls, submitSignIn, waitForText } from '../support/actions';
 
-export const JOINING_VIEWS = [
+export const AUTH_VIEWS = [
   { name: 'sign-in', login: null, states: ['offline'] },
   { name: 'sign-in-invalid', login: null, path: ['Sign in'] },
   {

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { formatAge } from '../../utils/dates';
 import { describeRole, getAuthorName } from '../../utils/labels';
 import { joinDetails } from '../../utils/text';
+import { Avatar } from '../ui/Avatar';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { Avatar } from './Avatar';
 
 /** `author` is null for a former member, of whom a reply keeps the `profession`. */
 export function Byline({ author, profession, createdAt, editedAt, children }) {

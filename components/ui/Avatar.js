@@ -1,7 +1,7 @@
 import { TONES } from '../../constants/theme';
 import { getInitials } from '../../utils/text';
-import { Circle } from '../ui/Circle';
-import { Text } from '../ui/Text';
+import { Circle } from './Circle';
+import { Text } from './Text';
 
 const AVATAR_TONES = ['primary', 'success', 'info', 'warning'];
 const INITIALS_SCALE = 0.37;

@@ -1,0 +1,10 @@
+/** The app reads these from `services.durations`, so that a test can pass other values. */
+export const DURATIONS = {
+  requestTimeoutMs: 10_000,
+  readRetryDelayMs: 1_000,
+  minReconnectDelayMs: 1_000,
+  statusPollIntervalMs: 15_000,
+  cacheSaveThrottleMs: 1_000,
+  toastMs: 4_000,
+  actionToastMs: 8_000,
+};

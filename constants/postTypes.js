@@ -1,0 +1,33 @@
+/**
+ * Describes each targetType that is a post.
+ *
+ * - `resourcePath` is its path in the API and in an app link.
+ * - `tabName` lists it, and `screenName` shows it, with its id in the route param `idParam`.
+ * - `listKey` and `detailKey` are the prefixes of its cache keys.
+ */
+export const POST_TYPES = {
+  query: {
+    resourcePath: 'queries',
+    tabName: 'Queries',
+    screenName: 'QueryDetail',
+    idParam: 'queryId',
+    listKey: ['queryLists'],
+    detailKey: ['queryDetails'],
+  },
+  databank: {
+    resourcePath: 'databank',
+    tabName: 'DataBank',
+    screenName: 'EntryDetail',
+    idParam: 'entryId',
+    listKey: ['entryLists'],
+    detailKey: ['entryDetails'],
+  },
+  hub: {
+    resourcePath: 'hub',
+    tabName: 'Hub',
+    screenName: 'HubItemDetail',
+    idParam: 'hubItemId',
+    listKey: ['hubLists'],
+    detailKey: ['hubDetails'],
+  },
+};
