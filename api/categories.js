@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { CACHE_KEYS } from './cache/keys';
-import { useWrite } from './cache/writes';
 import { apiClient } from './http/client';
 
 /** @typedef {import('./generated/schema').components['schemas']['Category']} Category */
@@ -11,32 +10,5 @@ export function useCategories() {
     queryKey: CACHE_KEYS.categories,
     queryFn: ({ signal }) => apiClient.get('/categories', { signal }),
     select: ({ items }) => items,
-  });
-}
-
-/** Adds a category, or renames the one with `categoryId`. */
-export function useSaveCategory(categoryId) {
-  return useWrite({
-    sendRequest: ({ name }) =>
-      categoryId
-        ? apiClient.patch(`/categories/${categoryId}`, { name })
-        : apiClient.post('/categories', { name }),
-    staleKeys: [CACHE_KEYS.categories, CACHE_KEYS.queryLists, CACHE_KEYS.entryLists],
-  });
-}
-
-export function useDeleteCategory(categoryId) {
-  return useWrite({
-    sendRequest: () => apiClient.delete(`/categories/${categoryId}`),
-    staleKeys: [CACHE_KEYS.categories],
-  });
-}
-
-export function useReorderCategories() {
-  return useWrite({
-    sendRequest: (categoryIds) => apiClient.put('/moderation/category-order', { categoryIds }),
-    updateCache: (cacheClient, response) =>
-      cacheClient.setQueryData(CACHE_KEYS.categories, response),
-    staleKeys: [CACHE_KEYS.categories],
   });
 }

@@ -1,10 +1,8 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { TRANSIENT_OPTIONS } from './cache/cacheClient';
 import { useContentDetail } from './cache/details';
-import { evictTarget } from './cache/eviction';
-import { CACHE_KEYS, getDetailKey } from './cache/keys';
+import { CACHE_KEYS } from './cache/keys';
 import { findListItem, usePaginatedList } from './cache/lists';
-import { useWrite } from './cache/writes';
 import { apiClient } from './http/client';
 
 /** @typedef {import('./generated/schema').components['schemas']['DataBankEntry']} DataBankEntry */
@@ -56,21 +54,4 @@ export function useEntryPreview(entryId) {
     findListItem(cacheClient, CACHE_KEYS.entryLists, hasEntryId)?.item ??
     relatedEntries.find(hasEntryId)
   );
-}
-
-export function useCurateEntry(entryId) {
-  const target = { targetType: 'databank', targetId: entryId };
-  return useWrite({
-    sendRequest: (changes) => apiClient.patch(`/databank/${entryId}`, changes),
-    updateCache: (cacheClient, entry) =>
-      entry.hidden
-        ? evictTarget(cacheClient, target)
-        : cacheClient.setQueryData(getDetailKey(target), entry),
-    staleKeys: [
-      CACHE_KEYS.entryLists,
-      CACHE_KEYS.queryDetails,
-      CACHE_KEYS.bookmarks,
-      CACHE_KEYS.moderation,
-    ],
-  });
 }

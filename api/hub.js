@@ -1,10 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useContentDetail } from './cache/details';
-import { evictTarget } from './cache/eviction';
-import { CACHE_KEYS, getDetailKey } from './cache/keys';
+import { CACHE_KEYS } from './cache/keys';
 import { createListOptions, usePaginatedList } from './cache/lists';
-import { useWrite } from './cache/writes';
-import { apiClient, saveResource } from './http/client';
 
 /** @typedef {import('./generated/schema').components['schemas']['HubItemDetail']} HubItemDetail */
 
@@ -23,24 +20,5 @@ export function useHubItemDetail(hubItemId) {
     targetId: hubItemId,
     path: `/hub/${hubItemId}`,
     listKey: CACHE_KEYS.hubLists,
-  });
-}
-
-export function useSaveHubItem() {
-  return useWrite({
-    sendRequest: (fields) =>
-      saveResource({ createPath: '/hub' }, { ...fields, url: fields.url.trim() || null }),
-    updateCache: (cacheClient, hubItem) =>
-      cacheClient.setQueryData(getDetailKey({ targetType: 'hub', targetId: hubItem.id }), hubItem),
-    staleKeys: [CACHE_KEYS.hubLists, [...CACHE_KEYS.bookmarks, 'hub']],
-  });
-}
-
-export function useDeleteHubItem(hubItemId) {
-  const target = { targetType: 'hub', targetId: hubItemId };
-  return useWrite({
-    sendRequest: () => apiClient.delete(`/hub/${hubItemId}`),
-    updateCache: (cacheClient) => evictTarget(cacheClient, target),
-    staleKeys: [getDetailKey(target)],
   });
 }

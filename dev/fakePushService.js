@@ -1,4 +1,4 @@
-import { registerDevice, unregisterDevice } from '../api/devices';
+import { registerDevice, unregisterDevice } from '../api/writes/devices';
 
 /**
  * A PushService that needs no push credentials. It records its calls, and `emitPush` delivers a

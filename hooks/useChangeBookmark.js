@@ -1,4 +1,4 @@
-import { useSetBookmark } from '../api/bookmarks';
+import { useSetBookmark } from '../api/writes/bookmarks';
 import { playLightHaptic } from '../services/haptics';
 import { useRequestRunner } from './useAction';
 

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useMarkNotificationRead } from '../api/notifications';
+import { useMarkNotificationRead } from '../api/writes/notifications';
 import { setPendingTarget, usePendingTargetStore } from '../store/pendingTargetStore';
 import { useOpenTarget } from './useOpenTarget';
 

@@ -1,4 +1,4 @@
-import { revokeSession } from '../api/auth';
+import { revokeSession } from '../api/writes/auth';
 import { useServices } from '../context/ServicesContext';
 import { deleteUserDrafts } from '../store/draftStore';
 import { setPreferences } from '../store/preferenceStore';

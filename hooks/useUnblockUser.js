@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSetBlocked } from '../api/blocks';
+import { useSetBlocked } from '../api/writes/blocks';
 import { showToast } from '../store/toastStore';
 import { useAction } from './useAction';
 

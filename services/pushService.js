@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { registerDevice, unregisterDevice } from '../api/devices';
+import { registerDevice, unregisterDevice } from '../api/writes/devices';
 import { t } from '../i18n';
 
 /**

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { changePassword } from '../../api/account';
+import { changePassword } from '../../api/writes/account';
 import { PasswordField } from '../../components/account/AccountFields';
 import { SaveFormScreen } from '../../components/form/SaveFormScreen';
 import { Text } from '../../components/ui/Text';

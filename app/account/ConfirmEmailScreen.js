@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { confirmEmail, requestEmailConfirmation } from '../../api/account';
+import { confirmEmail, requestEmailConfirmation } from '../../api/writes/account';
 import { OneTimeCodeField } from '../../components/account/AccountFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { SubmitButton } from '../../components/form/SubmitButton';

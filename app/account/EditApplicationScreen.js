@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { resubmitApplication } from '../../api/account';
+import { resubmitApplication } from '../../api/writes/account';
 import { NameField } from '../../components/account/AccountFields';
 import { RegistrationFields } from '../../components/account/RegistrationFields';
 import { StatusReasonNotice } from '../../components/account/StatusReasonNotice';

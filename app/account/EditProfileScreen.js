@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useUpdateProfile } from '../../api/account';
+import { useUpdateProfile } from '../../api/writes/account';
 import { NameField, SpecialtyField } from '../../components/account/AccountFields';
 import { CareSettingField } from '../../components/form/CareSettingField';
 import { SaveFormScreen } from '../../components/form/SaveFormScreen';

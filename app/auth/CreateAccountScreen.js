@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { registerUser } from '../../api/auth';
+import { registerUser } from '../../api/writes/auth';
 import { AboutGroup } from '../../components/about/AboutGroup';
 import { EmailField, NameField, PasswordField } from '../../components/account/AccountFields';
 import { RegistrationFields } from '../../components/account/RegistrationFields';

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { requestPasswordReset } from '../../api/auth';
+import { requestPasswordReset } from '../../api/writes/auth';
 import { ContactRow } from '../../components/about/ContactRow';
 import { EmailField } from '../../components/account/AccountFields';
 import { FormScreen } from '../../components/form/FormScreen';

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { confirmPasswordReset, signIn } from '../../api/auth';
+import { confirmPasswordReset, signIn } from '../../api/writes/auth';
 import { OneTimeCodeField, PasswordField } from '../../components/account/AccountFields';
 import { SaveFormScreen } from '../../components/form/SaveFormScreen';
 import { Text } from '../../components/ui/Text';

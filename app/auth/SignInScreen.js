@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { signIn } from '../../api/auth';
+import { signIn } from '../../api/writes/auth';
 import { EmailField, PasswordField } from '../../components/account/AccountFields';
 import { SignInFooter } from '../../components/auth/SignInFooter';
 import { SubmissionFeedback } from '../../components/form/SubmissionFeedback';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useCategories, useReorderCategories } from '../../api/categories';
+import { useCategories } from '../../api/categories';
+import { useReorderCategories } from '../../api/writes/categories';
 import { BackHeader, HeaderTextButton } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useCurateEntry } from '../../api/databank';
 import { useHiddenEntryList } from '../../api/moderation';
+import { useCurateEntry } from '../../api/writes/databank';
 import { Byline } from '../../components/content/Byline';
 import { CategoryLine } from '../../components/content/CategoryLine';
 import { BackHeader } from '../../components/layout/Header';

@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import {
-  useMarkAllNotificationsRead,
-  useNotificationList,
-  useUnreadCount,
-} from '../../api/notifications';
+import { useNotificationList, useUnreadCount } from '../../api/notifications';
+import { useMarkAllNotificationsRead } from '../../api/writes/notifications';
 import { BackHeader, HeaderTextButton } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { GroupedList } from '../../components/lists/GroupedList';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/generated/constraints';
-import { useSaveReply } from '../../api/replies';
+import { useSaveReply } from '../../api/writes/replies';
 import { DraftFormScreen } from '../../components/form/DraftFormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useDraftForm } from '../../hooks/useDraftForm';

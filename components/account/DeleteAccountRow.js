@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { deleteAccount } from '../../api/account';
+import { deleteAccount } from '../../api/writes/account';
 import { useCloseSheet, useOpenSheet } from '../../context/SheetContext';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useCurrentUser } from '../../store/sessionStore';

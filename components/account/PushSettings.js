@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { updateProfile } from '../../api/account';
+import { updateProfile } from '../../api/writes/account';
 import { useAction } from '../../hooks/useAction';
 import { usePushPermission } from '../../hooks/usePush';
 import { useCurrentUser } from '../../store/sessionStore';

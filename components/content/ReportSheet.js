@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ENUMS, LIMITS } from '../../api/generated/constraints';
-import { useCreateReport } from '../../api/reports';
+import { useCreateReport } from '../../api/writes/reports';
 import { buildOptions } from '../../utils/labels';
 import { ChoiceField } from '../form/ChoiceField';
 import { FormSheet } from '../form/FormSheet';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCategories } from '../../api/categories';
-import { useCurateEntry } from '../../api/databank';
+import { useCurateEntry } from '../../api/writes/databank';
 import { useOpenSheet } from '../../context/SheetContext';
 import { useAction } from '../../hooks/useAction';
 import { useCurrentUserId, useIsModerator } from '../../store/sessionStore';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ENUMS, LIMITS } from '../../api/generated/constraints';
-import { useSaveHubItem } from '../../api/hub';
+import { useSaveHubItem } from '../../api/writes/hub';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { buildOptions } from '../../utils/labels';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDecideApplication } from '../../api/moderation';
+import { useDecideApplication } from '../../api/writes/moderation';
 import { useOpenSheet } from '../../context/SheetContext';
 import { useAction } from '../../hooks/useAction';
 import { copyText } from '../../services/clipboard';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDeleteCategory } from '../../api/categories';
+import { useDeleteCategory } from '../../api/writes/categories';
 import { SPACING } from '../../constants/theme';
 import { useOpenSheet } from '../../context/SheetContext';
 import { useContentActions } from '../content/useContentActions';

@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSaveCategory } from '../../api/categories';
 import { LIMITS } from '../../api/generated/constraints';
+import { useSaveCategory } from '../../api/writes/categories';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDecideReports } from '../../api/moderation';
+import { useDecideReports } from '../../api/writes/moderation';
 import { showToast } from '../../store/toastStore';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { Group } from '../ui/Group';

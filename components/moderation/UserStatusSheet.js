@@ -1,4 +1,4 @@
-import { useChangeUserStatus } from '../../api/moderation';
+import { useChangeUserStatus } from '../../api/writes/moderation';
 import { ReasonSheet } from './ReasonSheet';
 
 /** `action` is 'suspend' or 'reinstate'. */

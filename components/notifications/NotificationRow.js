@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getNotificationKind } from '../../api/notificationKinds';
-import { useMarkNotificationRead } from '../../api/notifications';
+import { useMarkNotificationRead } from '../../api/writes/notifications';
 import { RADIUS } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useOpenTarget } from '../../hooks/useOpenTarget';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSetSubscription } from '../../api/queries';
+import { useSetSubscription } from '../../api/writes/queries';
 import { useAction } from '../../hooks/useAction';
 import { showToast } from '../../store/toastStore';
 import { TextButton } from '../ui/TextButton';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCategories } from '../../api/categories';
 import { LIMITS } from '../../api/generated/constraints';
-import { useSaveQuery } from '../../api/queries';
+import { useSaveQuery } from '../../api/writes/queries';
 import { useOpenSheet } from '../../context/SheetContext';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormSubmission } from '../../hooks/useFormSubmission';

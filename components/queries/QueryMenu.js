@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDeleteQuery } from '../../api/queries';
+import { useDeleteQuery } from '../../api/writes/queries';
 import { useCurrentUserId } from '../../store/sessionStore';
 import { useContentActions } from '../content/useContentActions';
 import { MenuButton } from '../sheets/MenuButton';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useAcceptReply } from '../../api/queries';
 import { useReplyList } from '../../api/replies';
+import { useAcceptReply } from '../../api/writes/queries';
 import { playLightHaptic } from '../../services/haptics';
 import { showToast } from '../../store/toastStore';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSetEndorsement } from '../../api/replies';
+import { useSetEndorsement } from '../../api/writes/replies';
 import { useAction } from '../../hooks/useAction';
 import { useCurrentUserId } from '../../store/sessionStore';
 import { describeEndorsements } from '../../utils/labels';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useSaveReply } from '../../api/replies';
+import { useSaveReply } from '../../api/writes/replies';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { usePushPermission } from '../../hooks/usePush';

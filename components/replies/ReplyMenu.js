@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useDeleteReply } from '../../api/replies';
+import { useDeleteReply } from '../../api/writes/replies';
 import { useUnblockUser } from '../../hooks/useUnblockUser';
 import { useCurrentUserId } from '../../store/sessionStore';
 import { useContentActions } from '../content/useContentActions';

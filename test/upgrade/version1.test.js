@@ -1,8 +1,8 @@
 // version-1-storage.json is what format version 1 saved on a phone. Never regenerate it.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { COLORS } from '../../constants/theme';
-import { openBookmarks, openNotifications } from '../support/flows';
 import { device, launchApp } from '../support/device';
+import { openBookmarks, openNotifications } from '../support/flows';
 import { setAirplaneMode } from '../support/network';
 import {
   expectControl,

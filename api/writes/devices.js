@@ -1,4 +1,4 @@
-import { apiClient } from './http/client';
+import { apiClient } from '../http/client';
 
 export function registerDevice({ token, platform }) {
   return apiClient.post('/devices', { token, platform });

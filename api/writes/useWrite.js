@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { invalidateKeys } from './cacheClient';
+import { invalidateKeys } from '../cache/cacheClient';
 
 /**
  * Returns a TanStack mutation. `staleKeys` are refetched after a refusal too, because a refusal

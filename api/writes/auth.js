@@ -1,5 +1,5 @@
-import { setSession } from '../store/sessionStore';
-import { apiClient } from './http/client';
+import { setSession } from '../../store/sessionStore';
+import { apiClient } from '../http/client';
 
 export async function registerUser(registration) {
   setSession(await apiClient.post('/auth/register', registration));

@@ -1,6 +1,6 @@
-import { CACHE_KEYS } from './cache/keys';
-import { useWrite } from './cache/writes';
-import { apiClient } from './http/client';
+import { CACHE_KEYS } from '../cache/keys';
+import { useWrite } from './useWrite';
+import { apiClient } from '../http/client';
 
 export function useCreateReport({ targetType, targetId }) {
   return useWrite({

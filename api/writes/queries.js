@@ -1,0 +1,62 @@
+import { evictTarget } from '../cache/eviction';
+import { CACHE_KEYS } from '../cache/keys';
+import { updateCachedData, updateListItems } from '../cache/lists';
+import { useWrite } from './useWrite';
+import { apiClient, saveResource, toggleResource } from '../http/client';
+import { getQueryDetailKey, getRepliesKey } from '../queries';
+
+export function useSaveQuery() {
+  return useWrite({
+    sendRequest: ({ conditionTags, ...fields }) =>
+      saveResource(
+        { createPath: '/queries' },
+        { ...fields, conditionCodes: conditionTags.map(({ code }) => code) },
+      ),
+    updateCache: (cacheClient, query) =>
+      cacheClient.setQueryData(getQueryDetailKey(query.id), query),
+    staleKeys: [CACHE_KEYS.queryLists, CACHE_KEYS.categories, [...CACHE_KEYS.bookmarks, 'query']],
+  });
+}
+
+export function useDeleteQuery(queryId) {
+  return useWrite({
+    sendRequest: () => apiClient.delete(`/queries/${queryId}`),
+    updateCache: (cacheClient) =>
+      evictTarget(cacheClient, { targetType: 'query', targetId: queryId }),
+    staleKeys: [getQueryDetailKey(queryId), getRepliesKey(queryId)],
+  });
+}
+
+export function useAcceptReply(queryId) {
+  return useWrite({
+    sendRequest: (reply) =>
+      apiClient.post(`/queries/${queryId}/accept`, {
+        replyId: reply.id,
+        replyVersion: reply.version,
+      }),
+    updateCache(cacheClient, query, reply) {
+      cacheClient.setQueryData(getQueryDetailKey(queryId), query);
+      updateListItems(cacheClient, getRepliesKey(queryId), ({ id }) => id === reply.id, {
+        accepted: true,
+      });
+    },
+    staleKeys: [
+      getQueryDetailKey(queryId),
+      getRepliesKey(queryId),
+      CACHE_KEYS.queryLists,
+      CACHE_KEYS.entryLists,
+    ],
+  });
+}
+
+export function useSetSubscription(queryId) {
+  return useWrite({
+    sendRequest: (isSubscribed) => toggleResource(`/queries/${queryId}/subscription`, isSubscribed),
+    updateCache: (cacheClient, _response, isSubscribed) =>
+      updateCachedData(cacheClient, getQueryDetailKey(queryId), (query) => ({
+        ...query,
+        isSubscribed,
+      })),
+    staleKeys: [getQueryDetailKey(queryId)],
+  });
+}
