@@ -1,5 +1,6 @@
 import { CACHE_KEYS } from '../cache/keys';
 import { updateListItems } from '../cache/lists';
+import { setUnreadCount } from '../notifications';
 import { useWrite } from './useWrite';
 import { apiClient } from '../http/client';
 
