@@ -39,11 +39,13 @@ export async function insertSampleUser(context, user) {
   const userId = context.userIds[user.key];
   const registeredAt = subtractAge(user.age);
   const decisions = DECISIONS.filter(({ key }) => user[key]);
+  const verification = user.approval ?? user.promotion;
 
   await insertRow(context.db, 'users', {
     id: userId,
     name: user.name,
-    verified_name: user.approval || user.promotion ? user.name : null,
+    verified_name: verification && (user.verifiedName ?? user.name),
+    registration_checked_at: verification && addDelay(registeredAt, verification.delay),
     email: user.login ? SAMPLE_EMAILS[user.login] : user.email,
     email_confirmed: user.emailConfirmed ?? true,
     password_hash: await hashPassword(SAMPLE_PASSWORD),

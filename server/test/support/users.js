@@ -39,7 +39,8 @@ export async function createUser({
     pool,
     sql`UPDATE users u
         SET status = ${status}, role = ${role}, email_confirmed = ${emailConfirmed},
-          verified_name = CASE WHEN ${wasVerified} THEN name END
+          verified_name = CASE WHEN ${wasVerified} THEN name END,
+          registration_checked_at = CASE WHEN ${wasVerified} THEN now() END
         WHERE id = ${id} RETURNING ${USER_COLUMNS}`,
   );
   return { ...user, token: await createSession(pool, id) };

@@ -7,9 +7,13 @@ export const USER_COLUMNS = sql`
   u.registration_number AS "registrationNumber", u.care_setting AS "careSetting", u.specialty,
   u.status, u.role, u.reject_reason AS "rejectReason", u.suspension_reason AS "suspensionReason",
   u.application_version AS "applicationVersion",
+  u.registration_checked_at AS "registrationCheckedAt",
+  u.is_name_being_checked AS "isNameBeingChecked",
   json_build_object('replies', u.push_replies, 'accepted', u.push_accepted) AS "pushEnabled",
   u.disclaimer_accepted_at AS "disclaimerAcceptedAt", u.applied_at AS "appliedAt",
   u.created_at AS "createdAt"`;
+
+const REGISTRATION_CHECK_ASSIGNMENTS = sql`verified_name = name, registration_checked_at = now()`;
 
 export function findUserById(db, userId) {
   return selectRow(db, sql`SELECT ${USER_COLUMNS} FROM users u WHERE u.id = ${userId}`);
@@ -107,8 +111,13 @@ export function markUserVerified(db, userId) {
   return updateUser(
     db,
     userId,
-    sql`status = 'verified', verified_name = name, reject_reason = NULL`,
+    sql`status = 'verified', reject_reason = NULL, ${REGISTRATION_CHECK_ASSIGNMENTS}`,
   );
+}
+
+/** Makes the current name the verified name. The caller compares it under the user's lock. */
+export function markRegistrationChecked(db, userId) {
+  return updateUser(db, userId, REGISTRATION_CHECK_ASSIGNMENTS);
 }
 
 export function markUserRejected(db, { userId, reason }) {
