@@ -1819,6 +1819,8 @@ components:
         - rejectReason
         - suspensionReason
         - verifiedName
+        - isNameBeingChecked
+        - registrationCheckedAt
         - applicationVersion
         - pushEnabled
         - disclaimerAcceptedAt
@@ -1842,6 +1844,14 @@ components:
         verifiedName:
           type: [string, 'null']
           description: The name under which a moderator verified the user.
+        isNameBeingChecked:
+          type: boolean
+          description: >-
+            Whether status is verified, and name differs from verifiedName by more than case,
+            accents, spacing or punctuation.
+        registrationCheckedAt:
+          $ref: '#/components/schemas/NullableTimestamp'
+          description: When a moderator last approved or confirmed the registration.
         applicationVersion: { $ref: '#/components/schemas/Version' }
         pushEnabled:
           type: object
@@ -1863,13 +1873,14 @@ components:
     Author:
       type: [object, 'null']
       additionalProperties: false
-      required: [id, name, profession, specialty, isVerified]
+      required: [id, name, profession, specialty, isVerified, isNameBeingChecked]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         name: { type: string }
         profession: { $ref: '#/components/schemas/Profession' }
         specialty: { type: string }
-        isVerified: { type: boolean }
+        isVerified: { type: boolean, description: False while isNameBeingChecked is true. }
+        isNameBeingChecked: { type: boolean }
       description: Null for a former member.
     Category:
       type: object
@@ -2246,13 +2257,14 @@ components:
     BlockedUser:
       type: object
       additionalProperties: false
-      required: [id, name, profession, specialty, isVerified, blockedAt]
+      required: [id, name, profession, specialty, isVerified, isNameBeingChecked, blockedAt]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         name: { type: string }
         profession: { $ref: '#/components/schemas/Profession' }
         specialty: { type: string }
-        isVerified: { type: boolean }
+        isVerified: { type: boolean, description: False while isNameBeingChecked is true. }
+        isNameBeingChecked: { type: boolean }
         blockedAt: { $ref: '#/components/schemas/Timestamp' }
     AuditEvent:
       type: object

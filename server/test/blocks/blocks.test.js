@@ -28,7 +28,15 @@ describe('/blocked-users', () => {
 
     const { id, name, profession, specialty } = member;
     expect(await listAllItems(blocker, '/blocked-users')).toEqual([
-      { id, name, profession, specialty, isVerified: true, blockedAt: expect.any(String) },
+      {
+        id,
+        name,
+        profession,
+        specialty,
+        isVerified: true,
+        isNameBeingChecked: false,
+        blockedAt: expect.any(String),
+      },
     ]);
   });
 
