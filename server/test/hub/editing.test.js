@@ -26,7 +26,12 @@ describe('PATCH /hub/:id', () => {
     async (fields) => {
       const response = await patchHubItem(fields);
 
-      expect(response.body).toEqual({ ...hubItem, ...fields, editedAt: expect.any(String) });
+      expect(response.body).toEqual({
+        ...hubItem,
+        ...fields,
+        version: 2,
+        editedAt: expect.any(String),
+      });
     },
   );
 

@@ -4,7 +4,7 @@ import { executeStatement, selectRow, selectRows, sql } from '../../db/statement
 
 const STORED_COLUMNS = sql`
   h.id, h.author_id AS "authorId", h.title, h.type, h.therapeutic_area AS "therapeuticArea",
-  h.summary, h.url, h.state, h.edited_at AS "editedAt", h.created_at AS "createdAt"`;
+  h.summary, h.url, h.state, h.version, h.edited_at AS "editedAt", h.created_at AS "createdAt"`;
 
 const HUB_ITEM_COLUMNS = sql`${STORED_COLUMNS}, ${buildAuthorSql(sql`h.author_id`)} AS author`;
 
@@ -63,7 +63,7 @@ export function updateHubItemContent(db, { id, title, type, therapeuticArea, sum
     db,
     sql`UPDATE hub_items
         SET title = ${title}, type = ${type}, therapeutic_area = ${therapeuticArea},
-          summary = ${summary}, url = ${url},
+          summary = ${summary}, url = ${url}, version = version + 1,
           edited_at = CASE
             WHEN title = ${title} AND summary = ${summary} AND url IS NOT DISTINCT FROM ${url}
             THEN edited_at

@@ -3,8 +3,8 @@ import { createEndorsement } from './endorsements.service.js';
 
 export function createEndorsementRoutes({ pool }) {
   return {
-    async createEndorsement({ params, user }, response) {
-      await createEndorsement(pool, { replyId: params.id, userId: user.id });
+    async createEndorsement({ params, body, user }, response) {
+      await createEndorsement(pool, { ...body, replyId: params.id, userId: user.id });
       response.status(204).end();
     },
 

@@ -13,7 +13,7 @@ const OPEN_THEN_NEWEST_FIRST = {
 
 const STORED_COLUMNS = sql`
   q.id, q.author_id AS "authorId", q.title, q.body, q.category_id AS "categoryId",
-  q.condition_tags AS "conditionTags", q.care_setting AS "careSetting", q.state,
+  q.condition_tags AS "conditionTags", q.care_setting AS "careSetting", q.state, q.version,
   q.reply_count AS "replyCount", q.accepted_reply_id AS "acceptedReplyId",
   q.edited_at AS "editedAt", q.created_at AS "createdAt", q.updated_at AS "updatedAt"`;
 
@@ -86,7 +86,7 @@ export function updateQueryContent(db, query) {
     sql`UPDATE queries
         SET title = ${query.title}, body = ${query.body}, category_id = ${query.categoryId},
           condition_tags = ${JSON.stringify(query.conditionTags)},
-          care_setting = ${query.careSetting}, updated_at = now(),
+          care_setting = ${query.careSetting}, version = version + 1, updated_at = now(),
           edited_at = CASE
             WHEN title = ${query.title} AND body = ${query.body} THEN edited_at
             ELSE clock_timestamp()

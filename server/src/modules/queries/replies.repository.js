@@ -55,12 +55,11 @@ export async function insertReply(db, { id, queryId, authorId, body }) {
   return rowCount === 1;
 }
 
-/** Does nothing when `body` is unchanged, so that a retry does not add a version. */
 export function updateReplyBody(db, { replyId, body }) {
   return executeStatement(
     db,
     sql`UPDATE replies SET body = ${body}, version = version + 1, edited_at = clock_timestamp()
-        WHERE id = ${replyId} AND body <> ${body}`,
+        WHERE id = ${replyId}`,
   );
 }
 
