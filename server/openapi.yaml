@@ -626,6 +626,7 @@ paths:
                 categoryId: { $ref: '#/components/schemas/NullableId' }
                 careSetting: { $ref: '#/components/schemas/CareSetting' }
                 conditionCodes: { $ref: '#/components/schemas/ConditionCodes' }
+                expectedVersion: { $ref: '#/components/schemas/ExpectedVersion' }
                 identifiersReviewed: { $ref: '#/components/schemas/IdentifiersReviewed' }
       responses:
         '200':
@@ -736,6 +737,7 @@ paths:
               properties:
                 id: { $ref: '#/components/schemas/Id' }
                 body: { $ref: '#/components/schemas/ReplyBody' }
+                queryVersion: { $ref: '#/components/schemas/ExpectedVersion' }
                 identifiersReviewed: { $ref: '#/components/schemas/IdentifiersReviewed' }
       responses:
         '200':
@@ -768,6 +770,7 @@ paths:
               required: [body]
               properties:
                 body: { $ref: '#/components/schemas/ReplyBody' }
+                expectedVersion: { $ref: '#/components/schemas/ExpectedVersion' }
                 identifiersReviewed: { $ref: '#/components/schemas/IdentifiersReviewed' }
       responses:
         '200':
@@ -795,6 +798,15 @@ paths:
       x-access: verified
       parameters:
         - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                replyVersion: { $ref: '#/components/schemas/ExpectedVersion' }
       responses:
         '204': { description: No content }
         default: { $ref: '#/components/responses/Error' }
@@ -1068,6 +1080,7 @@ paths:
                 therapeuticArea: { $ref: '#/components/schemas/TherapeuticArea' }
                 summary: { $ref: '#/components/schemas/HubItemSummary' }
                 url: { $ref: '#/components/schemas/HubItemUrl' }
+                expectedVersion: { $ref: '#/components/schemas/ExpectedVersion' }
                 identifiersReviewed: { $ref: '#/components/schemas/IdentifiersReviewed' }
       responses:
         '200':
@@ -1620,6 +1633,11 @@ components:
     Timestamp: { type: string, format: date-time }
     NullableTimestamp: { type: [string, 'null'], format: date-time }
     Version: { type: integer, minimum: 1, maximum: 2147483647 }
+    ExpectedVersion:
+      type: integer
+      minimum: 1
+      maximum: 2147483647
+      description: The version that the user read. A mismatch is version_conflict, except in a retry.
     IdentifiersReviewed:
       type: boolean
       description: True overrides possible_patient_identifier. Nothing overrides patient_identifier.
@@ -1903,6 +1921,7 @@ components:
         - id
         - authorId
         - author
+        - version
         - title
         - body
         - categoryId
@@ -1919,6 +1938,7 @@ components:
         id: { $ref: '#/components/schemas/Id' }
         authorId: { $ref: '#/components/schemas/NullableId' }
         author: { $ref: '#/components/schemas/Author' }
+        version: { $ref: '#/components/schemas/Version' }
         title: { type: string }
         body: { type: string }
         categoryId: { $ref: '#/components/schemas/NullableId' }
@@ -2093,6 +2113,7 @@ components:
         - id
         - authorId
         - author
+        - version
         - title
         - type
         - therapeuticArea
@@ -2105,6 +2126,7 @@ components:
         id: { $ref: '#/components/schemas/Id' }
         authorId: { $ref: '#/components/schemas/NullableId' }
         author: { $ref: '#/components/schemas/Author' }
+        version: { $ref: '#/components/schemas/Version' }
         title: { type: string }
         type: { $ref: '#/components/schemas/HubItemType' }
         therapeuticArea: { $ref: '#/components/schemas/TherapeuticArea' }
