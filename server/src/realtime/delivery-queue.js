@@ -23,12 +23,12 @@ async function loadFrameData(pool, deliveries) {
 }
 
 function sendEvent({ event, connections }, { notifications, unreadCounts }) {
-  if (event.type === 'reply.created') {
+  const { notificationId, userId } = event.data;
+  if (!userId) {
     sendFrame(connections, event);
     return;
   }
 
-  const { notificationId, userId } = event.data;
   if (notifications.has(notificationId)) {
     sendFrame(connections, { type: event.type, data: notifications.get(notificationId) });
   }
