@@ -14,6 +14,7 @@ const LAYERS = [
   ['middleware'],
   ['modules/account', 'modules/moderation', 'modules/health'],
   ['modules/bookmarks'],
+  ['modules/posts'],
   ['modules/queries', 'modules/hub'],
   ['modules/databank'],
   ['modules/categories', 'modules/conditions', 'modules/notifications'],

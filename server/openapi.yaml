@@ -16,6 +16,9 @@ info:
     notification.created (a Notification), unread.count ({ count }) and reply.created
     ({ queryId, replyId }). A socket receives reply.created for every query until it sends
     queries.watch ({ queryIds }, at most 20), and after that only for those queries.
+    post.changed ({ postId }) goes to the same sockets as reply.created. It goes to every socket when a
+    post or reply is deleted, hidden, removed or restored, and when an entry or hub item changes.
+    categories.changed ({}) goes to every socket.
     unread.count is sent on connect, after each notification.created and after marking read. The frame
     { type: 'ping' } is answered with { type: 'pong' }, for clients that cannot see protocol pings. An
     invalid frame is answered with error ({ code, message }).
@@ -1100,6 +1103,52 @@ paths:
         '204': { description: No content }
         default: { $ref: '#/components/responses/Error' }
 
+  /posts/changes:
+    post:
+      operationId: listPostChanges
+      tags: [posts]
+      summary: List the targets that are unavailable or have another revision
+      description: A read. POST carries more targets than a URL can.
+      x-access: verified
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [targets]
+              properties:
+                targets:
+                  type: array
+                  maxItems: 200
+                  items:
+                    type: object
+                    additionalProperties: false
+                    required: [targetType, targetId, revision]
+                    properties:
+                      targetType: { $ref: '#/components/schemas/BookmarkTargetType' }
+                      targetId: { $ref: '#/components/schemas/Id' }
+                      revision:
+                        type: integer
+                        minimum: 0
+                        maximum: 2147483647
+                        description: No post has revision 0, so 0 always returns the post.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/PostChange' }
+        default: { $ref: '#/components/responses/Error' }
+
   /bookmarks:
     get:
       operationId: listBookmarks
@@ -1919,6 +1968,7 @@ components:
       type: object
       required:
         - id
+        - revision
         - authorId
         - author
         - version
@@ -1936,6 +1986,7 @@ components:
         - updatedAt
       properties:
         id: { $ref: '#/components/schemas/Id' }
+        revision: { $ref: '#/components/schemas/Revision' }
         authorId: { $ref: '#/components/schemas/NullableId' }
         author: { $ref: '#/components/schemas/Author' }
         version: { $ref: '#/components/schemas/Version' }
@@ -2022,6 +2073,7 @@ components:
       additionalProperties: false
       required:
         - id
+        - revision
         - queryId
         - replyId
         - title
@@ -2043,6 +2095,7 @@ components:
         - acceptedAt
       properties:
         id: { $ref: '#/components/schemas/Id' }
+        revision: { $ref: '#/components/schemas/Revision' }
         queryId: { $ref: '#/components/schemas/Id' }
         replyId: { $ref: '#/components/schemas/Id' }
         title: { type: string }
@@ -2081,6 +2134,7 @@ components:
       additionalProperties: false
       required:
         - id
+        - revision
         - queryId
         - title
         - excerpt
@@ -2091,6 +2145,7 @@ components:
         - acceptedAt
       properties:
         id: { $ref: '#/components/schemas/Id' }
+        revision: { $ref: '#/components/schemas/Revision' }
         queryId: { $ref: '#/components/schemas/Id' }
         title: { type: string }
         excerpt:
@@ -2111,6 +2166,7 @@ components:
       type: object
       required:
         - id
+        - revision
         - authorId
         - author
         - version
@@ -2124,6 +2180,7 @@ components:
         - createdAt
       properties:
         id: { $ref: '#/components/schemas/Id' }
+        revision: { $ref: '#/components/schemas/Revision' }
         authorId: { $ref: '#/components/schemas/NullableId' }
         author: { $ref: '#/components/schemas/Author' }
         version: { $ref: '#/components/schemas/Version' }
@@ -2142,6 +2199,25 @@ components:
           required: [isBookmarked]
           properties:
             isBookmarked: { type: boolean }
+    Revision:
+      type: integer
+      minimum: 1
+      description: Grows whenever the post's text, state, category, notices, replies or authorship change.
+    NullablePost:
+      description: The same object as the detail route returns, or null when no longer available.
+      anyOf:
+        - { $ref: '#/components/schemas/QueryDetail' }
+        - { $ref: '#/components/schemas/DataBankEntry' }
+        - { $ref: '#/components/schemas/HubItemDetail' }
+        - { type: 'null' }
+    PostChange:
+      type: object
+      additionalProperties: false
+      required: [targetType, targetId, target]
+      properties:
+        targetType: { $ref: '#/components/schemas/BookmarkTargetType' }
+        targetId: { $ref: '#/components/schemas/Id' }
+        target: { $ref: '#/components/schemas/NullablePost' }
     Bookmark:
       type: object
       additionalProperties: false
@@ -2151,13 +2227,7 @@ components:
         userId: { $ref: '#/components/schemas/Id' }
         targetType: { $ref: '#/components/schemas/BookmarkTargetType' }
         targetId: { $ref: '#/components/schemas/Id' }
-        target:
-          description: The same object as the detail route returns, or null when no longer available.
-          anyOf:
-            - { $ref: '#/components/schemas/QueryDetail' }
-            - { $ref: '#/components/schemas/DataBankEntry' }
-            - { $ref: '#/components/schemas/HubItemDetail' }
-            - { type: 'null' }
+        target: { $ref: '#/components/schemas/NullablePost' }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
     Notification:
       type: object

@@ -14,6 +14,7 @@ import { createReportRoutes } from './modules/moderation/reports.routes.js';
 import { createSummaryRoutes } from './modules/moderation/summary.routes.js';
 import { createDeviceRoutes } from './modules/notifications/devices.routes.js';
 import { createNotificationRoutes } from './modules/notifications/notifications.routes.js';
+import { createPostRoutes } from './modules/posts/posts.routes.js';
 import { createEndorsementRoutes } from './modules/queries/endorsements.routes.js';
 import { createQueryRoutes } from './modules/queries/queries.routes.js';
 import { createReplyRoutes } from './modules/queries/replies.routes.js';
@@ -40,6 +41,7 @@ export function createRoutes(dependencies) {
     ...createMemberRoutes(dependencies),
     ...createSummaryRoutes(dependencies),
     ...createNotificationRoutes(dependencies),
+    ...createPostRoutes(dependencies),
     ...createQueryRoutes(dependencies),
     ...createReplyRoutes(dependencies),
     ...createReportRoutes(dependencies),

@@ -6,6 +6,10 @@ export function buildAuthorSql(authorIdColumn) {
   return sql`(SELECT profile FROM author_profiles WHERE id = ${authorIdColumn})`;
 }
 
+export function buildRevisionSql(postIdColumn) {
+  return sql`coalesce((SELECT revision FROM post_revisions WHERE post_id = ${postIdColumn}), 1)`;
+}
+
 /** Each argument is an id or a SQL column. */
 export function buildIsBlockedSql({ blockerId, blockedId }) {
   // OFFSET 0 keeps this one index lookup. As a join, it compares a row with each of a user's blocks.

@@ -2,8 +2,8 @@ import { getClientNetwork } from '../modules/rate-limits/rate-limit-keys.js';
 import { enforceRateLimit } from '../modules/rate-limits/rate-limits.service.js';
 
 const WINDOW_SECONDS = 60;
-// findRelatedEntries is a read, and refusing signOut would leave a session open.
-const EXEMPT_OPERATION_IDS = ['findRelatedEntries', 'signOut'];
+// The first two are reads, and rejecting signOut would leave a session open.
+const EXEMPT_OPERATION_IDS = ['findRelatedEntries', 'listPostChanges', 'signOut'];
 
 /** Returns an operation's rate limit middleware, which must follow its access control. */
 export function createRateLimit({ pool, config }, { method, access, operationId }) {

@@ -2,6 +2,7 @@ import {
   buildAuthorSql,
   buildEndorsementJoinSql,
   buildIsBookmarkedSql,
+  buildRevisionSql,
 } from '../../db/fragments.js';
 import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
 import { executeStatement, selectRow, selectRows, sql } from '../../db/statements.js';
@@ -22,7 +23,7 @@ function buildDetailSelectSql(entriesView, viewerId) {
       e.advice_author_profession AS "adviceAuthorProfession",
       (SELECT name FROM categories WHERE id = e.category_id) AS "categoryName",
       endorsement_summary.*, ${buildIsBookmarkedSql(bookmark)} AS "isBookmarked",
-      e.accepted_at AS "acceptedAt"
+      e.accepted_at AS "acceptedAt", ${buildRevisionSql(sql`e.id`)} AS revision
     FROM ${entriesView} e
     JOIN queries q ON q.id = e.id
     JOIN replies r ON r.id = e.reply_id

@@ -1,3 +1,4 @@
+import { buildRevisionSql } from '../../db/fragments.js';
 import { join, selectRows, selectValue, sql } from '../../db/statements.js';
 
 // The best plan depends on the words: the GIN index for rare ones, the date index for common ones.
@@ -7,7 +8,7 @@ export const RESULT_COLUMNS = sql`
   e.id, e.title, e.query_body AS "queryBody", e.advice_body AS "adviceBody",
   e.advice_author_profession AS "adviceAuthorProfession", e.category_id AS "categoryId",
   (SELECT name FROM categories WHERE id = e.category_id) AS "categoryName",
-  e.accepted_at AS "acceptedAt"`;
+  e.accepted_at AS "acceptedAt", ${buildRevisionSql(sql`e.id`)} AS revision`;
 
 export function buildCategoryConditionSql(categoryId) {
   return categoryId ? sql`e.category_id = ${categoryId}` : sql`true`;

@@ -1,4 +1,9 @@
-import { buildAuthorSql, buildIsBlockedSql, buildIsBookmarkedSql } from '../../db/fragments.js';
+import {
+  buildAuthorSql,
+  buildIsBlockedSql,
+  buildIsBookmarkedSql,
+  buildRevisionSql,
+} from '../../db/fragments.js';
 import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
 import { executeStatement, selectRow, selectRows, sql } from '../../db/statements.js';
 
@@ -6,7 +11,9 @@ const STORED_COLUMNS = sql`
   h.id, h.author_id AS "authorId", h.title, h.type, h.therapeutic_area AS "therapeuticArea",
   h.summary, h.url, h.state, h.version, h.edited_at AS "editedAt", h.created_at AS "createdAt"`;
 
-const HUB_ITEM_COLUMNS = sql`${STORED_COLUMNS}, ${buildAuthorSql(sql`h.author_id`)} AS author`;
+const HUB_ITEM_COLUMNS = sql`
+  ${STORED_COLUMNS}, ${buildAuthorSql(sql`h.author_id`)} AS author,
+  ${buildRevisionSql(sql`h.id`)} AS revision`;
 
 function buildDetailSelectSql(viewerId) {
   const bookmark = { userId: viewerId, targetType: 'hub', targetIdColumn: sql`h.id` };

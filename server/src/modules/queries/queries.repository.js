@@ -1,4 +1,9 @@
-import { buildAuthorSql, buildIsBlockedSql, buildIsBookmarkedSql } from '../../db/fragments.js';
+import {
+  buildAuthorSql,
+  buildIsBlockedSql,
+  buildIsBookmarkedSql,
+  buildRevisionSql,
+} from '../../db/fragments.js';
 import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
 import { executeStatement, selectRow, selectRows, selectValue, sql } from '../../db/statements.js';
 
@@ -19,7 +24,8 @@ const STORED_COLUMNS = sql`
 
 const QUERY_COLUMNS = sql`
   ${STORED_COLUMNS}, ${buildAuthorSql(sql`q.author_id`)} AS author,
-  (SELECT name FROM categories WHERE id = q.category_id) AS "categoryName"`;
+  (SELECT name FROM categories WHERE id = q.category_id) AS "categoryName",
+  ${buildRevisionSql(sql`q.id`)} AS revision`;
 
 function buildDetailSelectSql(viewerId) {
   const bookmark = { userId: viewerId, targetType: 'query', targetIdColumn: sql`q.id` };
