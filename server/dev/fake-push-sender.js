@@ -2,10 +2,10 @@
 export function createFakePushSender() {
   const pushes = [];
 
-  async function sendPush(push) {
-    pushes.push(push);
-    return { isTokenInvalid: false };
+  async function sendPushes(newPushes) {
+    pushes.push(...newPushes);
+    return newPushes.map(() => 'sent');
   }
 
-  return { pushes, sendPush };
+  return { pushes, sendPushes };
 }

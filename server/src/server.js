@@ -13,7 +13,7 @@ import { startSocketServer } from './realtime/socket-server.js';
  * @param {object} options.config The result of loadConfig.
  * @param {import('pino').Logger} options.logger
  * @param {{ sendMail: Function }} [options.mailer]
- * @param {{ sendPush: Function }} [options.pushSender]
+ * @param {{ sendPushes: Function }} [options.pushSender]
  * @param {import('express').RequestHandler[]} [options.middleware] Runs before the routes.
  * @param {typeof SERVER_TIMEOUTS} [options.databaseTimeouts]
  * @param {boolean} [options.validateResponses] Checks each response against openapi.yaml.

@@ -2,10 +2,11 @@ import { urlToHttpOptions } from 'node:url';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const PLATFORM_CODES = { ios: 1, android: 2 };
-const ANDROID_CHANNEL_ID = 'default';
 // gorush passes on APNs' reason and FCM's error message as text.
-const INVALID_TOKEN_PATTERN =
-  /BadDeviceToken|ExpiredToken|Unregistered|NotRegistered|Requested entity was not found|not a valid FCM registration token/i;
+const UNREGISTERED_TOKEN_PATTERN =
+  /ExpiredToken|Unregistered|NotRegistered|Requested entity was not found|not a valid FCM registration token/i;
+// APNs also returns these for a valid token when ios.production or PUSH_IOS_TOPIC is wrong.
+const MISMATCHED_TOKEN_PATTERN = /BadDeviceToken|DeviceTokenNotForTopic/i;
 
 /** Logs omit an error's message, so `code` repeats the cause. */
 function createGatewayError(code, message) {
@@ -13,14 +14,40 @@ function createGatewayError(code, message) {
 }
 
 // expo-notifications reads a push's data from `body`, and builds the Android notification itself.
-function buildPlatformFields({ platform, title, message, data }, iosTopic) {
+function buildPlatformFields(push, iosTopic) {
+  const { platform, title, message, collapseId, channelId, isSilent, data } = push;
   if (platform === 'ios') {
-    return { topic: iosTopic, title, message, sound: 'default', data: { body: data } };
+    const sound = isSilent ? undefined : 'default';
+    return {
+      topic: iosTopic,
+      title,
+      message,
+      sound,
+      collapse_id: collapseId,
+      data: { body: data },
+    };
   }
-  return { data: { title, message, channelId: ANDROID_CHANNEL_ID, body: JSON.stringify(data) } };
+  return {
+    // Before 1.21.3, gorush ignores the top-level priority of a data message.
+    android: { priority: 'high' },
+    // FCM's collapse_key is unused, because FCM keeps only four keys for an offline phone.
+    data: { title, message, channelId, tag: collapseId, body: JSON.stringify(data) },
+  };
 }
 
-/** fetch refuses a URL with credentials, so they move to an Authorization header. */
+// gorush returns 200 even when delivery fails. Its error text can quote the device token.
+function getPushStatus(logs, pushId) {
+  const failure = logs?.find((log) => log.type === 'failed-push' && log.notif_id === pushId);
+  if (!failure) {
+    return 'sent';
+  }
+  if (UNREGISTERED_TOKEN_PATTERN.test(failure.error)) {
+    return 'token_unregistered';
+  }
+  return MISMATCHED_TOKEN_PATTERN.test(failure.error) ? 'token_mismatched' : 'failed';
+}
+
+/** fetch rejects a URL with credentials, so they move to an Authorization header. */
 function buildEndpoint(pushGatewayUrl) {
   const url = new URL(pushGatewayUrl);
   const { auth } = urlToHttpOptions(url);
@@ -32,15 +59,14 @@ function buildEndpoint(pushGatewayUrl) {
   return { url: `${url.origin}${path}${url.search}`, headers };
 }
 
-/** Returns a push sender whose `sendPush` throws when the push should be retried. */
 export function createGorushSender({ pushGatewayUrl, pushIosTopic }) {
   const { url, headers } = buildEndpoint(pushGatewayUrl);
 
-  async function postNotification(notification) {
+  async function postNotifications(notifications) {
     const response = await fetch(url, {
       method: 'POST',
       headers,
-      body: JSON.stringify({ notifications: [notification] }),
+      body: JSON.stringify({ notifications }),
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
     if (!response.ok) {
@@ -53,25 +79,32 @@ export function createGorushSender({ pushGatewayUrl, pushIosTopic }) {
     return response.json();
   }
 
-  async function sendPush(push) {
-    const { logs } = await postNotification({
-      notif_id: push.data.notificationId,
+  /**
+   * Sends up to 100 pushes of one platform. Throws when the gateway accepts none of them.
+   *
+   * @returns {Promise<('sent' | 'failed' | 'token_unregistered' | 'token_mismatched')[]>}
+   */
+  async function sendPushes(pushes) {
+    const notifications = pushes.map((push, index) => ({
+      // gorush masks tokens in its logs, so notif_id distinguishes the devices of one user.
+      notif_id: `${push.data.notificationId}:${index}`,
       tokens: [push.token],
       platform: PLATFORM_CODES[push.platform],
       priority: 'high',
       ...buildPlatformFields(push, pushIosTopic),
-    });
+    }));
+    const { counts, logs } = await postNotifications(notifications);
 
-    // gorush answers 200 even when delivery fails. Its error text can quote the device token.
-    const failure = logs?.find(({ type }) => type === 'failed-push');
-    if (failure && !INVALID_TOKEN_PATTERN.test(failure.error)) {
+    // gorush discards the pushes of a disabled platform without a log entry.
+    if (counts === 0) {
+      const [{ platform }] = pushes;
       throw createGatewayError(
-        'PUSH_DELIVERY_FAILED',
-        `the gateway could not deliver notificationId ${push.data.notificationId}`,
+        `PUSH_GATEWAY_${platform.toUpperCase()}_DISABLED`,
+        `PUSH_GATEWAY_URL returned counts 0; set ${platform}.enabled in gorush`,
       );
     }
-    return { isTokenInvalid: Boolean(failure) };
+    return notifications.map((notification) => getPushStatus(logs, notification.notif_id));
   }
 
-  return { sendPush };
+  return { sendPushes };
 }

@@ -3,6 +3,7 @@ import { run } from 'graphile-worker';
 import { createJobLogger } from '../common/job-logger.js';
 import { superviseService } from '../common/supervisor.js';
 import { executeStatement, sql } from '../db/statements.js';
+import { requeueNotificationBatches } from '../modules/notifications/fan-out.repository.js';
 import { createTaskList, CRONTAB } from './tasks.js';
 
 const WORKER_OPTIONS = {
@@ -16,7 +17,7 @@ const WORKER_OPTIONS = {
 const FAILURE_EVENT_NAMES = ['pool:fatalError', 'worker:getJob:error'];
 
 /** Runs queued and scheduled jobs on the instance's pool. Returns a function that stops it. */
-export function startJobRunner({ pool, logger, pushSender }) {
+export async function startJobRunner({ pool, logger, pushSender }) {
   let lastWorkerPoolId;
 
   // Jobs that a failed runner held would otherwise stay locked for four hours.
@@ -56,5 +57,6 @@ export function startJobRunner({ pool, logger, pushSender }) {
     return { failure, stopService };
   }
 
+  await requeueNotificationBatches(pool);
   return superviseService(startRunner, { name: 'job runner', logger });
 }

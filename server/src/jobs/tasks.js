@@ -2,7 +2,8 @@ import { makeWorkerUtils } from 'graphile-worker';
 import { createJobLogger } from '../common/job-logger.js';
 import { deleteExpiredOneTimeCodes } from '../modules/auth/one-time-codes.repository.js';
 import { deleteExpiredSessions } from '../modules/auth/sessions.repository.js';
-import { deliverPush } from '../modules/notifications/push.service.js';
+import { deliverNotificationBatch } from '../modules/notifications/fan-out.service.js';
+import { deliverPushes } from '../modules/notifications/push.service.js';
 import { deleteExpiredRateLimits } from '../modules/rate-limits/rate-limits.repository.js';
 
 // Hourly, on one instance. A failed run is not retried, because the next one does its work.
@@ -19,12 +20,29 @@ async function deleteFailedJobs({ pool, logger }) {
 
 /** Returns the job handlers, keyed by task identifier. */
 export function createTaskList({ pool, logger, pushSender }) {
-  return {
+  /** Returns one promise for each delivery. graphile-worker retries only the rejected ones. */
+  async function sendPushes(deliveries) {
     // Without a pushSender the job still completes, so that the queue does not grow.
-    async send_push(payload) {
-      if (pushSender) {
-        await deliverPush({ pool, pushSender }, payload);
+    const failedIndexes = pushSender
+      ? await deliverPushes({ pool, pushSender, logger }, deliveries)
+      : [];
+    return deliveries.map(async ({ notificationId }, index) => {
+      if (failedIndexes.includes(index)) {
+        throw new Error(`the gateway could not deliver notificationId ${notificationId}`);
       }
+    });
+  }
+
+  return {
+    send_pushes: sendPushes,
+
+    // An upgraded database can hold version 1 jobs, whose payload is one delivery.
+    async send_push(delivery) {
+      await Promise.all(await sendPushes([delivery]));
+    },
+
+    async deliver_notification_batch({ batchId }) {
+      await deliverNotificationBatch(pool, batchId);
     },
 
     async delete_expired_rows() {

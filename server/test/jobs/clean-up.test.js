@@ -48,7 +48,7 @@ describe('delete_expired_rows', () => {
     await executeStatement(
       testServer.pool,
       sql`SELECT graphile_worker.permanently_fail_jobs(ARRAY[job.id])
-          FROM graphile_worker.add_job('send_push') job`,
+          FROM graphile_worker.add_job('send_pushes') job`,
     );
 
     await runJob('delete_expired_rows');
@@ -57,7 +57,7 @@ describe('delete_expired_rows', () => {
   });
 });
 
-describe('send_push', () => {
+describe('send_pushes', () => {
   it('leaves no job in the queue when there is no push sender', async () => {
     await createAnsweredQuery(await createUserWithDevice());
 

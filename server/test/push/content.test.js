@@ -13,7 +13,7 @@ describe('the content of a push', () => {
   it('has no name or clinical text for a reply', async () => {
     const author = await createUserWithDevice();
 
-    const { query } = await createAnsweredQuery(author);
+    const { query, reply } = await createAnsweredQuery(author);
 
     const { items } = await listNotifications(author);
     expect(await listSentPushes()).toEqual([
@@ -22,7 +22,16 @@ describe('the content of a push', () => {
         platform: 'ios',
         title: 'Conferwell',
         message: 'A member replied to your query',
-        data: { notificationId: items[0].id, targetType: 'query', targetId: query.id },
+        collapseId: `reply:${query.id}`,
+        channelId: 'default',
+        isSilent: false,
+        data: {
+          notificationId: items[0].id,
+          userId: author.id,
+          targetType: 'query',
+          targetId: query.id,
+          replyId: reply.id,
+        },
       },
     ]);
   });

@@ -61,7 +61,7 @@ describe('queueing a push', () => {
   it('queues no job for a user without a device', async () => {
     const jobs = await notifyInTransaction(await createVerifiedUser(), listJobs);
 
-    expect(jobs.map(({ task }) => task)).not.toContain('send_push');
+    expect(jobs.map(({ task }) => task)).not.toContain('send_pushes');
   });
 
   it('sends nothing when the causing transaction rolls back', async () => {

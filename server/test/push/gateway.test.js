@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createGorushSender } from '../../src/adapters/gorush-sender.js';
+import { createLogger } from '../../src/logger.js';
 import { createUserWithDevice } from '../support/devices.js';
 import { waitForEmptyJobQueue } from '../support/jobs.js';
 import { createFailureResponder, setUpPushGateway } from '../support/push-gateway.js';
@@ -8,15 +9,31 @@ import { setUpTestServer } from '../support/server.js';
 
 const gateway = await setUpPushGateway();
 
+const logEntries = [];
+
 setUpTestServer({
+  logger: createLogger(
+    { logLevel: 'warn' },
+    { write: (line) => logEntries.push(JSON.parse(line)) },
+  ),
   pushSender: createGorushSender({ pushGatewayUrl: gateway.url, pushIosTopic: 'org.example.app' }),
 });
 
 /** Returns the data that the push should carry. */
 async function pushReplyTo(user) {
-  const { query } = await createAnsweredQuery(user);
+  const { query, reply } = await createAnsweredQuery(user);
   await waitForEmptyJobQueue();
-  return { notificationId: expect.any(String), targetType: 'query', targetId: query.id };
+  return {
+    notificationId: expect.any(String),
+    userId: user.id,
+    targetType: 'query',
+    targetId: query.id,
+    replyId: reply.id,
+  };
+}
+
+function sendZeroCounts(response) {
+  response.json({ counts: 0, logs: [], success: 'ok' });
 }
 
 describe('the push gateway', () => {
@@ -32,6 +49,8 @@ describe('the push gateway', () => {
         topic: 'org.example.app',
         title: 'Conferwell',
         message: 'A member replied to your query',
+        sound: 'default',
+        collapse_id: `reply:${expectedData.targetId}`,
         data: { body: expectedData },
       },
     ]);
@@ -48,11 +67,13 @@ describe('the push gateway', () => {
       tokens: [user.deviceToken],
       platform: 2,
       priority: 'high',
+      android: { priority: 'high' },
     });
     expect({ ...data, body: JSON.parse(data.body) }).toEqual({
       title: 'Conferwell',
       message: 'A member replied to your query',
       channelId: 'default',
+      tag: `reply:${expectedData.targetId}`,
       body: expectedData,
     });
   });
@@ -60,6 +81,7 @@ describe('the push gateway', () => {
   it.each([
     ['status 503', (response) => response.sendStatus(503)],
     ['a closed connection', (response) => response.destroy()],
+    ['counts 0', sendZeroCounts],
     ['a failed delivery', createFailureResponder('ServiceUnavailable')],
   ])('receives the push again after %s', async (_description, responder) => {
     const user = await createUserWithDevice();
@@ -71,7 +93,7 @@ describe('the push gateway', () => {
     expect(gateway.notifications[1]).toEqual(gateway.notifications[0]);
   });
 
-  it.each(['BadDeviceToken', 'Unregistered', 'Requested entity was not found.'])(
+  it.each(['Unregistered', 'Requested entity was not found.'])(
     'receives nothing more for a device token after reporting "%s"',
     async (error) => {
       const user = await createUserWithDevice();
@@ -83,13 +105,63 @@ describe('the push gateway', () => {
       expect(gateway.notifications).toHaveLength(1);
     },
   );
+
+  it('receives the next push, and no retry, after reporting BadDeviceToken', async () => {
+    const user = await createUserWithDevice();
+    gateway.responders.push(createFailureResponder('BadDeviceToken'));
+    const firstData = await pushReplyTo(user);
+
+    const secondData = await pushReplyTo(user);
+
+    expect(gateway.notifications.map(({ data }) => data.body)).toEqual([firstData, secondData]);
+  });
+});
+
+describe('the log', () => {
+  it.each([
+    ['Unregistered', 'token_unregistered'],
+    ['BadDeviceToken', 'token_mismatched'],
+    ['ServiceUnavailable', 'failed'],
+  ])('records the error %s as %s', async (error, reason) => {
+    const user = await createUserWithDevice();
+    gateway.responders.push(createFailureResponder(error));
+
+    await pushReplyTo(user);
+
+    expect(logEntries).toContainEqual(expect.objectContaining({ reason, userId: user.id }));
+  });
+
+  it('names the disabled platform when counts is 0', async () => {
+    gateway.responders.push(sendZeroCounts);
+
+    await pushReplyTo(await createUserWithDevice({ platform: 'android' }));
+
+    expect(logEntries.map(({ error }) => error?.code)).toContain('PUSH_GATEWAY_ANDROID_DISABLED');
+  });
+});
+
+describe('a silent push', () => {
+  const push = { token: 'device-token', isSilent: true, channelId: 'help-requests', data: {} };
+  const { sendPushes } = createGorushSender({ pushGatewayUrl: gateway.url });
+
+  it('has no sound on iOS', async () => {
+    await sendPushes([{ ...push, platform: 'ios' }]);
+
+    expect(gateway.notifications[0]).not.toHaveProperty('sound');
+  });
+
+  it('names its channel on Android', async () => {
+    await sendPushes([{ ...push, platform: 'android' }]);
+
+    expect(gateway.notifications[0].data.channelId).toBe('help-requests');
+  });
 });
 
 describe('PUSH_GATEWAY_URL', () => {
   const push = { token: 'device-token', platform: 'ios', data: {} };
 
   it.each(['', '/', '/api/push'])('reaches /api/push when its path is "%s"', async (path) => {
-    await createGorushSender({ pushGatewayUrl: gateway.url + path }).sendPush(push);
+    await createGorushSender({ pushGatewayUrl: gateway.url + path }).sendPushes([push]);
 
     expect(gateway.notifications).toHaveLength(1);
   });
@@ -97,7 +169,7 @@ describe('PUSH_GATEWAY_URL', () => {
   it('has its credentials sent as Basic authentication', async () => {
     const pushGatewayUrl = gateway.url.replace('//', '//operator:pass%40word@');
 
-    await createGorushSender({ pushGatewayUrl }).sendPush(push);
+    await createGorushSender({ pushGatewayUrl }).sendPushes([push]);
 
     expect(gateway.lastAuthorization).toBe(`Basic ${btoa('operator:pass@word')}`);
   });

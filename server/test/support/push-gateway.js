@@ -2,6 +2,10 @@ import { once } from 'node:events';
 import express from 'express';
 import { afterAll, beforeEach } from 'vitest';
 
+function sendResult(response, notifications, logs = []) {
+  response.json({ counts: notifications.length, logs, success: 'ok' });
+}
+
 /**
  * Starts a local stand-in for gorush for the test file. It records each notification, and answers
  * with the next of `responders`, or with success when none is left.
@@ -12,16 +16,20 @@ export async function setUpPushGateway() {
   function handlePush({ body, headers }, response) {
     gateway.lastAuthorization = headers.authorization;
     gateway.notifications.push(...body.notifications);
-    const respond = gateway.responders.shift();
-    return respond ? respond(response) : response.json({ counts: 1, logs: [], success: 'ok' });
+    gateway.requestSizes.push(body.notifications.length);
+    const sendResponse = gateway.responders.shift() ?? sendResult;
+    return sendResponse(response, body.notifications);
   }
 
-  const httpServer = express().post('/api/push', express.json(), handlePush).listen(0, '127.0.0.1');
+  const httpServer = express()
+    .post('/api/push', express.json({ limit: '1mb' }), handlePush)
+    .listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
   gateway.url = `http://127.0.0.1:${httpServer.address().port}`;
 
   beforeEach(() => {
     gateway.notifications = [];
+    gateway.requestSizes = [];
     gateway.responders = [];
   });
   afterAll(() => {
@@ -30,7 +38,10 @@ export async function setUpPushGateway() {
   return gateway;
 }
 
+/** Returns a responder that reports `error` for the request's first notification. */
 export function createFailureResponder(error) {
-  return (response) =>
-    response.json({ counts: 1, logs: [{ type: 'failed-push', error }], success: 'ok' });
+  return (response, notifications) =>
+    sendResult(response, notifications, [
+      { type: 'failed-push', notif_id: notifications[0].notif_id, error },
+    ]);
 }

@@ -1,9 +1,11 @@
-import { executeStatement, join, raw, selectRow, sql } from '../../db/statements.js';
+import { executeStatement, join, raw, selectRows, sql } from '../../db/statements.js';
 import { SESSION_IDLE_TIMEOUT } from '../auth/sessions.repository.js';
 import { NOTIFICATION_KINDS } from './notification-kinds.js';
 
 // graphile-worker waits e^attempt seconds after a failure, so the last attempt is after 29 minutes.
 const MAX_ATTEMPT_COUNT = 8;
+// The default of gorush's core.max_notification, above which it returns 400.
+const MAX_PUSHES_PER_JOB = 100;
 
 function buildKindCondition([kind, { pushSwitchColumn, isPushedToApplicants }]) {
   const hasStatus = isPushedToApplicants
@@ -22,27 +24,34 @@ const ELIGIBLE_DEVICES = sql`
   JOIN sessions s ON s.user_id = u.id AND s.last_used_at > now() - ${SESSION_IDLE_TIMEOUT}
   JOIN device_tokens d ON d.session_id = s.id`;
 
-const JOB_SPEC = sql`
-  json_populate_record(NULL::graphile_worker.job_spec, json_build_object(
-    'identifier', 'send_push',
-    'payload', json_build_object('notificationId', n.id, 'sessionId', s.id),
-    'max_attempts', ${MAX_ATTEMPT_COUNT}::integer
-  ))`;
-
-/** Queues one job for each device, so that a retry repeats no other device's push. */
-export function insertPushJobs(client, notificationIds) {
+/** Queues send_pushes jobs. A payload is an array of `{ notificationId, sessionId }` of one platform. */
+export function insertPushJobs(client, { notificationIds, priority }) {
   return executeStatement(
     client,
-    sql`SELECT (graphile_worker.add_jobs(array_agg(${JOB_SPEC}))).id
-        FROM ${ELIGIBLE_DEVICES} WHERE n.id = ANY(${notificationIds})
-        HAVING count(*) > 0`,
+    sql`SELECT (graphile_worker.add_job(
+          'send_pushes', json_agg(delivery),
+          max_attempts => ${MAX_ATTEMPT_COUNT}, priority => ${priority}
+        )).id
+        FROM (
+          SELECT json_build_object('notificationId', n.id, 'sessionId', s.id) AS delivery, d.platform,
+            (row_number() OVER (PARTITION BY d.platform) - 1) / ${MAX_PUSHES_PER_JOB} AS job_index
+          FROM ${ELIGIBLE_DEVICES} WHERE n.id = ANY(${notificationIds})
+        ) deliveries
+        GROUP BY platform, job_index`,
   );
 }
 
-export function findEligibleDevice(db, { notificationId, sessionId }) {
-  return selectRow(
+/** Returns the device of each of `deliveries` that is still eligible, with its `deliveryIndex`. */
+export function listEligibleDevices(db, deliveries) {
+  const notificationIds = deliveries.map(({ notificationId }) => notificationId);
+  const sessionIds = deliveries.map(({ sessionId }) => sessionId);
+  return selectRows(
     db,
-    sql`SELECT d.token, d.platform FROM ${ELIGIBLE_DEVICES}
-        WHERE n.id = ${notificationId} AND s.id = ${sessionId}`,
+    sql`SELECT delivery.ordinality - 1 AS "deliveryIndex", n.id AS "notificationId", d.token, d.platform
+        FROM ${ELIGIBLE_DEVICES}
+        JOIN unnest(${notificationIds}::uuid[], ${sessionIds}::uuid[])
+          WITH ORDINALITY AS delivery (notification_id, session_id)
+          ON delivery.notification_id = n.id AND delivery.session_id = s.id
+        ORDER BY delivery.ordinality`,
   );
 }

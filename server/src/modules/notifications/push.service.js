@@ -1,35 +1,66 @@
 import { deleteDeviceToken } from './devices.repository.js';
-import { formatNotificationText } from './notification-kinds.js';
+import { formatNotificationText, NOTIFICATION_KINDS } from './notification-kinds.js';
 import { listNotificationsByIds } from './notifications.repository.js';
-import { findEligibleDevice } from './push.repository.js';
+import { listEligibleDevices } from './push.repository.js';
 
 // A push passes through Apple or Google and shows on a locked screen, so it has no name or title.
-function buildPushContent(notification) {
-  const { type, id } = notification.target ?? { type: 'user', id: notification.userId };
+function buildPush({ token, platform, notification }) {
+  const { id: notificationId, userId, kind, replyId, target } = notification;
+  const { isPushSilent = false, pushChannelId = 'default' } = NOTIFICATION_KINDS[kind];
+  const { type: targetType, id: targetId } = target ?? { type: 'user', id: userId };
   return {
+    token,
+    platform,
     title: 'Conferwell',
     message: formatNotificationText(notification),
-    data: { notificationId: notification.id, targetType: type, targetId: id },
+    // The phone replaces an earlier push that has the same collapseId.
+    collapseId: `${kind}:${notification.targetId}`,
+    channelId: pushChannelId,
+    isSilent: isPushSilent,
+    data: { notificationId, userId, targetType, targetId, ...(replyId && { replyId }) },
   };
 }
 
-/** Runs one send_push job. Eligibility is checked again, since it can end while the job waits. */
-export async function deliverPush({ pool, pushSender }, { notificationId, sessionId }) {
-  const [notification] = await listNotificationsByIds(pool, [notificationId]);
-  const device = await findEligibleDevice(pool, { notificationId, sessionId });
-  if (!device) {
-    return;
-  }
-  const isReplyUnavailable = notification.replyId && !notification.target;
-  if (isReplyUnavailable) {
-    return;
+function isNotificationPushable(notification) {
+  const isReplyUnavailable = notification?.replyId && !notification.target;
+  return notification !== undefined && !isReplyUnavailable;
+}
+
+// Eligibility is checked again, because it can end while the job is queued.
+async function loadEligibleDeliveries(pool, deliveries) {
+  const devices = await listEligibleDevices(pool, deliveries);
+  const notificationIds = devices.map(({ notificationId }) => notificationId);
+  const notifications = await listNotificationsByIds(pool, notificationIds);
+  const notificationsById = new Map(notifications.map((row) => [row.id, row]));
+  return devices
+    .map((device) => ({ ...device, notification: notificationsById.get(device.notificationId) }))
+    .filter(({ notification }) => isNotificationPushable(notification));
+}
+
+/**
+ * Sends one job's pushes in one gateway request.
+ *
+ * @param {{ notificationId: string, sessionId: string }[]} deliveries
+ * @returns {Promise<number[]>} The indexes of the deliveries to retry.
+ */
+export async function deliverPushes({ pool, pushSender, logger }, deliveries) {
+  const eligibleDeliveries = await loadEligibleDeliveries(pool, deliveries);
+  if (eligibleDeliveries.length === 0) {
+    return [];
   }
 
-  const { isTokenInvalid } = await pushSender.sendPush({
-    ...device,
-    ...buildPushContent(notification),
-  });
-  if (isTokenInvalid) {
-    await deleteDeviceToken(pool, device.token);
+  const statuses = await pushSender.sendPushes(eligibleDeliveries.map(buildPush));
+  const failedIndexes = [];
+  for (const [index, status] of statuses.entries()) {
+    const { deliveryIndex, token, platform, notification } = eligibleDeliveries[index];
+    if (status !== 'sent') {
+      logger.warn({ reason: status, platform, userId: notification.userId }, 'push not delivered');
+    }
+    if (status === 'token_unregistered') {
+      await deleteDeviceToken(pool, token);
+    } else if (status === 'failed') {
+      failedIndexes.push(deliveryIndex);
+    }
   }
+  return failedIndexes;
 }

@@ -1,0 +1,40 @@
+import { executeStatement, selectRow, sql } from '../../db/statements.js';
+
+const BATCH_SIZE = 500;
+
+/** graphile-worker runs the lowest number first, so a large audience delays no other push. */
+export const JOB_PRIORITIES = { directPush: 0, notificationBatch: 1, batchPush: 2 };
+
+const ADD_BATCH_JOB = sql`(graphile_worker.add_job(
+  'deliver_notification_batch', json_build_object('batchId', batch.id),
+  priority => ${JOB_PRIORITIES.notificationBatch}
+)).id`;
+
+/** Splits `recipientIds` into rows of BATCH_SIZE, and queues one job for each row. */
+export function insertNotificationBatches(client, { recipientIds, ...notification }) {
+  return executeStatement(
+    client,
+    sql`WITH batch AS (
+          INSERT INTO notification_batches (notification, recipient_ids)
+          SELECT ${JSON.stringify(notification)}, ids[start_index : start_index + ${BATCH_SIZE} - 1]
+          FROM (SELECT ${recipientIds}::uuid[] AS ids) recipients,
+            generate_series(1, cardinality(ids), ${BATCH_SIZE}) start_index
+          RETURNING id
+        )
+        SELECT ${ADD_BATCH_JOB} FROM batch`,
+  );
+}
+
+/** Queues another job for each pending batch. A killed instance's job stays locked for 4 hours. */
+export function requeueNotificationBatches(db) {
+  return executeStatement(db, sql`SELECT ${ADD_BATCH_JOB} FROM notification_batches batch`);
+}
+
+/** Returns the deleted row, or undefined when another job has delivered `batchId`. */
+export function deleteNotificationBatch(client, batchId) {
+  return selectRow(
+    client,
+    sql`DELETE FROM notification_batches WHERE id = ${batchId}
+        RETURNING notification, recipient_ids AS "recipientIds"`,
+  );
+}
