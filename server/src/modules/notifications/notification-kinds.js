@@ -26,6 +26,7 @@ function formatReplyText({ isOwnQuery }, actorName) {
  * - `formatText(notification, actorName)` returns the headline.
  * - `pushSwitchColumn` names the boolean column of `users` that enables its pushes, if any.
  * - `isPushedToApplicants` also sends its pushes while status is pending or rejected.
+ * - `isPushSilent` omits the iOS sound, and `pushChannelId` replaces the Android channel default.
  */
 export const NOTIFICATION_KINDS = {
   reply: { formatText: formatReplyText, pushSwitchColumn: 'push_replies' },

@@ -1,14 +1,10 @@
+import { fanOutNotification } from './fan-out.service.js';
 import { formatNotificationText } from './notification-kinds.js';
-import {
-  countUnreadNotifications,
-  insertNotifications,
-  listNotificationsByUser,
-} from './notifications.repository.js';
-import { insertPushJobs } from './push.repository.js';
+import { countUnreadNotifications, listNotificationsByUser } from './notifications.repository.js';
 
 /**
- * Notifies each recipient, in the transaction of the write that causes it. A trigger publishes
- * the socket event.
+ * Notifies each recipient if the transaction of the write that causes it commits. A trigger
+ * publishes the socket event.
  *
  * @param {object} notification
  * @param {string[]} notification.recipientIds
@@ -20,11 +16,8 @@ import { insertPushJobs } from './push.repository.js';
  * @param {string} notification.targetId
  * @param {string} [notification.replyId] For the kinds reply and accepted.
  */
-export async function createNotifications(client, notification) {
-  const notificationIds = await insertNotifications(client, notification);
-  if (notificationIds.length > 0) {
-    await insertPushJobs(client, notificationIds);
-  }
+export function createNotifications(client, notification) {
+  return fanOutNotification(client, notification);
 }
 
 /** Converts a repository row to the API's Notification. */
