@@ -25,8 +25,10 @@ export function useDraftForm({ draftKey, initialValues, textFieldNames }) {
   const handleChange = useEffectEvent(({ values }) => {
     if (textFieldNames.some((name) => values[name].trim() !== '')) {
       saveDraft(userId, draftKey, { ...values });
-    } else {
+    } else if (getDraft(userId, draftKey)) {
       deleteDraft(userId, draftKey);
+      // The server can hold a row with the old id, if the response to its creation was lost.
+      form.setValue('id', createBlankValues().id);
     }
   });
 
@@ -35,14 +37,10 @@ export function useDraftForm({ draftKey, initialValues, textFieldNames }) {
     [form],
   );
 
-  function deleteSavedDraft() {
+  function discardDraft() {
+    form.reset(createBlankValues());
     deleteDraft(userId, draftKey);
   }
 
-  function discardDraft() {
-    form.reset(createBlankValues());
-    deleteSavedDraft();
-  }
-
-  return { form, deleteSavedDraft, discardDraft, hasDraft: useHasDraft(userId, draftKey) };
+  return { form, draftKey, discardDraft, hasDraft: useHasDraft(userId, draftKey) };
 }

@@ -1,57 +1,59 @@
 import { useRef, useState } from 'react';
-import { RequestError } from '../api/http/RequestError';
 import { getFieldErrors } from '../utils/fieldErrors';
-
-/** Shows the error under the fields that it concerns. Returns false when the form has none of them. */
-function showFieldErrors(form, error) {
-  const fieldErrors = getFieldErrors(error).filter(({ name }) => name in form.getValues());
-  fieldErrors.forEach(({ name, message }, index) => {
-    form.setError(name, { message }, { shouldFocus: index === 0 });
-  });
-  return fieldErrors.length > 0;
-}
+import { useAction } from './useAction';
 
 /**
- * Validates `form` and passes its values to `sendValues`. A failed request keeps the input, and
- * becomes field errors or `error`, which SubmissionFeedback shows.
+ * Validates `form` and passes its values to `sendValues`, with useAction's `options`. A failed
+ * request keeps the input, and becomes field errors or `error`, which SubmissionFeedback shows.
  */
-export function useFormSubmission(form, sendValues) {
-  const [failure, setFailure] = useState(null);
-  const [isSubmitting, setIsSubmitting] = useState(false);
-  const isSubmittingRef = useRef(false);
+export function useFormSubmission(form, sendValues, options) {
+  const [error, setError] = useState(null);
+  // useFormField maps a field's name to true on mount, and to false on unmount.
+  const [fieldVisibility] = useState(() => new Map());
+  const lastAttemptRef = useRef({});
+  const { runAction, isPending, isSuccess } = useAction(sendValues, {
+    ...options,
+    onError: handleError,
+  });
 
-  async function sendValidValues(values, overrides) {
-    if (isSubmittingRef.current) {
-      return;
-    }
-    isSubmittingRef.current = true;
-    setIsSubmitting(true);
-    setFailure(null);
-    try {
-      await sendValues({ ...values, ...overrides });
-    } catch (error) {
-      if (!(error instanceof RequestError)) {
-        throw error;
-      }
-      if (!showFieldErrors(form, error)) {
-        setFailure({ error, overrides });
-      }
-    } finally {
-      isSubmittingRef.current = false;
-      setIsSubmitting(false);
-    }
+  function handleError(requestError) {
+    const fieldErrors = getFieldErrors(requestError).filter(({ name }) =>
+      fieldVisibility.get(name),
+    );
+    fieldErrors.forEach(({ name, message }, index) => {
+      form.setError(name, { message }, { shouldFocus: index === 0 });
+    });
+    setError(fieldErrors.length === 0 ? requestError : null);
   }
 
-  function submitWithOverrides(overrides) {
+  function sendValidValues(values, newOverrides) {
+    const serializedValues = JSON.stringify(values);
+    const lastAttempt = lastAttemptRef.current;
+    // Overrides such as identifiersReviewed persist until the user changes a value.
+    const isRepeat = newOverrides || serializedValues === lastAttempt.serializedValues;
+    const overrides = isRepeat ? { ...lastAttempt.overrides, ...newOverrides } : {};
+    lastAttemptRef.current = { serializedValues, overrides };
+
+    const visibleEntries = Object.entries(values).filter(
+      ([name]) => fieldVisibility.get(name) !== false,
+    );
+    setError(null);
+    return runAction({ ...Object.fromEntries(visibleEntries), ...overrides });
+  }
+
+  /** Submits with `overrides` merged into the previous attempt's overrides. */
+  function resubmitForm(overrides) {
     return form.handleSubmit((values) => sendValidValues(values, overrides))();
   }
 
   return {
-    error: failure?.error,
-    isSubmitting,
-    submitForm: () => submitWithOverrides({}),
-    /** Answers the question that `error` raised, and keeps the answers to earlier ones. */
-    resubmitForm: (overrides) => submitWithOverrides({ ...failure?.overrides, ...overrides }),
-    clearError: () => setFailure(null),
+    form,
+    fieldVisibility,
+    error,
+    isPending,
+    isSuccess,
+    submitForm: () => resubmitForm(),
+    resubmitForm,
+    clearError: () => setError(null),
   };
 }

@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useSetBlocked } from '../api/writes/blocks';
-import { showToast } from '../store/toastStore';
 import { useAction } from './useAction';
 
-/** Returns a useAction that unblocks `user`. */
+/** Returns a useAction that unblocks `user`, which is null for a deleted account. */
 export function useUnblockUser(user) {
   const { t } = useTranslation();
-  const { mutateAsync: setBlocked } = useSetBlocked(user?.id);
+  const setBlocked = useSetBlocked(user?.id);
 
-  return useAction(async () => {
-    await setBlocked(false);
-    showToast(t('content.unblock.done', { name: user.name }));
+  return useAction(() => setBlocked(false), {
+    successMessage: () => t('content.unblock.done', { name: user.name }),
   });
 }

@@ -1,6 +1,11 @@
 import { createPersistedStore } from './persistence';
 
-export const useDraftStore = createPersistedStore('drafts', { draftsByUserId: {} });
+/** `completionByKey` holds `{ post }` for each draft that has been posted since launch. */
+export const useDraftStore = createPersistedStore(
+  'drafts',
+  { draftsByUserId: {}, completionByKey: {} },
+  { partialize: ({ draftsByUserId }) => ({ draftsByUserId }) },
+);
 
 function getUserDrafts(userId) {
   return useDraftStore.getState().draftsByUserId[userId] ?? {};
@@ -24,6 +29,22 @@ export function deleteDraft(userId, draftKey) {
   const drafts = { ...getUserDrafts(userId) };
   delete drafts[draftKey];
   setUserDrafts(userId, drafts);
+}
+
+/** Deletes a draft that the server holds as `post`. */
+export function completeDraft(userId, draftKey, post) {
+  deleteDraft(userId, draftKey);
+  useDraftStore.setState(({ completionByKey }) => ({
+    completionByKey: { ...completionByKey, [`${userId}:${draftKey}`]: { post } },
+  }));
+}
+
+export function getDraftCompletion(userId, draftKey) {
+  return useDraftStore.getState().completionByKey[`${userId}:${draftKey}`];
+}
+
+export function useDraftCompletion(userId, draftKey) {
+  return useDraftStore(() => getDraftCompletion(userId, draftKey));
 }
 
 export function deleteUserDrafts(userId) {

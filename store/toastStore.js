@@ -1,12 +1,30 @@
 import { create } from 'zustand';
 
-export const useToastStore = create(() => ({ toast: null }));
+/** While `openSheetCount` is positive the toast is at the top, and sheets leave `toastHeight` free. */
+export const useToastStore = create(() => ({ toast: null, toastHeight: 0, openSheetCount: 0 }));
 
-/** @param {{ label: string, onPress: () => void }} [action] */
-export function showToast(message, action) {
-  useToastStore.setState({ toast: { message, action } });
+/**
+ * @param {{ label: string, onPress: () => void }} [action]
+ * @param {string} [title] Precedes `message`, in bold.
+ */
+export function showToast(message, action, title) {
+  useToastStore.setState({ toast: { message, action, title } });
 }
 
 export function hideToast() {
   useToastStore.setState({ toast: null });
+}
+
+export function setToastHeight(toastHeight) {
+  useToastStore.setState({ toastHeight });
+}
+
+function changeOpenSheetCount(increment) {
+  useToastStore.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount + increment }));
+}
+
+/** Counts a sheet as open until the returned function is called. */
+export function registerOpenSheet() {
+  changeOpenSheetCount(1);
+  return () => changeOpenSheetCount(-1);
 }

@@ -1,39 +1,61 @@
 import { CACHE_KEYS } from '../cache/keys';
-import { useWrite } from './useWrite';
 import { apiClient, storeSavedUser } from '../http/client';
+import { useWrite } from './useWrite';
 
-export async function updateProfile(changes) {
-  storeSavedUser(await apiClient.patch('/me', changes));
+function cacheUser(_cacheClient, user) {
+  storeSavedUser(user);
 }
 
-/** Like updateProfile, and also refetches the lists that show the member's name and specialty. */
 export function useUpdateProfile() {
   return useWrite({
-    sendRequest: updateProfile,
+    sendRequest: (changes) => apiClient.patch('/me', changes),
+    updateCache: cacheUser,
     staleKeys: [CACHE_KEYS.queryLists, CACHE_KEYS.hubLists, CACHE_KEYS.bookmarks],
   });
 }
 
-export async function resubmitApplication(application) {
-  storeSavedUser(await apiClient.put('/me/application', application));
+export function useSetPushEnabled(settingName) {
+  return useWrite({
+    sendRequest: (isEnabled) =>
+      apiClient.patch('/me', { pushEnabled: { [settingName]: isEnabled } }),
+    updateCache: cacheUser,
+  });
 }
 
-export function requestEmailConfirmation() {
-  return apiClient.post('/me/email-confirmation');
+export function useResubmitApplication() {
+  return useWrite({
+    sendRequest: (application) => apiClient.put('/me/application', application),
+    updateCache: cacheUser,
+  });
 }
 
-export async function confirmEmail({ oneTimeCode }) {
-  storeSavedUser(await apiClient.post('/me/email-confirmation/confirm', { oneTimeCode }));
+export function useRequestEmailConfirmation() {
+  return useWrite({ sendRequest: () => apiClient.post('/me/email-confirmation') });
 }
 
-export async function changeEmail({ email, currentPassword }) {
-  storeSavedUser(await apiClient.put('/me/email', { email, currentPassword }));
+export function useConfirmEmail() {
+  return useWrite({
+    sendRequest: ({ oneTimeCode }) =>
+      apiClient.post('/me/email-confirmation/confirm', { oneTimeCode }),
+    updateCache: cacheUser,
+  });
 }
 
-export function changePassword({ currentPassword, password }) {
-  return apiClient.put('/me/password', { currentPassword, password });
+export function useChangeEmail() {
+  return useWrite({
+    sendRequest: ({ email, currentPassword }) =>
+      apiClient.put('/me/email', { email, currentPassword }),
+    updateCache: cacheUser,
+  });
 }
 
-export function deleteAccount() {
-  return apiClient.delete('/me');
+export function useChangePassword() {
+  return useWrite({
+    sendRequest: ({ currentPassword, password }) =>
+      apiClient.put('/me/password', { currentPassword, password }),
+  });
+}
+
+export function useDeleteAccount() {
+  return useWrite({ sendRequest: () => apiClient.delete('/me') });
 }

@@ -1,22 +1,34 @@
 import { setSession } from '../../store/sessionStore';
 import { apiClient } from '../http/client';
+import { useWrite } from './useWrite';
 
-export async function registerUser(registration) {
-  setSession(await apiClient.post('/auth/register', registration));
+export function useRegisterUser() {
+  return useWrite({
+    sendRequest: (registration) => apiClient.post('/auth/register', registration),
+    updateCache: (_cacheClient, session) => setSession(session),
+  });
 }
 
-export async function signIn({ email, password }) {
-  setSession(await apiClient.post('/auth/login', { email, password }));
+export function useSignIn() {
+  return useWrite({
+    sendRequest: ({ email, password }) => apiClient.post('/auth/login', { email, password }),
+    updateCache: (_cacheClient, session) => setSession(session),
+  });
 }
 
 export function revokeSession() {
   return apiClient.post('/auth/logout');
 }
 
-export function requestPasswordReset(email) {
-  return apiClient.post('/auth/password-reset', { email });
+export function useRequestPasswordReset() {
+  return useWrite({
+    sendRequest: ({ email }) => apiClient.post('/auth/password-reset', { email }),
+  });
 }
 
-export function confirmPasswordReset({ email, oneTimeCode, password }) {
-  return apiClient.post('/auth/password-reset/confirm', { email, oneTimeCode, password });
+export function useConfirmPasswordReset() {
+  return useWrite({
+    sendRequest: ({ email, oneTimeCode, password }) =>
+      apiClient.post('/auth/password-reset/confirm', { email, oneTimeCode, password }),
+  });
 }

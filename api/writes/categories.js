@@ -1,14 +1,20 @@
 import { CACHE_KEYS } from '../cache/keys';
-import { useWrite } from './useWrite';
+import { isAlreadyDeleted, useWrite } from './useWrite';
 import { apiClient } from '../http/client';
 
-/** Adds a category, or renames the one with `categoryId`. */
-export function useSaveCategory(categoryId) {
+export function useCreateCategory() {
   return useWrite({
-    sendRequest: ({ name }) =>
-      categoryId
-        ? apiClient.patch(`/categories/${categoryId}`, { name })
-        : apiClient.post('/categories', { name }),
+    sendRequest: ({ name }) => apiClient.post('/categories', { name }),
+    findEarlierResult: (error, { name }, earlierAttempts) =>
+      error.code === 'duplicate_category_name' &&
+      earlierAttempts.some((attempt) => attempt.name === name),
+    staleKeys: [CACHE_KEYS.categories],
+  });
+}
+
+export function useRenameCategory(categoryId) {
+  return useWrite({
+    sendRequest: ({ name }) => apiClient.patch(`/categories/${categoryId}`, { name }),
     staleKeys: [CACHE_KEYS.categories, CACHE_KEYS.queryLists, CACHE_KEYS.entryLists],
   });
 }
@@ -16,6 +22,7 @@ export function useSaveCategory(categoryId) {
 export function useDeleteCategory(categoryId) {
   return useWrite({
     sendRequest: () => apiClient.delete(`/categories/${categoryId}`),
+    findEarlierResult: isAlreadyDeleted,
     staleKeys: [CACHE_KEYS.categories],
   });
 }

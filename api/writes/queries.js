@@ -1,26 +1,32 @@
 import { evictTarget } from '../cache/eviction';
 import { CACHE_KEYS } from '../cache/keys';
 import { updateCachedData, updateListItems } from '../cache/lists';
-import { useWrite } from './useWrite';
-import { apiClient, saveResource, toggleResource } from '../http/client';
+import { isAlreadyDeleted, useWrite } from './useWrite';
+import { apiClient, toggleResource } from '../http/client';
 import { getQueryDetailKey, getRepliesKey } from '../queries';
 
-export function useSaveQuery() {
+function useQueryWrite(sendFields) {
   return useWrite({
-    sendRequest: ({ conditionTags, ...fields }) =>
-      saveResource(
-        { createPath: '/queries' },
-        { ...fields, conditionCodes: conditionTags.map(({ code }) => code) },
-      ),
+    sendRequest: ({ conditionTags, ...values }) =>
+      sendFields({ ...values, conditionCodes: conditionTags.map(({ code }) => code) }),
     updateCache: (cacheClient, query) =>
       cacheClient.setQueryData(getQueryDetailKey(query.id), query),
     staleKeys: [CACHE_KEYS.queryLists, CACHE_KEYS.categories, [...CACHE_KEYS.bookmarks, 'query']],
   });
 }
 
+export function useCreateQuery() {
+  return useQueryWrite((fields) => apiClient.post('/queries', fields));
+}
+
+export function useUpdateQuery() {
+  return useQueryWrite(({ id, ...fields }) => apiClient.patch(`/queries/${id}`, fields));
+}
+
 export function useDeleteQuery(queryId) {
   return useWrite({
     sendRequest: () => apiClient.delete(`/queries/${queryId}`),
+    findEarlierResult: isAlreadyDeleted,
     updateCache: (cacheClient) =>
       evictTarget(cacheClient, { targetType: 'query', targetId: queryId }),
     staleKeys: [getQueryDetailKey(queryId), getRepliesKey(queryId)],

@@ -5,19 +5,13 @@ import {
   updateListItems,
   updateListPages,
 } from '../cache/lists';
-import { useWrite } from './useWrite';
-import { apiClient, saveResource, toggleResource } from '../http/client';
+import { isAlreadyDeleted, useWrite } from './useWrite';
+import { apiClient, toggleResource } from '../http/client';
 import { getQueryDetailKey, getRepliesKey } from '../queries';
 
-/** @param {import('./generated/schema').components['schemas']['Reply']} reply */
-function cacheSavedReply(cacheClient, reply, { isEdit }) {
-  const repliesKey = getRepliesKey(reply.queryId);
-  if (isEdit) {
-    updateListItems(cacheClient, repliesKey, ({ id }) => id === reply.id, reply);
-    return;
-  }
-  // A new reply belongs on the last page. If that is not loaded, scrolling fetches it.
-  updateListPages(cacheClient, repliesKey, ({ items, nextCursor }) => ({
+// reply belongs on the last page. If that is not loaded, scrolling fetches it.
+function appendReply(cacheClient, reply) {
+  updateListPages(cacheClient, getRepliesKey(reply.queryId), ({ items, nextCursor }) => ({
     items: nextCursor ? items : [...items, reply],
   }));
 }
@@ -32,11 +26,19 @@ function listReplyDependentKeys(queryId) {
   ];
 }
 
-export function useSaveReply(queryId) {
+export function useCreateReply(queryId) {
   return useWrite({
-    sendRequest: (fields) =>
-      saveResource({ createPath: `/queries/${queryId}/replies`, editPath: '/replies' }, fields),
-    updateCache: cacheSavedReply,
+    sendRequest: (fields) => apiClient.post(`/queries/${queryId}/replies`, fields),
+    updateCache: appendReply,
+    staleKeys: listReplyDependentKeys(queryId),
+  });
+}
+
+export function useUpdateReply(queryId) {
+  return useWrite({
+    sendRequest: ({ id, ...fields }) => apiClient.patch(`/replies/${id}`, fields),
+    updateCache: (cacheClient, reply) =>
+      updateListItems(cacheClient, getRepliesKey(queryId), ({ id }) => id === reply.id, reply),
     staleKeys: listReplyDependentKeys(queryId),
   });
 }
@@ -44,6 +46,7 @@ export function useSaveReply(queryId) {
 export function useDeleteReply({ id: replyId, queryId }) {
   return useWrite({
     sendRequest: () => apiClient.delete(`/replies/${replyId}`),
+    findEarlierResult: isAlreadyDeleted,
     updateCache: (cacheClient) =>
       removeListItems(cacheClient, getRepliesKey(queryId), ({ id }) => id === replyId),
     staleKeys: listReplyDependentKeys(queryId),

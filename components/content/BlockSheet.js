@@ -1,16 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useSetBlocked } from '../../api/writes/blocks';
-import { showToast } from '../../store/toastStore';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 
 export function BlockSheet({ user }) {
   const { t } = useTranslation();
-  const { mutateAsync: setBlocked } = useSetBlocked(user.id);
-
-  async function handleConfirm() {
-    await setBlocked(true);
-    showToast(t('content.block.done', { name: user.name }));
-  }
+  const setBlocked = useSetBlocked(user.id);
 
   return (
     <ConfirmSheet
@@ -19,7 +13,8 @@ export function BlockSheet({ user }) {
       title={t('content.block.title', { name: user.name })}
       message={t('content.block.message')}
       confirmLabel={t('content.block.confirm')}
-      onConfirm={handleConfirm}
+      successMessage={t('content.block.done', { name: user.name })}
+      onConfirm={() => setBlocked(true)}
     />
   );
 }

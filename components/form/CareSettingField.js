@@ -7,11 +7,11 @@ import { useFormField } from './useFormField';
 
 export function CareSettingField() {
   const { t } = useTranslation();
-  const { value, onChange, containerRef } = useFormField({ name: 'careSetting' });
+  const { value, onChange, errorMessage, containerRef } = useFormField({ name: 'careSetting' });
   const label = t('common.careSetting');
 
   return (
-    <Field ref={containerRef} label={label}>
+    <Field ref={containerRef} label={label} errorMessage={errorMessage}>
       <SegmentedControl
         label={label}
         options={buildOptions(ENUMS.CareSetting, 'ShortCareSetting')}

@@ -9,9 +9,10 @@ import { TextButton } from '../ui/TextButton';
 import { FormScreen } from './FormScreen';
 import { SubmitButton } from './SubmitButton';
 
-/** The form of a post. Leaving it keeps `draft`, the result of useDraftForm. */
-export function DraftFormScreen({ title, draft, submission, submitLabel, children }) {
+/** The form of a post. `submission` is a useDraftSubmission, so leaving keeps the input. */
+export function DraftFormScreen({ title, submission, submitLabel, children }) {
   const { t } = useTranslation();
+  const { draft } = submission;
   const openSheet = useOpenSheet();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
@@ -35,7 +36,7 @@ export function DraftFormScreen({ title, draft, submission, submitLabel, childre
   );
 
   return (
-    <FormScreen form={draft.form} header={header} footer={footer}>
+    <FormScreen submission={submission} header={header} footer={footer}>
       {children}
       {draft.hasDraft && (
         <TextButton

@@ -1,22 +1,22 @@
 import { useRef, useState } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
 import { BottomBar } from '../layout/BottomBar';
 import { Screen } from '../layout/Screen';
+import { Form } from './Form';
 import { FormScrollContext } from './FormScrollContext';
 
 /** A scrolling form whose `footer` stays above the keyboard, with the cursor above both. */
-export function FormScreen({ form, header, footer, children }) {
+export function FormScreen({ submission, header, footer, children }) {
   const insets = useSafeAreaInsets();
   const scrollRef = useRef(null);
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <Screen header={header}>
-      <FormProvider {...form}>
+      <Form submission={submission}>
         <FormScrollContext value={scrollRef}>
           <KeyboardAwareScrollView
             ref={scrollRef}
@@ -32,7 +32,7 @@ export function FormScreen({ form, header, footer, children }) {
             {footer}
           </BottomBar>
         </KeyboardStickyView>
-      </FormProvider>
+      </Form>
     </Screen>
   );
 }

@@ -1,10 +1,12 @@
-import { FormProvider, useFormState } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { useCloseSheet, useOpenSheet } from '../../context/SheetContext';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { showToast } from '../../store/toastStore';
 import { DiscardSheet } from '../sheets/DiscardSheet';
 import { Sheet } from '../sheets/Sheet';
+import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { Form } from './Form';
 import { SubmitButton } from './SubmitButton';
 
 /** A short form in a sheet. Dismissing it asks first when `textFieldName` has unsaved text. */
@@ -14,17 +16,22 @@ export function FormSheet({
   form,
   textFieldName,
   submitLabel,
+  submitVariant,
   successMessage,
   onSubmit,
+  onSuccess,
   children,
 }) {
+  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
   const { dirtyFields } = useFormState({ control: form.control });
-  const submission = useFormSubmission(form, async (values) => {
-    await onSubmit(values);
-    closeSheet();
-    showToast(successMessage);
+  const submission = useFormSubmission(form, onSubmit, {
+    successMessage,
+    onSuccess(response) {
+      closeSheet();
+      onSuccess?.(response);
+    },
   });
 
   function handleDismiss() {
@@ -35,18 +42,27 @@ export function FormSheet({
     }
   }
 
+  const footer = (
+    <SubmitButton
+      submission={submission}
+      label={submitLabel}
+      variant={submitVariant}
+      cancelButton={
+        <Button label={t('common.cancel')} variant="secondary" onPress={handleDismiss} />
+      }
+    />
+  );
+
   return (
-    <Sheet
-      title={title}
-      onDismiss={handleDismiss}
-      footer={<SubmitButton submission={submission} label={submitLabel} />}
-    >
-      {message && (
-        <Text variant="bodySmall" color="textSecondary">
-          {message}
-        </Text>
-      )}
-      <FormProvider {...form}>{children}</FormProvider>
-    </Sheet>
+    <Form submission={submission}>
+      <Sheet title={title} onDismiss={handleDismiss} footer={footer}>
+        {message && (
+          <Text variant="bodySmall" color="textSecondary">
+            {message}
+          </Text>
+        )}
+        {children}
+      </Sheet>
+    </Form>
   );
 }

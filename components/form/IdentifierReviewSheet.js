@@ -1,35 +1,27 @@
 import { useTranslation } from 'react-i18next';
-import { useCloseSheet } from '../../context/SheetContext';
 import { describeIdentifier } from '../../utils/errorMessages';
-import { Sheet } from '../sheets/Sheet';
-import { Button } from '../ui/Button';
+import { ChoiceSheet } from '../sheets/ChoiceSheet';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
-export function IdentifierReviewSheet({ error, onResubmit }) {
+export function IdentifierReviewSheet({ submission }) {
   const { t } = useTranslation();
-  const closeSheet = useCloseSheet();
-
-  function handleOverride() {
-    closeSheet();
-    onResubmit({ identifiersReviewed: true });
-  }
-
-  const buttons = (
-    <>
-      <Button label={t('common.edit')} onPress={closeSheet} />
-      <Button
-        label={t('forms.identifiers.override')}
-        variant="secondary"
-        isWrite
-        onPress={handleOverride}
-      />
-    </>
-  );
 
   return (
-    <Sheet icon="eye" tone="warning" title={t('forms.identifiers.title')} footer={buttons}>
-      {error.fields.map((field) => (
+    <ChoiceSheet
+      icon="eye"
+      tone="warning"
+      title={t('forms.identifiers.title')}
+      choices={[
+        { label: t('common.edit') },
+        {
+          label: t('forms.identifiers.override'),
+          isWrite: true,
+          onPress: () => submission.resubmitForm({ identifiersReviewed: true }),
+        },
+      ]}
+    >
+      {submission.error.fields.map((field) => (
         <Notice
           key={`${field.name}:${field.identifierKind}`}
           tone="warning"
@@ -38,6 +30,6 @@ export function IdentifierReviewSheet({ error, onResubmit }) {
         />
       ))}
       <Text color="textSecondary">{t('forms.identifiers.message')}</Text>
-    </Sheet>
+    </ChoiceSheet>
   );
 }

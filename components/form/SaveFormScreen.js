@@ -1,26 +1,39 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { useOpenSheet } from '../../context/SheetContext';
-import { BackHeader } from '../layout/Header';
+import { BackHeader, HeaderCaption } from '../layout/Header';
 import { DiscardSheet } from '../sheets/DiscardSheet';
 import { FormScreen } from './FormScreen';
 import { SubmitButton } from './SubmitButton';
 
-/** A form without a draft. Leaving it with unsaved input asks first. */
-export function SaveFormScreen({ title, form, submission, submitLabel, children }) {
+/**
+ * A form without a draft. It stays open during its request, so that a failure keeps the input.
+ * Leaving it with unsaved input asks first.
+ */
+export function SaveFormScreen({ title, submission, submitLabel, children }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
+  const { form, isPending, isSuccess } = submission;
   const { isDirty } = useFormState({ control: form.control });
 
-  // A successful submit leaves the screen while isSubmitting is still true.
-  usePreventRemove(isDirty && !submission.isSubmitting, ({ data }) => {
-    openSheet(<DiscardSheet onDiscard={() => navigation.dispatch(data.action)} />);
+  usePreventRemove(isPending || (isDirty && !isSuccess), ({ data }) => {
+    if (!isPending) {
+      openSheet(<DiscardSheet onDiscard={() => navigation.dispatch(data.action)} />);
+    }
   });
+
+  const header = (
+    <BackHeader title={title}>
+      {isPending && <HeaderCaption>{t('forms.saving')}</HeaderCaption>}
+    </BackHeader>
+  );
 
   return (
     <FormScreen
-      form={form}
-      header={<BackHeader title={title} />}
+      submission={submission}
+      header={header}
       footer={<SubmitButton submission={submission} label={submitLabel} />}
     >
       {children}

@@ -12,12 +12,12 @@ const SHEET_BY_ERROR_CODE = {
 /** Shows a submission's error: in a sheet when the user has a choice to make, otherwise inline. */
 export function SubmissionFeedback({ submission }) {
   const openSheet = useOpenSheet();
-  const { error, submitForm, resubmitForm } = submission;
+  const { error, submitForm } = submission;
   const ErrorSheet = SHEET_BY_ERROR_CODE[error?.code];
 
   const openErrorSheet = useEffectEvent(() => {
     if (ErrorSheet) {
-      openSheet(<ErrorSheet error={error} onResubmit={resubmitForm} />);
+      openSheet(<ErrorSheet submission={submission} />);
     }
   });
 

@@ -1,13 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../store/connectivityStore';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Text } from '../ui/Text';
 import { SubmissionFeedback } from './SubmissionFeedback';
 
 /** Submits a useFormSubmission, and shows its failure or why it is disabled. */
-export function SubmitButton({ submission, label, variant }) {
+export function SubmitButton({ submission, label, variant, cancelButton }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const submitButton = (
+    <Button
+      label={label}
+      variant={variant}
+      isGuarded
+      isDisabled={!isOnline}
+      isBusy={submission.isPending}
+      onPress={submission.submitForm}
+    />
+  );
 
   return (
     <>
@@ -17,13 +28,14 @@ export function SubmitButton({ submission, label, variant }) {
           {t('common.offline.writeReason')}
         </Text>
       )}
-      <Button
-        label={label}
-        variant={variant}
-        isDisabled={!isOnline}
-        isBusy={submission.isSubmitting}
-        onPress={submission.submitForm}
-      />
+      {cancelButton ? (
+        <ButtonRow>
+          {cancelButton}
+          {submitButton}
+        </ButtonRow>
+      ) : (
+        submitButton
+      )}
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ENUMS, LIMITS } from '../../api/generated/constraints';
-import { useSaveHubItem } from '../../api/writes/hub';
+import { useCreateHubItem, useUpdateHubItem } from '../../api/writes/hub';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useDraftSubmission } from '../../hooks/useDraftSubmission';
 import { buildOptions } from '../../utils/labels';
 import { ChoiceField } from '../form/ChoiceField';
 import { DraftFormScreen } from '../form/DraftFormScreen';
@@ -15,23 +15,23 @@ const TEXT_FIELD_NAMES = ['title', 'summary', 'url'];
 export function HubItemForm({ initialValues, onSaved }) {
   const { t } = useTranslation();
   const isEdit = 'id' in initialValues;
-  const { mutateAsync: saveHubItem } = useSaveHubItem();
+  const createHubItem = useCreateHubItem();
+  const updateHubItem = useUpdateHubItem();
   const draft = useDraftForm({
     draftKey: `hubItem:${initialValues.id ?? 'new'}`,
     initialValues,
     textFieldNames: TEXT_FIELD_NAMES,
   });
 
-  const submission = useFormSubmission(draft.form, async (values) => {
-    const hubItem = await saveHubItem({ isEdit, ...values });
-    draft.deleteSavedDraft();
-    onSaved(hubItem);
+  const submission = useDraftSubmission(draft, isEdit ? updateHubItem : createHubItem, {
+    successMessage: isEdit ? t('common.changesSaved') : t('forms.posted.hubItem'),
+    onSuccess: onSaved,
+    updatePost: updateHubItem,
   });
 
   return (
     <DraftFormScreen
       title={isEdit ? t('hub.form.editTitle') : t('hub.form.newTitle')}
-      draft={draft}
       submission={submission}
       submitLabel={isEdit ? t('common.saveChanges') : t('hub.form.post')}
     >

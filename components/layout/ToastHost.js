@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,20 +7,24 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { hideToast, useToastStore } from '../../store/toastStore';
+import { startTapGuard } from '../../store/tapGuardStore';
+import { hideToast, setToastHeight, useToastStore } from '../../store/toastStore';
+import { joinLabel } from '../../utils/text';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 
 // Clears the tab bar and the reply composer.
 const BOTTOM_OFFSET = 84;
 
+/** A tap dismisses the toast, and never reaches a control behind it. */
 export function ToastHost() {
   const { colors } = useAppearance();
-  const { toastMs, actionToastMs } = useServices().durations;
+  const { toastMs, actionToastMs, tapGuardMs } = useServices().durations;
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const toast = useToastStore((state) => state.toast);
-  useAnnouncement(toast?.message);
+  const isSheetOpen = useToastStore((state) => state.openSheetCount > 0);
+  useAnnouncement(toast && joinLabel(toast.title, toast.message));
 
   useEffect(() => {
     if (!toast) {
@@ -34,27 +38,37 @@ export function ToastHost() {
     return null;
   }
 
-  function handleActionPress() {
+  function dismissToast() {
+    startTapGuard(tapGuardMs);
     hideToast();
+  }
+
+  function handleActionPress() {
+    dismissToast();
     toast.action.onPress();
   }
+
+  const positionStyle = isSheetOpen
+    ? { top: insets.top + SPACING.sm }
+    : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET };
 
   return (
     <Animated.View
       entering={FadeIn}
       exiting={FadeOut}
-      style={[
-        styles.toast,
-        !toast.action && styles.passive,
-        {
-          bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET,
-          backgroundColor: colors.text,
-        },
-      ]}
+      onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height)}
+      style={[styles.toast, positionStyle, { backgroundColor: colors.text }]}
     >
-      <Text variant="bodySmall" color="background" style={styles.message}>
-        {toast.message}
-      </Text>
+      <Pressable accessible={false} tabIndex={-1} onPress={dismissToast} style={styles.message}>
+        {toast.title && (
+          <Text variant="bodySmall" color="background" isBold>
+            {toast.title}
+          </Text>
+        )}
+        <Text variant="bodySmall" color="background">
+          {toast.message}
+        </Text>
+      </Pressable>
       {toast.action && (
         <TextButton label={toast.action.label} color="background" onPress={handleActionPress} />
       )}
@@ -74,6 +88,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
     borderRadius: RADIUS.card,
   },
-  passive: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: 14 },
 });

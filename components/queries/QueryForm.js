@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCategories } from '../../api/categories';
 import { LIMITS } from '../../api/generated/constraints';
-import { useSaveQuery } from '../../api/writes/queries';
+import { useCreateQuery, useUpdateQuery } from '../../api/writes/queries';
 import { useOpenSheet } from '../../context/SheetContext';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useDraftSubmission } from '../../hooks/useDraftSubmission';
 import { buildCategoryOptions } from '../../utils/labels';
 import { RelatedAdvicePanel } from '../databank/RelatedAdvicePanel';
 import { CareSettingField } from '../form/CareSettingField';
@@ -61,25 +61,29 @@ export function QueryForm({ initialValues, onSaved }) {
   const { t } = useTranslation();
   const isEdit = 'id' in initialValues;
   const { data: categories } = useCategories();
-  const { mutateAsync: saveQuery } = useSaveQuery();
+  const createQuery = useCreateQuery();
+  const updateQuery = useUpdateQuery();
+  const saveQuery = isEdit ? updateQuery : createQuery;
   const draft = useDraftForm({
     draftKey: `query:${initialValues.id ?? 'new'}`,
     initialValues,
     textFieldNames: TEXT_FIELD_NAMES,
   });
 
-  const submission = useFormSubmission(draft.form, async (values) => {
-    // A draft can outlive the last category.
-    const categoryId = categories?.length === 0 ? null : values.categoryId;
-    const query = await saveQuery({ isEdit, ...values, categoryId });
-    draft.deleteSavedDraft();
-    onSaved(query);
+  function sendValues(values) {
+    // categoryId from a saved draft can refer to a deleted category.
+    return saveQuery(categories?.length === 0 ? { ...values, categoryId: null } : values);
+  }
+
+  const submission = useDraftSubmission(draft, sendValues, {
+    successMessage: isEdit ? t('common.changesSaved') : t('forms.posted.query'),
+    onSuccess: onSaved,
+    updatePost: updateQuery,
   });
 
   return (
     <DraftFormScreen
       title={isEdit ? t('queries.form.editTitle') : t('queries.form.newTitle')}
-      draft={draft}
       submission={submission}
       submitLabel={isEdit ? t('common.saveChanges') : t('queries.form.post')}
     >

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useSaveReply } from '../../api/writes/replies';
+import { useCreateReply, useUpdateReply } from '../../api/writes/replies';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useDraftSubmission } from '../../hooks/useDraftSubmission';
 import { usePushPermission } from '../../hooks/usePush';
-import { showToast } from '../../store/toastStore';
+import { Form } from '../form/Form';
 import { ReplyInput } from './ReplyInput';
 import { UnsentReply } from './UnsentReply';
 
@@ -12,24 +12,29 @@ import { UnsentReply } from './UnsentReply';
 export function ReplyComposer({ queryId, query, onSent }) {
   const { t } = useTranslation();
   const { requestPermission } = usePushPermission();
-  const { mutateAsync: saveReply } = useSaveReply(queryId);
   const draft = useDraftForm({
     draftKey: `newReply:${queryId}`,
     initialValues: { body: '' },
     textFieldNames: ['body'],
   });
 
-  const submission = useFormSubmission(draft.form, async (values) => {
-    await saveReply(values);
-    draft.discardDraft();
-    Keyboard.dismiss();
-    showToast(t('queries.reply.sent'));
-    onSent();
-    requestPermission();
+  const submission = useDraftSubmission(draft, useCreateReply(queryId), {
+    successMessage: t('queries.reply.sent'),
+    updatePost: useUpdateReply(queryId),
+    onSuccess() {
+      draft.discardDraft();
+      Keyboard.dismiss();
+      onSent();
+      requestPermission();
+    },
   });
 
   if (query?.state === 'open') {
-    return <ReplyInput form={draft.form} submission={submission} />;
+    return (
+      <Form submission={submission}>
+        <ReplyInput submission={submission} />
+      </Form>
+    );
   }
   if (draft.hasDraft) {
     return (

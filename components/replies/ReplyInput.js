@@ -1,4 +1,3 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { LIMITS } from '../../api/generated/constraints';
@@ -9,6 +8,7 @@ import { countCharacters } from '../../utils/text';
 import { validateText } from '../../utils/validation';
 import { FieldError } from '../form/FieldError';
 import { SubmissionFeedback } from '../form/SubmissionFeedback';
+import { useFormField } from '../form/useFormField';
 import { BottomBar } from '../layout/BottomBar';
 import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
@@ -27,12 +27,12 @@ function SendButton({ submission }) {
   return (
     <Touchable
       aria-label={t('queries.reply.send')}
-      aria-busy={submission.isSubmitting}
+      aria-busy={submission.isPending}
       isWrite
       onPress={submission.submitForm}
       style={[styles.sendButton, { backgroundColor: colors.primaryFill }]}
     >
-      {submission.isSubmitting ? (
+      {submission.isPending ? (
         <Spinner color="onPrimary" />
       ) : (
         <Icon name="arrow-up" size={24} color="onPrimary" />
@@ -76,29 +76,26 @@ function ComposerHint({ body }) {
   );
 }
 
-export function ReplyInput({ form, submission }) {
+export function ReplyInput({ submission }) {
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
-  const { field, fieldState } = useController({
+  const { value, onChange, errorMessage } = useFormField({
     name: 'body',
-    control: form.control,
-    rules: { validate: (body) => validateText(body, { limits: LIMITS.ReplyBody }) },
+    validate: (body) => validateText(body, { limits: LIMITS.ReplyBody }),
   });
 
   return (
     <BottomBar>
       <SubmissionFeedback submission={submission} />
-      {fieldState.error && <FieldError message={fieldState.error.message} />}
-      <ComposerHint body={field.value} />
+      {errorMessage && <FieldError message={errorMessage} />}
+      <ComposerHint body={value} />
       <Row style={styles.inputRow}>
         <Input
           aria-label={t('queries.reply.label')}
           placeholder={t('queries.reply.placeholder')}
-          value={field.value}
-          onChangeText={field.onChange}
-          isInvalid={fieldState.invalid}
-          // Sending clears the input, which would lose text typed meanwhile.
-          readOnly={submission.isSubmitting}
+          value={value}
+          onChangeText={onChange}
+          isInvalid={Boolean(errorMessage)}
           multiline
           hitSlop={SPACING.sm}
           frameStyle={styles.inputFrame}

@@ -1,13 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LockContext } from '../../context/LockContext';
 import { useCloseSheet } from '../../context/SheetContext';
+import { useAction } from '../../hooks/useAction';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { Text } from '../ui/Text';
 import { Sheet } from './Sheet';
 
 /**
- * Asks before `onConfirm`. It stays open while that runs, and shows its failure.
+ * Asks before `onConfirm`. It is locked while that runs, and shows its failure. `successMessage` and
+ * `onSuccess` are useAction's.
  *
  * @param {object} props
  * @param {string} props.message Names the consequence.
@@ -17,36 +20,51 @@ export function ConfirmSheet({
   message,
   confirmLabel,
   cancelLabel,
+  successMessage,
   isWrite = true,
   onConfirm,
+  onSuccess,
   children,
   ...sheetProps
 }) {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: async () => onConfirm(),
-    onSuccess: closeSheet,
+  const [error, setError] = useState(null);
+  const { runAction, isPending } = useAction(onConfirm, {
+    successMessage,
+    onError: setError,
+    onSuccess(response) {
+      closeSheet();
+      onSuccess?.(response);
+    },
   });
+
+  function handleConfirm() {
+    setError(null);
+    runAction();
+  }
 
   const buttons = (
     <>
-      {error && <ErrorNotice error={error} onRetry={mutate} />}
+      {error && <ErrorNotice error={error} onRetry={handleConfirm} />}
       <Button
         label={confirmLabel}
         variant={sheetProps.tone === 'danger' ? 'danger' : 'primary'}
         isWrite={isWrite}
+        isGuarded
         isBusy={isPending}
-        onPress={mutate}
+        onPress={handleConfirm}
       />
       <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={closeSheet} />
     </>
   );
 
   return (
-    <Sheet footer={buttons} {...sheetProps}>
-      <Text color="textSecondary">{message}</Text>
-      {children}
-    </Sheet>
+    <LockContext value={isPending}>
+      <Sheet footer={buttons} {...sheetProps}>
+        <Text color="textSecondary">{message}</Text>
+        {children}
+      </Sheet>
+    </LockContext>
   );
 }

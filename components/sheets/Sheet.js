@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -14,9 +15,11 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SCRIM_COLOR, SPACING } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
+import { useIsLocked } from '../../context/LockContext';
 import { useCloseSheet } from '../../context/SheetContext';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { registerOpenSheet, useToastStore } from '../../store/toastStore';
 import { Circle } from '../ui/Circle';
 import { Title } from '../ui/Title';
 
@@ -39,7 +42,7 @@ function useDragToDismiss(onDismiss) {
 }
 
 /**
- * The frame of an element passed to openSheet.
+ * The frame of an element passed to openSheet. It cannot be dismissed while LockContext is true.
  *
  * @param {object} props
  * @param {boolean} [props.isFullHeight] For content whose height changes as the user types.
@@ -58,11 +61,19 @@ export function Sheet({
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const closeSheet = useCloseSheet();
-  const handleDismiss = onDismiss ?? closeSheet;
+  const isLocked = useIsLocked();
+  const toastHeight = useToastStore((state) => (state.toast ? state.toastHeight : 0));
   const { dragGesture, dragStyle } = useDragToDismiss(handleDismiss);
   const heightStyle = isFullHeight ? styles.fullHeight : styles.contentHeight;
   useAndroidBackButton(handleDismiss);
   useAnnouncement(title);
+  useLayoutEffect(() => registerOpenSheet(), []);
+
+  function handleDismiss() {
+    if (!isLocked) {
+      (onDismiss ?? closeSheet)();
+    }
+  }
 
   return (
     <>
@@ -81,7 +92,7 @@ export function Sheet({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
+        style={[styles.container, { paddingTop: insets.top + toastHeight + SPACING.xl }]}
       >
         <Animated.View
           entering={SlideInDown.duration(ANIMATION_DURATION_MS)}

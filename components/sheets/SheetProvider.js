@@ -1,22 +1,54 @@
-import { useCallback, useRef, useState } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
 import { CloseSheetContext, OpenSheetContext } from '../../context/SheetContext';
+import { startTapGuard } from '../../store/tapGuardStore';
+
+// A push or an app link can change a route's params and keep its key.
+function getRouteSignature(navigation) {
+  const route = navigation?.getCurrentRoute();
+  return JSON.stringify([route?.key, route?.params]);
+}
 
 /**
- * Draws sheets above `children`. They are views rather than native modals, so that one can open
- * another or the share sheet, and so that the app lock covers them.
+ * Draws sheets above `children`, until they close or the route changes. They are views rather than
+ * native modals, so that one can open another or the share sheet, and the app lock covers them.
  */
 export function SheetProvider({ children }) {
+  // Undefined for the app lock, which is outside the NavigationContainer.
+  const navigation = use(NavigationContainerRefContext);
+  const { tapGuardMs } = useServices().durations;
   const [sheets, setSheets] = useState([]);
   const nextSheetId = useRef(0);
 
-  const openSheet = useCallback((element) => {
-    const id = nextSheetId.current++;
-    const closeSheet = () =>
-      setSheets((openSheets) => openSheets.filter((sheet) => sheet.id !== id));
-    Keyboard.dismiss();
-    setSheets((openSheets) => [...openSheets, { id, element, closeSheet }]);
-  }, []);
+  const openSheet = useCallback(
+    (element) => {
+      const id = nextSheetId.current++;
+      const routeSignature = getRouteSignature(navigation);
+
+      function closeSheet() {
+        startTapGuard(tapGuardMs);
+        setSheets((openSheets) => openSheets.filter((sheet) => sheet.id !== id));
+      }
+
+      Keyboard.dismiss();
+      startTapGuard(tapGuardMs);
+      setSheets((openSheets) => [...openSheets, { id, element, routeSignature, closeSheet }]);
+    },
+    [navigation, tapGuardMs],
+  );
+
+  useEffect(
+    () =>
+      navigation?.addListener('state', () => {
+        const routeSignature = getRouteSignature(navigation);
+        setSheets((openSheets) =>
+          openSheets.filter((sheet) => sheet.routeSignature === routeSignature),
+        );
+      }),
+    [navigation],
+  );
 
   return (
     <OpenSheetContext value={openSheet}>

@@ -1,29 +1,63 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { useId } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { useIsLocked } from '../../context/LockContext';
 import { t } from '../../i18n';
 import { useIsOnline } from '../../store/connectivityStore';
+import { recordPress, useIsTapBlocked } from '../../store/tapGuardStore';
 import { showToast } from '../../store/toastStore';
 
-/** The base of every control. With `isWrite`, it is disabled while offline, and a press says why. */
-export function Touchable({ role = 'button', isWrite, isDisabled, onPress, style, ...props }) {
+/**
+ * The base of every control. It is disabled inside a locked form or sheet, unless it is the busy one.
+ *
+ * @param {object} props
+ * @param {boolean} [props.isWrite] Disables it while offline, when a press shows the reason.
+ * @param {boolean} [props.isGuarded] Ignores presses while the tap guard is active.
+ */
+export function Touchable({
+  role = 'button',
+  isWrite = false,
+  isGuarded = isWrite,
+  isDisabled,
+  onPress,
+  style,
+  children,
+  ...props
+}) {
+  const controlId = useId();
   const isOnline = useIsOnline();
+  const isLocked = useIsLocked() && !props['aria-busy'];
+  const isTapBlocked = useIsTapBlocked(controlId, isGuarded);
   const isOfflineWrite = isWrite && !isOnline;
-  const isInactive = Boolean(isDisabled || isOfflineWrite);
+  const isInactive = Boolean(isDisabled || isLocked || isOfflineWrite);
+
+  function handlePress() {
+    if (isOfflineWrite) {
+      showToast(t('common.offline.writeReason'));
+    } else if (!isTapBlocked) {
+      recordPress(controlId);
+      onPress();
+    }
+  }
 
   return (
     <Pressable
       role={role}
-      disabled={isDisabled || undefined}
-      aria-disabled={isInactive}
-      onPress={() => (isOfflineWrite ? showToast(t('common.offline.writeReason')) : onPress())}
+      disabled={isDisabled || isLocked || undefined}
+      aria-disabled={isInactive || isTapBlocked}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,
-        pressed && styles.pressed,
+        pressed && !isTapBlocked && styles.pressed,
         isInactive && styles.inactive,
       ]}
       {...props}
-    />
+    >
+      {/* Android's TouchTargetHelper skips a view with aria-disabled, but not its children. */}
+      {(isInactive || isTapBlocked) && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {children}
+    </Pressable>
   );
 }
 
