@@ -9,8 +9,11 @@ import { TextButton } from '../ui/TextButton';
 import { FormScreen } from './FormScreen';
 import { SubmitButton } from './SubmitButton';
 
-/** The form of a post. `submission` is a useDraftSubmission, so leaving keeps the input. */
-export function DraftFormScreen({ title, submission, submitLabel, children }) {
+/**
+ * The form of a post. `submission` is a useDraftSubmission, so leaving keeps the input.
+ * `footerNotice` replaces the identifier reminder above the submit button.
+ */
+export function DraftFormScreen({ title, submission, submitLabel, footerNotice, children }) {
   const { t } = useTranslation();
   const { draft } = submission;
   const openSheet = useOpenSheet();
@@ -21,16 +24,17 @@ export function DraftFormScreen({ title, submission, submitLabel, children }) {
       {draft.hasDraft && <HeaderCaption>{t('forms.draftSaved')}</HeaderCaption>}
     </BackHeader>
   );
+  const identifierReminder = (
+    <Notice
+      tone="info"
+      icon="lock-closed"
+      message={t('forms.identifiers.reminder')}
+      maxFontScale={MAX_BAR_FONT_SCALE}
+    />
+  );
   const footer = (
     <>
-      {!isKeyboardVisible && (
-        <Notice
-          tone="info"
-          icon="lock-closed"
-          message={t('forms.identifiers.reminder')}
-          maxFontScale={MAX_BAR_FONT_SCALE}
-        />
-      )}
+      {!isKeyboardVisible && (footerNotice ?? identifierReminder)}
       <SubmitButton submission={submission} label={submitLabel} />
     </>
   );

@@ -35,6 +35,7 @@ export function TextField({
     name,
     validate: (text) => validateText(text, rules),
     inputRef,
+    isMultiline: props.multiline,
   });
 
   const length = countCharacters(value);
