@@ -1,14 +1,15 @@
 import { useSetBookmark } from '../api/writes/bookmarks';
 import { playLightHaptic } from '../services/haptics';
-import { useRequestRunner } from './useAction';
+import { useAction } from './useAction';
 
 /** Returns a function that takes `{ targetType, targetId, isBookmarked }` and reports a failure. */
 export function useChangeBookmark() {
-  const runRequest = useRequestRunner();
-  const { mutateAsync: setBookmark } = useSetBookmark();
+  const { runAction: setBookmark } = useAction(useSetBookmark().mutateAsync, {
+    isRepeatable: true,
+  });
 
   return function changeBookmark(change) {
     playLightHaptic();
-    runRequest(() => setBookmark(change));
+    setBookmark(change);
   };
 }

@@ -78,13 +78,6 @@ export function configureApiClient({ apiUrl, timeoutMs, checkConnection }) {
   interceptors.response.use(handleResponse, handleError);
 }
 
-/** Creates the resource with the client-made `id`, or updates it when `isEdit` is true. */
-export function saveResource({ createPath, editPath = createPath }, { id, isEdit, ...fields }) {
-  return isEdit
-    ? apiClient.patch(`${editPath}/${id}`, fields)
-    : apiClient.post(createPath, { id, ...fields });
-}
-
 /** Creates or deletes a resource that has no body, such as a subscription. */
 export function toggleResource(path, shouldExist) {
   return shouldExist ? apiClient.put(path) : apiClient.delete(path);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { confirmEmail, requestEmailConfirmation } from '../../api/writes/account';
+import { useConfirmEmail, useRequestEmailConfirmation } from '../../api/writes/account';
 import { OneTimeCodeField } from '../../components/account/AccountFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { SubmitButton } from '../../components/form/SubmitButton';
@@ -14,29 +14,26 @@ import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
 import { useAction } from '../../hooks/useAction';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useScreenExit } from '../../hooks/useScreenExit';
 import { useCurrentUser } from '../../store/sessionStore';
 
 export function ConfirmEmailScreen({ navigation }) {
   const { t } = useTranslation();
-  const { closeScreen } = useScreenExit();
   const { email } = useCurrentUser();
   const [codeRecipient, setCodeRecipient] = useState(null);
   const isCodeSent = codeRecipient === email;
 
-  const codeRequest = useAction(async () => {
-    await requestEmailConfirmation();
-    setCodeRecipient(email);
+  const codeRequest = useAction(useRequestEmailConfirmation(), {
+    onSuccess: () => setCodeRecipient(email),
   });
   const form = useForm({ defaultValues: { oneTimeCode: '' } });
-  const submission = useFormSubmission(form, async (values) => {
-    await confirmEmail(values);
-    closeScreen(t('auth.confirmEmail.done'));
+  const submission = useFormSubmission(form, useConfirmEmail(), {
+    successMessage: t('auth.confirmEmail.done'),
+    onSuccess: navigation.goBack,
   });
 
   return (
     <FormScreen
-      form={form}
+      submission={submission}
       header={<BackHeader title={t('auth.confirmEmail.title')} />}
       footer={<SubmitButton submission={submission} label={t('auth.confirmEmail.submit')} />}
     >
@@ -63,7 +60,7 @@ export function ConfirmEmailScreen({ navigation }) {
           variant="secondary"
           isCompact
           isWrite
-          isBusy={codeRequest.isRunning}
+          isBusy={codeRequest.isPending}
           onPress={codeRequest.runAction}
         />
       </Card>

@@ -6,24 +6,20 @@ import { CareSettingField } from '../../components/form/CareSettingField';
 import { SaveFormScreen } from '../../components/form/SaveFormScreen';
 import { Notice } from '../../components/ui/Notice';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useScreenExit } from '../../hooks/useScreenExit';
 import { useCurrentUser } from '../../store/sessionStore';
 
-export function EditProfileScreen() {
+export function EditProfileScreen({ navigation }) {
   const { t } = useTranslation();
-  const { closeScreen } = useScreenExit();
   const { name, specialty, careSetting } = useCurrentUser();
-  const { mutateAsync: updateProfile } = useUpdateProfile();
   const form = useForm({ defaultValues: { name, specialty, careSetting } });
-  const submission = useFormSubmission(form, async (changes) => {
-    await updateProfile(changes);
-    closeScreen(t('common.changesSaved'));
+  const submission = useFormSubmission(form, useUpdateProfile(), {
+    successMessage: t('common.changesSaved'),
+    onSuccess: navigation.goBack,
   });
 
   return (
     <SaveFormScreen
       title={t('profile.edit')}
-      form={form}
       submission={submission}
       submitLabel={t('common.saveChanges')}
     >

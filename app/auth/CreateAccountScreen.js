@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { registerUser } from '../../api/writes/auth';
+import { useRegisterUser } from '../../api/writes/auth';
 import { AboutGroup } from '../../components/about/AboutGroup';
 import { EmailField, NameField, PasswordField } from '../../components/account/AccountFields';
 import { RegistrationFields } from '../../components/account/RegistrationFields';
@@ -27,12 +27,11 @@ const INITIAL_VALUES = {
 export function CreateAccountScreen() {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: INITIAL_VALUES });
-  const submission = useFormSubmission(form, registerUser);
+  const submission = useFormSubmission(form, useRegisterUser());
 
   return (
     <SaveFormScreen
       title={t('auth.createAccount.title')}
-      form={form}
       submission={submission}
       submitLabel={t('auth.createAccount.submit')}
     >

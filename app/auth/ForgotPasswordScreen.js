@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { requestPasswordReset } from '../../api/writes/auth';
+import { useRequestPasswordReset } from '../../api/writes/auth';
 import { ContactRow } from '../../components/about/ContactRow';
 import { EmailField } from '../../components/account/AccountFields';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -22,14 +22,13 @@ export function ForgotPasswordScreen({ navigation, route }) {
     navigation.navigate('ResetPassword', { email: email.trim(), isCodeRequested });
   }
 
-  const submission = useFormSubmission(form, async ({ email }) => {
-    await requestPasswordReset(email);
-    openCodeEntry({ email, isCodeRequested: true });
+  const submission = useFormSubmission(form, useRequestPasswordReset(), {
+    onSuccess: (_response, { email }) => openCodeEntry({ email, isCodeRequested: true }),
   });
 
   return (
     <FormScreen
-      form={form}
+      submission={submission}
       header={<BackHeader title={t('auth.forgotPassword.title')} />}
       footer={<SubmitButton submission={submission} label={t('auth.sendCode')} />}
     >

@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { confirmPasswordReset, signIn } from '../../api/writes/auth';
+import { ignoreRequestError } from '../../api/http/RequestError';
+import { useConfirmPasswordReset, useSignIn } from '../../api/writes/auth';
 import { OneTimeCodeField, PasswordField } from '../../components/account/AccountFields';
 import { SaveFormScreen } from '../../components/form/SaveFormScreen';
 import { Text } from '../../components/ui/Text';
@@ -12,17 +13,23 @@ export function ResetPasswordScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { email, isCodeRequested } = route.params;
   const form = useForm({ defaultValues: { oneTimeCode: '', password: '' } });
-  const submission = useFormSubmission(form, async ({ oneTimeCode, password }) => {
+  const confirmPasswordReset = useConfirmPasswordReset();
+  const signIn = useSignIn();
+
+  async function resetPassword({ oneTimeCode, password }) {
     await confirmPasswordReset({ email, oneTimeCode, password });
     showToast(t('auth.passwordChanged'));
-    // The code is now used, so a failed sign-in is repeated from the Sign in screen.
-    await signIn({ email, password }).catch(() => navigation.popToTop());
+    await signIn({ email, password }).catch(ignoreRequestError);
+  }
+
+  // A successful signIn unmounts this screen, so onSuccess runs only when signIn failed.
+  const submission = useFormSubmission(form, resetPassword, {
+    onSuccess: () => navigation.popToTop(),
   });
 
   return (
     <SaveFormScreen
       title={t('auth.resetPassword.title')}
-      form={form}
       submission={submission}
       submitLabel={t('auth.resetPassword.submit')}
     >

@@ -1,11 +1,12 @@
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { signIn } from '../../api/writes/auth';
+import { useSignIn } from '../../api/writes/auth';
 import { EmailField, PasswordField } from '../../components/account/AccountFields';
 import { SignInFooter } from '../../components/auth/SignInFooter';
+import { Form } from '../../components/form/Form';
 import { SubmissionFeedback } from '../../components/form/SubmissionFeedback';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
@@ -23,7 +24,7 @@ export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const form = useForm({ defaultValues: { email: '', password: '' } });
-  const submission = useFormSubmission(form, signIn);
+  const submission = useFormSubmission(form, useSignIn());
 
   return (
     <Screen>
@@ -44,7 +45,7 @@ export function SignInScreen({ navigation }) {
           </Text>
           <Text color="textSecondary">{t('auth.signIn.tagline')}</Text>
         </Column>
-        <FormProvider {...form}>
+        <Form submission={submission}>
           <Column gap="lg">
             <EmailField nextFieldName="password" />
             <Column>
@@ -60,7 +61,7 @@ export function SignInScreen({ navigation }) {
                 <SubmissionFeedback submission={submission} />
                 <Button
                   label={t('auth.signIn.action')}
-                  isBusy={submission.isSubmitting}
+                  isBusy={submission.isPending}
                   onPress={submission.submitForm}
                 />
                 <Button
@@ -71,7 +72,7 @@ export function SignInScreen({ navigation }) {
               </Column>
             </Column>
           </Column>
-        </FormProvider>
+        </Form>
         <SignInFooter />
       </KeyboardAwareScrollView>
     </Screen>

@@ -15,7 +15,7 @@ import { useAction } from '../../hooks/useAction';
 
 function CategoryList({ categories, onAdd }) {
   const { t } = useTranslation();
-  const { runAction: reorderCategories } = useAction(useReorderCategories().mutateAsync);
+  const { runAction: reorderCategories } = useAction(useReorderCategories());
 
   function createMoveHandler(fromIndex, toIndex) {
     if (!categories[toIndex]) {

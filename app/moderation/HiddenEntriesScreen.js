@@ -13,14 +13,12 @@ import { ScreenLinkRow } from '../../components/ui/ScreenLinkRow';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { Text } from '../../components/ui/Text';
 import { useAction } from '../../hooks/useAction';
-import { showToast } from '../../store/toastStore';
 
 function HiddenEntryCard({ entry }) {
   const { t } = useTranslation();
-  const { mutateAsync: curateEntry } = useCurateEntry(entry.id);
-  const { runAction: unhideEntry, isRunning } = useAction(async () => {
-    await curateEntry({ hidden: false });
-    showToast(t('moderation.hiddenEntries.unhidden'));
+  const curateEntry = useCurateEntry(entry.id);
+  const { runAction: unhideEntry, isPending } = useAction(() => curateEntry({ hidden: false }), {
+    successMessage: t('moderation.hiddenEntries.unhidden'),
   });
 
   return (
@@ -45,7 +43,7 @@ function HiddenEntryCard({ entry }) {
         icon="eye-outline"
         isCompact
         isWrite
-        isBusy={isRunning}
+        isBusy={isPending}
         onPress={unhideEntry}
       />
     </Card>

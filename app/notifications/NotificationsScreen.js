@@ -17,7 +17,7 @@ export function NotificationsScreen() {
   const { t } = useTranslation();
   const notificationsResult = useNotificationList();
   const unreadCount = useUnreadCount();
-  const { runAction: markAllRead } = useAction(useMarkAllNotificationsRead().mutateAsync);
+  const { runAction: markAllRead } = useAction(useMarkAllNotificationsRead());
 
   const header = (
     <BackHeader title={t('notifications.title')}>

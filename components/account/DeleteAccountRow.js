@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { deleteAccount } from '../../api/writes/account';
+import { useDeleteAccount } from '../../api/writes/account';
 import { useCloseSheet, useOpenSheet } from '../../context/SheetContext';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useCurrentUser } from '../../store/sessionStore';
@@ -13,6 +13,7 @@ function DeleteAccountSheet() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const closeSheet = useCloseSheet();
+  const deleteAccount = useDeleteAccount();
   const signOut = useSignOut();
   const { status } = useCurrentUser();
 

@@ -11,7 +11,7 @@ const EXPORT_FILE_NAME = 'conferwell-data.json';
 export function ExportDataRow() {
   const { t } = useTranslation();
   const { shareService } = useServices();
-  const { runAction: exportData, isRunning } = useAction(async () => {
+  const { runAction: exportData, isPending } = useAction(async () => {
     const accountExport = await fetchAccountExport();
     if (isSignedInAs(accountExport.user.id)) {
       const content = JSON.stringify(accountExport, null, 2);
@@ -24,11 +24,11 @@ export function ExportDataRow() {
       icon="download-outline"
       label={t('profile.security.export')}
       description={t('profile.security.exportHint')}
-      aria-busy={isRunning}
+      aria-busy={isPending}
       isWrite
       onPress={exportData}
     >
-      {isRunning && <Spinner />}
+      {isPending && <Spinner />}
     </ActionRow>
   );
 }

@@ -1,7 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { updateProfile } from '../../api/writes/account';
+import { useSetPushEnabled } from '../../api/writes/account';
 import { useAction } from '../../hooks/useAction';
 import { usePushPermission } from '../../hooks/usePush';
 import { useCurrentUser } from '../../store/sessionStore';
@@ -13,14 +12,12 @@ import { TextButton } from '../ui/TextButton';
 
 function PushSwitch({ settingName, ...props }) {
   const { pushEnabled } = useCurrentUser();
-  const { mutateAsync, isPending, variables } = useMutation({
-    mutationFn: (isOn) => updateProfile({ pushEnabled: { [settingName]: isOn } }),
-  });
-  const { runAction: changeSetting } = useAction(mutateAsync);
+  const setPushEnabled = useSetPushEnabled(settingName);
+  const { runAction: changeSetting, isPending, pendingVariables } = useAction(setPushEnabled);
 
   return (
     <SwitchRow
-      isOn={isPending ? variables : pushEnabled[settingName]}
+      isOn={isPending ? pendingVariables : pushEnabled[settingName]}
       isWrite
       onChange={changeSetting}
       {...props}

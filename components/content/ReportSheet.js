@@ -9,7 +9,7 @@ import { TextField } from '../form/TextField';
 
 export function ReportSheet({ targetType, targetId, initialReason = null }) {
   const { t } = useTranslation();
-  const { mutateAsync: createReport } = useCreateReport({ targetType, targetId });
+  const createReport = useCreateReport({ targetType, targetId });
   const form = useForm({ defaultValues: { reason: initialReason, note: '' } });
 
   return (

@@ -5,7 +5,6 @@ import { useCurateEntry } from '../../api/writes/databank';
 import { useOpenSheet } from '../../context/SheetContext';
 import { useAction } from '../../hooks/useAction';
 import { useCurrentUserId, useIsModerator } from '../../store/sessionStore';
-import { showToast } from '../../store/toastStore';
 import { buildCategoryOptions } from '../../utils/labels';
 import { useContentActions } from '../content/useContentActions';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
@@ -15,10 +14,9 @@ import { OptionSheet } from '../sheets/OptionSheet';
 function EntryCategorySheet({ entry }) {
   const { t } = useTranslation();
   const { data: categories } = useCategories();
-  const { mutateAsync: curateEntry } = useCurateEntry(entry.id);
-  const { runAction: changeCategory } = useAction(async (categoryId) => {
-    await curateEntry({ categoryId });
-    showToast(t('databank.curation.categoryChanged'));
+  const curateEntry = useCurateEntry(entry.id);
+  const { runAction: changeCategory } = useAction((categoryId) => curateEntry({ categoryId }), {
+    successMessage: t('databank.curation.categoryChanged'),
   });
 
   return (
@@ -34,13 +32,7 @@ function EntryCategorySheet({ entry }) {
 function HideEntrySheet({ entry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { mutateAsync: curateEntry } = useCurateEntry(entry.id);
-
-  async function handleConfirm() {
-    await curateEntry({ hidden: true });
-    showToast(t('databank.curation.hidden'));
-    navigation.goBack();
-  }
+  const curateEntry = useCurateEntry(entry.id);
 
   return (
     <ConfirmSheet
@@ -49,7 +41,9 @@ function HideEntrySheet({ entry }) {
       title={t('databank.curation.hideTitle')}
       message={t('databank.curation.hideMessage')}
       confirmLabel={t('databank.curation.hide')}
-      onConfirm={handleConfirm}
+      successMessage={t('databank.curation.hidden')}
+      onConfirm={() => curateEntry({ hidden: true })}
+      onSuccess={navigation.goBack}
     />
   );
 }

@@ -9,7 +9,7 @@ export function HubItemMenu({ hubItem }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actions = useContentActions();
-  const { mutateAsync: deleteHubItem } = useDeleteHubItem(hubItem.id);
+  const deleteHubItem = useDeleteHubItem(hubItem.id);
   const isAuthor = hubItem.authorId === useCurrentUserId();
 
   const authorActions = [

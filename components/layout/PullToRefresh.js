@@ -5,10 +5,10 @@ import { useAction } from '../../hooks/useAction';
 /** Spins only for a pull, not for a background refetch. Android passes the list in `props`. */
 export function PullToRefresh({ onRefresh, ...props }) {
   const { colors } = useAppearance();
-  const { runAction, isRunning } = useAction(onRefresh);
+  const { runAction, isPending } = useAction(onRefresh);
   return (
     <RefreshControl
-      refreshing={isRunning}
+      refreshing={isPending}
       onRefresh={runAction}
       tintColor={colors.primary}
       colors={[colors.primary]}

@@ -4,7 +4,6 @@ import { useDecideApplication } from '../../api/writes/moderation';
 import { useOpenSheet } from '../../context/SheetContext';
 import { useAction } from '../../hooks/useAction';
 import { copyText } from '../../services/clipboard';
-import { showToast } from '../../store/toastStore';
 import { formatLongAge } from '../../utils/dates';
 import { getRegulatorName } from '../../utils/labels';
 import { Button } from '../ui/Button';
@@ -48,11 +47,10 @@ function DecisionButtons({ applicant }) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const { name } = applicant;
-  const { mutateAsync: approveApplicant } = useDecideApplication(applicant, 'approve');
-  const { mutateAsync: rejectApplicant } = useDecideApplication(applicant, 'reject');
-  const approval = useAction(async () => {
-    await approveApplicant();
-    showToast(t('moderation.applicants.approved', { name }));
+  const approveApplicant = useDecideApplication(applicant, 'approve');
+  const rejectApplicant = useDecideApplication(applicant, 'reject');
+  const approval = useAction(approveApplicant, {
+    successMessage: t('moderation.applicants.approved', { name }),
   });
 
   return (
@@ -72,7 +70,7 @@ function DecisionButtons({ applicant }) {
         label={t('moderation.applicants.approve')}
         isCompact
         isWrite
-        isBusy={approval.isRunning}
+        isBusy={approval.isPending}
         onPress={approval.runAction}
       />
     </ButtonRow>

@@ -15,7 +15,7 @@ export function CategoryRow({ category, onMoveUp, onMoveDown }) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const { buildDeleteAction } = useContentActions();
-  const { mutateAsync: deleteCategory } = useDeleteCategory(category.id);
+  const deleteCategory = useDeleteCategory(category.id);
   const { name } = category;
   const buttonProps = { size: 20, color: 'textSecondary' };
 

@@ -1,14 +1,15 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/generated/constraints';
-import { useSaveCategory } from '../../api/writes/categories';
+import { useCreateCategory, useRenameCategory } from '../../api/writes/categories';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
 
 /** Adds a category, or renames `category`. */
 export function CategorySheet({ category }) {
   const { t } = useTranslation();
-  const { mutateAsync: saveCategory } = useSaveCategory(category?.id);
+  const createCategory = useCreateCategory();
+  const renameCategory = useRenameCategory(category?.id);
   const form = useForm({ defaultValues: { name: category?.name ?? '' } });
 
   return (
@@ -18,7 +19,7 @@ export function CategorySheet({ category }) {
       textFieldName="name"
       submitLabel={t('common.save')}
       successMessage={t('moderation.categories.saved')}
-      onSubmit={saveCategory}
+      onSubmit={category ? renameCategory : createCategory}
     >
       <TextField
         name="name"

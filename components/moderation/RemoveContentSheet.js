@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDecideReports } from '../../api/writes/moderation';
-import { showToast } from '../../store/toastStore';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { Group } from '../ui/Group';
 import { SwitchRow } from '../ui/SwitchRow';
@@ -9,15 +8,10 @@ import { SwitchRow } from '../ui/SwitchRow';
 export function RemoveContentSheet({ reportedTarget }) {
   const { t } = useTranslation();
   const { targetType, reports } = reportedTarget;
-  const { mutateAsync: removeContent } = useDecideReports(reportedTarget, 'remove');
+  const removeContent = useDecideReports(reportedTarget, 'remove');
   const [shouldErase, setShouldErase] = useState(
     reports.some(({ reason }) => reason === 'patient_details'),
   );
-
-  async function handleConfirm() {
-    await removeContent({ eraseText: shouldErase });
-    showToast(shouldErase ? t('moderation.removal.erased') : t('moderation.removal.done'));
-  }
 
   return (
     <ConfirmSheet
@@ -26,7 +20,8 @@ export function RemoveContentSheet({ reportedTarget }) {
       title={t(`moderation.removal.titles.${targetType}`)}
       message={t('moderation.removal.message')}
       confirmLabel={shouldErase ? t('moderation.removal.confirmErase') : t('common.remove')}
-      onConfirm={handleConfirm}
+      successMessage={shouldErase ? t('moderation.removal.erased') : t('moderation.removal.done')}
+      onConfirm={() => removeContent({ eraseText: shouldErase })}
     >
       <Group>
         <SwitchRow

@@ -4,7 +4,6 @@ import { useDecideReports } from '../../api/writes/moderation';
 import { SPACING } from '../../constants/theme';
 import { useOpenSheet } from '../../context/SheetContext';
 import { useAction } from '../../hooks/useAction';
-import { showToast } from '../../store/toastStore';
 import { Byline } from '../content/Byline';
 import { Badge } from '../ui/Badge';
 import { BodyText } from '../ui/BodyText';
@@ -42,10 +41,9 @@ export function ReportedTargetCard({ reportedTarget }) {
   const openSheet = useOpenSheet();
   const { targetType, visibility, title, reports } = reportedTarget;
   const typeLabel = t(`enums.ReportTargetType.${targetType}`);
-  const { mutateAsync: dismissReports } = useDecideReports(reportedTarget, 'dismiss');
-  const dismissal = useAction(async () => {
-    await dismissReports();
-    showToast(t('moderation.reports.dismissed', { count: reports.length }));
+  const dismissReports = useDecideReports(reportedTarget, 'dismiss');
+  const dismissal = useAction(dismissReports, {
+    successMessage: t('moderation.reports.dismissed', { count: reports.length }),
   });
 
   return (
@@ -72,7 +70,7 @@ export function ReportedTargetCard({ reportedTarget }) {
           variant="secondary"
           isCompact
           isWrite
-          isBusy={dismissal.isRunning}
+          isBusy={dismissal.isPending}
           onPress={dismissal.runAction}
         />
         <Button

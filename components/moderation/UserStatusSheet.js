@@ -3,7 +3,7 @@ import { ReasonSheet } from './ReasonSheet';
 
 /** `action` is 'suspend' or 'reinstate'. */
 export function UserStatusSheet({ user, action }) {
-  const { mutateAsync: changeUserStatus } = useChangeUserStatus(user.id, action);
+  const changeUserStatus = useChangeUserStatus(user.id, action);
   return (
     <ReasonSheet textKey={`moderation.${action}`} name={user.name} onSubmit={changeUserStatus} />
   );

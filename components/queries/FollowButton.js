@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useSetSubscription } from '../../api/writes/queries';
 import { useAction } from '../../hooks/useAction';
-import { showToast } from '../../store/toastStore';
 import { TextButton } from '../ui/TextButton';
 
 export function FollowButton({ query }) {
   const { t } = useTranslation();
-  const { mutateAsync: setSubscription } = useSetSubscription(query.id);
-  const { runAction: toggleSubscription } = useAction(async () => {
-    await setSubscription(!query.isSubscribed);
-    showToast(query.isSubscribed ? t('queries.follow.stopped') : t('queries.follow.started'));
+  const { runAction: setSubscription } = useAction(useSetSubscription(query.id), {
+    successMessage: (_response, isSubscribed) =>
+      isSubscribed ? t('queries.follow.started') : t('queries.follow.stopped'),
   });
 
   return (
@@ -19,7 +17,7 @@ export function FollowButton({ query }) {
       role="switch"
       aria-checked={query.isSubscribed}
       isWrite
-      onPress={toggleSubscription}
+      onPress={() => setSubscription(!query.isSubscribed)}
     />
   );
 }

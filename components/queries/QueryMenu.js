@@ -9,7 +9,7 @@ export function QueryMenu({ query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actions = useContentActions();
-  const { mutateAsync: deleteQuery } = useDeleteQuery(query.id);
+  const deleteQuery = useDeleteQuery(query.id);
   const isAuthor = query.authorId === useCurrentUserId();
   const isEditable = isAuthor && query.state === 'open';
 

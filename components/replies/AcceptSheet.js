@@ -2,22 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { useReplyList } from '../../api/replies';
 import { useAcceptReply } from '../../api/writes/queries';
 import { playLightHaptic } from '../../services/haptics';
-import { showToast } from '../../store/toastStore';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { Notice } from '../ui/Notice';
 
 /** `reply` is the version that the author read. If it has changed, the sheet shows the new text. */
 export function AcceptSheet({ reply }) {
   const { t } = useTranslation();
-  const { mutateAsync: acceptReply } = useAcceptReply(reply.queryId);
+  const acceptReply = useAcceptReply(reply.queryId);
   const { items: replies } = useReplyList(reply.queryId);
   const latestReply = replies.find(({ id }) => id === reply.id) ?? reply;
-
-  async function handleConfirm() {
-    await acceptReply(latestReply);
-    playLightHaptic();
-    showToast(t('queries.accept.done'));
-  }
 
   return (
     <ConfirmSheet
@@ -30,7 +23,9 @@ export function AcceptSheet({ reply }) {
       }
       message={t('queries.accept.message')}
       confirmLabel={t('queries.accept.confirm')}
-      onConfirm={handleConfirm}
+      successMessage={t('queries.accept.done')}
+      onConfirm={() => acceptReply(latestReply)}
+      onSuccess={playLightHaptic}
     >
       {latestReply.version !== reply.version && (
         <Notice

@@ -12,13 +12,9 @@ export function EndorsementBar({ advice, replyId, authorId }) {
   const { t } = useTranslation();
   const { queryId, isEndorsed, endorsementCount } = advice;
   const isAuthor = authorId === useCurrentUserId();
-  const {
-    mutateAsync: setEndorsement,
-    isPending,
-    variables,
-  } = useSetEndorsement({ replyId, queryId });
-  const { runAction: changeEndorsement } = useAction(setEndorsement);
-  const isSelected = isPending ? variables : isEndorsed;
+  const setEndorsement = useSetEndorsement({ replyId, queryId });
+  const { runAction: changeEndorsement, isPending, pendingVariables } = useAction(setEndorsement);
+  const isSelected = isPending ? pendingVariables : isEndorsed;
 
   if (isAuthor && endorsementCount === 0) {
     return null;

@@ -8,7 +8,7 @@ import { MenuButton } from '../sheets/MenuButton';
 export function ReplyMenu({ reply, isQueryOpen }) {
   const { t } = useTranslation();
   const actions = useContentActions();
-  const { mutateAsync: deleteReply } = useDeleteReply(reply);
+  const deleteReply = useDeleteReply(reply);
   const { runAction: unblockAuthor } = useUnblockUser(reply.author);
   const isAuthor = reply.authorId === useCurrentUserId();
   const isEditable = isAuthor && isQueryOpen;

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { RADIUS, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
+import { useIsLocked } from '../../context/LockContext';
 
 const MIN_HEIGHT = 48;
 
@@ -22,6 +23,7 @@ export function useInputFrameStyle({ isInvalid, isFocused }) {
 
 export function Input({ isInvalid, leading, trailing, frameStyle, style, ...props }) {
   const { colors, isDark } = useAppearance();
+  const isLocked = useIsLocked();
   const [isFocused, setIsFocused] = useState(false);
   const baseFrameStyle = useInputFrameStyle({ isInvalid, isFocused });
 
@@ -29,12 +31,13 @@ export function Input({ isInvalid, leading, trailing, frameStyle, style, ...prop
     <View style={[baseFrameStyle, frameStyle]}>
       {leading && <View style={styles.leading}>{leading}</View>}
       <TextInput
+        readOnly={isLocked}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        style={[styles.input, { color: colors.text }, style]}
+        style={[styles.input, { color: isLocked ? colors.textSecondary : colors.text }, style]}
         {...props}
       />
       {trailing}

@@ -6,9 +6,11 @@ import { AppState, DeviceEventEmitter, Linking } from 'react-native';
 import { App } from '../../app/App';
 import { setIsOnline } from '../../store/connectivityStore';
 import { useDraftStore } from '../../store/draftStore';
+import { usePendingRequestStore } from '../../store/pendingRequestStore';
 import { usePendingTargetStore } from '../../store/pendingTargetStore';
 import { usePreferenceStore } from '../../store/preferenceStore';
 import { setSession, useSessionStore } from '../../store/sessionStore';
+import { useTapGuardStore } from '../../store/tapGuardStore';
 import { useToastStore } from '../../store/toastStore';
 import { closeDatabase, deleteAllRows } from './database';
 import { createFakeServices } from './fakeServices';
@@ -20,9 +22,11 @@ import { workerServer } from './workerServer';
 
 const STORES = [
   useDraftStore,
+  usePendingRequestStore,
   usePendingTargetStore,
   usePreferenceStore,
   useSessionStore,
+  useTapGuardStore,
   useToastStore,
 ];
 
