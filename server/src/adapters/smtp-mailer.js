@@ -1,8 +1,14 @@
 import { createTransport } from 'nodemailer';
 
-// An unresponsive server must fail before the app's 10-second request timeout.
+// A connection to an unresponsive server occupies a job worker until one of these elapses.
 const CONNECTION_TIMEOUT_MS = 4_000;
 const SOCKET_TIMEOUT_MS = 8_000;
+
+// nodemailer's default continues in plain text when the server does not offer STARTTLS.
+function isTlsRequired(smtpUrl) {
+  const { searchParams } = new URL(smtpUrl);
+  return searchParams.get('requireTLS') !== 'false' && searchParams.get('ignoreTLS') !== 'true';
+}
 
 export function createSmtpMailer({
   smtpUrl,
@@ -11,6 +17,7 @@ export function createSmtpMailer({
 }) {
   const transport = createTransport({
     url: smtpUrl,
+    requireTLS: isTlsRequired(smtpUrl),
     dnsTimeout: connectionTimeoutMs,
     connectionTimeout: connectionTimeoutMs,
     socketTimeout: SOCKET_TIMEOUT_MS,

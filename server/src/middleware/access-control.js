@@ -7,16 +7,28 @@ export function assertVerified(user) {
   }
 }
 
-function requireVerified({ user }, _response, next) {
-  assertVerified(user);
-  next();
-}
-
-function requireModerator({ user }, _response, next) {
+function assertModerator(user) {
   if (user.role !== 'moderator') {
     throw new ApiError('forbidden', `userId ${user.id} does not have role moderator`);
   }
-  next();
+}
+
+const ASSERTIONS_BY_ACCESS = {
+  public: [],
+  signed_in: [],
+  verified: [assertVerified],
+  moderator: [assertVerified, assertModerator],
+};
+
+async function authorizeRequest(pool, access, request) {
+  if (access === 'public') {
+    return;
+  }
+  const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+  const { sessionId, user } = await authenticateToken(pool, token);
+  request.sessionId = sessionId;
+  request.user = user;
+  ASSERTIONS_BY_ACCESS[access].forEach((assertAccess) => assertAccess(user));
 }
 
 /**
@@ -24,22 +36,22 @@ function requireModerator({ user }, _response, next) {
  * `request.user` to `{ id, status, role }`.
  */
 export function createAccessControl(pool, access) {
-  async function requireSession(request, _response, next) {
-    const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-    const { sessionId, user } = await authenticateToken(pool, token);
-    request.sessionId = sessionId;
-    request.user = user;
+  if (!(access in ASSERTIONS_BY_ACCESS)) {
+    throw new Error(`x-access ${access} is not one of ${Object.keys(ASSERTIONS_BY_ACCESS)}`);
+  }
+  return async function checkAccess(request, _response, next) {
+    await authorizeRequest(pool, access, request);
+    request.wasCompleteAtAccessCheck = request.complete;
     next();
-  }
-
-  const middlewareByAccess = {
-    public: [],
-    signed_in: [requireSession],
-    verified: [requireSession, requireVerified],
-    moderator: [requireSession, requireVerified, requireModerator],
   };
-  if (!(access in middlewareByAccess)) {
-    throw new Error(`x-access ${access} is not one of ${Object.keys(middlewareByAccess)}`);
-  }
-  return middlewareByAccess[access];
+}
+
+/** Follows the body parser. The session, status or role can change while a slow body arrives. */
+export function createAccessRecheck(pool, access) {
+  return async function recheckAccess(request, _response, next) {
+    if (!request.wasCompleteAtAccessCheck) {
+      await authorizeRequest(pool, access, request);
+    }
+    next();
+  };
 }

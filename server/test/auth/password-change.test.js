@@ -41,7 +41,15 @@ describe('PUT /me/password', () => {
     expectError(response, 401, 'invalid_credentials');
   });
 
-  it('refuses a common password', async () => {
+  it('returns unchangedPassword when password equals currentPassword', async () => {
+    const user = await createVerifiedUser();
+
+    const response = await requestPasswordChange(user, { password: TEST_PASSWORD });
+
+    expect(response.body.fields).toMatchObject([{ name: 'password', rule: 'unchangedPassword' }]);
+  });
+
+  it('rejects a common password', async () => {
     const user = await createVerifiedUser();
 
     const response = await requestPasswordChange(user, { password: 'Password1' });
@@ -49,7 +57,7 @@ describe('PUT /me/password', () => {
     expect(response.body.fields).toMatchObject([{ name: 'password', rule: 'commonPassword' }]);
   });
 
-  it('refuses a currentPassword that a concurrent change has replaced', async () => {
+  it('rejects a currentPassword that a concurrent change has replaced', async () => {
     const user = await createVerifiedUser();
 
     const statusCounts = await countParallelStatuses(4, () => requestPasswordChange(user));

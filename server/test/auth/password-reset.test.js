@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { NEW_PASSWORD, requestResetCode, requestSignIn, submitResetCode } from '../support/auth.js';
 import { expectError } from '../support/errors.js';
+import { waitForEmptyJobQueue } from '../support/jobs.js';
 import { fakeMailer, listMessages, receiveCode } from '../support/mail.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
 import { createUser, TEST_PASSWORD } from '../support/users.js';
@@ -32,8 +33,7 @@ describe('POST /auth/password-reset', () => {
 
     await requestResetCode(recipient).expect(202);
 
-    // Messages are sent in request order, so the first would have arrived before this one.
-    await createUserWithResetCode();
+    await waitForEmptyJobQueue();
     expect(listMessages(recipient)).toEqual([]);
   });
 });
@@ -56,7 +56,7 @@ describe('POST /auth/password-reset/confirm', () => {
     expectError(await requestAs(user).get('/me'), 401, 'invalid_token');
   });
 
-  it('refuses a common password without using up the code', async () => {
+  it('rejects a common password without using up the code', async () => {
     const { user, oneTimeCode } = await createUserWithResetCode();
 
     const response = await submitResetCode(user, oneTimeCode, 'iloveyou');

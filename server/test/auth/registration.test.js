@@ -21,6 +21,7 @@ describe('POST /auth/register', () => {
   it.each([
     ['email', ' Priya.Shah@NHS.example ', 'priya.shah@nhs.example'],
     ['email', '\u202atom@nhs.example\u202c\u200b', 'tom@nhs.example'],
+    ['email', 'a.o’dowd@example.org', "a.o'dowd@example.org"],
     ['registrationNumber', '01-12345', '0112345'],
     ['registrationNumber', '12a 3456e', '12A3456E'],
     ['name', '  Siân O’Neill ', 'Siân O’Neill'],
@@ -41,18 +42,18 @@ describe('POST /auth/register', () => {
     ['registrationNumber', '1234567890123'],
     ['profession', 'surgeon'],
     ['status', 'verified'],
-  ])('refuses an invalid %s (case %#)', async (name, value) => {
+  ])('rejects an invalid %s (case %#)', async (name, value) => {
     expectFieldError(await requestRegistration({ [name]: value }), name);
   });
 
   it.each([false, undefined])(
-    'requires the disclaimer, refusing %s',
+    'returns 400 when disclaimerAccepted is %s',
     async (disclaimerAccepted) => {
       expectFieldError(await requestRegistration({ disclaimerAccepted }), 'disclaimerAccepted');
     },
   );
 
-  it.each(['name', 'specialty', 'regulatorName'])('refuses an NHS number in %s', async (name) => {
+  it.each(['name', 'specialty', 'regulatorName'])('rejects an NHS number in %s', async (name) => {
     const fields = { regulator: 'other', regulatorName: 'GDC', [name]: '485 777 3456' };
 
     expectError(await requestRegistration(fields), 422, 'patient_identifier');
@@ -83,7 +84,7 @@ describe('POST /auth/register', () => {
   });
 
   it.each(['password', 'Password123', 'QWERTYUIOP', '12345678'])(
-    'refuses the common password %s',
+    'rejects the common password %s',
     async (password) => {
       const response = await requestRegistration({ password });
 

@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import { registerDevice } from '../support/devices.js';
 import { expectError } from '../support/errors.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
 import { addSession, backdateSessions, signOut } from '../support/sessions.js';
+import { listTablesContaining } from '../support/stored-text.js';
 import { createUser } from '../support/users.js';
 
 setUpTestServer();
@@ -43,5 +45,26 @@ describe('POST /auth/logout', () => {
     const response = await requestAs(otherSession).get('/me');
 
     expect(response.status).toBe(200);
+  });
+});
+
+describe('POST /auth/logout-others', () => {
+  it("ends only the user's other sessions", async () => {
+    const user = await createUser();
+    const sessions = [user, await addSession(user), await createUser()];
+
+    await requestAs(user).post('/auth/logout-others').expect(204);
+
+    const responses = await Promise.all(sessions.map((session) => requestAs(session).get('/me')));
+    expect(responses.map(({ status }) => status)).toEqual([200, 401, 200]);
+  });
+
+  it("deletes the other sessions' device tokens", async () => {
+    const user = await createUser();
+    const deviceToken = await registerDevice(await addSession(user));
+
+    await requestAs(user).post('/auth/logout-others').expect(204);
+
+    expect(await listTablesContaining(deviceToken)).toEqual([]);
   });
 });

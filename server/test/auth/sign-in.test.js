@@ -27,6 +27,17 @@ describe('POST /auth/login', () => {
     expect(response.status).toBe(200);
   });
 
+  it.each(['’', '‘', 'ʼ'])(
+    'treats %s in the email as a straight apostrophe',
+    async (apostrophe) => {
+      const user = await createUser({ email: `o'dowd${apostrophe.codePointAt(0)}@example.org` });
+
+      const response = await requestSignIn({ email: user.email.replace("'", apostrophe) });
+
+      expect(response.body.user.id).toBe(user.id);
+    },
+  );
+
   it.each([WRONG_PASSWORD, TEST_PASSWORD.toUpperCase(), `${TEST_PASSWORD} `])(
     'returns invalid_credentials for the password "%s"',
     async (password) => {

@@ -36,13 +36,13 @@ describe('promote-moderator', () => {
     expect(await getResource(user, '/me')).toMatchObject({ role: 'moderator' });
   });
 
-  it('refuses a suspended user', async () => {
+  it('fails for a suspended user', async () => {
     const { email } = await createUser({ status: 'suspended' });
 
     expectOneLineFailure(await runUserCommand('promote-moderator', email), 'must be reinstated');
   });
 
-  it('refuses an applicant whose number a verified user holds', async () => {
+  it('fails for an applicant whose number a verified user holds', async () => {
     const { registrationNumber } = await createVerifiedUser();
     const { email } = await createUser({ registrationNumber });
 
@@ -85,6 +85,16 @@ describe('issue-reset-code', () => {
 
     const [oneTimeCode] = stdout.match(/\b\d{6}\b/);
     expect(await submitResetCode(user, oneTimeCode)).toHaveProperty('status', 204);
+  });
+
+  it('writes an audit event', async () => {
+    const user = await createUser();
+
+    await runUserCommand('issue-reset-code', user.email);
+
+    expect(await listTargetAuditEvents({ targetId: user.id })).toMatchObject([
+      { action: 'reset_code_issued', moderatorId: null },
+    ]);
   });
 });
 

@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { issueOneTimeCode } from '../../src/modules/auth/one-time-codes.service.js';
-import { requestConfirmationCode, requestEmailChange, requestResetCode } from '../support/auth.js';
+import {
+  requestConfirmationCode,
+  requestEmailChange,
+  requestRegistration,
+  requestResetCode,
+} from '../support/auth.js';
 import { countParallelStatuses } from '../support/concurrency.js';
 import { expectError } from '../support/errors.js';
 import { fakeMailer } from '../support/mail.js';
@@ -43,6 +48,20 @@ describe('the limit on codes', () => {
     await exhaustHourlyLimit(recipient, requestResetCode);
 
     expectError(await requestResetCode(recipient), 429, 'rate_limited');
+  });
+
+  it('counts both spellings of an apostrophe together', async () => {
+    await exhaustHourlyLimit({ email: "o'hara@example.org" }, requestResetCode);
+
+    expectError(await requestResetCode({ email: 'o’hara@example.org' }), 429, 'rate_limited');
+  });
+
+  it('does not prevent registration', async () => {
+    const user = await createUser();
+    await exhaustHourlyLimit(user, requestConfirmationCode);
+    await deleteAccount(user);
+
+    expect(await requestRegistration({ email: user.email })).toHaveProperty('status', 201);
   });
 
   it('is not reset by changing the email', async () => {

@@ -14,6 +14,8 @@ import { fakeMailer, receiveCode } from '../support/mail.js';
 import { setUpTestServer, testServer } from '../support/server.js';
 import { createVerifiedUser } from '../support/users.js';
 
+const RULES_OF_FIVE_FAILURES = [undefined, undefined, undefined, undefined, 'attemptLimit'];
+
 setUpTestServer({ mailer: fakeMailer });
 
 async function createUserWithCode(requestCode) {
@@ -27,6 +29,16 @@ function selectCodeColumn(user, column) {
     testServer.pool,
     sql`SELECT ${column} FROM one_time_codes WHERE user_id = ${user.id}`,
   );
+}
+
+/** Calls `submitWrongCode` five times in sequence, and returns each response's field rule. */
+async function listFailedRules(submitWrongCode) {
+  const rules = [];
+  while (rules.length < RULES_OF_FIVE_FAILURES.length) {
+    const { body } = await submitWrongCode().expect(400);
+    rules.push(body.fields?.[0].rule);
+  }
+  return rules;
 }
 
 function expectInvalidCode(response) {
@@ -66,11 +78,29 @@ describe.each([
     expect(await submitCode(user, code)).toHaveProperty('status', successStatus);
   });
 
-  it('is refused after five wrong attempts', async () => {
+  it('is rejected after five wrong attempts', async () => {
     const { user, code, wrongCode } = await createUserWithCode(requestCode);
     await countParallelStatuses(5, () => submitCode(user, wrongCode).expect(400));
 
     expectInvalidCode(await submitCode(user, code));
+  });
+
+  it('reports attemptLimit from the fifth wrong attempt', async () => {
+    const { user, wrongCode } = await createUserWithCode(requestCode);
+
+    expect(await listFailedRules(() => submitCode(user, wrongCode))).toEqual(
+      RULES_OF_FIVE_FAILURES,
+    );
+  });
+
+  it('has five new attempts after another request', async () => {
+    const { user, wrongCode } = await createUserWithCode(requestCode);
+    await listFailedRules(() => submitCode(user, wrongCode));
+    await receiveCode(user, requestCode);
+
+    expect(await listFailedRules(() => submitCode(user, wrongCode))).toEqual(
+      RULES_OF_FIVE_FAILURES,
+    );
   });
 
   it('is compared with only five of many concurrent attempts', async () => {
@@ -91,7 +121,7 @@ describe.each([
     expectInvalidCode(await submitCode(user, code));
   });
 
-  it('is refused for another account', async () => {
+  it('is rejected for another account', async () => {
     const { code } = await createUserWithCode(requestCode);
 
     expectInvalidCode(await submitCode(await createVerifiedUser(), code));
@@ -124,5 +154,15 @@ describe("a code's purpose", () => {
     const { user, code } = await createUserWithCode(requestConfirmationCode);
 
     expectInvalidCode(await submitResetCode(user, code));
+  });
+});
+
+describe('an address without an account', () => {
+  it('reports attemptLimit at the same attempt as an account', async () => {
+    const rules = await listFailedRules(() =>
+      submitResetCode({ email: 'unknown@example.org' }, '000000'),
+    );
+
+    expect(rules).toEqual(RULES_OF_FIVE_FAILURES);
   });
 });

@@ -36,8 +36,13 @@ export function requestResetCode({ email }, server) {
   return requestAnonymously(server).post('/auth/password-reset').send({ email });
 }
 
-export function submitResetCode({ email }, oneTimeCode, password = NEW_PASSWORD) {
-  return requestAnonymously()
+export function submitResetCode(
+  { email },
+  oneTimeCode,
+  password = NEW_PASSWORD,
+  server = testServer,
+) {
+  return requestAnonymously(server)
     .post('/auth/password-reset/confirm')
     .send({ email, oneTimeCode, password });
 }

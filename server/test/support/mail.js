@@ -12,10 +12,22 @@ export function listMessages({ email }) {
   return messages.filter(({ to }) => to === email);
 }
 
+export function waitForMessage(recipient, messageIndex = 0) {
+  return waitUntil(() => listMessages(recipient)[messageIndex]);
+}
+
+export function extractCode(messageText) {
+  return messageText.match(/^\d{6}$/m)[0];
+}
+
+export async function waitForCode(recipient, messageIndex) {
+  const { text } = await waitForMessage(recipient, messageIndex);
+  return extractCode(text);
+}
+
 /** Sends `requestCode(user)` and returns the one-time code in the resulting message. */
 export async function receiveCode(user, requestCode) {
   const messageIndex = listMessages(user).length;
   await requestCode(user).expect(202);
-  const message = await waitUntil(() => listMessages(user)[messageIndex]);
-  return message.text.match(/\d{6}/)[0];
+  return waitForCode(user, messageIndex);
 }

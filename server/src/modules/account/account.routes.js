@@ -6,9 +6,15 @@ import {
   resubmitApplication,
   updateProfile,
 } from './account.service.js';
-import { changeEmail, confirmEmail, requestEmailConfirmation } from './email.service.js';
+import {
+  cancelEmailChange,
+  changeEmail,
+  confirmEmail,
+  getEmailConfirmation,
+  requestEmailConfirmation,
+} from './email.service.js';
 
-export function createAccountRoutes({ pool, mailer, logger }) {
+export function createAccountRoutes({ pool, mailer }) {
   return {
     async getCurrentUser({ user }, response) {
       response.json(await getUser(pool, user.id));
@@ -22,8 +28,12 @@ export function createAccountRoutes({ pool, mailer, logger }) {
       response.json(await resubmitApplication(pool, { userId: user.id, input: body }));
     },
 
+    async getEmailConfirmation({ user }, response) {
+      response.json(await getEmailConfirmation({ pool, mailer }, user.id));
+    },
+
     async requestEmailConfirmation({ user }, response) {
-      await requestEmailConfirmation({ pool, mailer, logger }, user.id);
+      await requestEmailConfirmation({ pool, mailer }, user.id);
       response.status(202).end();
     },
 
@@ -32,7 +42,13 @@ export function createAccountRoutes({ pool, mailer, logger }) {
     },
 
     async changeEmail({ body, user, ip }, response) {
-      response.json(await changeEmail(pool, { userId: user.id, ipAddress: ip, input: body }));
+      response.json(
+        await changeEmail({ pool, mailer }, { userId: user.id, ipAddress: ip, input: body }),
+      );
+    },
+
+    async cancelEmailChange({ user }, response) {
+      response.json(await cancelEmailChange(pool, user.id));
     },
 
     async changePassword({ body, user, sessionId, ip }, response) {

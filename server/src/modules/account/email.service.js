@@ -1,48 +1,104 @@
-import { ApiError } from '../../common/errors.js';
-import { assertMailConfigured, sendCodeMail } from '../auth/code-mail.js';
+import { withTransaction } from '../../db/transaction.js';
 import { createDuplicateEmailError, withCurrentPassword } from '../auth/credentials.service.js';
-import { deleteUserOneTimeCodes } from '../auth/one-time-codes.repository.js';
+import { insertEmailChangeMailJob } from '../auth/mail-jobs.repository.js';
+import { deleteUserOneTimeCodes, hasActiveCode } from '../auth/one-time-codes.repository.js';
 import {
-  issueOneTimeCode,
-  limitCodeRequests,
+  assertMailConfigured,
+  queueCodeMail,
+  queueInitialConfirmationMail,
   redeemOneTimeCode,
 } from '../auth/one-time-codes.service.js';
-import { isDuplicateEmail, markEmailConfirmed, updateEmail } from '../users/users.repository.js';
-import { getUser } from '../users/users.service.js';
+import { foldApostrophes } from '../users/emails.js';
+import {
+  findUserByEmail,
+  isDuplicateEmail,
+  updateEmail,
+  updatePendingEmail,
+} from '../users/users.repository.js';
+import { getUser, lockUser } from '../users/users.service.js';
 
 const PURPOSE = 'email_confirmation';
 
-export async function requestEmailConfirmation({ pool, mailer, logger }, userId) {
+function getEmailToConfirm({ email, pendingEmail }) {
+  return pendingEmail ?? email;
+}
+
+async function buildCodeRequest(pool, userId) {
+  return { userId, email: getEmailToConfirm(await getUser(pool, userId)), purpose: PURPOSE };
+}
+
+async function replaceEmail(client, { userId, email, emailConfirmed }) {
+  await deleteUserOneTimeCodes(client, userId);
+  try {
+    return await updateEmail(client, { userId, email, emailConfirmed });
+  } catch (error) {
+    throw isDuplicateEmail(error) ? createDuplicateEmailError() : error;
+  }
+}
+
+// A code that was mailed to the previous pendingEmail must not confirm another address.
+async function replacePendingEmail(client, { userId, pendingEmail }) {
+  const user = await lockUser(client, userId);
+  if (user.pendingEmail === pendingEmail) {
+    return user;
+  }
+  await deleteUserOneTimeCodes(client, userId);
+  return updatePendingEmail(client, { userId, pendingEmail });
+}
+
+export async function getEmailConfirmation({ pool, mailer }, userId) {
+  return {
+    isMailConfigured: Boolean(mailer),
+    hasActiveCode: await hasActiveCode(pool, { userId, purpose: PURPOSE }),
+  };
+}
+
+export async function requestEmailConfirmation({ pool, mailer }, userId) {
   assertMailConfigured(mailer);
-  const { email } = await getUser(pool, userId);
-  // Both are limited, because an account can change its email and an email can register again.
-  await limitCodeRequests(pool, { purpose: PURPOSE, subject: userId });
-  await limitCodeRequests(pool, { purpose: PURPOSE, subject: email });
-
-  const oneTimeCode = await issueOneTimeCode(pool, { userId, email, purpose: PURPOSE });
-  if (!oneTimeCode) {
-    throw new ApiError('version_conflict', `email of userId ${userId} changed during the request`);
-  }
-  const isSent = await sendCodeMail({ mailer, logger }, { email, purpose: PURPOSE, oneTimeCode });
-  if (!isSent) {
-    throw new ApiError('mail_unavailable', 'the SMTP server did not accept the message');
-  }
+  await queueCodeMail(pool, await buildCodeRequest(pool, userId));
 }
 
-export function confirmEmail(pool, { userId, oneTimeCode }) {
-  return redeemOneTimeCode(pool, { userId, purpose: PURPOSE, oneTimeCode }, (client) =>
-    markEmailConfirmed(client, userId),
-  );
-}
-
-export function changeEmail(pool, { userId, ipAddress, input }) {
-  const { email, currentPassword } = input;
-  return withCurrentPassword(pool, { userId, currentPassword, ipAddress }, async (client) => {
-    await deleteUserOneTimeCodes(client, userId);
-    try {
-      return await updateEmail(client, { userId, email });
-    } catch (error) {
-      throw isDuplicateEmail(error) ? createDuplicateEmailError() : error;
+export async function confirmEmail(pool, { userId, oneTimeCode }) {
+  const request = await buildCodeRequest(pool, userId);
+  return redeemOneTimeCode(pool, { ...request, oneTimeCode }, async (client, user) => {
+    // An unconfirmed previous email can be mistyped, and so belong to another person.
+    if (user.pendingEmail && user.emailConfirmed) {
+      await insertEmailChangeMailJob(client, user.email);
     }
+    return replaceEmail(client, { userId, email: getEmailToConfirm(user), emailConfirmed: true });
   });
+}
+
+/** With a `mailer`, sets pendingEmail. Without one, no code can be sent, so it replaces email. */
+export async function changeEmail({ pool, mailer }, { userId, ipAddress, input }) {
+  const { currentPassword } = input;
+  const email = foldApostrophes(input.email);
+
+  const user = await withCurrentPassword(
+    pool,
+    { userId, currentPassword, ipAddress },
+    async (client) => {
+      const emailOwner = await findUserByEmail(client, input.email);
+      if (emailOwner?.id === userId) {
+        return replacePendingEmail(client, { userId, pendingEmail: null });
+      }
+      if (emailOwner) {
+        throw createDuplicateEmailError();
+      }
+      return mailer
+        ? replacePendingEmail(client, { userId, pendingEmail: email })
+        : replaceEmail(client, { userId, email, emailConfirmed: false });
+    },
+  );
+
+  if (user.pendingEmail) {
+    await queueInitialConfirmationMail(pool, { userId, email });
+  }
+  return user;
+}
+
+export function cancelEmailChange(pool, userId) {
+  return withTransaction(pool, (client) =>
+    replacePendingEmail(client, { userId, pendingEmail: null }),
+  );
 }

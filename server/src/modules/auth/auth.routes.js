@@ -1,11 +1,11 @@
 import { registerUser, signIn } from './auth.service.js';
 import { confirmPasswordReset, requestPasswordReset } from './password-changes.service.js';
-import { deleteSession } from './sessions.repository.js';
+import { deleteSession, deleteUserSessions } from './sessions.repository.js';
 
-export function createAuthRoutes({ pool, mailer, logger }) {
+export function createAuthRoutes({ pool, mailer }) {
   return {
     async registerUser({ body }, response) {
-      response.status(201).json(await registerUser(pool, body));
+      response.status(201).json(await registerUser({ pool, mailer }, body));
     },
 
     async signIn({ body, ip }, response) {
@@ -17,8 +17,13 @@ export function createAuthRoutes({ pool, mailer, logger }) {
       response.status(204).end();
     },
 
+    async signOutOtherSessions({ user, sessionId }, response) {
+      await deleteUserSessions(pool, { userId: user.id, exceptSessionId: sessionId });
+      response.status(204).end();
+    },
+
     async requestPasswordReset({ body }, response) {
-      await requestPasswordReset({ pool, mailer, logger }, body.email);
+      await requestPasswordReset({ pool, mailer }, body.email);
       response.status(202).end();
     },
 

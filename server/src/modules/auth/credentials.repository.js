@@ -1,9 +1,11 @@
 import { selectRow, selectValue, sql } from '../../db/statements.js';
+import { buildUserIdByEmailSql } from '../users/users.repository.js';
 
 export function findCredentialsByEmail(db, email) {
   return selectRow(
     db,
-    sql`SELECT id AS "userId", password_hash AS "passwordHash" FROM users WHERE email = ${email}`,
+    sql`SELECT id AS "userId", password_hash AS "passwordHash"
+        FROM users WHERE id = ${buildUserIdByEmailSql(email)}`,
   );
 }
 

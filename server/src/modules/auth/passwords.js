@@ -9,6 +9,10 @@ function normalizePassword(password) {
   return password.normalize('NFKC');
 }
 
+export function isSamePassword(firstPassword, secondPassword) {
+  return normalizePassword(firstPassword) === normalizePassword(secondPassword);
+}
+
 /** Hashes with the library's default, Argon2id with 19 MiB and two passes. */
 export function hashPassword(password) {
   return hash(normalizePassword(password));

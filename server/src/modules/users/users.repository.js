@@ -1,9 +1,10 @@
 import { executeStatement, selectRow, sql } from '../../db/statements.js';
+import { foldApostrophes } from './emails.js';
 
 /** The API's User, selected from `users u`. */
 export const USER_COLUMNS = sql`
   u.id, u.name, u.verified_name AS "verifiedName", u.email, u.email_confirmed AS "emailConfirmed",
-  u.profession, u.regulator, u.regulator_name AS "regulatorName",
+  u.pending_email AS "pendingEmail", u.profession, u.regulator, u.regulator_name AS "regulatorName",
   u.registration_number AS "registrationNumber", u.care_setting AS "careSetting", u.specialty,
   u.status, u.role, u.reject_reason AS "rejectReason", u.suspension_reason AS "suspensionReason",
   u.application_version AS "applicationVersion",
@@ -19,8 +20,22 @@ export function findUserById(db, userId) {
   return selectRow(db, sql`SELECT ${USER_COLUMNS} FROM users u WHERE u.id = ${userId}`);
 }
 
+/**
+ * New rows store foldApostrophes(email). A row of format version 1 keeps its curly apostrophe when
+ * the folded email belongs to another account, so an exact match has priority.
+ */
+export function buildUserIdByEmailSql(email) {
+  return sql`(
+    SELECT id FROM users WHERE email IN (${email}, ${foldApostrophes(email)})
+    ORDER BY email = ${email} DESC LIMIT 1
+  )`;
+}
+
 export function findUserByEmail(db, email) {
-  return selectRow(db, sql`SELECT ${USER_COLUMNS} FROM users u WHERE u.email = ${email}`);
+  return selectRow(
+    db,
+    sql`SELECT ${USER_COLUMNS} FROM users u WHERE u.id = ${buildUserIdByEmailSql(email)}`,
+  );
 }
 
 export function findUserForUpdate(client, userId) {
@@ -90,16 +105,16 @@ export function isDuplicateEmail(error) {
 }
 
 /** Throws an error that isDuplicateEmail matches when another account has the email. */
-export function updateEmail(db, { userId, email }) {
+export function updateEmail(db, { userId, email, emailConfirmed }) {
   return updateUser(
     db,
     userId,
-    sql`email = ${email}, email_confirmed = email_confirmed AND email = ${email}`,
+    sql`email = ${email}, email_confirmed = ${emailConfirmed}, pending_email = NULL`,
   );
 }
 
-export function markEmailConfirmed(db, userId) {
-  return updateUser(db, userId, sql`email_confirmed = true`);
+export function updatePendingEmail(db, { userId, pendingEmail }) {
+  return updateUser(db, userId, sql`pending_email = ${pendingEmail}`);
 }
 
 /** Whether markUserVerified failed because a verified or suspended user has the same number. */
