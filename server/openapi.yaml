@@ -49,6 +49,7 @@ paths:
       operationId: registerUser
       tags: [auth]
       summary: Create a pending account and sign in
+      description: With mail configured, also emails a confirmation code.
       x-access: public
       security: []
       requestBody:
@@ -118,6 +119,16 @@ paths:
       operationId: signOut
       tags: [auth]
       summary: End this session
+      x-access: signed_in
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/logout-others:
+    post:
+      operationId: signOutOtherSessions
+      tags: [auth]
+      summary: End my other sessions, with their sockets and pushes
       x-access: signed_in
       responses:
         '204': { description: No content }
@@ -252,10 +263,30 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   /me/email-confirmation:
+    get:
+      operationId: getEmailConfirmation
+      tags: [account]
+      summary: Read whether a confirmation code can be requested or entered
+      x-access: signed_in
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [isMailConfigured, hasActiveCode]
+                properties:
+                  isMailConfigured: { type: boolean }
+                  hasActiveCode:
+                    type: boolean
+                    description: Whether a code is queued or sent, is unexpired and has attempts left.
+        default: { $ref: '#/components/responses/Error' }
     post:
       operationId: requestEmailConfirmation
       tags: [account]
-      summary: Email a one-time code to my address
+      summary: Email a one-time code to my pendingEmail, or else to my email
       x-access: signed_in
       responses:
         '202': { description: Accepted }
@@ -266,6 +297,7 @@ paths:
       operationId: confirmEmail
       tags: [account]
       summary: Confirm my address
+      description: A pendingEmail replaces email, and a confirmed previous address is notified.
       x-access: signed_in
       requestBody:
         required: true
@@ -289,7 +321,10 @@ paths:
     put:
       operationId: changeEmail
       tags: [account]
-      summary: Replace my address with an unconfirmed one
+      summary: Change my address
+      description: >-
+        With mail configured, sets pendingEmail and emails it a confirmation code. Otherwise replaces
+        email with an unconfirmed one. The current email only clears pendingEmail.
       x-access: signed_in
       requestBody:
         required: true
@@ -310,11 +345,26 @@ paths:
               schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '#/components/responses/Error' }
 
+  /me/pending-email:
+    delete:
+      operationId: cancelEmailChange
+      tags: [account]
+      summary: Cancel an unconfirmed change of address
+      x-access: signed_in
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+
   /me/password:
     put:
       operationId: changePassword
       tags: [account]
       summary: Change my password and end my other sessions
+      description: A password equal to currentPassword fails with the field rule unchangedPassword.
       x-access: verified
       requestBody:
         required: true
@@ -336,7 +386,7 @@ paths:
       operationId: exportAccount
       tags: [account]
       summary: Export my data
-      x-access: verified
+      x-access: signed_in
       responses:
         '200':
           description: OK
@@ -1763,6 +1813,7 @@ components:
         - user_reinstated
         - moderator_promoted
         - moderator_demoted
+        - reset_code_issued
         - reports_dismissed
         - content_removed
         - content_erased
@@ -1799,13 +1850,12 @@ components:
         - internal_error
         - database_unavailable
         - mail_not_configured
-        - mail_unavailable
     PersonName: { type: string, minLength: 1, maxLength: 100 }
     Email:
       type: string
       maxLength: 254
       pattern: ^[^\s@,;:<>()"]+@[^\s@,;:<>()".]+(\.[^\s@,;:<>()".]+)+$
-      description: Case-insensitive.
+      description: Case-insensitive. A curly apostrophe is equivalent to a straight one.
     Password:
       type: string
       minLength: 8
@@ -1815,7 +1865,9 @@ components:
     OneTimeCode:
       type: string
       pattern: ^[0-9]{6}$
-      description: Spaces and hyphens are removed before validation.
+      description: >-
+        Spaces and hyphens are removed before validation. From the fifth wrong code,
+        invalid_one_time_code has the field rule attemptLimit.
     RegulatorName:
       type: [string, 'null']
       maxLength: 100
@@ -1875,6 +1927,7 @@ components:
         - name
         - email
         - emailConfirmed
+        - pendingEmail
         - profession
         - regulator
         - regulatorName
@@ -1898,6 +1951,9 @@ components:
         name: { type: string }
         email: { type: string }
         emailConfirmed: { type: boolean }
+        pendingEmail:
+          type: [string, 'null']
+          description: The address that replaces email when it is confirmed.
         profession: { $ref: '#/components/schemas/Profession' }
         regulator: { $ref: '#/components/schemas/Regulator' }
         regulatorName: { type: [string, 'null'] }

@@ -1,7 +1,7 @@
 import express from 'express';
 import helmet from 'helmet';
 import { operations } from './common/openapi.js';
-import { createAccessControl } from './middleware/access-control.js';
+import { createAccessControl, createAccessRecheck } from './middleware/access-control.js';
 import { createErrorHandler, handleUnknownRoute } from './middleware/error-handler.js';
 import { normalizeInput, parseQueryString } from './middleware/input-normalization.js';
 import { createRateLimit } from './middleware/rate-limit.js';
@@ -29,6 +29,7 @@ function createApiRouter(dependencies) {
       createAccessControl(dependencies.pool, access),
       createRateLimit(dependencies, { method, access, operationId }),
       parseJson,
+      createAccessRecheck(dependencies.pool, access),
       normalizeInput,
       validator,
       handlers[operationId],

@@ -19,7 +19,7 @@ import { startSocketServer } from './realtime/socket-server.js';
  * @param {boolean} [options.validateResponses] Checks each response against openapi.yaml.
  */
 export async function startServer(options) {
-  const { config, logger, pushSender, databaseTimeouts = SERVER_TIMEOUTS } = options;
+  const { config, logger, mailer, pushSender, databaseTimeouts = SERVER_TIMEOUTS } = options;
   const pool = await connectDatabase({
     databaseUrl: config.databaseUrl,
     logger,
@@ -40,7 +40,7 @@ export async function startServer(options) {
     await assertNoSampleDataInProduction(pool, config);
     const httpServer = createHttpServer(createApp({ ...options, pool }));
     stopFunctions.push(await startSocketServer({ httpServer, pool, logger }));
-    stopFunctions.push(await startJobRunner({ pool, logger, pushSender }));
+    stopFunctions.push(await startJobRunner({ pool, logger, mailer, pushSender }));
     const port = await bindPort(httpServer, config);
     stopFunctions.push(() => drainHttpServer(httpServer));
 

@@ -23,7 +23,6 @@ const STATUS_BY_CODE = {
   internal_error: 500,
   database_unavailable: 503,
   mail_not_configured: 503,
-  mail_unavailable: 503,
 };
 
 /** A refusal that is sent to the client. `message` must not quote members' text or secrets. */

@@ -17,7 +17,7 @@ const WORKER_OPTIONS = {
 const FAILURE_EVENT_NAMES = ['pool:fatalError', 'worker:getJob:error'];
 
 /** Runs queued and scheduled jobs on the instance's pool. Returns a function that stops it. */
-export async function startJobRunner({ pool, logger, pushSender }) {
+export async function startJobRunner({ pool, logger, mailer, pushSender }) {
   let lastWorkerPoolId;
 
   // Jobs that a failed runner held would otherwise stay locked for four hours.
@@ -42,7 +42,7 @@ export async function startJobRunner({ pool, logger, pushSender }) {
     });
     const runner = await run({
       pgPool: pool,
-      taskList: createTaskList({ pool, logger, pushSender }),
+      taskList: createTaskList({ pool, logger, mailer, pushSender }),
       crontab: CRONTAB,
       preset: { worker: WORKER_OPTIONS },
       logger: createJobLogger(logger),

@@ -1,5 +1,6 @@
 import { makeWorkerUtils } from 'graphile-worker';
 import { createJobLogger } from '../common/job-logger.js';
+import { createMailTasks } from '../modules/auth/mail.tasks.js';
 import { deleteExpiredOneTimeCodes } from '../modules/auth/one-time-codes.repository.js';
 import { deleteExpiredSessions } from '../modules/auth/sessions.repository.js';
 import { deliverNotificationBatch } from '../modules/notifications/fan-out.service.js';
@@ -19,7 +20,7 @@ async function deleteFailedJobs({ pool, logger }) {
 }
 
 /** Returns the job handlers, keyed by task identifier. */
-export function createTaskList({ pool, logger, pushSender }) {
+export function createTaskList({ pool, logger, mailer, pushSender }) {
   /** Returns one promise for each delivery. graphile-worker retries only the rejected ones. */
   async function sendPushes(deliveries) {
     // Without a pushSender the job still completes, so that the queue does not grow.
@@ -34,6 +35,7 @@ export function createTaskList({ pool, logger, pushSender }) {
   }
 
   return {
+    ...(mailer && createMailTasks({ pool, mailer, logger })),
     send_pushes: sendPushes,
 
     // An upgraded database can hold version 1 jobs, whose payload is one delivery.

@@ -15,12 +15,16 @@ const PUBLIC_ROUTES = [
 ];
 const SIGNED_IN_ROUTES = [
   'POST /auth/logout',
+  'POST /auth/logout-others',
   'GET /me',
   'DELETE /me',
   'PUT /me/application',
   'POST /me/email-confirmation',
   'POST /me/email-confirmation/confirm',
+  'GET /me/email-confirmation',
   'PUT /me/email',
+  'DELETE /me/pending-email',
+  'GET /me/export',
   'POST /devices',
   'DELETE /devices',
 ];

@@ -53,7 +53,8 @@ async function runErrorFlow({ author }, server) {
   await agent.post('/queries').type('json').send(`{"body": "${CLINICAL_TEXT}`).expect(400);
   await agent.get(`/${SEARCH_TEXT}`).expect(404);
   await agent.get('/ws').query({ token: author.token }).expect(404);
-  await requestConfirmationCode(author, server).expect(503);
+  await requestConfirmationCode(author, server).expect(202);
+  await waitUntil(() => server.output.stdout.includes('mail delivery failed'));
   await requestEmailChange(author, { currentPassword: WRONG_PASSWORD }, server).expect(401);
 }
 

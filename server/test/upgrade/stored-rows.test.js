@@ -32,6 +32,8 @@ let upgradedUrl;
 
 beforeAll(async () => {
   originalUrl = await restoreVersion1Database();
+  // The upgrade folds apostrophes in users.email, which emails.test.js covers.
+  await executeSqlOn(originalUrl, "UPDATE users SET email = replace(email, '’', '''')");
   upgradedUrl = await createUpgradedDatabase();
 });
 
