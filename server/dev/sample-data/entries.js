@@ -2,6 +2,7 @@ import { executeStatement, sql } from '../../src/db/statements.js';
 import { updateEntryCuration } from '../../src/modules/databank/entries.repository.js';
 import { createEntries } from '../../src/modules/databank/entries.service.js';
 import { insertSampleBookmarks } from './bookmarks.js';
+import { insertSampleNotice } from './notices.js';
 import { insertRow, insertSampleNotification } from './rows.js';
 import { addDelay } from './times.js';
 
@@ -9,7 +10,7 @@ import { addDelay } from './times.js';
 export async function insertSampleEntry(context, query, reply) {
   const { db, userIds } = context;
   const { id, categoryId } = query;
-  const { delay, hiding, bookmarkedBy } = reply.acceptance;
+  const { delay, hiding, notice, bookmarkedBy } = reply.acceptance;
   const acceptedAt = addDelay(reply.createdAt, delay);
   const target = { target_type: 'databank', target_id: id };
 
@@ -41,6 +42,9 @@ export async function insertSampleEntry(context, query, reply) {
   });
   await insertSampleBookmarks(context, 'databank', { id, createdAt: acceptedAt, bookmarkedBy });
 
+  if (notice) {
+    await insertSampleNotice(db, { id, acceptedAt, adviserId: userIds[reply.author] }, notice);
+  }
   if (hiding) {
     await updateEntryCuration(db, { id, categoryId, hidden: true });
     await insertRow(db, 'audit_events', {

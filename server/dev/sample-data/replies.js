@@ -7,6 +7,7 @@ import { addDelay } from './times.js';
 export async function insertSampleReply(context, query, reply) {
   const { db, userIds } = context;
   const author = await findUserById(db, userIds[reply.author]);
+  const editedAt = reply.edit && addDelay(reply.createdAt, reply.edit.delay);
 
   await insertRow(db, 'replies', {
     id: reply.id,
@@ -16,14 +17,14 @@ export async function insertSampleReply(context, query, reply) {
     body: reply.body,
     version: reply.edit ? 2 : 1,
     accepted: Boolean(reply.acceptance),
-    edited_at: reply.edit && addDelay(reply.createdAt, reply.edit.delay),
+    edited_at: editedAt,
     created_at: reply.createdAt,
   });
   for (const userKey of reply.endorsedBy ?? []) {
     await insertRow(db, 'endorsements', {
       reply_id: reply.id,
       user_id: userIds[userKey],
-      created_at: addDelay(reply.createdAt, '20m'),
+      created_at: addDelay(editedAt ?? reply.createdAt, '20m'),
     });
   }
   if (reply.acceptance) {

@@ -1,7 +1,9 @@
 import {
   buildAuthorSql,
   buildEndorsementJoinSql,
+  buildHasNoticeSql,
   buildIsBookmarkedSql,
+  buildNoticesSql,
   buildRevisionSql,
 } from '../../db/fragments.js';
 import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
@@ -14,6 +16,7 @@ const NEWEST_FIRST = {
 
 function buildDetailSelectSql(entriesView, viewerId) {
   const bookmark = { userId: viewerId, targetType: 'databank', targetIdColumn: sql`e.id` };
+  const hasNotice = buildHasNoticeSql(sql`e.id`);
   return sql`
     SELECT e.id, e.id AS "queryId", e.reply_id AS "replyId", e.title, e.query_body AS "queryBody",
       e.advice_body AS "adviceBody", q.condition_tags AS "conditionTags",
@@ -22,12 +25,15 @@ function buildDetailSelectSql(entriesView, viewerId) {
       ${buildAuthorSql(sql`r.author_id`)} AS "adviceAuthor",
       e.advice_author_profession AS "adviceAuthorProfession",
       (SELECT name FROM categories WHERE id = e.category_id) AS "categoryName",
+      ${buildNoticesSql(sql`e.id`)} AS notices, r.version AS "replyVersion",
+      q.reply_count - r.is_visible::integer AS "otherReplyCount",
+      (coalesce(r.edited_at, r.created_at) < q.edited_at) IS TRUE AS "predatesQueryEdit",
       endorsement_summary.*, ${buildIsBookmarkedSql(bookmark)} AS "isBookmarked",
       e.accepted_at AS "acceptedAt", ${buildRevisionSql(sql`e.id`)} AS revision
     FROM ${entriesView} e
     JOIN queries q ON q.id = e.id
     JOIN replies r ON r.id = e.reply_id
-    ${buildEndorsementJoinSql({ replyIdColumn: sql`e.reply_id`, viewerId })}`;
+    ${buildEndorsementJoinSql({ replyIdColumn: sql`e.reply_id`, viewerId, hasNotice })}`;
 }
 
 /** Omits the entries that are not available. */

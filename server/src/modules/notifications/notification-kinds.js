@@ -1,24 +1,10 @@
-const VERIFICATION_TEXTS = {
-  approved: 'You’re verified',
-  rejected: 'Your application wasn’t approved',
-  reinstated: 'Your account was reinstated',
-};
-
-const CONTENT_NOUNS = { query: 'query', reply: 'reply', hub: 'Learning Hub item' };
-
-function formatReportOutcomeText({ outcome, targetType }) {
-  const noun = CONTENT_NOUNS[targetType];
-  const textsByOutcome = {
-    dismissed: `A ${noun} you reported was reviewed and kept`,
-    removed: `A ${noun} you reported was removed`,
-    own_content_removed: `Your ${noun} was removed by a moderator`,
-  };
-  return textsByOutcome[outcome];
-}
-
-function formatReplyText({ isOwnQuery }, actorName) {
-  return `${actorName} replied to ${isOwnQuery ? 'your query' : 'a query you follow'}`;
-}
+import {
+  formatAdviceNoticeText,
+  formatModerationAlertText,
+  formatReplyText,
+  formatReportOutcomeText,
+  formatVerificationText,
+} from './notification-texts.js';
 
 /**
  * Describes each NotificationKind in openapi.yaml.
@@ -31,11 +17,10 @@ function formatReplyText({ isOwnQuery }, actorName) {
 export const NOTIFICATION_KINDS = {
   reply: { formatText: formatReplyText, pushSwitchColumn: 'push_replies' },
   accepted: { formatText: () => 'Your advice was accepted', pushSwitchColumn: 'push_accepted' },
-  verification: {
-    formatText: ({ outcome }) => VERIFICATION_TEXTS[outcome],
-    isPushedToApplicants: true,
-  },
+  verification: { formatText: formatVerificationText, isPushedToApplicants: true },
   report_outcome: { formatText: formatReportOutcomeText },
+  advice_notice: { formatText: formatAdviceNoticeText },
+  moderation_alert: { formatText: formatModerationAlertText },
 };
 
 /** Returns a notification's headline. The default `actorName` identifies no user. */

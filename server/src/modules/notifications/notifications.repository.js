@@ -1,48 +1,22 @@
 import { buildIsBlockedSql } from '../../db/fragments.js';
 import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
 import { executeStatement, selectRows, sql } from '../../db/statements.js';
+import { SELECT_NOTIFICATIONS } from './notification-select.js';
 
 const SORT_KEYS = [createTimestampKey('n.created_at'), createIdKey('n.id')];
 
-function buildTargetSql({ type, view, targetId = sql`n.target_id` }) {
-  return sql`(
-    SELECT json_build_object('type', ${type}::text, 'id', id, 'title', title)
-    FROM ${view} WHERE id = ${targetId}
-  )`;
-}
-
-// A notification about a reply opens the reply's query, and only while the reply is visible.
-const QUERY_ID = sql`
-  CASE WHEN n.target_type = 'query' AND n.reply_id IS NULL THEN n.target_id ELSE r.query_id END`;
-
-const SELECT_NOTIFICATIONS = sql`
-  SELECT n.id, n.user_id AS "userId", n.kind, n.outcome, n.target_type AS "targetType",
-    n.target_id AS "targetId", n.reply_id AS "replyId", n.read, n.created_at AS "createdAt",
-    (SELECT name FROM users WHERE id = r.author_id) AS "replyAuthorName",
-    (SELECT author_id = n.user_id FROM queries WHERE id = n.target_id) AS "isOwnQuery",
-    CASE n.target_type
-      WHEN 'user' THEN json_build_object('type', 'user', 'id', n.target_id, 'title', NULL)
-      WHEN 'databank' THEN ${buildTargetSql({ type: 'databank', view: sql`available_entries` })}
-      WHEN 'hub' THEN ${buildTargetSql({ type: 'hub', view: sql`visible_hub_items` })}
-      ELSE ${buildTargetSql({ type: 'query', view: sql`visible_queries`, targetId: QUERY_ID })}
-    END AS target
-  FROM notifications n
-  LEFT JOIN LATERAL (
-    SELECT query_id, author_id FROM visible_replies
-    WHERE id = CASE n.target_type WHEN 'reply' THEN n.target_id ELSE n.reply_id END
-    LIMIT 1
-  ) r ON true`;
-
 /** Returns the new notifications' ids. */
-export async function insertNotifications(
-  db,
-  { recipientIds, actorId = null, kind, outcome = null, targetType, targetId, replyId = null },
-) {
+export async function insertNotifications(db, notification) {
+  const { recipientIds, actorId = null, kind, targetType, targetId } = notification;
+  const { outcome = null, reason = null, replyId = null, noticeId = null } = notification;
   // FOR KEY SHARE skips a recipient whose account a concurrent transaction deletes.
   const rows = await selectRows(
     db,
-    sql`INSERT INTO notifications (user_id, kind, outcome, target_type, target_id, reply_id)
-        SELECT u.id, ${kind}, ${outcome}, ${targetType}, ${targetId}, ${replyId}
+    sql`INSERT INTO notifications (
+          user_id, kind, outcome, reason, target_type, target_id, reply_id, notice_id
+        )
+        SELECT u.id, ${kind}, ${outcome}, ${reason}, ${targetType}, ${targetId}, ${replyId},
+          ${noticeId}
         FROM users u
         WHERE u.id = ANY(${recipientIds})
           AND u.id IS DISTINCT FROM ${actorId}

@@ -11,10 +11,12 @@ import { countUnreadNotifications, listNotificationsByUser } from './notificatio
  * @param {string} [notification.actorId] The member who acted. They, and anyone who blocked them,
  *   are skipped. Omit it for a moderator's decision.
  * @param {string} notification.kind
- * @param {string} [notification.outcome] For the kinds verification and report_outcome.
+ * @param {string} [notification.outcome] For every kind except reply and accepted.
+ * @param {string} [notification.reason] The ReportReason of a removal or an urgent report.
  * @param {string} notification.targetType
  * @param {string} notification.targetId
- * @param {string} [notification.replyId] For the kinds reply and accepted.
+ * @param {string} [notification.replyId] The reply that was posted, accepted or edited.
+ * @param {string} [notification.noticeId] The notice that was added.
  */
 export function createNotifications(client, notification) {
   return fanOutNotification(client, notification);
@@ -22,7 +24,7 @@ export function createNotifications(client, notification) {
 
 /** Converts a repository row to the API's Notification. */
 export function serializeNotification(row) {
-  const { replyAuthorName, isOwnQuery, ...notification } = row;
+  const { replyAuthorName, isOwnQuery, isOwnAdvice, isNoticeErased, ...notification } = row;
   const actorName = row.target ? (replyAuthorName ?? 'A former member') : undefined;
   return { ...notification, text: formatNotificationText(row, actorName) };
 }

@@ -34,7 +34,8 @@ function buildDetailSelectSql(viewerId) {
       EXISTS (
         SELECT FROM subscriptions WHERE query_id = q.id AND user_id = ${viewerId}
       ) AS "isSubscribed",
-      EXISTS (SELECT FROM available_entries WHERE id = q.id) AS "isEntryAvailable"
+      EXISTS (SELECT FROM available_entries WHERE id = q.id) AS "isEntryAvailable",
+      (SELECT status FROM accepted_advice WHERE entry_id = q.id) AS "adviceStatus"
     FROM visible_queries q`;
 }
 

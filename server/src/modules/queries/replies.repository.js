@@ -1,4 +1,10 @@
-import { buildAuthorSql, buildEndorsementJoinSql, buildIsBlockedSql } from '../../db/fragments.js';
+import {
+  buildAuthorSql,
+  buildEndorsementJoinSql,
+  buildHasNoticeSql,
+  buildIsBlockedSql,
+  buildNoticesSql,
+} from '../../db/fragments.js';
 import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
 import { executeStatement, selectRow, selectValue, sql } from '../../db/statements.js';
 
@@ -6,13 +12,17 @@ const SORT_KEYS = [createTimestampKey('r.created_at'), createIdKey('r.id')];
 
 /** Builds the column list and FROM clause of the API's Reply. */
 function buildReplySql(viewerId) {
+  const hasNotice = sql`r.accepted AND ${buildHasNoticeSql(sql`r.query_id`)}`;
   return sql`
     r.id, r.query_id AS "queryId", r.author_id AS "authorId",
     ${buildAuthorSql(sql`r.author_id`)} AS author, r.author_profession AS "authorProfession",
     r.body, r.accepted, r.state, r.version, r.edited_at AS "editedAt", r.created_at AS "createdAt",
     ${buildIsBlockedSql({ blockerId: viewerId, blockedId: sql`r.author_id` })} AS "isAuthorBlocked",
+    CASE WHEN r.accepted THEN ${buildNoticesSql(sql`r.query_id`)} ELSE '[]' END AS notices,
+    r.accepted AND (SELECT hidden FROM data_bank_entries WHERE id = r.query_id) AS "isEntryHidden",
     endorsement_summary.*
-    FROM visible_replies r ${buildEndorsementJoinSql({ replyIdColumn: sql`r.id`, viewerId })}`;
+    FROM visible_replies r
+    ${buildEndorsementJoinSql({ replyIdColumn: sql`r.id`, viewerId, hasNotice })}`;
 }
 
 export function listRepliesByQuery(db, { queryId, viewerId, cursor }) {

@@ -32,6 +32,17 @@ async function notifySubscribers(client, { id, queryId, authorId }) {
   await publishReplyCreated(client, { queryId, replyId: id });
 }
 
+async function clearEndorsements(client, { id, queryId }) {
+  await createNotifications(client, {
+    recipientIds: await deleteReplyEndorsements(client, id),
+    kind: 'advice_notice',
+    outcome: 'edited',
+    targetType: 'query',
+    targetId: queryId,
+    replyId: id,
+  });
+}
+
 /** Locks the reply's query, and returns the reply and the query. */
 export async function lockReply(client, { replyId, viewerId }) {
   const queryId = await findQueryIdByReplyId(client, replyId);
@@ -88,7 +99,7 @@ export function updateReply(pool, { replyId, userId, input }) {
 
     if (body !== reply.body) {
       await updateReplyBody(client, { replyId, body });
-      await deleteReplyEndorsements(client, replyId);
+      await clearEndorsements(client, reply);
     }
     return findReplyById(client, { replyId, viewerId: userId });
   });

@@ -40,3 +40,47 @@ queries:
           dehydration and NSAIDs, and reduce or stop if you find no other cause.
         endorsedBy: [helen, amira, mei]
         acceptance: { delay: 1d }
+
+  - title: Starting gabapentin in stage 4 CKD
+    author: amira
+    age: 50h
+    careSetting: primary
+    conditionCodes: [N18]
+    body: Painful diabetic neuropathy, eGFR 22. Where would you start?
+    replies:
+      - author: tom
+        delay: 1h
+        body: Start at 1000 mg at night, and review sedation before each increase.
+        endorsedBy: [sian]
+        acceptance:
+          delay: 2h
+          bookmarkedBy: [amira, helen]
+          notice:
+            kind: correction
+            delay: 44h
+            body: I mistyped the dose. It is 100 mg at night, not 1000 mg.
+      - author: priya
+        delay: 90m
+        body: Warn about drowsiness and falls, and take extra care if they also use an opioid.
+      - author: mei
+        delay: 2h
+        body: Check the dose against creatinine clearance rather than eGFR if they are frail.
+
+  - title: Nitrofurantoin for cystitis with an eGFR of 25
+    author: tom
+    age: 40d
+    careSetting: primary
+    conditionCodes: [N18]
+    body: Lower urinary symptoms and otherwise well, with a stable eGFR of 25. Is it still an option?
+    replies:
+      - author: mei
+        delay: 2h
+        body: A short course is acceptable at that level of renal function.
+        acceptance:
+          delay: 1h
+          notice:
+            kind: withdrawn
+            delay: 2h
+            body: >-
+              I misread the eGFR as 52. Nitrofurantoin should not be used at 25, so choose another
+              antibiotic from your local guidance.
