@@ -1007,6 +1007,53 @@ paths:
               schema: { $ref: '#/components/schemas/DataBankEntry' }
         default: { $ref: '#/components/responses/Error' }
 
+  /databank/{id}/notices:
+    post:
+      operationId: createNotice
+      tags: [databank]
+      summary: Add a notice to an entry, as its adviser or a moderator
+      description: Notifies the asker, the adviser, subscribers, endorsers and bookmarkers.
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [kind, body]
+              properties:
+                id: { $ref: '#/components/schemas/Id' }
+                kind: { $ref: '#/components/schemas/NoticeKind' }
+                body: { $ref: '#/components/schemas/NoticeBody' }
+                identifiersReviewed: { $ref: '#/components/schemas/IdentifiersReviewed' }
+      responses:
+        '200':
+          description: Repeats an earlier request
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Notice' }
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Notice' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /notices/{id}:
+    delete:
+      operationId: eraseNotice
+      tags: [databank]
+      summary: Erase a notice
+      x-access: moderator
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
   /moderation/hidden-entries:
     get:
       operationId: listHiddenEntries
@@ -1784,7 +1831,15 @@ components:
       enum: [patient_details, unsafe_advice, outdated, abusive, advertising, other]
     NotificationKind:
       type: string
-      enum: [reply, accepted, verification, report_outcome]
+      enum: [reply, accepted, verification, report_outcome, advice_notice, moderation_alert]
+    NoticeKind:
+      type: string
+      enum: [correction, superseded, withdrawn]
+      description: In order of severity.
+    AdviceStatus:
+      type: string
+      enum: [current, correction, superseded, withdrawn, hidden, removed]
+      description: The last of these values that applies to accepted advice.
     ApplicantWarning:
       type: string
       enum:
@@ -1820,6 +1875,8 @@ components:
         - entry_hidden
         - entry_unhidden
         - entry_category_changed
+        - notice_added
+        - notice_erased
         - category_created
         - category_updated
         - category_deleted
@@ -1886,6 +1943,7 @@ components:
       items: { type: string, pattern: '^[A-Za-z][0-9]{2}(\.[0-9])?$' }
       maxItems: 5
     ReplyBody: { type: string, minLength: 10, maxLength: 3000 }
+    NoticeBody: { type: string, minLength: 10, maxLength: 1000 }
     HubItemTitle: { type: string, minLength: 5, maxLength: 150 }
     HubItemSummary: { type: string, minLength: 1, maxLength: 2000 }
     HubItemUrl:
@@ -2066,13 +2124,18 @@ components:
       allOf:
         - { $ref: '#/components/schemas/Query' }
         - type: object
-          required: [isBookmarked, isSubscribed, isEntryAvailable]
+          required: [adviceStatus, isBookmarked, isSubscribed, isEntryAvailable]
           properties:
+            adviceStatus:
+              description: Null while the query is open.
+              anyOf:
+                - { $ref: '#/components/schemas/AdviceStatus' }
+                - { type: 'null' }
             isBookmarked: { type: boolean }
             isSubscribed: { type: boolean }
             isEntryAvailable:
               type: boolean
-              description: False while the query is open, and when its Data Bank entry is withdrawn.
+              description: False while the query is open, and when adviceStatus is hidden or removed.
     EndorsementTally:
       type: array
       items:
@@ -2082,7 +2145,24 @@ components:
         properties:
           profession: { $ref: '#/components/schemas/Profession' }
           count: { type: integer }
-      description: Largest count first.
+      description: Largest count first. Empty for advice that has a notice.
+    Notice:
+      type: object
+      additionalProperties: false
+      required: [id, entryId, kind, body, authorId, author, authorRole, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        entryId: { $ref: '#/components/schemas/Id' }
+        kind: { $ref: '#/components/schemas/NoticeKind' }
+        body: { type: string }
+        authorId: { $ref: '#/components/schemas/NullableId' }
+        author: { $ref: '#/components/schemas/Author' }
+        authorRole: { type: string, enum: [adviser, moderator] }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    Notices:
+      type: array
+      items: { $ref: '#/components/schemas/Notice' }
+      description: Newest first.
     Reply:
       type: object
       required:
@@ -2095,6 +2175,8 @@ components:
         - accepted
         - state
         - version
+        - notices
+        - isEntryHidden
         - endorsementCount
         - endorsements
         - isEndorsed
@@ -2111,6 +2193,10 @@ components:
         accepted: { type: boolean }
         state: { type: string, enum: [visible] }
         version: { $ref: '#/components/schemas/Version' }
+        notices: { $ref: '#/components/schemas/Notices' }
+        isEntryHidden:
+          type: boolean
+          description: True for an accepted reply whose entry a moderator hid.
         endorsementCount: { type: integer }
         endorsements: { $ref: '#/components/schemas/EndorsementTally' }
         isEndorsed: { type: boolean }
@@ -2144,6 +2230,10 @@ components:
         - conditionTags
         - keywords
         - hidden
+        - notices
+        - replyVersion
+        - otherReplyCount
+        - predatesQueryEdit
         - endorsementCount
         - endorsements
         - isEndorsed
@@ -2170,6 +2260,12 @@ components:
           type: array
           items: { type: string }
         hidden: { type: boolean }
+        notices: { $ref: '#/components/schemas/Notices' }
+        replyVersion: { $ref: '#/components/schemas/Version' }
+        otherReplyCount: { type: integer }
+        predatesQueryEdit:
+          type: boolean
+          description: True when the advice was last written before the query's last edit.
         endorsementCount: { type: integer }
         endorsements: { $ref: '#/components/schemas/EndorsementTally' }
         isEndorsed: { type: boolean }
@@ -2293,11 +2389,13 @@ components:
         - userId
         - kind
         - outcome
+        - reason
         - targetType
         - targetId
         - replyId
         - text
         - target
+        - subject
         - read
         - createdAt
       properties:
@@ -2306,7 +2404,28 @@ components:
         kind: { $ref: '#/components/schemas/NotificationKind' }
         outcome:
           type: [string, 'null']
-          enum: [approved, rejected, reinstated, dismissed, removed, own_content_removed, null]
+          enum:
+            - approved
+            - rejected
+            - reinstated
+            - dismissed
+            - deleted
+            - removed
+            - own_content_removed
+            - correction
+            - superseded
+            - withdrawn
+            - hidden
+            - restored
+            - edited
+            - urgent_report
+            - daily_summary
+            - null
+        reason:
+          description: Why a post was removed or urgently reported.
+          anyOf:
+            - { $ref: '#/components/schemas/ReportReason' }
+            - { type: 'null' }
         targetType:
           type: string
           enum: [query, reply, databank, hub, user]
@@ -2320,10 +2439,21 @@ components:
           additionalProperties: false
           required: [type, id, title]
           properties:
-            type: { type: string, enum: [query, databank, hub, user] }
+            type: { type: string, enum: [query, databank, hub, user, reports, moderation] }
             id: { $ref: '#/components/schemas/Id' }
             title: { type: [string, 'null'] }
           description: What a tap opens (for a reply, its query), or null when no longer available.
+        subject:
+          type: [object, 'null']
+          additionalProperties: false
+          required: [title, categoryName, postedAt]
+          properties:
+            title:
+              type: [string, 'null']
+              description: Null once erased. Only its author gets a hidden or removed post's title.
+            categoryName: { type: [string, 'null'] }
+            postedAt: { $ref: '#/components/schemas/Timestamp' }
+          description: The query or hub item of an advice_notice or a report_outcome, in any state.
         read: { type: boolean }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
     Report:

@@ -5,6 +5,7 @@ import { createBookmarkRoutes } from './modules/bookmarks/bookmarks.routes.js';
 import { createCategoryRoutes } from './modules/categories/categories.routes.js';
 import { createConditionRoutes } from './modules/conditions/conditions.routes.js';
 import { createDataBankRoutes } from './modules/databank/databank.routes.js';
+import { createNoticeRoutes } from './modules/databank/notices.routes.js';
 import { createHealthRoutes } from './modules/health/health.routes.js';
 import { createHubRoutes } from './modules/hub/hub.routes.js';
 import { createApplicantRoutes } from './modules/moderation/applicants.routes.js';
@@ -40,6 +41,7 @@ export function createRoutes(dependencies) {
     ...createHubRoutes(dependencies),
     ...createMemberRoutes(dependencies),
     ...createSummaryRoutes(dependencies),
+    ...createNoticeRoutes(dependencies),
     ...createNotificationRoutes(dependencies),
     ...createPostRoutes(dependencies),
     ...createQueryRoutes(dependencies),

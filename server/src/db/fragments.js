@@ -25,8 +25,42 @@ export function buildIsBookmarkedSql({ userId, targetType, targetIdColumn }) {
   )`;
 }
 
-/** Joins `endorsement_summary`, whose columns are the API's three endorsement fields. */
-export function buildEndorsementJoinSql({ replyIdColumn, viewerId }) {
+/** Formats a timestamp inside JSON as the pool's type parser formats a column. */
+export function buildIsoTimestampSql(column) {
+  return sql`to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+/** The API's Notice, from a row with the alias `notice`. */
+export const NOTICE_JSON = sql`json_build_object(
+  'id', notice.id, 'entryId', notice.entry_id, 'kind', notice.kind, 'body', notice.body,
+  'authorId', notice.author_id, 'author', ${buildAuthorSql(sql`notice.author_id`)},
+  'authorRole', notice.author_role, 'createdAt', ${buildIsoTimestampSql(sql`notice.created_at`)}
+)`;
+
+/** Builds the expression for the API's Notices. */
+export function buildNoticesSql(entryIdColumn) {
+  return sql`(
+    SELECT coalesce(json_agg(${NOTICE_JSON} ORDER BY notice.created_at DESC, notice.id), '[]')
+    FROM visible_notices notice WHERE notice.entry_id = ${entryIdColumn}
+  )`;
+}
+
+export function buildHasNoticeSql(entryIdColumn) {
+  return sql`EXISTS (SELECT FROM visible_notices notice WHERE notice.entry_id = ${entryIdColumn})`;
+}
+
+export function buildIsWithdrawnSql(entryIdColumn) {
+  return sql`EXISTS (
+    SELECT FROM visible_notices notice
+    WHERE notice.entry_id = ${entryIdColumn} AND notice.kind = 'withdrawn'
+  )`;
+}
+
+/**
+ * Joins `endorsement_summary`, whose columns are the API's three endorsement fields. It counts no
+ * endorsement where the SQL condition `hasNotice` is true.
+ */
+export function buildEndorsementJoinSql({ replyIdColumn, viewerId, hasNotice }) {
   return sql`CROSS JOIN LATERAL (
     SELECT
       coalesce(sum(count), 0)::integer AS "endorsementCount",
@@ -41,6 +75,7 @@ export function buildEndorsementJoinSql({ replyIdColumn, viewerId }) {
       SELECT endorser.profession, count(*), bool_or(endorser.id = ${viewerId}) AS includes_viewer
       FROM endorsements JOIN users endorser ON endorser.id = endorsements.user_id
       WHERE endorsements.reply_id = ${replyIdColumn} AND endorser.status = 'verified'
+        AND NOT (${hasNotice})
       GROUP BY endorser.profession
     ) counts_by_profession
   ) endorsement_summary`;

@@ -18,6 +18,11 @@ const EXPORT_SECTIONS = {
     ownerColumn: sql`author_id`,
     columns: sql`id, query_id AS "queryId", body, accepted, state, edited_at AS "editedAt"`,
   },
+  notices: {
+    table: sql`notices`,
+    ownerColumn: sql`author_id`,
+    columns: sql`id, entry_id AS "entryId", kind, body`,
+  },
   hubItems: {
     table: sql`hub_items`,
     ownerColumn: sql`author_id`,
@@ -49,7 +54,7 @@ const EXPORT_SECTIONS = {
   notifications: {
     table: sql`notifications`,
     ownerColumn: sql`user_id`,
-    columns: sql`kind, outcome, ${TARGET_COLUMNS}, read`,
+    columns: sql`kind, outcome, reason, ${TARGET_COLUMNS}, read`,
   },
   sessions: {
     table: sql`sessions LEFT JOIN device_tokens ON session_id = id`,

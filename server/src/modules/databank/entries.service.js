@@ -7,6 +7,7 @@ import {
   insertEntries,
   listEntriesByIds,
 } from './entries.repository.js';
+import { eraseEntryNotices } from './notices.repository.js';
 import { deletePostings, insertPostings } from './postings.repository.js';
 import { deleteUnusedWords, insertWords } from './vocabulary.repository.js';
 
@@ -64,6 +65,8 @@ export async function eraseEntryText(client, { entryId, targetType }) {
   }
 
   await clearEntryText(client, { entryId, targetType });
+  // A notice can quote the erased text.
+  await eraseEntryNotices(client, entryId);
   await deleteUnusedWords(client, entry.keywords);
   await deletePostings(client, entry.entryNumber);
 }
