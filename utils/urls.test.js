@@ -29,3 +29,35 @@ test('a link in text excludes the punctuation around it, and a dose is no link',
 
   expect(links).toMatchObject([{ href: 'https://example.org/bnf' }]);
 });
+
+test.each([
+  ['www.nice.org.uk/guidance/ng196', 'https://www.nice.org.uk/guidance/ng196'],
+  ['Www.nice.org.uk', 'https://Www.nice.org.uk'],
+  ['doi:10.1056/NEJMoa1107039', 'https://doi.org/10.1056/NEJMoa1107039'],
+  ['DOI: 10.1016/S0140-6736(20)30183-5', 'https://doi.org/10.1016/S0140-6736(20)30183-5'],
+  ['doi 10.1136/bmj.m1985', 'https://doi.org/10.1136/bmj.m1985'],
+  ['https://example.org/doi:10.1056/x1', 'https://example.org/doi:10.1056/x1'],
+])('%s in text is one link to %s', (linkText, href) => {
+  const links = findHttpsLinks(`(see ${linkText}).`);
+
+  expect(links).toMatchObject([{ start: 5, end: 5 + linkText.length, href }]);
+});
+
+test('links of different kinds are returned in text order', () => {
+  const links = findHttpsLinks('doi:10.1056/x1, www.example.org and https://example.com');
+
+  expect(links.map(({ href }) => getHostName(href))).toEqual([
+    'doi.org',
+    'example.org',
+    'example.com',
+  ]);
+});
+
+test.each([
+  'http://www.example.org',
+  'stopped it.no rash',
+  'jo@www.example.org',
+  'DOI: 10.30 today',
+])('"%s" has no link', (text) => {
+  expect(findHttpsLinks(text)).toEqual([]);
+});

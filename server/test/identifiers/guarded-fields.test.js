@@ -74,6 +74,23 @@ describe.each([
   });
 });
 
+describe.each([
+  ['a new hub item', () => prepareCreate('/hub', buildHubItemPayload())],
+  ['an edited hub item', () => prepareEdit('hub')],
+])('the patient identifier guard on the url of %s', (_description, prepareRequest) => {
+  it.each([
+    ['https://records.example.org/patient/4857773456', 'patient_identifier'],
+    ['https://example.com/?data=05%7Cjo.bloggs%40example.org%7C', 'possible_patient_identifier'],
+  ])('rejects %s with %s', async (url, expectedCode) => {
+    const sendRequest = await prepareRequest();
+
+    const response = await sendRequest({ url });
+
+    expectError(response, 422, expectedCode);
+    expect(response.body.fields).toMatchObject([{ name: 'url' }]);
+  });
+});
+
 describe("the patient identifier guard on a category's name", () => {
   it.each([
     ['post', '/categories'],
