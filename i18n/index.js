@@ -9,6 +9,7 @@ import databank from './en-GB/databank.json';
 import enums from './en-GB/enums.json';
 import errors from './en-GB/errors.json';
 import forms from './en-GB/forms.json';
+import guard from './en-GB/guard.json';
 import hub from './en-GB/hub.json';
 import moderation from './en-GB/moderation.json';
 import notifications from './en-GB/notifications.json';
@@ -25,6 +26,7 @@ const translation = {
   enums,
   errors,
   forms,
+  guard,
   hub,
   moderation,
   notifications,

@@ -1976,8 +1976,11 @@ components:
         rule:
           type: string
           description: The failed JSON Schema keyword, or a server rule such as commonPassword.
-        matchedText: { type: string }
+        matchedText:
+          type: string
+          description: The identifier, or for lostSymbol and reversedDigits the words to retype.
         identifierKind: { $ref: '#/components/schemas/IdentifierKind' }
+        hint: { type: string, enum: [separate_with_commas] }
     User:
       type: object
       required:

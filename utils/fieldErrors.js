@@ -1,24 +1,29 @@
 import { t } from '../i18n';
-import { describeIdentifier } from './errorMessages';
+import { getIdentifierMessage, getRetypeMessage } from './guardMessages';
 
-function getIdentifierErrors(fields) {
+/** Returns one `{ name, message }` for each field, from all the server's errors for that field. */
+function mergeByFieldName(fields, getMessage) {
   const fieldNames = [...new Set(fields.map(({ name }) => name))];
-  return fieldNames.map((name) => {
-    const descriptions = fields.filter((field) => field.name === name).map(describeIdentifier);
-    return { name, message: [t('errors.patient_identifier'), ...descriptions].join('\n') };
-  });
+  return fieldNames.map((name) => ({
+    name,
+    message: getMessage(fields.filter((field) => field.name === name)),
+  }));
+}
+
+function getValidationMessage(fields) {
+  const { rule, matchedText } = fields.at(-1);
+  return matchedText
+    ? getRetypeMessage(fields)
+    : t([`forms.serverRules.${rule}`, 'forms.serverRules.other']);
 }
 
 /** Returns the `{ name, message }` of each form field that a refused request concerns. */
 export function getFieldErrors({ code, fields }) {
   switch (code) {
     case 'patient_identifier':
-      return getIdentifierErrors(fields);
+      return mergeByFieldName(fields, getIdentifierMessage);
     case 'validation_failed':
-      return fields.map(({ name, rule }) => ({
-        name,
-        message: t([`forms.serverRules.${rule}`, 'forms.serverRules.other']),
-      }));
+      return mergeByFieldName(fields, getValidationMessage);
     case 'duplicate_email':
       return [{ name: 'email', message: t('errors.duplicate_email') }];
     case 'duplicate_category_name':

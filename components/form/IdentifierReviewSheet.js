@@ -23,7 +23,7 @@ export function IdentifierReviewSheet({ submission }) {
     >
       {submission.error.fields.map((field) => (
         <Notice
-          key={`${field.name}:${field.identifierKind}`}
+          key={`${field.name}:${field.identifierKind}:${field.matchedText}`}
           tone="warning"
           icon="alert-circle"
           message={describeIdentifier(field)}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { LIMITS } from '../../api/generated/constraints';
 import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
@@ -20,6 +20,7 @@ import { Touchable } from '../ui/Touchable';
 const CONTROL_SIZE = 48;
 // Past this share of the window the input scrolls, so that it and Send fit above the keyboard.
 const MAX_HEIGHT_RATIO = 0.18;
+const MAX_ERROR_HEIGHT_RATIO = 0.16;
 
 function SendButton({ submission }) {
   const { t } = useTranslation();
@@ -87,7 +88,11 @@ export function ReplyInput({ submission }) {
   return (
     <BottomBar>
       <SubmissionFeedback submission={submission} />
-      {errorMessage && <FieldError message={errorMessage} />}
+      {errorMessage && (
+        <ScrollView style={{ maxHeight: windowHeight * MAX_ERROR_HEIGHT_RATIO }}>
+          <FieldError message={errorMessage} />
+        </ScrollView>
+      )}
       <ComposerHint body={value} />
       <Row style={styles.inputRow}>
         <Input

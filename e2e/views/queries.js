@@ -85,12 +85,23 @@ export const QUERY_VIEWS = [
     },
   },
   {
+    name: 'new-query-lost-symbol',
+    path: ['New query'],
+    async prepare(page) {
+      await submitQuery(page, {
+        title: 'Levothyroxine in frailty',
+        body: 'The guideline says to start 25 \uF06Dg daily when the TSH stays \uF0B3 10.',
+      });
+      await waitForText(page, 'Retype the missing symbol');
+    },
+  },
+  {
     name: 'identifier-review-sheet',
     path: ['New query'],
     async prepare(page) {
       await submitQuery(page, {
         title: 'Widespread rash on allopurinol',
-        body: 'Mrs Hargreaves has a widespread rash three days after starting allopurinol.',
+        body: 'Discussed with Mr Patel. Mrs Hargreaves, of LS1 4AP, has a rash on allopurinol.',
       });
       await waitForText(page, 'Could this identify a patient?');
     },

@@ -40,7 +40,7 @@ export async function getHubItem(db, { hubItemId, viewerId }) {
 
 export function createHubItem(pool, { authorId, input }) {
   const { id = randomUUID(), title, type, therapeuticArea, summary } = input;
-  assertNoPatientIdentifiers({ title, summary }, input);
+  assertNoPatientIdentifiers({ title, summary, url: input.url }, input);
   const url = validateUrl(input.url);
   const fields = { id, authorId, title, type, therapeuticArea, summary, url };
 
@@ -68,7 +68,10 @@ export function updateHubItem(pool, { hubItemId, userId, input }) {
     if (!isRepeatedEdit(hubItem, { fields, expectedVersion })) {
       assertVersion(hubItem, expectedVersion);
     }
-    assertNoPatientIdentifiers({ title: input.title, summary: input.summary }, input);
+    assertNoPatientIdentifiers(
+      { title: input.title, summary: input.summary, url: input.url },
+      input,
+    );
 
     if (hasChangedFields(hubItem, fields)) {
       await updateHubItemContent(client, { id: hubItemId, ...fields });
