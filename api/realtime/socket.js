@@ -1,10 +1,12 @@
 const HEARTBEAT_INTERVAL_MS = 25_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
+const FIRST_MAX_DELAY_FACTOR = 5;
 
-// The jitter keeps phones from reconnecting together after a server restart.
-function getReconnectDelay(failureCount, minReconnectDelayMs) {
-  const maxDelay = Math.min(minReconnectDelayMs * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
-  return (maxDelay * (1 + Math.random())) / 2;
+// A server restart closes every socket at once, so the jitter spans the whole delay range.
+function getReconnectDelay(failureCount, minDelayMs) {
+  const backoffMs = minDelayMs * FIRST_MAX_DELAY_FACTOR * 2 ** failureCount;
+  const maxDelayMs = Math.min(backoffMs, MAX_RECONNECT_DELAY_MS);
+  return minDelayMs + Math.random() * (maxDelayMs - minDelayMs);
 }
 
 /**

@@ -51,23 +51,23 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-test('the reconnect delay doubles from 1 second up to 30 seconds', () => {
-  const delays = Array.from({ length: 7 }, failConnection);
+test('the maximum reconnect delay doubles from 5 seconds up to 30 seconds', () => {
+  const delays = Array.from({ length: 5 }, failConnection);
 
-  expect(delays).toEqual([1_000, 2_000, 4_000, 8_000, 16_000, 30_000, 30_000]);
+  expect(delays).toEqual([5_000, 10_000, 20_000, 30_000, 30_000]);
 });
 
-test('jitter shortens the delay by up to half', () => {
+test('jitter shortens the delay to minReconnectDelayMs at least', () => {
   Math.random.mockReturnValue(0);
 
-  expect(failConnection()).toBe(500);
+  expect(failConnection()).toBe(1_000);
 });
 
 test('a connection that closes as soon as it opens keeps backing off', () => {
   failConnection();
   acceptConnection();
 
-  expect(failConnection()).toBe(2_000);
+  expect(failConnection()).toBe(10_000);
 });
 
 test('a connection that lasts a heartbeat resets the delay', () => {
@@ -75,7 +75,7 @@ test('a connection that lasts a heartbeat resets the delay', () => {
   acceptConnection();
   jest.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
 
-  expect(failConnection()).toBe(1_000);
+  expect(failConnection()).toBe(5_000);
 });
 
 test('a connection that answers its ping stays open', () => {
@@ -92,7 +92,7 @@ test('a connection that answers its ping stays open', () => {
 test('a connection that does not answer its ping is replaced', () => {
   acceptConnection();
 
-  jest.advanceTimersByTime(2 * HEARTBEAT_INTERVAL_MS + 1_000);
+  jest.advanceTimersByTime(2 * HEARTBEAT_INTERVAL_MS + 5_000);
 
   expect(sockets[0].close).toHaveBeenCalled();
   expect(sockets).toHaveLength(2);

@@ -2,14 +2,16 @@ import express from 'express';
 import helmet from 'helmet';
 import { operations } from './common/openapi.js';
 import { createAccessControl, createAccessRecheck } from './middleware/access-control.js';
+import { createBodyParser } from './middleware/body-parser.js';
+import { createConcurrencyLimit } from './middleware/concurrency-limit.js';
 import { createErrorHandler, handleUnknownRoute } from './middleware/error-handler.js';
 import { normalizeInput, parseQueryString } from './middleware/input-normalization.js';
-import { createRateLimit } from './middleware/rate-limit.js';
+import { createRateLimit, createRejectionDelay } from './middleware/rate-limit.js';
+import { createCostClassifier } from './middleware/request-cost.js';
 import { createRequestLogger } from './middleware/request-logger.js';
+import { limitSignIns } from './middleware/sign-in-limit.js';
 import { createValidator } from './middleware/validator.js';
 import { createRoutes } from './routes.js';
-
-const MAX_BODY_BYTES = 64 * 1024;
 
 // Keeps clinical text out of proxies and out of the phone's HTTP cache, which sign-out cannot erase.
 function disableCaching(_request, response, next) {
@@ -20,19 +22,26 @@ function disableCaching(_request, response, next) {
 function createApiRouter(dependencies) {
   const router = express.Router({ caseSensitive: true });
   const handlers = createRoutes(dependencies);
-  const parseJson = express.json({ limit: MAX_BODY_BYTES });
+  const rateLimit = createRateLimit(dependencies);
+  const bodyParser = createBodyParser();
   const validator = createValidator(dependencies);
+  const limitConcurrency = createConcurrencyLimit(dependencies);
 
-  for (const { method, path, access, operationId } of operations) {
+  for (const operation of operations) {
+    const { method, path, access, operationId } = operation;
+    const handler = handlers[operationId];
     router[method](
       path.replaceAll(/{(\w+)}/g, ':$1'),
       createAccessControl(dependencies.pool, access),
-      createRateLimit(dependencies, { method, access, operationId }),
-      parseJson,
+      createCostClassifier(operation),
+      rateLimit,
+      bodyParser,
       createAccessRecheck(dependencies.pool, access),
       normalizeInput,
       validator,
-      handlers[operationId],
+      operation['x-cost'] === 'sign_in'
+        ? limitSignIns(handler, dependencies)
+        : limitConcurrency(handler),
     );
   }
   return router;
@@ -46,6 +55,6 @@ export function createApp({ middleware = [], ...dependencies }) {
   app.use(createRequestLogger(dependencies.logger), helmet(), disableCaching, ...middleware);
   app.use(createApiRouter(dependencies));
   app.use(handleUnknownRoute);
-  app.use(createErrorHandler(dependencies.logger));
+  app.use(createRejectionDelay(dependencies), createErrorHandler(dependencies.logger));
   return app;
 }

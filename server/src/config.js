@@ -4,6 +4,8 @@ import { OperatorError } from './common/errors.js';
 
 const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'];
 const MAX_PORT = 65_535;
+// Loopback, a Unix socket directory, or no host, for which pg uses localhost.
+const LOCAL_HOST_PATTERN = /^(localhost|127(\.\d+){3}|\[?::1]?|(\/|%2F).*|)$/i;
 
 const positiveInteger = makeValidator((value) => {
   if (!/^[1-9]\d*$/.test(value)) {
@@ -58,6 +60,18 @@ function reportErrors({ errors }) {
   }
 }
 
+// Without sslmode, pg sends the password and every row in plain text.
+function assertSslModeStated(databaseUrl) {
+  const { hostname, searchParams } = new URL(databaseUrl);
+  const isLocal = LOCAL_HOST_PATTERN.test(searchParams.get('host') || hostname);
+  if (!isLocal && !searchParams.get('sslmode')) {
+    throw new OperatorError(
+      'Invalid configuration. DATABASE_URL: with NODE_ENV=production, a remote host needs ' +
+        'sslmode=verify-full, or sslmode=disable to connect without TLS',
+    );
+  }
+}
+
 export function loadConfig(environment) {
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
   const variables = cleanEnv(
@@ -69,6 +83,8 @@ export function loadConfig(environment) {
       HOST: str({ default: undefined }),
       LOG_LEVEL: str({ choices: LOG_LEVELS, default: 'info' }),
       TRUST_PROXY: trustProxySetting({ default: false }),
+      READ_RATE_LIMIT_PER_MINUTE: positiveInteger({ default: 6_000 }),
+      MAX_CONCURRENT_REQUESTS_PER_USER: positiveInteger({ default: 64 }),
       WRITE_RATE_LIMIT_PER_MINUTE: positiveInteger({ default: 60 }),
       AUTH_RATE_LIMIT_PER_MINUTE: positiveInteger({ default: 120 }),
       PUSH_GATEWAY_URL: httpUrl({ default: undefined }),
@@ -79,13 +95,20 @@ export function loadConfig(environment) {
     { reporter: reportErrors },
   );
 
+  const isProduction = variables.NODE_ENV === 'production';
+  if (isProduction) {
+    assertSslModeStated(variables.DATABASE_URL);
+  }
+
   return {
-    isProduction: variables.NODE_ENV === 'production',
+    isProduction,
     databaseUrl: variables.DATABASE_URL,
     port: variables.PORT,
     host: variables.HOST,
     logLevel: variables.LOG_LEVEL,
     trustProxy: variables.TRUST_PROXY,
+    readRateLimitPerMinute: variables.READ_RATE_LIMIT_PER_MINUTE,
+    maxConcurrentRequestsPerUser: variables.MAX_CONCURRENT_REQUESTS_PER_USER,
     writeRateLimitPerMinute: variables.WRITE_RATE_LIMIT_PER_MINUTE,
     authRateLimitPerMinute: variables.AUTH_RATE_LIMIT_PER_MINUTE,
     pushGatewayUrl: variables.PUSH_GATEWAY_URL,

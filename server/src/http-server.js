@@ -6,22 +6,34 @@ import { OperatorError } from './common/errors.js';
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const DRAIN_TIMEOUT_MS = 10_000;
 const DRAIN_POLL_INTERVAL_MS = 50;
+// Closes the connection of a client that stops reading its response.
+const INACTIVITY_TIMEOUT_MS = 60_000;
+// The limit for receiving the headers and the body. The app abandons a request after 10 s.
+const REQUEST_TIMEOUT_MS = 15_000;
+const TIMEOUT_CHECK_COUNT = 10;
+// Every socket reconnects after a restart. Linux caps this at net.core.somaxconn.
+const LISTEN_BACKLOG = 8_192;
 
-export function createHttpServer(app) {
-  return createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+export function createHttpServer(app, { requestTimeoutMs = REQUEST_TIMEOUT_MS }) {
+  const options = {
+    keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+    requestTimeout: requestTimeoutMs,
+    connectionsCheckingInterval: requestTimeoutMs / TIMEOUT_CHECK_COUNT,
+  };
+  return createServer(options, app).setTimeout(INACTIVITY_TIMEOUT_MS);
 }
 
 /** Returns the bound port, which the system chooses when `port` is 0. */
 export async function bindPort(httpServer, { port, host }) {
   try {
-    await once(httpServer.listen(port, host), 'listening');
+    await once(httpServer.listen({ port, host, backlog: LISTEN_BACKLOG }), 'listening');
   } catch (error) {
     throw new OperatorError(`Cannot listen on PORT ${port}, HOST ${host ?? '*'}: ${error.code}`);
   }
   return httpServer.address().port;
 }
 
-/** Refuses new connections, and gives in-flight requests DRAIN_TIMEOUT_MS to finish. */
+/** Stops accepting connections, and gives in-flight requests DRAIN_TIMEOUT_MS to finish. */
 export async function drainHttpServer(httpServer) {
   // close() ends only the keep-alive connections that are idle when it is called.
   const idleTimer = setInterval(() => httpServer.closeIdleConnections(), DRAIN_POLL_INTERVAL_MS);

@@ -16,6 +16,9 @@ import { startSocketServer } from './realtime/socket-server.js';
  * @param {{ sendPushes: Function }} [options.pushSender]
  * @param {import('express').RequestHandler[]} [options.middleware] Runs before the routes.
  * @param {typeof SERVER_TIMEOUTS} [options.databaseTimeouts]
+ * @param {number} [options.requestTimeoutMs] The limit for receiving a request.
+ * @param {number} [options.exportStallTimeoutMs] The limit for a client that stops reading an export.
+ * @param {number} [options.rejectionDelayMs] The delay before each 429.
  * @param {boolean} [options.validateResponses] Checks each response against openapi.yaml.
  */
 export async function startServer(options) {
@@ -38,7 +41,7 @@ export async function startServer(options) {
   try {
     await assertMigrated(pool);
     await assertNoSampleDataInProduction(pool, config);
-    const httpServer = createHttpServer(createApp({ ...options, pool }));
+    const httpServer = createHttpServer(createApp({ ...options, pool }), options);
     stopFunctions.push(await startSocketServer({ httpServer, pool, logger }));
     stopFunctions.push(await startJobRunner({ pool, logger, mailer, pushSender }));
     const port = await bindPort(httpServer, config);

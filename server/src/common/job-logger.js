@@ -16,3 +16,16 @@ export function createJobLogger(logger) {
 
   return new Logger(() => logJobEvent);
 }
+
+/**
+ * Sends console.error and console.trace to `logger`, without their text. graphile-worker calls them
+ * with database errors during an outage, and has no option that prevents it.
+ */
+export function redirectConsoleErrors(logger, targetConsole = console) {
+  function logConsoleError(...values) {
+    logger.error({ error: values.find((value) => value instanceof Error) }, 'console error');
+  }
+
+  targetConsole.error = logConsoleError;
+  targetConsole.trace = logConsoleError;
+}

@@ -2,12 +2,13 @@ import { EventEmitter } from 'node:events';
 import { run } from 'graphile-worker';
 import { createJobLogger } from '../common/job-logger.js';
 import { superviseService } from '../common/supervisor.js';
-import { executeStatement, sql } from '../db/statements.js';
-import { requeueNotificationBatches } from '../modules/notifications/fan-out.repository.js';
+import { labelRunnerConnection, unlockAbandonedJobs } from './job-locks.js';
 import { createTaskList, CRONTAB } from './tasks.js';
 
+export const CONCURRENT_JOB_COUNT = 4;
+
 const WORKER_OPTIONS = {
-  concurrentJobs: 2,
+  concurrentJobs: CONCURRENT_JOB_COUNT,
   // Without batching, a database error while a job's result is stored is an unhandled rejection.
   completeJobBatchDelay: 0,
   failJobBatchDelay: 0,
@@ -17,21 +18,11 @@ const WORKER_OPTIONS = {
 const FAILURE_EVENT_NAMES = ['pool:fatalError', 'worker:getJob:error'];
 
 /** Runs queued and scheduled jobs on the instance's pool. Returns a function that stops it. */
-export async function startJobRunner({ pool, logger, mailer, pushSender }) {
+export function startJobRunner({ pool, logger, mailer, pushSender }) {
   let lastWorkerPoolId;
 
-  // Jobs that a failed runner held would otherwise stay locked for four hours.
-  function unlockAbandonedJobs() {
-    return executeStatement(
-      pool,
-      sql`SELECT graphile_worker.force_unlock_workers(${[lastWorkerPoolId]})`,
-    );
-  }
-
   async function startRunner() {
-    if (lastWorkerPoolId) {
-      await unlockAbandonedJobs();
-    }
+    await unlockAbandonedJobs(pool, lastWorkerPoolId);
 
     const events = new EventEmitter();
     events.once('pool:create', ({ workerPool }) => {
@@ -39,6 +30,9 @@ export async function startJobRunner({ pool, logger, mailer, pushSender }) {
     });
     const failure = new Promise((resolve) => {
       FAILURE_EVENT_NAMES.forEach((name) => events.once(name, ({ error }) => resolve(error)));
+      events.on('pool:listen:success', ({ client, workerPool }) => {
+        labelRunnerConnection(client, workerPool.id).catch(resolve);
+      });
     });
     const runner = await run({
       pgPool: pool,
@@ -57,6 +51,5 @@ export async function startJobRunner({ pool, logger, mailer, pushSender }) {
     return { failure, stopService };
   }
 
-  await requeueNotificationBatches(pool);
   return superviseService(startRunner, { name: 'job runner', logger });
 }

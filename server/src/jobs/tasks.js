@@ -1,4 +1,5 @@
 import { makeWorkerUtils } from 'graphile-worker';
+import pLimit from 'p-limit';
 import { createJobLogger } from '../common/job-logger.js';
 import { createMailTasks } from '../modules/auth/mail.tasks.js';
 import { deleteExpiredOneTimeCodes } from '../modules/auth/one-time-codes.repository.js';
@@ -6,6 +7,7 @@ import { deleteExpiredSessions } from '../modules/auth/sessions.repository.js';
 import { deliverNotificationBatch } from '../modules/notifications/fan-out.service.js';
 import { deliverPushes } from '../modules/notifications/push.service.js';
 import { deleteExpiredRateLimits } from '../modules/rate-limits/rate-limits.repository.js';
+import { unlockAbandonedJobs } from './job-locks.js';
 
 // Hourly, on one instance. A failed run is not retried, because the next one does its work.
 export const CRONTAB = '17 * * * * delete_expired_rows ?max=1';
@@ -21,6 +23,9 @@ async function deleteFailedJobs({ pool, logger }) {
 
 /** Returns the job handlers, keyed by task identifier. */
 export function createTaskList({ pool, logger, mailer, pushSender }) {
+  // A batch occupies a database core, so an instance inserts one at a time.
+  const limitBatches = pLimit(1);
+
   /** Returns one promise for each delivery. graphile-worker retries only the rejected ones. */
   async function sendPushes(deliveries) {
     // Without a pushSender the job still completes, so that the queue does not grow.
@@ -44,13 +49,14 @@ export function createTaskList({ pool, logger, mailer, pushSender }) {
     },
 
     async deliver_notification_batch({ batchId }) {
-      await deliverNotificationBatch(pool, batchId);
+      await limitBatches(() => deliverNotificationBatch(pool, batchId));
     },
 
     async delete_expired_rows() {
       await deleteExpiredSessions(pool);
       await deleteExpiredOneTimeCodes(pool);
       await deleteExpiredRateLimits(pool);
+      await unlockAbandonedJobs(pool);
       await deleteFailedJobs({ pool, logger });
     },
   };

@@ -1,5 +1,6 @@
 import { ApiError } from '../common/errors.js';
 import { isDatabaseUnavailable, isForeignKeyViolation } from '../db/errors.js';
+import { createBodySizeError } from './body-parser.js';
 
 const MAX_FIELD_ERROR_COUNT = 20;
 
@@ -12,7 +13,7 @@ function convertFieldError({ path, message, errorCode }) {
 /** Converts a 4xx error from Express, the JSON parser or the OpenAPI validator. */
 function convertRequestError(error) {
   if (error.type === 'entity.too.large') {
-    return new ApiError('payload_too_large', `request body exceeds ${error.limit} bytes`);
+    return createBodySizeError();
   }
   // The parser's own message quotes the body.
   if (error.type === 'entity.parse.failed') {
@@ -53,8 +54,14 @@ export function handleUnknownRoute(request) {
 export function createErrorHandler(logger) {
   return function handleError(error, request, response, _next) {
     const { status, code, message, fields, retryAfterSeconds } = convertError(error);
-    if (status >= 500) {
+    const isClientDisconnect = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (status >= 500 && !isClientDisconnect) {
       logger.error({ error, route: request.route?.path }, message);
+    }
+    // Closing the connection tells the client that a streamed response is incomplete.
+    if (response.headersSent) {
+      response.destroy();
+      return;
     }
     if (retryAfterSeconds) {
       response.setHeader('Retry-After', retryAfterSeconds);

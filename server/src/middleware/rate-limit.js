@@ -1,28 +1,48 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { getClientNetwork } from '../modules/rate-limits/rate-limit-keys.js';
-import { enforceRateLimit } from '../modules/rate-limits/rate-limits.service.js';
+import {
+  createMemoryRateLimit,
+  enforceRateLimit,
+} from '../modules/rate-limits/rate-limits.service.js';
 
-const WINDOW_SECONDS = 60;
-// The first two are reads, and rejecting signOut would leave a session open.
-const EXEMPT_OPERATION_IDS = ['findRelatedEntries', 'listPostChanges', 'signOut'];
+export const READ_POINTS_BY_COST = { read: 1, search: 5, export: 20 };
+const REJECTION_DELAY_MS = 100;
 
-/** Returns an operation's rate limit middleware, which must follow its access control. */
-export function createRateLimit({ pool, config }, { method, access, operationId }) {
-  async function limitAuthRequests({ ip }, _response, next) {
-    const maxCount = config.authRateLimitPerMinute;
-    const limit = { name: 'auth_requests', maxCount, windowSeconds: WINDOW_SECONDS };
-    await enforceRateLimit(pool, limit, getClientNetwork(ip));
+export function buildMinuteLimit(name, maxCount) {
+  return { name, maxCount, windowSeconds: 60 };
+}
+
+export function buildAuthLimit({ authRateLimitPerMinute }) {
+  return buildMinuteLimit('auth_requests', authRateLimitPerMinute);
+}
+
+/** Returns the middleware that applies the rate limit of `request.cost`. */
+export function createRateLimit({ pool, config }) {
+  const authLimit = buildAuthLimit(config);
+  const writeLimit = buildMinuteLimit('writes', config.writeRateLimitPerMinute);
+  const enforceReadLimit = createMemoryRateLimit(
+    buildMinuteLimit('read_points', config.readRateLimitPerMinute),
+  );
+
+  return async function limitRequestRate(request, _response, next) {
+    const { cost, user } = request;
+    if (cost in READ_POINTS_BY_COST) {
+      await enforceReadLimit(user.id, READ_POINTS_BY_COST[cost]);
+    } else if (cost === 'write') {
+      await enforceRateLimit(pool, writeLimit, user.id);
+    } else if (cost === 'auth') {
+      await enforceRateLimit(pool, authLimit, getClientNetwork(request.ip));
+    }
     next();
-  }
+  };
+}
 
-  async function limitWrites({ user }, _response, next) {
-    const maxCount = config.writeRateLimitPerMinute;
-    const limit = { name: 'writes', maxCount, windowSeconds: WINDOW_SECONDS };
-    await enforceRateLimit(pool, limit, user.id);
-    next();
-  }
-
-  if (method === 'get' || EXEMPT_OPERATION_IDS.includes(operationId)) {
-    return [];
-  }
-  return [access === 'public' ? limitAuthRequests : limitWrites];
+/** Delays each 429, so that a client that ignores Retry-After cannot saturate the event loop. */
+export function createRejectionDelay({ rejectionDelayMs = REJECTION_DELAY_MS }) {
+  return async function delayRejection(error, _request, _response, next) {
+    if (error.code === 'rate_limited') {
+      await sleep(rejectionDelayMs);
+    }
+    next(error);
+  };
 }

@@ -8,6 +8,8 @@ describe('loadConfig', () => {
     expect(loadConfig({ DATABASE_URL })).toMatchObject({
       port: 3000,
       trustProxy: false,
+      readRateLimitPerMinute: 6_000,
+      maxConcurrentRequestsPerUser: 64,
       writeRateLimitPerMinute: 60,
       authRateLimitPerMinute: 120,
       smtpUrl: undefined,
@@ -26,6 +28,8 @@ describe('loadConfig', () => {
     ['PORT', '65536'],
     ['LOG_LEVEL', 'verbose'],
     ['TRUST_PROXY', 'yes'],
+    ['READ_RATE_LIMIT_PER_MINUTE', '-1'],
+    ['MAX_CONCURRENT_REQUESTS_PER_USER', '0'],
     ['WRITE_RATE_LIMIT_PER_MINUTE', '0'],
     ['AUTH_RATE_LIMIT_PER_MINUTE', '1.5'],
     ['PUSH_GATEWAY_URL', 'push.example.org'],
@@ -59,5 +63,31 @@ describe('loadConfig', () => {
     expect(() => loadConfig(environment)).toThrow(
       expect.objectContaining({ message: expect.not.stringContaining('secret-value') }),
     );
+  });
+});
+
+describe('DATABASE_URL with NODE_ENV=production', () => {
+  it.each([
+    'postgres://db.example.org/conferwell',
+    'postgres://db.example.org/conferwell?sslmode=',
+    'postgres://localhost.example.org/conferwell',
+    'postgres://localhost/conferwell?host=db.example.org',
+  ])('requires sslmode in %s', (databaseUrl) => {
+    const environment = { NODE_ENV: 'production', DATABASE_URL: databaseUrl };
+
+    expect(() => loadConfig(environment)).toThrow(/DATABASE_URL.*sslmode/);
+  });
+
+  it.each([
+    'postgres://db.example.org/conferwell?sslmode=verify-full',
+    'postgres://db.example.org/conferwell?sslmode=disable',
+    'postgres://localhost:5432/conferwell',
+    'postgres://127.0.0.1/conferwell',
+    'postgres://[::1]/conferwell',
+    'postgres:///conferwell?host=/var/run/postgresql',
+  ])('accepts %s', (databaseUrl) => {
+    const environment = { NODE_ENV: 'production', DATABASE_URL: databaseUrl };
+
+    expect(loadConfig(environment)).toMatchObject({ databaseUrl });
   });
 });

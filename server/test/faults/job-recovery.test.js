@@ -39,5 +39,6 @@ describe('when database connections are cut during a job', () => {
       topic: 'uk.conferwell.app',
       data: { body: { targetId: query.id } },
     });
+    expect(server.output.stderr).toBe('');
   });
 });

@@ -79,7 +79,7 @@ describe('WRITE_RATE_LIMIT_PER_MINUTE', () => {
     ['get', '/queries', undefined, 200],
     ['post', '/databank/related', { searchText: 'warfarin' }, 200],
     ['post', '/auth/logout', undefined, 204],
-  ])('does not refuse %s %s', async (method, path, body, expectedStatus) => {
+  ])('does not apply to %s %s', async (method, path, body, expectedStatus) => {
     const user = await createLimitedUser();
 
     const response = await requestAs(user)[method](path).send(body);
@@ -108,7 +108,7 @@ describe('AUTH_RATE_LIMIT_PER_MINUTE', () => {
     expect(await requestRegistrationFrom(secondAddress)).toHaveProperty('status', 201);
   });
 
-  it('does not refuse sign-out', async () => {
+  it('does not apply to sign-out', async () => {
     const user = await createVerifiedUser();
     await exhaustAuthLimit('192.0.2.5');
 

@@ -1,4 +1,6 @@
-import { selectRows, sql } from '../../db/statements.js';
+import { executeStatement, raw, selectRows, sql } from '../../db/statements.js';
+
+export const EXPORT_BATCH_SIZE = 50;
 
 const TARGET_COLUMNS = sql`target_type AS "targetType", target_id AS "targetId"`;
 
@@ -73,15 +75,26 @@ const EXPORT_SECTIONS = {
   },
 };
 
-/** Returns the user's rows by section name, oldest first, including removed and hidden posts. */
-export async function listUserRows(db, userId) {
-  const rowsBySection = {};
-  for (const [name, { table, ownerColumn, columns }] of Object.entries(EXPORT_SECTIONS)) {
-    rowsBySection[name] = await selectRows(
-      db,
-      sql`SELECT ${columns}, created_at AS "createdAt" FROM ${table}
-          WHERE ${ownerColumn} = ${userId} ORDER BY created_at`,
-    );
+export const EXPORT_SECTION_NAMES = Object.keys(EXPORT_SECTIONS);
+
+const FETCH_BATCH = sql`FETCH ${raw(String(EXPORT_BATCH_SIZE))} FROM section_rows`;
+
+/** Yields arrays of the user's rows, oldest first, including removed and hidden posts. */
+export async function* readSectionBatches(client, { sectionName, userId }) {
+  const { table, ownerColumn, columns } = EXPORT_SECTIONS[sectionName];
+  await executeStatement(
+    client,
+    sql`DECLARE section_rows NO SCROLL CURSOR FOR
+        SELECT ${columns}, created_at AS "createdAt" FROM ${table}
+        WHERE ${ownerColumn} = ${userId} ORDER BY created_at`,
+  );
+  while (true) {
+    // The result columns differ by section, which a prepared statement does not allow.
+    const rows = await selectRows(client, FETCH_BATCH, { isPrepared: false });
+    if (rows.length === 0) {
+      break;
+    }
+    yield rows;
   }
-  return rowsBySection;
+  await executeStatement(client, sql`CLOSE section_rows`);
 }

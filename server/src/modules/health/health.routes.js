@@ -1,7 +1,9 @@
+import { assertDatabaseWritable } from './health.repository.js';
+
 export function createHealthRoutes({ pool }) {
   return {
     async getHealth(_request, response) {
-      await pool.query('SELECT 1');
+      await assertDatabaseWritable(pool);
       response.status(204).end();
     },
   };

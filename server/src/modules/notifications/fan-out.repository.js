@@ -5,11 +5,6 @@ const BATCH_SIZE = 500;
 /** graphile-worker runs the lowest number first, so a large audience delays no other push. */
 export const JOB_PRIORITIES = { directPush: 0, notificationBatch: 1, batchPush: 2 };
 
-const ADD_BATCH_JOB = sql`(graphile_worker.add_job(
-  'deliver_notification_batch', json_build_object('batchId', batch.id),
-  priority => ${JOB_PRIORITIES.notificationBatch}
-)).id`;
-
 /** Splits `recipientIds` into rows of BATCH_SIZE, and queues one job for each row. */
 export function insertNotificationBatches(client, { recipientIds, ...notification }) {
   return executeStatement(
@@ -21,13 +16,12 @@ export function insertNotificationBatches(client, { recipientIds, ...notificatio
             generate_series(1, cardinality(ids), ${BATCH_SIZE}) start_index
           RETURNING id
         )
-        SELECT ${ADD_BATCH_JOB} FROM batch`,
+        SELECT (graphile_worker.add_job(
+          'deliver_notification_batch', json_build_object('batchId', batch.id),
+          priority => ${JOB_PRIORITIES.notificationBatch}
+        )).id
+        FROM batch`,
   );
-}
-
-/** Queues another job for each pending batch. A killed instance's job stays locked for 4 hours. */
-export function requeueNotificationBatches(db) {
-  return executeStatement(db, sql`SELECT ${ADD_BATCH_JOB} FROM notification_batches batch`);
 }
 
 /** Returns the deleted row, or undefined when another job has delivered `batchId`. */
