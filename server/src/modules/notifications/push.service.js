@@ -7,7 +7,9 @@ import { listEligibleDevices } from './push.repository.js';
 function buildPush({ token, platform, notification }) {
   const { id: notificationId, userId, kind, replyId, target } = notification;
   const { isPushSilent = false, pushChannelId = 'default' } = NOTIFICATION_KINDS[kind];
-  const { type: targetType, id: targetId } = target ?? { type: 'user', id: userId };
+  // Without a target, the notification list is the only screen that explains an advice_notice.
+  const fallbackType = kind === 'advice_notice' ? 'notifications' : 'user';
+  const { type: targetType, id: targetId } = target ?? { type: fallbackType, id: userId };
   return {
     token,
     platform,
