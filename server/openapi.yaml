@@ -6,6 +6,10 @@ info:
     The server mounts, authorises and validates every route from this file. x-access is public,
     signed_in (any status), verified or moderator.
 
+    x-cost selects an operation's rate and concurrency limits: read, search, export, write, auth, sign_in
+    or none. By default a GET is a read, or a search when it has q, and any other method is a write, or
+    auth when it is public. A request over a limit gets 429 with Retry-After.
+
     Strings other than passwords are trimmed before validation, and lengths count Unicode code points.
     A request body has at most 64 KiB. A page has 20 rows.
 
@@ -94,6 +98,7 @@ paths:
       tags: [auth]
       summary: Sign in
       x-access: public
+      x-cost: sign_in
       security: []
       requestBody:
         required: true
@@ -120,6 +125,7 @@ paths:
       tags: [auth]
       summary: End this session
       x-access: signed_in
+      x-cost: none
       responses:
         '204': { description: No content }
         default: { $ref: '#/components/responses/Error' }
@@ -387,6 +393,7 @@ paths:
       tags: [account]
       summary: Export my data
       x-access: signed_in
+      x-cost: export
       responses:
         '200':
           description: OK
@@ -904,6 +911,7 @@ paths:
       tags: [databank]
       summary: Search available entries by keyword prefix
       x-access: verified
+      x-cost: search
       parameters:
         - { $ref: '#/components/parameters/SearchText' }
         - name: category
@@ -940,6 +948,7 @@ paths:
       summary: Rank up to five entries by any of the words
       description: A read. POST keeps draft text out of URLs.
       x-access: verified
+      x-cost: search
       requestBody:
         required: true
         content:
@@ -1207,6 +1216,7 @@ paths:
       summary: List the targets that are unavailable or have another revision
       description: A read. POST carries more targets than a URL can.
       x-access: verified
+      x-cost: read
       requestBody:
         required: true
         content:

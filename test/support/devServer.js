@@ -36,6 +36,8 @@ async function startDevServer({ port = 0, hasSampleData }) {
       HOST: '127.0.0.1',
       PORT: String(port),
       AUTH_RATE_LIMIT_PER_MINUTE: RATE_LIMIT_PER_MINUTE,
+      READ_RATE_LIMIT_PER_MINUTE: RATE_LIMIT_PER_MINUTE,
+      MAX_CONCURRENT_REQUESTS_PER_USER: '1000',
       WRITE_RATE_LIMIT_PER_MINUTE: RATE_LIMIT_PER_MINUTE,
     },
   });

@@ -8,6 +8,8 @@ import { startServer } from '../../src/server.js';
 export const TEST_ENVIRONMENT = {
   HOST: '127.0.0.1',
   PORT: '0',
+  READ_RATE_LIMIT_PER_MINUTE: '1000000',
+  MAX_CONCURRENT_REQUESTS_PER_USER: '100000',
   WRITE_RATE_LIMIT_PER_MINUTE: '100000',
   AUTH_RATE_LIMIT_PER_MINUTE: '100000',
 };
@@ -26,6 +28,7 @@ async function startTestServer({ databaseUrl, environment, ...options }) {
       serializers: { error: pino.stdSerializers.err },
     }),
     validateResponses: true,
+    rejectionDelayMs: 0,
     ...options,
   });
   return { ...server, databaseUrl, url: `http://127.0.0.1:${server.port}` };

@@ -1,11 +1,6 @@
 import { changePassword } from '../auth/password-changes.service.js';
 import { getUser } from '../users/users.service.js';
-import {
-  deleteAccount,
-  exportAccount,
-  resubmitApplication,
-  updateProfile,
-} from './account.service.js';
+import { deleteAccount, resubmitApplication, updateProfile } from './account.service.js';
 import {
   cancelEmailChange,
   changeEmail,
@@ -13,6 +8,7 @@ import {
   getEmailConfirmation,
   requestEmailConfirmation,
 } from './email.service.js';
+import { writeAccountExport } from './export.service.js';
 
 export function createAccountRoutes({ pool, mailer }) {
   return {
@@ -57,7 +53,7 @@ export function createAccountRoutes({ pool, mailer }) {
     },
 
     async exportAccount({ user }, response) {
-      response.json(await exportAccount(pool, user.id));
+      await writeAccountExport(pool, { userId: user.id, outputStream: response.type('json') });
     },
 
     async deleteAccount({ user }, response) {

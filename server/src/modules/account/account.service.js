@@ -3,8 +3,7 @@ import { withTransaction } from '../../db/transaction.js';
 import { lockUserQueries } from '../queries/queries.repository.js';
 import { assertValidProfileText, validateApplication } from '../users/application.service.js';
 import { deleteUser, replaceApplication, updateProfileFields } from '../users/users.repository.js';
-import { getUser, lockUser } from '../users/users.service.js';
-import { listUserRows } from './export.repository.js';
+import { lockUser } from '../users/users.service.js';
 import { insertSuspendedRegistration } from './suspended-registrations.repository.js';
 
 const RESUBMITTABLE_STATUSES = ['pending', 'rejected'];
@@ -27,14 +26,6 @@ export function resubmitApplication(pool, { userId, input }) {
     }
     return replaceApplication(client, userId, validateApplication(input));
   });
-}
-
-export async function exportAccount(pool, userId) {
-  return {
-    exportedAt: new Date().toISOString(),
-    user: await getUser(pool, userId),
-    ...(await listUserRows(pool, userId)),
-  };
 }
 
 export function deleteAccount(pool, userId) {
