@@ -4,8 +4,8 @@ export const OpenSheetContext = createContext(null);
 export const CloseSheetContext = createContext(null);
 
 /**
- * Returns `openSheet(element)`, which shows the element above the screen and any open sheet. The
- * element keeps the props that it was opened with, and holds its own state.
+ * Returns `openSheet(element)`, which shows the element above the screen and any open sheet, and
+ * returns a function that closes it. The element keeps the props that it was opened with.
  */
 export function useOpenSheet() {
   return use(OpenSheetContext);

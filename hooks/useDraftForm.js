@@ -1,7 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { deleteDraft, getDraft, saveDraft, useHasDraft } from '../store/draftStore';
+import {
+  deleteDraft,
+  getDraft,
+  registerOpenDraft,
+  saveDraft,
+  useHasDraft,
+} from '../store/draftStore';
 import { useCurrentUserId } from '../store/sessionStore';
 
 /**
@@ -36,6 +42,8 @@ export function useDraftForm({ draftKey, initialValues, textFieldNames }) {
     () => form.subscribe({ formState: { values: true }, callback: (state) => handleChange(state) }),
     [form],
   );
+
+  useEffect(() => registerOpenDraft(draftKey), [draftKey]);
 
   function discardDraft() {
     form.reset(createBlankValues());

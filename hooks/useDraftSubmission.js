@@ -7,6 +7,7 @@ import {
 } from '../store/draftStore';
 import { useCurrentUserId } from '../store/sessionStore';
 import { showToast } from '../store/toastStore';
+import { getUserDraftKey } from '../utils/drafts';
 import { useFocusedHandler } from './useFocusedHandler';
 import { useFormSubmission } from './useFormSubmission';
 
@@ -41,7 +42,7 @@ export function useDraftSubmission(draft, sendValues, { successMessage, onSucces
 
   const submission = useFormSubmission(form, sendDraft, {
     successMessage,
-    requestKey: `${userId}:${draftKey}`,
+    requestKey: getUserDraftKey(userId, draftKey),
     hasRetryAction: false,
   });
 
@@ -54,5 +55,11 @@ export function useDraftSubmission(draft, sendValues, { successMessage, onSucces
     onSuccess(completion.post);
   });
 
-  return { ...submission, draft, canSaveAsEdit: Boolean(updatePost) };
+  /** Deletes the draft in favour of `post`, and calls `onSuccess` without a request. */
+  function keepPost(post) {
+    submission.clearError();
+    completeDraft(userId, draftKey, post);
+  }
+
+  return { ...submission, draft, keepPost, canSaveAsEdit: Boolean(updatePost) };
 }

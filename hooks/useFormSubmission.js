@@ -26,12 +26,20 @@ export function useFormSubmission(form, sendValues, options) {
     setError(fieldErrors.length === 0 ? requestError : null);
   }
 
+  // Unchanged values keep identifiersReviewed, and every other override after a retryable error.
+  function getRetainedOverrides(serializedValues) {
+    const { overrides, serializedValues: lastSerializedValues } = lastAttemptRef.current;
+    if (serializedValues !== lastSerializedValues) {
+      return {};
+    }
+    return error?.isRetryable ? overrides : { identifiersReviewed: overrides.identifiersReviewed };
+  }
+
   function sendValidValues(values, newOverrides) {
     const serializedValues = JSON.stringify(values);
-    const lastAttempt = lastAttemptRef.current;
-    // Overrides such as identifiersReviewed persist until the user changes a value.
-    const isRepeat = newOverrides || serializedValues === lastAttempt.serializedValues;
-    const overrides = isRepeat ? { ...lastAttempt.overrides, ...newOverrides } : {};
+    const overrides = newOverrides
+      ? { ...lastAttemptRef.current.overrides, ...newOverrides }
+      : getRetainedOverrides(serializedValues);
     lastAttemptRef.current = { serializedValues, overrides };
 
     const visibleEntries = Object.entries(values).filter(

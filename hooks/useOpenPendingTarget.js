@@ -1,19 +1,32 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { ignoreRequestError } from '../api/http/RequestError';
 import { useMarkNotificationRead } from '../api/writes/notifications';
 import { setPendingTarget, usePendingTargetStore } from '../store/pendingTargetStore';
+import { isSignedInAs, useCurrentUserId } from '../store/sessionStore';
 import { useOpenTarget } from './useOpenTarget';
 
-/** Opens the target of an app link or a tapped push, including one that arrived before sign-in. */
+/**
+ * Opens the target of an app link or a tapped push, including one that arrived before sign-in. If
+ * the session ends before the user returns to the calling screen, the target is pending again.
+ */
 export function useOpenPendingTarget() {
+  const navigation = useNavigation();
+  const userId = useCurrentUserId();
   const pendingTarget = usePendingTargetStore((state) => state.pendingTarget);
   const openTarget = useOpenTarget();
-  const { mutate: markNotificationRead } = useMarkNotificationRead();
+  const markNotificationRead = useMarkNotificationRead();
+  const openedTargetRef = useRef(null);
 
   const handlePendingTarget = useEffectEvent(() => {
     setPendingTarget(null);
+    if (pendingTarget.userId && pendingTarget.userId !== userId) {
+      return;
+    }
     openTarget(pendingTarget);
+    openedTargetRef.current = navigation.isFocused() ? null : { ...pendingTarget, userId };
     if (pendingTarget.notificationId) {
-      markNotificationRead(pendingTarget.notificationId);
+      markNotificationRead(pendingTarget.notificationId).catch(ignoreRequestError);
     }
   });
 
@@ -22,4 +35,17 @@ export function useOpenPendingTarget() {
       handlePendingTarget();
     }
   }, [pendingTarget]);
+
+  useEffect(() => {
+    const removeListener = navigation.addListener('focus', () => {
+      openedTargetRef.current = null;
+    });
+
+    return () => {
+      removeListener();
+      if (!isSignedInAs(userId) && !usePendingTargetStore.getState().pendingTarget) {
+        setPendingTarget(openedTargetRef.current);
+      }
+    };
+  }, [navigation, userId]);
 }

@@ -1,10 +1,29 @@
+import { useShallow } from 'zustand/react/shallow';
+import { getUserDraftKey, isDraftPosted, isEditDraft, upgradeDraft } from '../utils/drafts';
 import { createPersistedStore } from './persistence';
 
-/** `completionByKey` holds `{ post }` for each draft that has been posted since launch. */
+function mapValues(object, mapEntry) {
+  return Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, mapEntry(key, value)]),
+  );
+}
+
+/**
+ * Only `draftsByUserId` is saved. `completionByKey` holds `{ post }` for each draft posted since
+ * launch, and `openDraftKeys` lists the drafts whose forms are mounted.
+ */
 export const useDraftStore = createPersistedStore(
   'drafts',
-  { draftsByUserId: {}, completionByKey: {} },
-  { partialize: ({ draftsByUserId }) => ({ draftsByUserId }) },
+  { draftsByUserId: {}, completionByKey: {}, openDraftKeys: [] },
+  {
+    version: 2,
+    partialize: ({ draftsByUserId }) => ({ draftsByUserId }),
+    migrate: ({ draftsByUserId }) => ({
+      draftsByUserId: mapValues(draftsByUserId, (_userId, drafts) =>
+        mapValues(drafts, upgradeDraft),
+      ),
+    }),
+  },
 );
 
 function getUserDrafts(userId) {
@@ -35,12 +54,23 @@ export function deleteDraft(userId, draftKey) {
 export function completeDraft(userId, draftKey, post) {
   deleteDraft(userId, draftKey);
   useDraftStore.setState(({ completionByKey }) => ({
-    completionByKey: { ...completionByKey, [`${userId}:${draftKey}`]: { post } },
+    completionByKey: { ...completionByKey, [getUserDraftKey(userId, draftKey)]: { post } },
   }));
 }
 
+/** Completes each draft whose post is in `responseBody`, which is a row or a page of rows. */
+export function completePostedDrafts(userId, responseBody) {
+  const rows = responseBody.items ?? [responseBody, ...(responseBody.notices ?? [])];
+  for (const [draftKey, draft] of Object.entries(getUserDrafts(userId))) {
+    const post = rows.find(({ id }) => id === draft.id);
+    if (post && isDraftPosted(draftKey, draft, post)) {
+      completeDraft(userId, draftKey, post);
+    }
+  }
+}
+
 export function getDraftCompletion(userId, draftKey) {
-  return useDraftStore.getState().completionByKey[`${userId}:${draftKey}`];
+  return useDraftStore.getState().completionByKey[getUserDraftKey(userId, draftKey)];
 }
 
 export function useDraftCompletion(userId, draftKey) {
@@ -53,6 +83,26 @@ export function deleteUserDrafts(userId) {
 
 export function countUserDrafts(userId) {
   return Object.keys(getUserDrafts(userId)).length;
+}
+
+/** Lists `draftKey` in `openDraftKeys` until the returned function is called. */
+export function registerOpenDraft(draftKey) {
+  useDraftStore.setState(({ openDraftKeys }) => ({ openDraftKeys: [...openDraftKeys, draftKey] }));
+  return () => {
+    useDraftStore.setState(({ openDraftKeys }) => ({
+      openDraftKeys: openDraftKeys.filter((key) => key !== draftKey),
+    }));
+  };
+}
+
+export function useClosedEditDraftKeys(userId) {
+  return useDraftStore(
+    useShallow(({ openDraftKeys }) =>
+      Object.entries(getUserDrafts(userId))
+        .filter(([key, draft]) => isEditDraft(key, draft) && !openDraftKeys.includes(key))
+        .map(([key]) => key),
+    ),
+  );
 }
 
 export function useHasDraft(userId, draftKey) {

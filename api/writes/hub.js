@@ -2,6 +2,7 @@ import { evictTarget } from '../cache/eviction';
 import { CACHE_KEYS, getDetailKey } from '../cache/keys';
 import { isAlreadyDeleted, useWrite } from './useWrite';
 import { apiClient } from '../http/client';
+import { patchPost } from './versions';
 
 function useHubItemWrite(sendFields) {
   return useWrite({
@@ -17,7 +18,7 @@ export function useCreateHubItem() {
 }
 
 export function useUpdateHubItem() {
-  return useHubItemWrite(({ id, ...fields }) => apiClient.patch(`/hub/${id}`, fields));
+  return useHubItemWrite(({ id, ...fields }) => patchPost(`/hub/${id}`, fields));
 }
 
 export function useDeleteHubItem(hubItemId) {

@@ -4,6 +4,7 @@ import { updateCachedData, updateListItems } from '../cache/lists';
 import { isAlreadyDeleted, useWrite } from './useWrite';
 import { apiClient, toggleResource } from '../http/client';
 import { getQueryDetailKey, getRepliesKey } from '../queries';
+import { patchPost } from './versions';
 
 function useQueryWrite(sendFields) {
   return useWrite({
@@ -20,7 +21,7 @@ export function useCreateQuery() {
 }
 
 export function useUpdateQuery() {
-  return useQueryWrite(({ id, ...fields }) => apiClient.patch(`/queries/${id}`, fields));
+  return useQueryWrite(({ id, ...fields }) => patchPost(`/queries/${id}`, fields));
 }
 
 export function useDeleteQuery(queryId) {

@@ -5,9 +5,11 @@ import {
   updateListItems,
   updateListPages,
 } from '../cache/lists';
+import { fetchOwnReply } from '../ownReply';
 import { isAlreadyDeleted, useWrite } from './useWrite';
 import { apiClient, toggleResource } from '../http/client';
 import { getQueryDetailKey, getRepliesKey } from '../queries';
+import { sendVersionedRequest } from './versions';
 
 // reply belongs on the last page. If that is not loaded, scrolling fetches it.
 function appendReply(cacheClient, reply) {
@@ -22,13 +24,20 @@ function listReplyDependentKeys(queryId) {
     getQueryDetailKey(queryId),
     getRepliesKey(queryId),
     CACHE_KEYS.ownReplies,
+    CACHE_KEYS.ownReplyQueryIds,
     unansweredListsKey,
   ];
 }
 
 export function useCreateReply(queryId) {
   return useWrite({
-    sendRequest: (fields) => apiClient.post(`/queries/${queryId}/replies`, fields),
+    sendRequest: (fields) =>
+      sendVersionedRequest({
+        fields,
+        versionName: 'queryVersion',
+        sendRequest: (body) => apiClient.post(`/queries/${queryId}/replies`, body),
+        fetchLatestPost: () => apiClient.get(`/queries/${queryId}`),
+      }),
     updateCache: appendReply,
     staleKeys: listReplyDependentKeys(queryId),
   });
@@ -36,7 +45,12 @@ export function useCreateReply(queryId) {
 
 export function useUpdateReply(queryId) {
   return useWrite({
-    sendRequest: ({ id, ...fields }) => apiClient.patch(`/replies/${id}`, fields),
+    sendRequest: ({ id, body, expectedVersion, identifiersReviewed }) =>
+      sendVersionedRequest({
+        fields: { body, expectedVersion, identifiersReviewed },
+        sendRequest: (fields) => apiClient.patch(`/replies/${id}`, fields),
+        fetchLatestPost: () => fetchOwnReply(id),
+      }),
     updateCache: (cacheClient, reply) =>
       updateListItems(cacheClient, getRepliesKey(queryId), ({ id }) => id === reply.id, reply),
     staleKeys: listReplyDependentKeys(queryId),

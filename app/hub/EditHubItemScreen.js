@@ -1,11 +1,19 @@
 import { HubItemForm } from '../../components/hub/HubItemForm';
 
 export function EditHubItemScreen({ navigation, route }) {
-  const { id, title, type, therapeuticArea, summary, url } = route.params.hubItem;
+  const { id, title, type, therapeuticArea, summary, url, version } = route.params.hubItem;
 
   return (
     <HubItemForm
-      initialValues={{ id, title, type, therapeuticArea, summary, url: url ?? '' }}
+      initialValues={{
+        id,
+        title,
+        type,
+        therapeuticArea,
+        summary,
+        url: url ?? '',
+        expectedVersion: version ?? null,
+      }}
       onSaved={navigation.goBack}
     />
   );

@@ -9,7 +9,7 @@ export function AlreadyPostedSheet({ submission }) {
 
   function postAsNew() {
     submission.form.setValue('id', randomUUID());
-    submission.resubmitForm({ isEdit: false });
+    submission.resubmitForm({ isEdit: false, expectedVersion: undefined });
   }
 
   return (
@@ -22,7 +22,7 @@ export function AlreadyPostedSheet({ submission }) {
         submission.canSaveAsEdit && {
           label: t('forms.alreadyPosted.saveAsEdit'),
           isWrite: true,
-          onPress: () => submission.resubmitForm({ isEdit: true }),
+          onPress: () => submission.resubmitForm({ isEdit: true, expectedVersion: 1 }),
         },
         { label: t('common.cancel') },
       ]}

@@ -4,6 +4,7 @@ import { useCreateReply, useUpdateReply } from '../../api/writes/replies';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useDraftSubmission } from '../../hooks/useDraftSubmission';
 import { usePushPermission } from '../../hooks/usePush';
+import { useCurrentUserId } from '../../store/sessionStore';
 import { Form } from '../form/Form';
 import { ReplyInput } from './ReplyInput';
 import { UnsentReply } from './UnsentReply';
@@ -12,13 +13,20 @@ import { UnsentReply } from './UnsentReply';
 export function ReplyComposer({ queryId, query, onSent }) {
   const { t } = useTranslation();
   const { requestPermission } = usePushPermission();
+  const createReply = useCreateReply(queryId);
+  const isQueryAuthor = useCurrentUserId() === query?.authorId;
   const draft = useDraftForm({
     draftKey: `newReply:${queryId}`,
-    initialValues: { body: '' },
+    // The form keeps the queryVersion that was first shown when a live update changes query.
+    initialValues: { body: '', queryVersion: query?.version ?? null },
     textFieldNames: ['body'],
   });
 
-  const submission = useDraftSubmission(draft, useCreateReply(queryId), {
+  function sendReply(values) {
+    return createReply(isQueryAuthor ? { ...values, queryVersion: query.version } : values);
+  }
+
+  const submission = useDraftSubmission(draft, sendReply, {
     successMessage: t('queries.reply.sent'),
     updatePost: useUpdateReply(queryId),
     onSuccess() {

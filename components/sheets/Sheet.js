@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { useId, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -19,6 +19,7 @@ import { useIsLocked } from '../../context/LockContext';
 import { useCloseSheet } from '../../context/SheetContext';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsTapBlocked } from '../../store/tapGuardStore';
 import { registerOpenSheet, useToastStore } from '../../store/toastStore';
 import { Circle } from '../ui/Circle';
 import { Title } from '../ui/Title';
@@ -62,6 +63,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const closeSheet = useCloseSheet();
   const isLocked = useIsLocked();
+  const isTapBlocked = useIsTapBlocked(useId(), true);
   const toastHeight = useToastStore((state) => (state.toast ? state.toastHeight : 0));
   const { dragGesture, dragStyle } = useDragToDismiss(handleDismiss);
   const heightStyle = isFullHeight ? styles.fullHeight : styles.contentHeight;
@@ -85,7 +87,7 @@ export function Sheet({
         <Pressable
           role="button"
           aria-label={t('common.close')}
-          onPress={handleDismiss}
+          onPress={isTapBlocked ? undefined : handleDismiss}
           style={styles.scrim}
         />
       </Animated.View>

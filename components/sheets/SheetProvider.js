@@ -35,6 +35,7 @@ export function SheetProvider({ children }) {
       Keyboard.dismiss();
       startTapGuard(tapGuardMs);
       setSheets((openSheets) => [...openSheets, { id, element, routeSignature, closeSheet }]);
+      return closeSheet;
     },
     [navigation, tapGuardMs],
   );

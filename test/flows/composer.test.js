@@ -25,6 +25,7 @@ import {
 } from '../support/screen';
 import { waitUntilErased, waitUntilStored } from '../support/storage';
 import { sendRequest } from '../support/workerServer';
+import { pressWithLostResponse } from '../support/writes';
 
 const LONGEST_BODY = 'µ<💊\nx'.repeat(600);
 
@@ -45,10 +46,9 @@ async function openComposer() {
 }
 
 async function sendWithLostResponse() {
-  const removeFault = device.network.dropResponses(/^POST .*replies/);
-  await sendReply();
-  await expectText("Can't reach the server");
-  removeFault();
+  device.network.blockSockets();
+  await typeText('Your reply', REPLY_BODY);
+  await pressWithLostResponse('Send reply');
 }
 
 async function sendToResolvedQuery() {

@@ -1,0 +1,64 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useHubItemDetail } from '../../api/hub';
+import { useOwnReplyQueryId } from '../../api/ownReply';
+import { useQueryDetail } from '../../api/queries';
+import { useOpenSheet } from '../../context/SheetContext';
+import { deleteDraft, getDraft, useClosedEditDraftKeys } from '../../store/draftStore';
+import { usePendingRequest } from '../../store/pendingRequestStore';
+import { useCurrentUserId } from '../../store/sessionStore';
+import { getUserDraftKey, parseDraftKey } from '../../utils/drafts';
+import { UnsavedEditSheet } from './UnsavedEditSheet';
+
+/** Opens an UnsavedEditSheet while `reason` is set, unless the draft's request is in flight. */
+function useDraftOffer(draftKey, reason) {
+  const userId = useCurrentUserId();
+  const openSheet = useOpenSheet();
+  const pendingRequest = usePendingRequest(getUserDraftKey(userId, draftKey));
+  const shouldOffer = Boolean(reason) && !pendingRequest;
+
+  const offerDraft = useEffectEvent(() =>
+    openSheet(
+      <UnsavedEditSheet
+        draft={getDraft(userId, draftKey)}
+        reason={reason}
+        onDeleteDraft={() => deleteDraft(userId, draftKey)}
+      />,
+    ),
+  );
+
+  useEffect(() => (shouldOffer ? offerDraft() : undefined), [shouldOffer]);
+}
+
+function QueryMonitor({ draftKey, id }) {
+  const { data: query } = useQueryDetail(id);
+  useDraftOffer(
+    draftKey,
+    query === null ? 'unavailable' : query?.state === 'resolved' && 'resolved',
+  );
+  return null;
+}
+
+function HubItemMonitor({ draftKey, id }) {
+  const { data: hubItem } = useHubItemDetail(id);
+  useDraftOffer(draftKey, hubItem === null && 'unavailable');
+  return null;
+}
+
+function ReplyMonitor({ draftKey, id }) {
+  const { data: queryId } = useOwnReplyQueryId(id);
+  useDraftOffer(draftKey, queryId === null && 'unavailable');
+  return queryId ? <QueryMonitor draftKey={draftKey} id={queryId} /> : null;
+}
+
+const MONITOR_BY_DRAFT_KIND = { query: QueryMonitor, hubItem: HubItemMonitor, reply: ReplyMonitor };
+
+/** Follows the post of each edit draft, and offers the draft once when that cannot be edited. */
+export function EditDraftMonitor() {
+  const draftKeys = useClosedEditDraftKeys(useCurrentUserId());
+
+  return draftKeys.map((draftKey) => {
+    const { kind, id } = parseDraftKey(draftKey);
+    const Monitor = MONITOR_BY_DRAFT_KIND[kind];
+    return Monitor && <Monitor key={draftKey} draftKey={draftKey} id={id} />;
+  });
+}

@@ -1,0 +1,22 @@
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+
+/** Returns the text of a query, reply or hub item, or of a draft of one. */
+export function joinPostText({ title, body, summary, url }) {
+  return [title, body, summary, url].filter(Boolean).join('\n\n');
+}
+
+/** Quotes `post` in a sheet. Its links are plain text, because navigation would close the sheet. */
+export function QuotedText({ post }) {
+  const { title, ...otherFields } = post;
+  return (
+    <Card background="background">
+      {Boolean(title) && (
+        <Text variant="cardTitle" selectable>
+          {title}
+        </Text>
+      )}
+      <Text selectable>{joinPostText(otherFields)}</Text>
+    </Card>
+  );
+}

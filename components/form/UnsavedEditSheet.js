@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { useCloseSheet } from '../../context/SheetContext';
+import { copyText } from '../../services/clipboard';
+import { ChoiceSheet } from '../sheets/ChoiceSheet';
+import { Text } from '../ui/Text';
+import { joinPostText, QuotedText } from './QuotedText';
+
+/**
+ * Offers the text of an edit's `draft` whose post can no longer be edited.
+ *
+ * @param {object} props
+ * @param {'resolved' | 'unavailable'} props.reason
+ */
+export function UnsavedEditSheet({ draft, reason, onDeleteDraft }) {
+  const { t } = useTranslation();
+  const closeSheet = useCloseSheet();
+
+  async function copyDraft() {
+    await copyText(joinPostText(draft), t('queries.reply.copied'));
+    onDeleteDraft();
+  }
+
+  function handleDismiss() {
+    closeSheet();
+    onDeleteDraft();
+  }
+
+  return (
+    <ChoiceSheet
+      title={t('forms.unsavedEdit.title')}
+      choices={[
+        { label: t('queries.reply.copy'), isGuarded: true, onPress: copyDraft },
+        { label: t('forms.discard.confirm'), isGuarded: true, onPress: onDeleteDraft },
+      ]}
+      onDismiss={handleDismiss}
+    >
+      <Text color="textSecondary">{t(`forms.unsavedEdit.${reason}`)}</Text>
+      <QuotedText post={draft} />
+    </ChoiceSheet>
+  );
+}

@@ -1,0 +1,40 @@
+// A draft's key is `${kind}:${id}`. Only an edit's key has the same id as its values.
+
+export function parseDraftKey(draftKey) {
+  const [kind, id] = draftKey.split(':');
+  return { kind, id };
+}
+
+export function getUserDraftKey(userId, draftKey) {
+  return `${userId}:${draftKey}`;
+}
+
+export function isEditDraft(draftKey, draft) {
+  return parseDraftKey(draftKey).id === draft.id;
+}
+
+function normalizeValue(value) {
+  if (Array.isArray(value)) {
+    return String(value.map(({ code }) => code).sort());
+  }
+  return String(value ?? '').trim();
+}
+
+/** True when `post`, which has the draft's id, results from sending the draft's current values. */
+export function isDraftPosted(draftKey, draft, post) {
+  const isNewer =
+    !isEditDraft(draftKey, draft) || post.version > (draft.expectedVersion ?? Infinity);
+  const sharedNames = Object.keys(draft).filter((name) => name in post);
+  return (
+    isNewer &&
+    sharedNames.every((name) => normalizeValue(draft[name]) === normalizeValue(post[name]))
+  );
+}
+
+/** Format version 1 did not record the version that a draft was based on. Null means unknown. */
+export function upgradeDraft(draftKey, draft) {
+  if (isEditDraft(draftKey, draft)) {
+    return { ...draft, expectedVersion: null };
+  }
+  return parseDraftKey(draftKey).kind === 'newReply' ? { ...draft, queryVersion: null } : draft;
+}
