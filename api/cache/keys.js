@@ -10,6 +10,7 @@ export const CACHE_KEYS = {
   queryDetails: POST_TYPES.query.detailKey,
   replies: ['replies'],
   ownReplies: ['ownReplies'],
+  ownReplyQueryIds: ['ownReplyQueryIds'],
   entryLists: POST_TYPES.databank.listKey,
   relatedEntries: ['relatedEntries'],
   entryDetails: POST_TYPES.databank.detailKey,

@@ -1,6 +1,7 @@
 import { create, isCancel } from 'axios';
 import { t } from '../../i18n';
 import { getIsOnline } from '../../store/connectivityStore';
+import { completePostedDrafts } from '../../store/draftStore';
 import { clearSession, setCurrentUser, useSessionStore } from '../../store/sessionStore';
 import { showToast } from '../../store/toastStore';
 import { ignoreRequestError, RequestError } from './RequestError';
@@ -55,6 +56,9 @@ export function configureApiClient({ apiUrl, timeoutMs, checkConnection }) {
   function handleResponse(response) {
     if (!getIsOnline()) {
       checkConnection();
+    }
+    if (response.config.method === 'get') {
+      completePostedDrafts(useSessionStore.getState().user?.id, response.data);
     }
     return response.data;
   }

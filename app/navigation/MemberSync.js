@@ -2,6 +2,7 @@ import { useCurrentUserRefresh } from '../../api/account';
 import { useEntrySearch } from '../../api/databank';
 import { useHubItemList } from '../../api/hub';
 import { useOfflineBookmarks } from '../../api/offlineBookmarks';
+import { EditDraftMonitor } from '../../components/form/EditDraftMonitor';
 import { usePushRegistration } from '../../hooks/usePush';
 import { useRealtimeEvents } from '../../hooks/useRealtimeEvents';
 
@@ -15,5 +16,5 @@ export function MemberSync() {
   // These tabs mount on their first visit, which then needs no request and works offline.
   useEntrySearch({ searchText: '' });
   useHubItemList({});
-  return null;
+  return <EditDraftMonitor />;
 }

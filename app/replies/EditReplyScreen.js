@@ -8,10 +8,10 @@ import { useDraftSubmission } from '../../hooks/useDraftSubmission';
 
 export function EditReplyScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { id, queryId, body } = route.params.reply;
+  const { id, queryId, version, body } = route.params.reply;
   const draft = useDraftForm({
     draftKey: `reply:${id}`,
-    initialValues: { id, body },
+    initialValues: { id, body, expectedVersion: version },
     textFieldNames: ['body'],
   });
 

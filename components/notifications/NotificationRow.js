@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ignoreRequestError } from '../../api/http/RequestError';
 import { getNotificationKind } from '../../api/notificationKinds';
 import { useMarkNotificationRead } from '../../api/writes/notifications';
 import { RADIUS } from '../../constants/theme';
@@ -18,7 +19,7 @@ export const NotificationRow = memo(function NotificationRow({ notification }) {
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const openTarget = useOpenTarget();
-  const { mutate: markNotificationRead } = useMarkNotificationRead();
+  const markNotificationRead = useMarkNotificationRead();
   const { text, target, outcome, read: isRead, createdAt } = notification;
   const { icon, tone } = getNotificationKind(notification.kind);
   const detail =
@@ -26,7 +27,7 @@ export const NotificationRow = memo(function NotificationRow({ notification }) {
 
   function handlePress() {
     if (!isRead) {
-      markNotificationRead(notification.id);
+      markNotificationRead(notification.id).catch(ignoreRequestError);
     }
     if (target) {
       openTarget({ targetType: target.type, targetId: target.id });

@@ -16,7 +16,9 @@ export async function deleteAllRows() {
   const deletions = tables.map(({ tablename }) => `_${tablename} AS (DELETE FROM ${tablename})`);
   await executeSql(`
     ALTER TABLE audit_events DISABLE TRIGGER USER;
+    ALTER TABLE users DISABLE TRIGGER USER;
     WITH ${deletions.join(', ')} SELECT;
+    ALTER TABLE users ENABLE TRIGGER USER;
     ALTER TABLE audit_events ENABLE TRIGGER USER;
   `);
 }
