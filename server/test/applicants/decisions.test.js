@@ -36,13 +36,18 @@ describe('POST /moderation/applicants/:id/approve', () => {
     expect(response.status).toBe(200);
   });
 
-  it.each(['verified', 'suspended'])('refuses a number that a %s user holds', async (status) => {
-    const { registrationNumber } = await createUser({ status });
+  it.each(['verified', 'suspended'])(
+    'returns 409 for a number that a %s user holds',
+    async (status) => {
+      const { registrationNumber } = await createUser({ status });
 
-    const response = await requestApproval({ applicant: await createUser({ registrationNumber }) });
+      const response = await requestApproval({
+        applicant: await createUser({ registrationNumber }),
+      });
 
-    expectError(response, 409, 'duplicate_registration_number');
-  });
+      expectError(response, 409, 'duplicate_registration_number');
+    },
+  );
 
   it('approves a number that is held only at another regulator', async () => {
     const { registrationNumber } = await createVerifiedUser({ regulator: 'gphc' });
@@ -86,7 +91,7 @@ describe('POST /moderation/applicants/:id/reject', () => {
   it.each([
     ['   ', 'validation_failed'],
     ['You quoted 4857773456', 'patient_identifier'],
-  ])('refuses the reason "%s" with %s', async (reason, expectedCode) => {
+  ])('rejects the reason "%s" with %s', async (reason, expectedCode) => {
     const response = await requestRejection({ applicant: await createUser(), reason });
 
     expect(response.body).toMatchObject({ code: expectedCode, fields: [{ name: 'reason' }] });

@@ -1,8 +1,14 @@
 import { describe, expect, it } from 'vitest';
-import { findApplicant, listAllApplicants } from '../support/applicants.js';
-import { createRows, getIds } from '../support/lists.js';
+import {
+  findApplicant,
+  listAllApplicants,
+  REJECT_REASON,
+  requestRejection,
+  requestResubmission,
+} from '../support/applicants.js';
+import { createRows, getIds, listAllItems } from '../support/lists.js';
 import { setUpTestServer } from '../support/server.js';
-import { createUser, deleteAccount } from '../support/users.js';
+import { createModerator, createUser, deleteAccount } from '../support/users.js';
 
 setUpTestServer();
 
@@ -18,6 +24,30 @@ describe('GET /moderation/applicants', () => {
     const listedIds = getIds(await listAllApplicants());
 
     expect(listedIds.filter((id) => expectedIds.includes(id))).toEqual(expectedIds);
+  });
+
+  it('lists only the applicants of the regulator parameter', async () => {
+    await createUser({ regulator: 'gmc' });
+    const nurse = await createUser({ regulator: 'nmc' });
+
+    const applicants = await listAllItems(await createModerator(), '/moderation/applicants', {
+      regulator: 'nmc',
+    });
+
+    expect(getIds(applicants)).toContain(nurse.id);
+    expect(applicants.filter(({ regulator }) => regulator !== 'nmc')).toEqual([]);
+  });
+
+  it('gives a resubmission its earlier rejection', async () => {
+    const applicant = await createUser();
+    await requestRejection({ applicant });
+
+    await requestResubmission(applicant).expect(200);
+
+    expect(await findApplicant(applicant)).toMatchObject({
+      previousRejectReason: REJECT_REASON,
+      previouslyRejectedAt: expect.any(String),
+    });
   });
 
   it.each(['verified', 'rejected', 'suspended'])('omits a %s user', async (status) => {

@@ -1,11 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { REJECT_REASON, requestApproval, requestRejection } from '../support/applicants.js';
+import { requestEntryUpdate } from '../support/databank.js';
+import { createRows } from '../support/lists.js';
 import {
   REINSTATEMENT_REASON,
   requestReinstatement,
   requestSuspension,
   SUSPENSION_REASON,
 } from '../support/members.js';
+import { createCategory, createResolvedQuery } from '../support/queries.js';
 import {
   createReportTarget,
   decideReports,
@@ -14,7 +17,7 @@ import {
   REPORT_TARGET_TYPES,
   reportTarget,
 } from '../support/reports.js';
-import { setUpTestServer, testServer } from '../support/server.js';
+import { requestAs, setUpTestServer, testServer } from '../support/server.js';
 import {
   createModerator,
   createUser,
@@ -54,7 +57,7 @@ describe('GET /moderation/audit-log', () => {
     expect(events).toMatchObject([{ action: 'user_reinstated' }, { action: 'user_suspended' }]);
   });
 
-  it('omits a refused action', async () => {
+  it('omits an action that returned an error', async () => {
     const user = await createModerator();
 
     await requestSuspension({ user });
@@ -90,6 +93,68 @@ describe('GET /moderation/audit-log', () => {
     await removeTarget(target);
 
     expect(await listTargetAuditEvents(target)).toMatchObject([{ targetName: null }]);
+  });
+});
+
+describe('the audit event of a post', () => {
+  it("names an erased reply's author, thread and reason", async () => {
+    const { query, reply, adviser } = await createResolvedQuery();
+    const target = { targetType: 'reply', targetId: reply.id };
+
+    await decideReports(target, { decision: 'remove', reason: 'patient_details', eraseText: true });
+
+    expect(await listTargetAuditEvents(target)).toMatchObject([
+      { authorName: adviser.name, queryTitle: query.title, reason: 'patient_details' },
+    ]);
+  });
+
+  it('keeps the author and thread of a reply that is deleted afterwards', async () => {
+    const target = await createReportTarget('reply');
+    await reportTarget(target, { reason: 'outdated' });
+    await decideReports(target, { decision: 'dismiss' });
+
+    await requestAs(target.author).delete(target.path).expect(204);
+
+    expect(await listTargetAuditEvents(target)).toMatchObject([
+      { authorName: target.author.name, queryId: target.content.queryId, reason: 'outdated' },
+    ]);
+  });
+
+  it("omits the author's name after their account is deleted", async () => {
+    const target = await createReportTarget('hub');
+    await removeTarget(target);
+
+    await deleteAccount(target.author);
+
+    expect(await listTargetAuditEvents(target)).toMatchObject([{ authorName: null }]);
+  });
+
+  it('is erasable from the removal until the erasure', async () => {
+    const target = await createReportTarget('hub');
+    await removeTarget(target);
+    expect(await listTargetAuditEvents(target)).toMatchObject([{ isErasable: true }]);
+
+    await decideReports(target, { decision: 'remove', eraseText: true });
+
+    expect(await listTargetAuditEvents(target)).toMatchObject([
+      { action: 'content_erased', isErasable: false },
+      { action: 'content_removed', isErasable: false },
+    ]);
+  });
+
+  it("names a recategorised entry's adviser and both categories", async () => {
+    const [previousCategory, category] = await createRows(2, createCategory);
+    const { query, adviser } = await createResolvedQuery({ categoryId: previousCategory.id });
+
+    await requestEntryUpdate(query.id, { categoryId: category.id });
+
+    expect(await listTargetAuditEvents({ targetId: query.id })).toMatchObject([
+      {
+        authorName: adviser.name,
+        categoryName: category.name,
+        previousCategoryName: previousCategory.name,
+      },
+    ]);
   });
 });
 

@@ -4,7 +4,7 @@ import { requestEntryUpdate } from '../support/databank.js';
 import { expectError } from '../support/errors.js';
 import { createRows, getIds, listAllItems } from '../support/lists.js';
 import { createCategory, createQuery, createResolvedQuery } from '../support/queries.js';
-import { listTargetAuditEvents } from '../support/reports.js';
+import { listTargetAuditEvents, removeTarget } from '../support/reports.js';
 import { requestAs, setUpTestServer, testServer } from '../support/server.js';
 import { createModerator, createVerifiedUser } from '../support/users.js';
 
@@ -55,7 +55,7 @@ describe('POST /categories', () => {
     expect(await listCategoryNames()).toEqual(['Renal', 'Cardiology']);
   });
 
-  it('refuses an existing name, whatever its case and spacing', async () => {
+  it('returns 409 for an existing name, whatever its case and spacing', async () => {
     await postCategory({ name: 'Wound care' });
 
     expectError(await postCategory({ name: ' WOUND  CARE ' }), 409, 'duplicate_category_name');
@@ -71,7 +71,7 @@ describe('PATCH /categories/:id', () => {
     expect(response.body).toEqual({ ...category, ...fields });
   });
 
-  it("refuses another category's name", async () => {
+  it("returns 409 for another category's name", async () => {
     const [first, second] = await createRows(2, createCategory);
 
     expectError(await patchCategory(second, { name: first.name }), 409, 'duplicate_category_name');
@@ -89,19 +89,49 @@ describe('DELETE /categories/:id', () => {
     expect(await listCategoryNames()).toEqual([]);
   });
 
-  it('refuses a category that a query uses', async () => {
+  it('returns 409 for a category that a query uses', async () => {
     const category = await createCategory();
     await createQuery({ categoryId: category.id });
 
     expectError(await deleteCategory(category), 409, 'category_in_use');
   });
 
-  it('refuses a category that only a Data Bank entry uses', async () => {
+  it('returns 409 for a category that only a Data Bank entry uses', async () => {
     const { query } = await createResolvedQuery();
     const category = await createCategory();
     await requestEntryUpdate(query.id, { categoryId: category.id });
 
     expectError(await deleteCategory(category), 409, 'category_in_use');
+  });
+
+  it('deletes the previous category of a recategorised entry', async () => {
+    const [previousCategory, category] = await createRows(2, createCategory);
+    const { query } = await createResolvedQuery({ categoryId: previousCategory.id });
+    await requestEntryUpdate(query.id, { categoryId: category.id });
+
+    await deleteCategory(previousCategory).expect(204);
+
+    expect(await listAllItems(moderator, '/queries')).toMatchObject([{ categoryId: category.id }]);
+  });
+
+  it('deletes a category that format version 1 left on a source query', async () => {
+    const [previousCategory, category] = await createRows(2, createCategory);
+    await createResolvedQuery({ categoryId: category.id });
+    await testServer.pool.query('UPDATE queries SET category_id = $1', [previousCategory.id]);
+
+    await deleteCategory(previousCategory).expect(204);
+
+    expect(await listAllItems(moderator, '/queries')).toMatchObject([{ categoryId: category.id }]);
+  });
+
+  it('deletes a category that only a removed query uses', async () => {
+    const category = await createCategory();
+    const { query } = await createResolvedQuery();
+    await removeTarget({ targetType: 'query', targetId: query.id });
+
+    await deleteCategory(category).expect(204);
+
+    expect(await listCategoryNames()).toEqual([]);
   });
 
   it('returns 404 for an unknown id', async () => {
@@ -126,6 +156,35 @@ describe('PUT /moderation/category-order', () => {
 });
 
 describe('the audit log', () => {
+  it("keeps a deleted category's names at the time of each action", async () => {
+    const { body: category } = await postCategory({ name: 'Renal' });
+    await patchCategory(category, { name: 'Kidney' });
+    await deleteCategory(category);
+
+    expect(await listTargetAuditEvents({ targetId: category.id })).toMatchObject([
+      { targetName: 'Kidney' },
+      { categoryName: 'Kidney', previousCategoryName: 'Renal' },
+      { targetName: 'Renal' },
+    ]);
+  });
+
+  it('records one event for a reordering', async () => {
+    const [first, second] = await createRows(2, createCategory);
+
+    await putCategoryOrder([second, first]);
+
+    const events = await listAllItems(moderator, '/moderation/audit-log');
+    expect(events.filter(({ moderatorId }) => moderatorId === moderator.id)).toHaveLength(1);
+  });
+
+  it('records no event for an update that changes nothing', async () => {
+    const category = await createCategory({ name: 'Renal' });
+
+    await patchCategory(category, { name: 'Renal' }).expect(200);
+
+    expect(await listTargetAuditEvents({ targetId: category.id })).toEqual([]);
+  });
+
   it('records each change to a category with its moderator', async () => {
     const otherCategory = await createCategory();
     const { body: category } = await postCategory({ name: 'Renal' });

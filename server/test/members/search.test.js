@@ -16,6 +16,12 @@ describe('GET /moderation/users', () => {
     await createVerifiedUser({ name: 'Siân O’Neill', registrationNumber: '12A3456E' });
     await createUser({ name: 'Łukasz de Søren', email: 'l_soren@trust.example' });
     await createUser({ name: 'Mary-Jane Zoe', registrationNumber: '0112345', status: 'suspended' });
+    await createUser({
+      name: 'Ivo Marsh',
+      regulator: 'other',
+      regulatorName: 'General Dental Council',
+      registrationNumber: '81234',
+    });
   });
 
   it.each([
@@ -32,6 +38,10 @@ describe('GET /moderation/users', () => {
     ['mary jane zoë', 'Mary-Jane Zoe'],
     ['01-12345', 'Mary-Jane Zoe'],
     ['011 2345', 'Mary-Jane Zoe'],
+    ['GMC 0112345', 'Mary-Jane Zoe'],
+    ['gmc0112345', 'Mary-Jane Zoe'],
+    ['GMC: 0112345', 'Mary-Jane Zoe'],
+    ['General Dental Council 81234', 'Ivo Marsh'],
   ])('matches "%s" to %s only', async (searchText, expectedName) => {
     expect(await searchUsers(searchText)).toMatchObject([{ name: expectedName }]);
   });
@@ -40,8 +50,8 @@ describe('GET /moderation/users', () => {
     expect(await searchUsers(searchText)).toEqual([]);
   });
 
-  it('requires every word to match', async () => {
-    expect(await searchUsers('sian zoe')).toEqual([]);
+  it.each(['sian zoe', 'NMC 0112345'])('requires every word of "%s" to match', async (text) => {
+    expect(await searchUsers(text)).toEqual([]);
   });
 
   it.each([undefined, '', '  '])('lists every user when q is %j', async (searchText) => {

@@ -10,7 +10,7 @@ import { createModerator, createUser, createVerifiedUser } from '../support/user
 setUpTestServer();
 
 describe('POST /moderation/users/:id/suspend', () => {
-  it("refuses a suspended member's next content request", async () => {
+  it("returns 403 for a suspended member's next content request", async () => {
     const user = await createVerifiedUser();
 
     await requestSuspension({ user });
@@ -39,17 +39,17 @@ describe('POST /moderation/users/:id/suspend', () => {
     expect(author.isVerified).toBe(false);
   });
 
-  it('refuses to suspend a moderator', async () => {
+  it('returns 403 for a moderator', async () => {
     expectError(await requestSuspension({ user: await createModerator() }), 403, 'forbidden');
   });
 
-  it.each(['pending', 'rejected', 'suspended'])('refuses to suspend a %s user', async (status) => {
+  it.each(['pending', 'rejected', 'suspended'])('returns 409 for a %s user', async (status) => {
     const response = await requestSuspension({ user: await createUser({ status }) });
 
     expectError(response, 409, 'user_status_conflict');
   });
 
-  it('refuses a patient identifier in the reason', async () => {
+  it('returns 422 for a patient identifier in the reason', async () => {
     const user = await createVerifiedUser();
 
     const response = await requestSuspension({ user, reason: 'Posted 485 777 3456' });
@@ -77,7 +77,7 @@ describe('POST /moderation/users/:id/reinstate', () => {
     expect(items).toMatchObject([{ kind: 'verification', outcome: 'reinstated' }]);
   });
 
-  it.each(['pending', 'rejected', 'verified'])('refuses to reinstate a %s user', async (status) => {
+  it.each(['pending', 'rejected', 'verified'])('returns 409 for a %s user', async (status) => {
     const response = await requestReinstatement({ user: await createUser({ status }) });
 
     expectError(response, 409, 'user_status_conflict');

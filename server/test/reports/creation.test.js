@@ -35,7 +35,7 @@ describe.each(REPORT_TARGET_TYPES)('POST /reports with targetType %s', (targetTy
     expect(response.body).toMatchObject({ ...fields, reporterId: reporter.id, state: 'open' });
   });
 
-  it("refuses a report on the member's own content", async () => {
+  it("returns 403 for a report on the member's own content", async () => {
     expectError(await requestReport(target, { reporter: target.author }), 403, 'forbidden');
   });
 
@@ -81,6 +81,18 @@ describe.each(REPORT_TARGET_TYPES)('POST /reports with targetType %s', (targetTy
     const response = await requestReport(target, { reporter }).expect(200);
 
     expect(response.body).toEqual(firstResponse.body);
+  });
+
+  it("updates the member's open report with a new reason and note", async () => {
+    const { body: report } = await requestReport(target, { reporter, reason: 'outdated' });
+    const fields = { reason: 'patient_details', note: 'It names the care home.' };
+
+    await requestReport(target, { reporter, ...fields }).expect(200);
+
+    expect(await findReportedTarget(target)).toMatchObject({
+      isUrgent: true,
+      reports: [{ id: report.id, ...fields }],
+    });
   });
 
   it('counts from zero again after a dismissal', async () => {

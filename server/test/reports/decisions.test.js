@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { expectError } from '../support/errors.js';
-import { listAllItems } from '../support/lists.js';
+import { getIds, listAllItems } from '../support/lists.js';
 import {
   createReportTarget,
   decideReports,
@@ -24,6 +25,7 @@ const DECISIONS = [
     action: 'reports_dismissed',
     reporterOutcomes: ['dismissed'],
     authorOutcomes: [],
+    deletedTargetOutcome: 'deleted',
   },
   {
     decision: 'remove',
@@ -31,6 +33,7 @@ const DECISIONS = [
     action: 'content_removed',
     reporterOutcomes: ['removed'],
     authorOutcomes: ['own_content_removed'],
+    deletedTargetOutcome: 'removed',
   },
 ];
 
@@ -101,14 +104,32 @@ describe.each(DECISIONS)('the decision $decision', ({ decision, ...expected }) =
 
       await decideReports(target, { decision });
 
-      expect(await listOutcomes(reporter)).toEqual(expected.reporterOutcomes);
+      expect(await listOutcomes(reporter)).toEqual([expected.deletedTargetOutcome]);
     },
   );
 
-  it('returns 404 for a target without an open report', async () => {
-    const target = await createReportTarget('query');
+  it('returns 404 for an unknown target', async () => {
+    const target = { targetType: 'query', targetId: randomUUID() };
 
     expectError(await requestDecision(target, { moderator, decision }), 404, 'not_found');
+  });
+});
+
+describe('a target without an open report', () => {
+  it('returns 404 for a dismissal', async () => {
+    const target = await createReportTarget('query');
+
+    const response = await requestDecision(target, { moderator, decision: 'dismiss' });
+
+    expectError(response, 404, 'not_found');
+  });
+
+  it.each(REPORT_TARGET_TYPES)('is removed when targetType is %s', async (targetType) => {
+    const target = await createReportTarget(targetType);
+
+    await decideReports(target, { moderator, decision: 'remove', reason: 'abusive' });
+
+    expect(await isTargetListed(target)).toBe(false);
   });
 });
 
@@ -121,10 +142,11 @@ describe.each(REPORT_TARGET_TYPES)('concurrent decisions on targetType %s', (tar
     const otherModerator = await createModerator();
     const target = await createReportTarget(targetType);
     const reporter = await reportTarget(target);
+    const reportIds = getIds((await findReportedTarget(target, moderator)).reports);
 
     await Promise.all([
-      requestDecision(target, { moderator, decision }),
-      requestDecision(target, { moderator: otherModerator, decision: otherDecision }),
+      requestDecision(target, { moderator, decision, reportIds }),
+      requestDecision(target, { moderator: otherModerator, decision: otherDecision, reportIds }),
     ]);
 
     const events = await listTargetAuditEvents(target);

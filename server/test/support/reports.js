@@ -46,7 +46,7 @@ export function requestTextEdit({ author, path, textField }, text) {
 export function requestReport({ targetType, targetId }, { reporter, ...overrides }) {
   return requestAs(reporter)
     .post('/reports')
-    .send({ targetType, targetId, reason: 'unsafe_advice', ...overrides });
+    .send({ targetType, targetId, reason: 'advertising', ...overrides });
 }
 
 /** Reports the target as a new member, and returns that member. */
@@ -62,10 +62,10 @@ export function hideTarget(target) {
 }
 
 /** `decision` is dismiss or remove. */
-export function requestDecision({ targetType, targetId }, { moderator, decision, eraseText }) {
+export function requestDecision({ targetType, targetId }, { moderator, decision, ...body }) {
   return requestAs(moderator)
     .post(`/moderation/reports/${targetType}/${targetId}/${decision}`)
-    .send(eraseText ? { eraseText } : undefined);
+    .send(Object.keys(body).length > 0 ? body : undefined);
 }
 
 export async function decideReports(target, options) {
@@ -77,8 +77,8 @@ export async function removeTarget(target) {
   await decideReports(target, { decision: 'remove' });
 }
 
-export async function findReportedTarget({ targetId }) {
-  const items = await listAllItems(await createModerator(), '/moderation/reports');
+export async function findReportedTarget({ targetId }, moderator) {
+  const items = await listAllItems(moderator ?? (await createModerator()), '/moderation/reports');
   return items.find((item) => item.targetId === targetId);
 }
 

@@ -10,6 +10,10 @@ export function listCategories(db) {
   return selectRows(db, sql`SELECT ${CATEGORY_COLUMNS} FROM categories ORDER BY sort_order, name`);
 }
 
+export function findCategoryById(db, categoryId) {
+  return selectRow(db, sql`SELECT ${CATEGORY_COLUMNS} FROM categories WHERE id = ${categoryId}`);
+}
+
 export function insertCategory(db, { name, sortOrder = null }) {
   return selectRow(
     db,
@@ -41,5 +45,8 @@ export function updateSortOrders(db, categoryIds) {
 }
 
 export function deleteCategoryById(db, categoryId) {
-  return selectRow(db, sql`DELETE FROM categories WHERE id = ${categoryId} RETURNING id`);
+  return selectRow(
+    db,
+    sql`DELETE FROM categories WHERE id = ${categoryId} RETURNING ${CATEGORY_COLUMNS}`,
+  );
 }

@@ -7,7 +7,7 @@ const OLDEST_APPLICATION_FIRST = {
   keys: [createTimestampKey('u.applied_at', 'appliedAt'), createIdKey('u.id')],
 };
 
-export function listPendingUsers(db, { cursor }) {
+export function listPendingUsers(db, { regulator, cursor }) {
   return selectPage(db, {
     select: sql`
       SELECT ${USER_COLUMNS},
@@ -19,9 +19,15 @@ export function listPendingUsers(db, { cursor }) {
         EXISTS (
           SELECT FROM suspended_registrations
           WHERE regulator = u.regulator AND registration_number = u.registration_number
-        ) AS "wasSuspended"
-      FROM users u`,
-    conditions: [sql`u.status = 'pending'`],
+        ) AS "wasSuspended",
+        rejection.reason AS "previousRejectReason", rejection.created_at AS "previouslyRejectedAt"
+      FROM users u
+      LEFT JOIN LATERAL (
+        SELECT reason, created_at FROM audit_reasons JOIN audit_events ON id = audit_event_id
+        WHERE user_id = u.id AND action = 'applicant_rejected'
+        ORDER BY created_at DESC LIMIT 1
+      ) rejection ON true`,
+    conditions: [sql`u.status = 'pending'`, regulator && sql`u.regulator = ${regulator}`],
     order: OLDEST_APPLICATION_FIRST,
     cursor,
   });

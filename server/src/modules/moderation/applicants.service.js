@@ -8,11 +8,11 @@ import {
 } from '../users/users.repository.js';
 import { assertUserStatus, lockUser } from '../users/users.service.js';
 import { listPendingUsers } from './applicants.repository.js';
-import { REGULATORS } from './regulators.js';
+import { buildRegisterUrl, REGULATORS } from './regulators.js';
 import { recordUserChange } from './user-changes.service.js';
 
 function buildApplicant({ hasDuplicateNumber, wasSuspended, ...user }) {
-  const { numberPattern, professions, registerUrlTemplate } = REGULATORS[user.regulator];
+  const { numberPattern, professions } = REGULATORS[user.regulator];
   const hasUnusualNumber = numberPattern && !numberPattern.test(user.registrationNumber);
   const warnings = [
     hasUnusualNumber && 'unusual_number_format',
@@ -20,12 +20,11 @@ function buildApplicant({ hasDuplicateNumber, wasSuspended, ...user }) {
     hasDuplicateNumber && 'duplicate_registration_number',
     wasSuspended && 'previously_suspended',
   ].filter(Boolean);
-  const registerUrl = registerUrlTemplate?.replace('{number}', user.registrationNumber) ?? null;
-  return { ...user, registerUrl, warnings };
+  return { ...user, registerUrl: buildRegisterUrl(user), warnings };
 }
 
-export async function listApplicants(db, { cursor }) {
-  const page = await listPendingUsers(db, { cursor });
+export async function listApplicants(db, { regulator, cursor }) {
+  const page = await listPendingUsers(db, { regulator, cursor });
   return { ...page, items: page.items.map(buildApplicant) };
 }
 

@@ -4,21 +4,25 @@ import { USER_COLUMNS } from '../users/users.repository.js';
 
 const NEWEST_FIRST = {
   direction: 'DESC',
-  keys: [createTimestampKey('u.created_at'), createIdKey('u.id')],
+  keys: [createTimestampKey('created_at'), createIdKey('id')],
 };
 const DIGIT_GROUP_SEPARATOR_PATTERN = /(?<=\d)\s+(?=\d)/g;
 
+// The expression of users_search_idx.
+const MEMBER_SEARCH_TEXT = sql`
+  build_member_search_text(u.search_text, u.regulator, u.regulator_name, u.registration_number)`;
+
 function splitSearchWords(searchText) {
-  return searchText.replaceAll(DIGIT_GROUP_SEPARATOR_PATTERN, '').match(/\S+/g) ?? [];
+  return searchText.replaceAll(DIGIT_GROUP_SEPARATOR_PATTERN, '').match(/[^\s:#]+/g) ?? [];
 }
 
 // Wildcards are escaped after folding, which turns their full-width forms into % and _.
 function buildWordCondition(word) {
   const escapedWord = sql`regexp_replace(fold_user_text(${word}), '[%_!]', '!\\&', 'g')`;
-  return sql`u.search_text LIKE '%' || ${escapedWord} || '%' ESCAPE '!'`;
+  return sql`${MEMBER_SEARCH_TEXT} LIKE '%' || ${escapedWord} || '%' ESCAPE '!'`;
 }
 
-/** Lists the users whose names, email and registration number contain every word. */
+/** Lists the users whose names, email, regulator and registration number contain every word. */
 export function searchUsers(db, { searchText = '', cursor }) {
   const page = {
     select: sql`SELECT ${USER_COLUMNS} FROM users u`,
@@ -28,4 +32,23 @@ export function searchUsers(db, { searchText = '', cursor }) {
   };
   // A rare word needs the trigram index, and a common word needs the created_at index.
   return selectPage(db, page, { isPrepared: false });
+}
+
+/** Lists the user's queries, replies and hub items in every state, newest first. */
+export function listUserPosts(db, { userId, cursor }) {
+  return selectPage(db, {
+    select: sql`
+      SELECT id, type, query_id AS "queryId", title, body, url, created_at AS "createdAt",
+        type = 'reply' AND entry_id IS NOT NULL AS "isAcceptedAdvice",
+        CASE
+          WHEN is_visible THEN 'visible'
+          WHEN NOT is_removed THEN 'hidden'
+          WHEN body = '' THEN 'erased'
+          ELSE 'removed'
+        END AS visibility
+      FROM report_targets`,
+    conditions: [sql`author_id = ${userId}`],
+    order: NEWEST_FIRST,
+    cursor,
+  });
 }

@@ -1,5 +1,6 @@
 import { getUser } from '../users/users.service.js';
-import { searchUsers } from './members.repository.js';
+import { listUserPosts, searchUsers } from './members.repository.js';
+import { confirmRegistration, listRegistrationChecks } from './registration-checks.service.js';
 import { reinstateUser, suspendUser } from './suspensions.service.js';
 
 export function createMemberRoutes({ pool }) {
@@ -10,6 +11,20 @@ export function createMemberRoutes({ pool }) {
 
     async getUser({ params }, response) {
       response.json(await getUser(pool, params.id));
+    },
+
+    async listUserPosts({ params, query: { cursor } }, response) {
+      const user = await getUser(pool, params.id);
+      response.json(await listUserPosts(pool, { userId: user.id, cursor }));
+    },
+
+    async listRegistrationChecks({ query: { cursor }, user }, response) {
+      response.json(await listRegistrationChecks(pool, { moderatorId: user.id, cursor }));
+    },
+
+    async confirmRegistration({ params, body, user }, response) {
+      const confirmation = { userId: params.id, moderatorId: user.id, name: body.name };
+      response.json(await confirmRegistration(pool, confirmation));
     },
 
     async suspendUser({ params, body, user }, response) {

@@ -30,3 +30,7 @@ export const REGULATORS = {
     registerUrlTemplate: null,
   },
 };
+
+export function buildRegisterUrl({ regulator, registrationNumber }) {
+  return REGULATORS[regulator].registerUrlTemplate?.replace('{number}', registrationNumber) ?? null;
+}

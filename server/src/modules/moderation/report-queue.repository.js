@@ -1,23 +1,25 @@
 import { buildAuthorSql } from '../../db/fragments.js';
-import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
+import {
+  createBooleanKey,
+  createIdKey,
+  createTimestampKey,
+  selectPage,
+} from '../../db/pagination.js';
 import { sql } from '../../db/statements.js';
 
-const OLDEST_REPORT_FIRST = {
+const URGENT_THEN_OLDEST_FIRST = {
   direction: 'ASC',
   keys: [
-    createTimestampKey('first_report.created_at', 'firstReportedAt'),
-    createIdKey('first_report.target_id', 'targetId'),
+    createBooleanKey('c.is_routine', 'isRoutine'),
+    createTimestampKey('c.first_reported_at', 'firstReportedAt'),
+    createIdKey('c.target_id', 'targetId'),
   ],
 };
 
-/** The oldest open report of each target, which gives the queue one row for each target. */
-const FIRST_OPEN_REPORTS = sql`(
-  SELECT * FROM reports r
-  WHERE r.state = 'open' AND NOT EXISTS (
-    SELECT FROM reports
-    WHERE state = 'open' AND target_type = r.target_type AND target_id = r.target_id
-      AND (created_at, id) < (r.created_at, r.id)
-  )
+// Sorting before the joins limits them to the rows of one page.
+const SORTED_CASES = sql`(
+  SELECT *, NOT is_urgent AS is_routine FROM report_cases
+  ORDER BY is_routine, first_reported_at, target_id
 )`;
 
 const OPEN_REPORTS_JSON = sql`(
@@ -27,32 +29,32 @@ const OPEN_REPORTS_JSON = sql`(
       'isTextChanged', r.reported_text IS DISTINCT FROM t.full_text,
       'createdAt', to_char(r.created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
     )
-    ORDER BY r.created_at, r.id
+    ORDER BY r.is_urgent DESC, r.created_at, r.id
   )
   FROM reports r
-  WHERE r.target_type = first_report.target_type AND r.target_id = first_report.target_id
-    AND r.state = 'open'
+  WHERE r.target_type = c.target_type AND r.target_id = c.target_id AND r.state = 'open'
 )`;
 
-export async function listReportedTargets(db, { cursor }) {
-  const { items, nextCursor } = await selectPage(db, {
+export function listReportCases(db, { cursor }) {
+  return selectPage(db, {
     select: sql`
-      SELECT first_report.target_type AS "targetType", first_report.target_id AS "targetId",
-        first_report.created_at AS "firstReportedAt", ${OPEN_REPORTS_JSON} AS reports,
-        t.query_id AS "queryId", t.title, t.body, t.url, t.created_at AS "postedAt",
+      SELECT c.target_type AS "targetType", c.target_id AS "targetId", c.is_routine AS "isRoutine",
+        c.first_reported_at AS "firstReportedAt", ${OPEN_REPORTS_JSON} AS reports,
+        t.query_id AS "queryId", t.title, t.body, t.url, t.full_text AS "fullText",
+        t.created_at AS "postedAt",
         CASE WHEN t.id IS NULL THEN 'deleted' WHEN t.is_visible THEN 'visible' ELSE 'hidden' END
           AS visibility,
-        ${buildAuthorSql(sql`first_report.target_author_id`)} AS author,
-        (SELECT verified_name FROM users WHERE id = first_report.target_author_id)
-          AS "authorVerifiedName"
-      FROM ${FIRST_OPEN_REPORTS} first_report
-      LEFT JOIN report_targets t
-        ON t.type = first_report.target_type AND t.id = first_report.target_id`,
-    order: OLDEST_REPORT_FIRST,
+        (
+          SELECT json_build_object('id', id, 'hidden', hidden, 'isSourceVisible', is_source_visible)
+          FROM data_bank_entries WHERE id = t.entry_id
+        ) AS entry,
+        ${buildAuthorSql(sql`c.target_author_id`)} AS author,
+        (SELECT verified_name FROM users WHERE id = c.target_author_id) AS "authorVerifiedName",
+        (SELECT status = 'verified' AND role = 'member' FROM users WHERE id = c.target_author_id)
+          IS TRUE AS "canSuspendAuthor"
+      FROM ${SORTED_CASES} c
+      LEFT JOIN report_targets t ON t.type = c.target_type AND t.id = c.target_id`,
+    order: URGENT_THEN_OLDEST_FIRST,
     cursor,
   });
-  return {
-    items: items.map((item) => ({ ...item, reportCount: item.reports.length })),
-    nextCursor,
-  };
 }

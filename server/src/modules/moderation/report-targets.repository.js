@@ -14,7 +14,12 @@ export async function findContentForUpdate(client, { targetType, targetId }) {
   return selectRow(
     client,
     sql`SELECT id, entry_id AS "entryId", author_id AS "authorId", full_text AS "fullText",
-          is_visible AS "isVisible", is_removed AS "isRemoved", body = '' AS "isErased"
-        FROM report_targets WHERE type = ${targetType} AND id = ${targetId}`,
+          is_visible AS "isVisible", is_removed AS "isRemoved", body = '' AS "isErased",
+          query_id AS "queryId",
+          (
+            SELECT c.name FROM queries q JOIN categories c ON c.id = q.category_id
+            WHERE q.id = t.query_id
+          ) AS "categoryName"
+        FROM report_targets t WHERE type = ${targetType} AND id = ${targetId}`,
   );
 }

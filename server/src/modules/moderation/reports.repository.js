@@ -1,4 +1,4 @@
-import { executeStatement, selectRow, selectRows, selectValue, sql } from '../../db/statements.js';
+import { executeStatement, selectRow, selectRows, sql } from '../../db/statements.js';
 
 const REPORT_COLUMNS = sql`
   id, reporter_id AS "reporterId", target_type AS "targetType", target_id AS "targetId", reason,
@@ -16,10 +16,14 @@ export function findOpenReport(db, { target, reporterId }) {
   );
 }
 
-export function countReports(db, { target, state }) {
-  return selectValue(
+/** Includes closed reports, urgent first. The locks also serialize decisions on deleted content. */
+export function listReportsForUpdate(db, target) {
+  return selectRows(
     db,
-    sql`SELECT count(*) FROM reports WHERE ${buildTargetCondition(target)} AND state = ${state}`,
+    sql`SELECT ${REPORT_COLUMNS}, target_author_id AS "targetAuthorId", is_urgent AS "isUrgent",
+          is_alert_sent AS "isAlertSent"
+        FROM reports WHERE ${buildTargetCondition(target)}
+        ORDER BY is_urgent DESC, created_at, id FOR NO KEY UPDATE`,
   );
 }
 
@@ -37,13 +41,26 @@ export function insertReport(db, { reporterId, target, content, reason, note }) 
   );
 }
 
-/** Moves the target's open reports to `state`, clears their copies of the text, and returns them. */
+/** A null `note` keeps the stored note. reported_text stays, because it is the only copy. */
+export function updateReport(db, { reportId, reason, note }) {
+  return selectRow(
+    db,
+    sql`UPDATE reports SET reason = ${reason}, note = coalesce(${note}, note)
+        WHERE id = ${reportId}
+        RETURNING ${REPORT_COLUMNS}`,
+  );
+}
+
+export function markAlertSent(db, reportId) {
+  return executeStatement(db, sql`UPDATE reports SET is_alert_sent = true WHERE id = ${reportId}`);
+}
+
+/** Moves the target's open reports to `state`, and clears their copies of the text. */
 export function closeOpenReports(db, { target, state }) {
-  return selectRows(
+  return executeStatement(
     db,
     sql`UPDATE reports SET state = ${state}, reported_text = NULL
-        WHERE ${buildTargetCondition(target)} AND state = 'open'
-        RETURNING reporter_id AS "reporterId", target_author_id AS "targetAuthorId"`,
+        WHERE ${buildTargetCondition(target)} AND state = 'open'`,
   );
 }
 

@@ -1,5 +1,5 @@
-import { dismissReports, removeReportedTarget } from './decisions.service.js';
-import { listReportedTargets } from './report-queue.repository.js';
+import { dismissReports, removeTarget } from './decisions.service.js';
+import { listReportedTargets } from './report-cases.service.js';
 import { createReport } from './reports.service.js';
 
 export function createReportRoutes({ pool }) {
@@ -9,17 +9,17 @@ export function createReportRoutes({ pool }) {
       response.status(isCreated ? 201 : 200).json(report);
     },
 
-    async listReportedTargets({ query: { cursor } }, response) {
-      response.json(await listReportedTargets(pool, { cursor }));
+    async listReportedTargets({ query: { cursor }, user }, response) {
+      response.json(await listReportedTargets(pool, { moderatorId: user.id, cursor }));
     },
 
-    async dismissReports({ params, user }, response) {
-      await dismissReports(pool, { target: params, moderatorId: user.id });
+    async dismissReports({ params, body = {}, user }, response) {
+      await dismissReports(pool, { target: params, moderatorId: user.id, input: body });
       response.status(204).end();
     },
 
-    async removeReportedTarget({ params, body, user }, response) {
-      await removeReportedTarget(pool, { ...body, target: params, moderatorId: user.id });
+    async removeReportedTarget({ params, body = {}, user }, response) {
+      await removeTarget(pool, { target: params, moderatorId: user.id, input: body });
       response.status(204).end();
     },
   };
