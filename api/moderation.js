@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsModerator } from '../store/sessionStore';
 import { TRANSIENT_OPTIONS } from './cache/cacheClient';
 import { CACHE_KEYS } from './cache/keys';
 import { createListOptions, findListItem, usePaginatedList } from './cache/lists';
@@ -30,11 +31,28 @@ function useModerationList(resourcePath, params = {}) {
 }
 
 export function useModerationSummary() {
-  return useModerationResource('summary');
+  return useModerationResource('summary', { enabled: useIsModerator() });
 }
 
-export function useApplicantList() {
-  return useModerationList('applicants');
+/** Returns the number of cases in all queues, which is 0 for a member who is not a moderator. */
+export function useWaitingCaseCount() {
+  const { data: summary, isEnabled } = useModerationSummary();
+  if (!isEnabled || !summary) {
+    return 0;
+  }
+  return summary.reportedTargetCount + summary.applicantCount + summary.registrationCheckCount;
+}
+
+export function useForumStatistics() {
+  return useModerationResource('statistics');
+}
+
+export function useApplicantList(regulator) {
+  return useModerationList('applicants', { regulator });
+}
+
+export function useRegistrationCheckList() {
+  return useModerationList('registration-checks');
 }
 
 export function useReportedTargetList() {
@@ -51,6 +69,10 @@ export function useAuditLog() {
 
 export function useUserSearch(searchText) {
   return useModerationList('users', { q: searchText || undefined });
+}
+
+export function useUserPostList(userId) {
+  return useModerationList(`users/${userId}/posts`);
 }
 
 export function useUserDetail(userId) {

@@ -1,19 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { useUserDetail } from '../../api/moderation';
+import { StyleSheet } from 'react-native';
+import { useUserDetail, useUserPostList } from '../../api/moderation';
 import { RegistrationDetails } from '../../components/account/RegistrationDetails';
 import { StatusReasonNotice } from '../../components/account/StatusReasonNotice';
 import { BackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { PaginatedList } from '../../components/lists/PaginatedList';
+import { MemberPostCard } from '../../components/moderation/MemberPostCard';
 import { UserHeading } from '../../components/moderation/UserHeading';
 import { UserStatusBadge } from '../../components/moderation/UserStatusBadge';
 import { UserStatusSheet } from '../../components/moderation/UserStatusSheet';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { DetailRow } from '../../components/ui/DetailRow';
-import { Row } from '../../components/ui/Flex';
+import { Column, Row } from '../../components/ui/Flex';
+import { GroupTitle } from '../../components/ui/Group';
 import { LoadFallback } from '../../components/ui/LoadFallback';
 import { Notice } from '../../components/ui/Notice';
+import { StatusMessage } from '../../components/ui/StatusMessage';
+import { SPACING } from '../../constants/theme';
 import { useOpenSheet } from '../../context/SheetContext';
 import { formatDate } from '../../utils/dates';
 
@@ -47,7 +53,7 @@ function StatusChangeButton({ user }) {
 function MemberDetail({ user }) {
   const { t } = useTranslation();
   return (
-    <>
+    <Column gap="md" style={styles.details}>
       <Card>
         <UserHeading user={user} />
         <Row>
@@ -67,26 +73,48 @@ function MemberDetail({ user }) {
         <DetailRow label={t('moderation.members.joined')} value={formatDate(user.createdAt)} />
       </RegistrationDetails>
       <StatusChangeButton user={user} />
-    </>
+      <GroupTitle>{t('moderation.members.posts')}</GroupTitle>
+    </Column>
   );
+}
+
+function renderPost({ item }) {
+  return <MemberPostCard post={item} />;
 }
 
 export function MemberDetailScreen({ route }) {
   const { t } = useTranslation();
   const userResult = useUserDetail(route.params.userId);
+  const postsResult = useUserPostList(route.params.userId);
 
   return (
     <Screen
       header={<BackHeader title={t('moderation.members.detailTitle')} />}
       updatedAt={userResult.dataUpdatedAt}
     >
-      <ScrollContent result={userResult}>
-        {userResult.data ? (
-          <MemberDetail user={userResult.data} />
-        ) : (
+      {userResult.data ? (
+        <PaginatedList
+          result={postsResult}
+          renderItem={renderPost}
+          header={<MemberDetail user={userResult.data} />}
+          emptyState={
+            <StatusMessage
+              icon="chatbubbles-outline"
+              title={t('moderation.members.noPosts')}
+              isCompact
+            />
+          }
+          onReload={() => Promise.all([userResult.refetch(), postsResult.reloadList()])}
+        />
+      ) : (
+        <ScrollContent result={userResult}>
           <LoadFallback result={userResult} />
-        )}
-      </ScrollContent>
+        </ScrollContent>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+});

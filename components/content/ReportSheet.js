@@ -1,11 +1,10 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ENUMS, LIMITS } from '../../api/generated/constraints';
+import { LIMITS } from '../../api/generated/constraints';
 import { useCreateReport } from '../../api/writes/reports';
-import { buildOptions } from '../../utils/labels';
-import { ChoiceField } from '../form/ChoiceField';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
+import { ReportReasonField } from './ReportReasonField';
 
 export function ReportSheet({ targetType, targetId, initialReason = null }) {
   const { t } = useTranslation();
@@ -22,11 +21,7 @@ export function ReportSheet({ targetType, targetId, initialReason = null }) {
       successMessage={t('content.report.done')}
       onSubmit={createReport}
     >
-      <ChoiceField
-        name="reason"
-        label={t('common.reason')}
-        options={buildOptions(ENUMS.ReportReason, 'ReportReason')}
-      />
+      <ReportReasonField />
       <TextField
         name="note"
         label={t('content.report.note')}

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useOpenSheet } from '../../context/SheetContext';
+import { useIsModerator } from '../../store/sessionStore';
 import { DeleteSheet } from '../sheets/DeleteSheet';
-import { BlockSheet } from './BlockSheet';
+import { RemovePostSheet } from './RemovePostSheet';
 import { ReportSheet } from './ReportSheet';
 
 /** Returns builders of the MenuButton actions that queries, replies, entries and hub items share. */
@@ -10,6 +11,7 @@ export function useContentActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
+  const isModerator = useIsModerator();
 
   return {
     buildEditAction: (label, routeName, params) => ({
@@ -33,12 +35,13 @@ export function useContentActions() {
       onPress: () => openSheet(<ReportSheet targetType={targetType} targetId={targetId} />),
     }),
 
-    buildBlockAction: (author) =>
-      author && {
-        icon: 'ban-outline',
-        label: t('content.block.action', { name: author.name }),
+    buildRemoveAction: (targetType, targetId) =>
+      isModerator && {
+        icon: 'remove-circle-outline',
+        label: t(`moderation.removal.actions.${targetType}`),
+        isDestructive: true,
         isWrite: true,
-        onPress: () => openSheet(<BlockSheet user={author} />),
+        onPress: () => openSheet(<RemovePostSheet target={{ targetType, targetId }} />),
       },
   };
 }

@@ -1,42 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import { useOpenSheet } from '../../context/SheetContext';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
+import { describeAuditEvent } from '../../utils/auditEvents';
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { Circle } from '../ui/Circle';
 import { Column, Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
 import { Touchable } from '../ui/Touchable';
+import { ErasePostSheet } from './ErasePostSheet';
 
-const ICON_BY_TARGET_TYPE = {
-  user: 'person',
-  query: 'flag',
-  reply: 'flag',
-  hub: 'flag',
-  databank: 'library',
-  category: 'pricetag',
-};
+const ICON_SIZE = 40;
+const ICON_BY_TARGET_TYPE = { user: 'person', databank: 'library', category: 'pricetag' };
 
 function AuditEventSummary({ event }) {
-  const { t } = useTranslation();
-  const actorName = event.moderatorId
-    ? (event.moderatorName ?? t('common.formerMember'))
-    : t('moderation.auditLog.operator');
+  const { title, subject, details, actorName } = describeAuditEvent(event);
+  const icon = ICON_BY_TARGET_TYPE[event.targetType] ?? 'flag';
 
   return (
-    <Row gap="md" isTopAligned style={styles.row}>
-      <Circle size={40} tone="neutral" icon={ICON_BY_TARGET_TYPE[event.targetType]} />
+    <Row gap="md" isTopAligned style={[styles.row, event.isErasable && styles.aboveButton]}>
+      <Circle size={ICON_SIZE} tone="neutral" icon={icon} />
       <Column isFlexible>
-        <Text variant="label">{t(`enums.AuditAction.${event.action}`)}</Text>
-        <Text variant="bodySmall">
-          {event.targetName ?? t(`moderation.auditLog.missingTargets.${event.targetType}`)}
-        </Text>
-        {event.reason && (
-          <Text variant="bodySmall" color="textSecondary">
-            {t('common.quote', { text: event.reason })}
+        <Text variant="label">{title}</Text>
+        <Text variant="bodySmall">{subject}</Text>
+        {details.map((detail) => (
+          <Text key={detail} variant="bodySmall" color="textSecondary">
+            {detail}
           </Text>
-        )}
+        ))}
         <Text variant="caption" color="textSecondary">
           {joinDetails(actorName, formatDateTime(event.createdAt))}
         </Text>
@@ -45,27 +40,56 @@ function AuditEventSummary({ event }) {
   );
 }
 
-export function AuditEventRow({ event }) {
+/** Returns a handler that opens the event's target, or its author when the post is unavailable. */
+function useOpenHandler({ targetType, targetId, targetName, queryId, authorId }) {
   const navigation = useNavigation();
   const openTarget = useOpenTarget();
-  const { targetType, targetId, targetName } = event;
-  const summary = <AuditEventSummary event={event} />;
 
-  function handlePress() {
-    if (targetType === 'user') {
-      navigation.navigate('MemberDetail', { userId: targetId });
-    } else if (targetType === 'category') {
-      navigation.navigate('Categories');
-    } else {
-      openTarget(event);
-    }
+  if (targetType === 'category') {
+    return () => navigation.navigate('Categories');
   }
-
-  // targetName is null for a deleted or removed target, and a reply has no screen of its own.
-  if (!targetName || targetType === 'reply') {
-    return <View accessible>{summary}</View>;
+  if (queryId) {
+    return () => openTarget({ targetType: 'query', targetId: queryId });
   }
-  return <Touchable onPress={handlePress}>{summary}</Touchable>;
+  if (targetType === 'hub' && targetName) {
+    return () => openTarget({ targetType, targetId });
+  }
+  const userId = targetType === 'user' && targetName ? targetId : authorId;
+  return userId && (() => navigation.navigate('MemberDetail', { userId }));
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: 14 } });
+export function AuditEventRow({ event }) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const handleOpen = useOpenHandler(event);
+  const { targetType, targetId } = event;
+  const summary = <AuditEventSummary event={event} />;
+
+  return (
+    <>
+      {handleOpen ? (
+        <Touchable onPress={handleOpen}>{summary}</Touchable>
+      ) : (
+        <View accessible>{summary}</View>
+      )}
+      {event.isErasable && (
+        <View style={styles.action}>
+          <TextButton
+            label={t('moderation.erasure.action')}
+            alignSelf="flex-start"
+            isWrite
+            onPress={() =>
+              openSheet(<ErasePostSheet targetType={targetType} targetId={targetId} />)
+            }
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 14 },
+  aboveButton: { paddingBottom: 0 },
+  action: { paddingLeft: ICON_SIZE + SPACING.md },
+});

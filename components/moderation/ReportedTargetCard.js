@@ -1,21 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDecideReports } from '../../api/writes/moderation';
 import { SPACING } from '../../constants/theme';
-import { useOpenSheet } from '../../context/SheetContext';
-import { useAction } from '../../hooks/useAction';
 import { Byline } from '../content/Byline';
 import { Badge } from '../ui/Badge';
 import { BodyText } from '../ui/BodyText';
-import { Button } from '../ui/Button';
-import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Flex';
 import { IconCaption } from '../ui/IconCaption';
+import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
-import { RemoveContentSheet } from './RemoveContentSheet';
+import { ReportButtons } from './ReportButtons';
 import { ReportedTargetMenu } from './ReportedTargetMenu';
 import { ReportSummary } from './ReportSummary';
+import { VisibilityBadge } from './VisibilityBadge';
+
+function EntryBadge({ entry }) {
+  const { t } = useTranslation();
+  return entry.hidden ? (
+    <Badge icon="eye-off" label={t('moderation.reports.entryHidden')} />
+  ) : (
+    <Badge tone="success" icon="library" label={t('moderation.reports.inDataBank')} />
+  );
+}
 
 function ReportedContent({ reportedTarget }) {
   const { t } = useTranslation();
@@ -38,48 +44,28 @@ function ReportedContent({ reportedTarget }) {
 
 export function ReportedTargetCard({ reportedTarget }) {
   const { t } = useTranslation();
-  const openSheet = useOpenSheet();
-  const { targetType, visibility, title, reports } = reportedTarget;
+  const { targetType, visibility, title, reports, isUrgent, entry, canDismiss } = reportedTarget;
   const typeLabel = t(`enums.ReportTargetType.${targetType}`);
-  const dismissReports = useDecideReports(reportedTarget, 'dismiss');
-  const dismissal = useAction(dismissReports, {
-    successMessage: t('moderation.reports.dismissed', { count: reports.length }),
-  });
 
   return (
-    <Card gap="md" role="group" aria-label={title ?? typeLabel}>
+    <Card gap="md" role="group" aria-label={title || typeLabel}>
       <Row>
         <Row isFlexible isWrapping>
-          <Badge label={typeLabel} />
-          {visibility !== 'visible' && (
-            <Badge
-              tone="warning"
-              icon="eye-off"
-              label={t(`moderation.reports.visibility.${visibility}`)}
-            />
+          {isUrgent && (
+            <Badge tone="danger" icon="alert-circle" label={t('moderation.reports.urgent')} />
           )}
+          {entry ? <EntryBadge entry={entry} /> : <Badge label={typeLabel} />}
+          <VisibilityBadge visibility={visibility} />
         </Row>
         <ReportedTargetMenu reportedTarget={reportedTarget} />
       </Row>
       {Boolean(title) && <Text variant="cardTitle">{title}</Text>}
       <ReportedContent reportedTarget={reportedTarget} />
       <ReportSummary reports={reports} />
-      <ButtonRow>
-        <Button
-          label={t('moderation.reports.dismiss')}
-          variant="secondary"
-          isCompact
-          isWrite
-          isBusy={dismissal.isPending}
-          onPress={dismissal.runAction}
-        />
-        <Button
-          label={t(`moderation.removal.actions.${targetType}`)}
-          isCompact
-          isWrite
-          onPress={() => openSheet(<RemoveContentSheet reportedTarget={reportedTarget} />)}
-        />
-      </ButtonRow>
+      {!canDismiss && (
+        <Notice tone="info" icon="shield" message={t('moderation.reports.ownPost')} />
+      )}
+      <ReportButtons reportedTarget={reportedTarget} />
     </Card>
   );
 }

@@ -10,7 +10,7 @@ export function ReportedTargetMenu({ reportedTarget }) {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const openTarget = useOpenTarget();
-  const { targetType, targetId, queryId, visibility, author } = reportedTarget;
+  const { targetType, targetId, queryId, visibility, author, canSuspendAuthor } = reportedTarget;
   const isReply = targetType === 'reply';
   const canOpen = isReply ? queryId !== null : visibility === 'visible';
 
@@ -34,13 +34,14 @@ export function ReportedTargetMenu({ reportedTarget }) {
           label: t('moderation.reports.viewAuthor', { name: author.name }),
           onPress: () => navigation.navigate('MemberDetail', { userId: author.id }),
         },
-        author?.isVerified && {
-          icon: 'pause-circle-outline',
-          label: t('moderation.suspend.title', { name: author.name }),
-          isDestructive: true,
-          isWrite: true,
-          onPress: () => openSheet(<UserStatusSheet user={author} action="suspend" />),
-        },
+        author &&
+          canSuspendAuthor && {
+            icon: 'pause-circle-outline',
+            label: t('moderation.suspend.title', { name: author.name }),
+            isDestructive: true,
+            isWrite: true,
+            onPress: () => openSheet(<UserStatusSheet user={author} action="suspend" />),
+          },
       ]}
     />
   );

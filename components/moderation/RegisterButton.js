@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { copyText } from '../../services/clipboard';
+import { getRegulatorName } from '../../utils/labels';
+import { TextButton } from '../ui/TextButton';
+
+/** Opens the regulator's register, with the number ready to paste into its search. */
+export function RegisterButton({ user }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { registerUrl, registrationNumber } = user;
+
+  function handlePress() {
+    copyText(registrationNumber, t('moderation.applicants.numberCopied'));
+    if (registerUrl) {
+      navigation.navigate('Browser', { url: registerUrl });
+    }
+  }
+
+  return (
+    <TextButton
+      label={
+        registerUrl
+          ? t('moderation.applicants.checkRegister', { regulator: getRegulatorName(user) })
+          : t('moderation.applicants.copyNumber')
+      }
+      icon={registerUrl ? 'open-outline' : 'copy-outline'}
+      alignSelf="flex-start"
+      onPress={handlePress}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { beforeAll, expect, it } from 'vitest';
+import { getIds, listAllItems } from '../support/lists.js';
+import { requestDecision } from '../support/reports.js';
+import { setUpTestServer } from '../support/server.js';
+import { createUpgradedDatabase, signInVersion1User } from '../support/version-1.js';
+
+let moderator;
+
+setUpTestServer({ createDatabase: createUpgradedDatabase });
+
+beforeAll(async () => {
+  moderator = await signInVersion1User('clinician3338731@example.org');
+});
+
+it('gives a version 1 removal its author and thread', async () => {
+  const events = await listAllItems(moderator, '/moderation/audit-log');
+
+  expect(events.find(({ action }) => action === 'content_removed')).toMatchObject({
+    authorName: expect.any(String),
+    queryTitle: expect.any(String),
+  });
+});
+
+it('dismisses a version 1 report', async () => {
+  const [item] = await listAllItems(moderator, '/moderation/reports');
+
+  const response = await requestDecision(item, {
+    moderator,
+    decision: 'dismiss',
+    reportIds: getIds(item.reports),
+    caseDigest: item.caseDigest,
+  });
+
+  expect(response.status).toBe(204);
+});
