@@ -15,7 +15,7 @@ export function ReportButtons({ reportedTarget }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
-  const { targetType, targetId, entry, reportCount, canDismiss } = reportedTarget;
+  const { targetType, targetId, title, entry, reportCount, canDismiss } = reportedTarget;
   const dismissal = useAction(useDismissReports(reportedTarget), {
     requestKey: `dismissReports:${targetId}`,
     successMessage: createOutcomeFormatter(
@@ -30,7 +30,7 @@ export function ReportButtons({ reportedTarget }) {
           {...BUTTON_PROPS}
           label={t('moderation.reports.addNotice')}
           variant="secondary"
-          onPress={() => navigation.navigate('NewNotice', { entryId: entry.id })}
+          onPress={() => navigation.navigate('NewNotice', { entryId: entry.id, title })}
         />
       )}
       {entry?.isSourceVisible && !entry.hidden && (

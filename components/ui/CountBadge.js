@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING } from '../../constants/theme';
+import { RADIUS } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 import { Text } from './Text';
 
 const MAX_SHOWN_COUNT = 99;
+const BADGE_HEIGHT = 18;
+const DIGIT_WIDTH = 6;
 
 /** A count over an icon, which `style` positions. Renders nothing when `count` is 0. */
 export function CountBadge({ count, style }) {
@@ -11,10 +13,14 @@ export function CountBadge({ count, style }) {
   if (!count) {
     return null;
   }
+  const label = count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count);
+  // An explicit width lets the badge extend past its parent instead of wrapping.
+  const width = BADGE_HEIGHT + (label.length - 1) * DIGIT_WIDTH;
+
   return (
-    <View style={[styles.badge, { backgroundColor: colors.primaryFill }, style]}>
+    <View style={[styles.badge, { width, backgroundColor: colors.primaryFill }, style]}>
       <Text variant="tab" color="onPrimary" isBold allowFontScaling={false}>
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {label}
       </Text>
     </View>
   );
@@ -23,11 +29,9 @@ export function CountBadge({ count, style }) {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    minWidth: 18,
-    height: 18,
+    height: BADGE_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.chip,
   },
 });

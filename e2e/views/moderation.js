@@ -3,6 +3,8 @@ import { LIST_STATES } from '../support/dataStates';
 
 const MODERATION_PATH = ['Profile', /^Moderation/];
 const REPORTS_PATH = [...MODERATION_PATH, /^Reports/];
+const APPLICANTS_PATH = [...MODERATION_PATH, /^Pending applicants/];
+const CHECKS_PATH = [...MODERATION_PATH, /^Registration checks/];
 
 async function openMember(page) {
   await fillFields(page, { 'Name, email or number': 'okafor' });
@@ -10,8 +12,22 @@ async function openMember(page) {
 }
 
 export const MODERATION_VIEWS = [
-  { name: 'applicants', path: MODERATION_PATH, requestPath: /\/applicants$/, states: LIST_STATES },
-  { name: 'reject-sheet', path: [...MODERATION_PATH, 'Reject'] },
+  {
+    name: 'moderation',
+    path: MODERATION_PATH,
+    requestPath: /\/(summary|statistics)$/,
+    states: ['loading', 'error', 'offline'],
+  },
+  { name: 'applicants', path: APPLICANTS_PATH, requestPath: /\/applicants$/, states: LIST_STATES },
+  { name: 'approval-sheet', path: [...APPLICANTS_PATH, 'Approve'] },
+  { name: 'reject-sheet', path: [...APPLICANTS_PATH, 'Reject', 'Number not found'] },
+  {
+    name: 'registration-checks',
+    path: CHECKS_PATH,
+    requestPath: /\/registration-checks$/,
+    states: LIST_STATES,
+  },
+  { name: 'registration-confirmation-sheet', path: [...CHECKS_PATH, 'Confirm'] },
   {
     name: 'reports',
     path: REPORTS_PATH,
@@ -59,4 +75,5 @@ export const MODERATION_VIEWS = [
     requestPath: /\/audit-log$/,
     states: LIST_STATES,
   },
+  { name: 'erasure-sheet', path: [...MODERATION_PATH, 'Audit log', 'Erase text'] },
 ];

@@ -12,6 +12,7 @@ export async function insertSampleCategories(
       action: 'category_created',
       target_type: 'category',
       target_id: categoryIds[name],
+      category_name: name,
       created_at: subtractAge(age),
     });
   }

@@ -1,8 +1,13 @@
+import { listModeratorIds } from '../../src/modules/moderation/moderators.repository.js';
 import { findContentForUpdate } from '../../src/modules/moderation/report-targets.repository.js';
 import {
   markTargetRemoved,
   setTargetHidden,
 } from '../../src/modules/moderation/report-targets.service.js';
+import {
+  listReportsForUpdate,
+  markAlertSent,
+} from '../../src/modules/moderation/reports.repository.js';
 import { HIDING_REPORT_COUNT } from '../../src/modules/moderation/reports.service.js';
 import { insertRow, insertSampleNotification } from './rows.js';
 import { addDelay } from './times.js';
@@ -28,9 +33,15 @@ async function insertDecision({ db, userIds }, targetType, content) {
     target_id: content.id,
     created_at: addDelay(content.createdAt, delay),
   };
+  const [{ reason }] = content.reports;
   const notification = { ...event, kind: 'report_outcome' };
 
-  await insertRow(db, 'audit_events', { ...event, action, moderator_id: userIds[moderator] });
+  await insertRow(db, 'audit_events', {
+    ...event,
+    action,
+    report_reason: reason,
+    moderator_id: userIds[moderator],
+  });
   for (const { reporter } of content.reports) {
     await insertSampleNotification(db, { ...notification, user_id: userIds[reporter], outcome });
   }
@@ -40,6 +51,27 @@ async function insertDecision({ db, userIds }, targetType, content) {
       ...notification,
       user_id: userIds[content.author],
       outcome: 'own_content_removed',
+      reason,
+    });
+  }
+}
+
+async function insertUrgentReportAlerts(db, target) {
+  const [{ id, isUrgent, reason, createdAt }] = await listReportsForUpdate(db, target);
+  if (!isUrgent) {
+    return;
+  }
+
+  await markAlertSent(db, id);
+  for (const moderatorId of await listModeratorIds(db)) {
+    await insertSampleNotification(db, {
+      user_id: moderatorId,
+      kind: 'moderation_alert',
+      outcome: 'urgent_report',
+      reason,
+      target_type: target.targetType,
+      target_id: target.targetId,
+      created_at: createdAt,
     });
   }
 }
@@ -67,6 +99,7 @@ export async function insertSampleReports(context, targetType, content) {
       created_at: addDelay(content.createdAt, delay),
     });
   }
+  await insertUrgentReportAlerts(db, target);
   if (decision) {
     await insertDecision(context, targetType, content);
   } else if (content.reports.length >= HIDING_REPORT_COUNT) {

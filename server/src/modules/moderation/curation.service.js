@@ -3,6 +3,7 @@ import { withTransaction } from '../../db/transaction.js';
 import { insertAuditEvent } from '../audit/audit.repository.js';
 import { findCategoryById } from '../categories/categories.repository.js';
 import { assertValidCategoryId } from '../categories/categories.service.js';
+import { withAdviceNotifications } from '../databank/advice-notifications.service.js';
 import {
   findCuratableEntry,
   findEntryForUpdate,
@@ -37,7 +38,9 @@ export function curateEntry(pool, { entryId, moderatorId, input }) {
       await assertValidCategoryId(client, input.categoryId);
     }
 
-    await updateEntryCuration(client, { ...previousEntry, ...input });
+    await withAdviceNotifications(client, { entryId, actorId: moderatorId }, () =>
+      updateEntryCuration(client, { ...previousEntry, ...input }),
+    );
     const entry = await findCuratableEntry(client, { entryId, viewerId: moderatorId });
     await auditCuration(client, { moderatorId, previousEntry, entry });
     return entry;

@@ -1,6 +1,7 @@
 import { ApiError, assertFound } from '../../common/errors.js';
 import { withTransaction } from '../../db/transaction.js';
 import { insertAuditEvent } from '../audit/audit.repository.js';
+import { withAdviceNotifications } from '../databank/advice-notifications.service.js';
 import { eraseEntryText } from '../databank/entries.service.js';
 import { createNotifications } from '../notifications/notifications.service.js';
 import { assertCaseUnchanged, lockReportCase } from './report-cases.service.js';
@@ -35,7 +36,9 @@ export function dismissReports(pool, { target, moderatorId, input }) {
 
     const outcome = content ? 'dismissed' : 'deleted';
     await closeCase(client, reportCase, { state: 'dismissed', outcome });
-    await setTargetHidden(client, target, false);
+    await withAdviceNotifications(client, { entryId: content?.entryId, actorId: moderatorId }, () =>
+      setTargetHidden(client, target, false),
+    );
     await auditDecision(client, reportCase, {
       moderatorId,
       action: 'reports_dismissed',
@@ -49,12 +52,14 @@ function isContentRemoved({ content, reports }) {
   return content ? content.isRemoved : reports.some(({ state }) => state === 'actioned');
 }
 
-async function removeContent(client, reportCase, reason) {
+async function removeContent(client, reportCase, { moderatorId, reason }) {
   const { target, content, openReports, authorId } = reportCase;
   assertFound(content ?? openReports[0], 'targetId', target.targetId);
 
   await closeCase(client, reportCase, { state: 'actioned', outcome: 'removed' });
-  await markTargetRemoved(client, target);
+  await withAdviceNotifications(client, { entryId: content?.entryId, actorId: moderatorId }, () =>
+    markTargetRemoved(client, target),
+  );
   const recipientIds = [authorId];
   await notifyOutcome(client, target, { recipientIds, outcome: 'own_content_removed', reason });
 }
@@ -84,7 +89,7 @@ export function removeTarget(pool, { target, moderatorId, input }) {
 
     const reason = input.reason ?? reportCase.openReports[0]?.reason;
     if (shouldRemove) {
-      await removeContent(client, reportCase, reason);
+      await removeContent(client, reportCase, { moderatorId, reason });
     }
     if (shouldErase) {
       await eraseContent(client, reportCase);

@@ -1,3 +1,4 @@
+import { buildNoticesSql } from '../../db/fragments.js';
 import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
 import { sql } from '../../db/statements.js';
 import { USER_COLUMNS } from '../users/users.repository.js';
@@ -40,13 +41,14 @@ export function listUserPosts(db, { userId, cursor }) {
     select: sql`
       SELECT id, type, query_id AS "queryId", title, body, url, created_at AS "createdAt",
         type = 'reply' AND entry_id IS NOT NULL AS "isAcceptedAdvice",
+        ${buildNoticesSql(sql`t.entry_id`)} AS notices,
         CASE
           WHEN is_visible THEN 'visible'
           WHEN NOT is_removed THEN 'hidden'
           WHEN body = '' THEN 'erased'
           ELSE 'removed'
         END AS visibility
-      FROM report_targets`,
+      FROM report_targets t`,
     conditions: [sql`author_id = ${userId}`],
     order: NEWEST_FIRST,
     cursor,

@@ -1,4 +1,4 @@
-import { buildAuthorSql } from '../../db/fragments.js';
+import { buildAuthorSql, buildNoticesSql } from '../../db/fragments.js';
 import {
   createBooleanKey,
   createIdKey,
@@ -48,6 +48,7 @@ export function listReportCases(db, { cursor }) {
           SELECT json_build_object('id', id, 'hidden', hidden, 'isSourceVisible', is_source_visible)
           FROM data_bank_entries WHERE id = t.entry_id
         ) AS entry,
+        ${buildNoticesSql(sql`t.entry_id`)} AS notices,
         ${buildAuthorSql(sql`c.target_author_id`)} AS author,
         (SELECT verified_name FROM users WHERE id = c.target_author_id) AS "authorVerifiedName",
         (SELECT status = 'verified' AND role = 'member' FROM users WHERE id = c.target_author_id)

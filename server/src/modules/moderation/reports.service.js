@@ -1,6 +1,7 @@
 import { assertFound } from '../../common/errors.js';
 import { withTransaction } from '../../db/transaction.js';
 import { assertNoPatientIdentifiers } from '../../text/identifiers/guard.js';
+import { withAdviceNotifications } from '../databank/advice-notifications.service.js';
 import { assertNotAuthor } from '../users/authorship.js';
 import { sendUrgentReportAlert } from './alerts.service.js';
 import { lockReportCase } from './report-cases.service.js';
@@ -38,7 +39,9 @@ export function createReport(pool, { reporterId, input }) {
     const result = await upsertReport(client, { reporterId, target, reason, note });
     const reportCase = await lockReportCase(client, target);
     if (result.isCreated && reportCase.openReports.length >= HIDING_REPORT_COUNT) {
-      await setTargetHidden(client, target, true);
+      await withAdviceNotifications(client, { entryId: reportCase.content.entryId }, () =>
+        setTargetHidden(client, target, true),
+      );
     }
     await sendUrgentReportAlert(client, reportCase);
     return result;
