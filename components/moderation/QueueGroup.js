@@ -85,3 +85,8 @@ export function QueueGroup({ summary }) {
     </Group>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.md },
+  labels: { flexShrink: 1 },
+});
