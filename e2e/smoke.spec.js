@@ -30,8 +30,9 @@ test('a new member’s query gets advice that a Data Bank search then finds', as
     await moderatorPage.goto('/');
     await signInAs(moderatorPage, 'moderator');
     await moderatorPage.setViewportSize({ ...PHONE_VIEWPORT, height: 2400 });
-    await pressControls(moderatorPage, 'Profile', /^Moderation/);
+    await pressControls(moderatorPage, 'Profile', /^Moderation/, /^Pending applicants/);
     await pressControls(moderatorPage.getByRole('group', { name: 'Nia Pritchard' }), 'Approve');
+    await pressControls(moderatorPage, 'Approve Nia Pritchard');
     await waitForText(moderatorPage, 'Nia Pritchard is now verified');
   });
 

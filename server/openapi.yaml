@@ -1434,7 +1434,9 @@ paths:
       operationId: createReport
       tags: [reports]
       summary: Report another member's content
-      description: The third open report hides the target pending review.
+      description: >-
+        The third open report hides the target pending review. A member's second report on a target
+        updates their open report.
       x-access: verified
       requestBody:
         required: true
@@ -1467,7 +1469,7 @@ paths:
     get:
       operationId: listReportedTargets
       tags: [reports]
-      summary: List targets with open reports, oldest first
+      summary: List targets with open reports, urgent first and then oldest first
       x-access: moderator
       parameters:
         - { $ref: '#/components/parameters/Cursor' }
@@ -1502,6 +1504,16 @@ paths:
           in: path
           required: true
           schema: { $ref: '#/components/schemas/Id' }
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                reportIds: { $ref: '#/components/schemas/ReportIds' }
+                caseDigest: { $ref: '#/components/schemas/CaseDigest' }
       responses:
         '204': { description: No content }
         default: { $ref: '#/components/responses/Error' }
@@ -1510,7 +1522,7 @@ paths:
     post:
       operationId: removeReportedTarget
       tags: [reports]
-      summary: Close a target's reports and remove it
+      summary: Remove a post, and close its reports if it has any
       x-access: moderator
       parameters:
         - name: targetType
@@ -1529,6 +1541,11 @@ paths:
               type: object
               additionalProperties: false
               properties:
+                reportIds: { $ref: '#/components/schemas/ReportIds' }
+                caseDigest: { $ref: '#/components/schemas/CaseDigest' }
+                reason:
+                  $ref: '#/components/schemas/ReportReason'
+                  description: Told to the author. Defaults to the first open report's reason.
                 eraseText:
                   type: boolean
                   description: Also erases the text, its Data Bank copy and its keywords.
@@ -1540,7 +1557,7 @@ paths:
     get:
       operationId: getModerationSummary
       tags: [moderation]
-      summary: Count the pending applicants and the reported targets
+      summary: Count each queue's cases, and date the oldest
       x-access: moderator
       responses:
         '200':
@@ -1550,10 +1567,43 @@ paths:
               schema:
                 type: object
                 additionalProperties: false
-                required: [applicantCount, reportedTargetCount]
+                required:
+                  - applicantCount
+                  - oldestAppliedAt
+                  - reportedTargetCount
+                  - urgentTargetCount
+                  - oldestReportedAt
+                  - registrationCheckCount
+                  - nameChangeCount
                 properties:
                   applicantCount: { type: integer }
+                  oldestAppliedAt: { $ref: '#/components/schemas/NullableTimestamp' }
                   reportedTargetCount: { type: integer }
+                  urgentTargetCount: { type: integer }
+                  oldestReportedAt: { $ref: '#/components/schemas/NullableTimestamp' }
+                  registrationCheckCount: { type: integer }
+                  nameChangeCount: { type: integer }
+        default: { $ref: '#/components/responses/Error' }
+
+  /moderation/statistics:
+    get:
+      operationId: getForumStatistics
+      tags: [moderation]
+      summary: Count the queries of the last 30 days, and time their first reply from another member
+      x-access: moderator
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [queryCount, answeredQueryCount, medianWaitSeconds]
+                properties:
+                  queryCount: { type: integer }
+                  answeredQueryCount: { type: integer }
+                  medianWaitSeconds: { type: [integer, 'null'] }
         default: { $ref: '#/components/responses/Error' }
 
   /moderation/applicants:
@@ -1563,6 +1613,9 @@ paths:
       summary: List pending applicants, oldest first
       x-access: moderator
       parameters:
+        - name: regulator
+          in: query
+          schema: { $ref: '#/components/schemas/Regulator' }
         - { $ref: '#/components/parameters/Cursor' }
       responses:
         '200':
@@ -1667,6 +1720,82 @@ paths:
       x-access: moderator
       parameters:
         - { $ref: '#/components/parameters/Id' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /moderation/users/{id}/posts:
+    get:
+      operationId: listUserPosts
+      tags: [moderation]
+      summary: List a user's queries, replies and hub items in every state, newest first
+      x-access: moderator
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/ModeratedPost' }
+                  nextCursor: { type: [string, 'null'] }
+        default: { $ref: '#/components/responses/Error' }
+
+  /moderation/registration-checks:
+    get:
+      operationId: listRegistrationChecks
+      tags: [moderation]
+      summary: List name changes, then registrations checked over a year ago
+      x-access: moderator
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/RegistrationCheck' }
+                  nextCursor: { type: [string, 'null'] }
+        default: { $ref: '#/components/responses/Error' }
+
+  /moderation/users/{id}/confirm-registration:
+    post:
+      operationId: confirmRegistration
+      tags: [moderation]
+      summary: Record that the register lists a member under their current name
+      description: A name that is not the member's current name gets version_conflict.
+      x-access: moderator
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [name]
+              properties:
+                name: { $ref: '#/components/schemas/PersonName' }
       responses:
         '200':
           description: OK
@@ -1874,6 +2003,7 @@ components:
       enum:
         - applicant_approved
         - applicant_rejected
+        - registration_confirmed
         - user_suspended
         - user_reinstated
         - moderator_promoted
@@ -1961,6 +2091,17 @@ components:
       maxLength: 2000
       pattern: ^[Hh][Tt][Tt][Pp][Ss]://[^\s/?#@\\]+([/?#]\S*)?$
     ReportNote: { type: string, maxLength: 500 }
+    ReportIds:
+      type: array
+      maxItems: 100
+      items: { $ref: '#/components/schemas/Id' }
+      description: >-
+        The open reports that the moderator read. A mismatch gets version_conflict, whose field's
+        rule is dismissed or actioned when they are already decided, and otherwise changed.
+    CaseDigest:
+      type: string
+      pattern: '^[0-9a-f]{64}$'
+      description: Changes with a target's text or open reports. A stale one gets version_conflict.
     ModerationReason: { type: string, minLength: 1, maxLength: 500 }
     SearchText: { type: string, maxLength: 200 }
     RelatedSearchText: { type: string, maxLength: 500 }
@@ -2137,7 +2278,7 @@ components:
       allOf:
         - { $ref: '#/components/schemas/Query' }
         - type: object
-          required: [adviceStatus, isBookmarked, isSubscribed, isEntryAvailable]
+          required: [adviceStatus, isAuthorBlocked, isBookmarked, isSubscribed, isEntryAvailable]
           properties:
             adviceStatus:
               description: Null while the query is open.
@@ -2145,6 +2286,7 @@ components:
                 - { $ref: '#/components/schemas/AdviceStatus' }
                 - { type: 'null' }
             isBookmarked: { type: boolean }
+            isAuthorBlocked: { type: boolean }
             isSubscribed: { type: boolean }
             isEntryAvailable:
               type: boolean
@@ -2361,8 +2503,9 @@ components:
       allOf:
         - { $ref: '#/components/schemas/HubItem' }
         - type: object
-          required: [isBookmarked]
+          required: [isAuthorBlocked, isBookmarked]
           properties:
+            isAuthorBlocked: { type: boolean }
             isBookmarked: { type: boolean }
     Revision:
       type: integer
@@ -2495,6 +2638,12 @@ components:
         - url
         - author
         - authorVerifiedName
+        - canSuspendAuthor
+        - canDismiss
+        - isUrgent
+        - entry
+        - notices
+        - caseDigest
         - postedAt
         - firstReportedAt
         - reportCount
@@ -2518,6 +2667,24 @@ components:
         url: { type: [string, 'null'] }
         author: { $ref: '#/components/schemas/Author' }
         authorVerifiedName: { type: [string, 'null'] }
+        canSuspendAuthor: { type: boolean }
+        canDismiss:
+          type: boolean
+          description: False for the caller's own post while there is another moderator.
+        isUrgent:
+          type: boolean
+          description: Whether an open report has the reason unsafe_advice or patient_details.
+        entry:
+          type: [object, 'null']
+          additionalProperties: false
+          required: [id, hidden, isSourceVisible]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            hidden: { type: boolean }
+            isSourceVisible: { type: boolean }
+          description: The Data Bank entry that holds this query or accepted reply.
+        notices: { $ref: '#/components/schemas/Notices' }
+        caseDigest: { $ref: '#/components/schemas/CaseDigest' }
         postedAt: { $ref: '#/components/schemas/NullableTimestamp' }
         firstReportedAt: { $ref: '#/components/schemas/Timestamp' }
         reportCount: { type: integer }
@@ -2535,12 +2702,40 @@ components:
               isTextChanged: { type: boolean }
               createdAt: { $ref: '#/components/schemas/Timestamp' }
       description: One target with all its open reports.
+    RegistrationCheck:
+      allOf:
+        - { $ref: '#/components/schemas/User' }
+        - type: object
+          required: [registerUrl, canConfirm]
+          properties:
+            registerUrl: { type: [string, 'null'] }
+            canConfirm:
+              type: boolean
+              description: False for the caller's own registration while there is another moderator.
+    ModeratedPost:
+      type: object
+      additionalProperties: false
+      required:
+        [id, type, queryId, title, body, url, isAcceptedAdvice, notices, visibility, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        type: { $ref: '#/components/schemas/ReportTargetType' }
+        queryId: { $ref: '#/components/schemas/NullableId' }
+        title: { type: string, description: "For a reply, its query's title." }
+        body: { type: string }
+        url: { type: [string, 'null'] }
+        isAcceptedAdvice: { type: boolean }
+        notices: { $ref: '#/components/schemas/Notices' }
+        visibility: { type: string, enum: [visible, hidden, removed, erased] }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
     Applicant:
       allOf:
         - { $ref: '#/components/schemas/User' }
         - type: object
-          required: [registerUrl, warnings]
+          required: [registerUrl, warnings, previousRejectReason, previouslyRejectedAt]
           properties:
+            previousRejectReason: { type: [string, 'null'] }
+            previouslyRejectedAt: { $ref: '#/components/schemas/NullableTimestamp' }
             registerUrl: { type: [string, 'null'] }
             warnings:
               type: array
@@ -2568,6 +2763,13 @@ components:
         - targetType
         - targetId
         - targetName
+        - authorId
+        - authorName
+        - queryId
+        - queryTitle
+        - categoryName
+        - previousCategoryName
+        - isErasable
         - reason
         - createdAt
       properties:
@@ -2586,6 +2788,21 @@ components:
         targetName:
           type: [string, 'null']
           description: The name of a user or category, or the title of content that is not removed.
-        reason: { type: [string, 'null'] }
+        authorId: { $ref: '#/components/schemas/NullableId' }
+        authorName:
+          type: [string, 'null']
+          description: The post's author, or an entry's adviser. Null for a former member.
+        queryId: { $ref: '#/components/schemas/NullableId' }
+        queryTitle:
+          type: [string, 'null']
+          description: The post's thread, while its query is visible.
+        categoryName: { type: [string, 'null'], description: At the time of the action. }
+        previousCategoryName: { type: [string, 'null'], description: Before the action. }
+        isErasable:
+          type: boolean
+          description: Whether the action removed a post whose text is still stored.
+        reason:
+          type: [string, 'null']
+          description: Free text for a user, and a ReportReason for a post.
         createdAt: { $ref: '#/components/schemas/Timestamp' }
-      description: Stored with ids only. Names are joined at read time.
+      description: Users' names and posts' titles are not stored, but joined at read time.

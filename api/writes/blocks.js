@@ -9,6 +9,8 @@ export function useSetBlocked(userId) {
       CACHE_KEYS.blockedUsers,
       CACHE_KEYS.queryLists,
       CACHE_KEYS.hubLists,
+      CACHE_KEYS.queryDetails,
+      CACHE_KEYS.hubDetails,
       CACHE_KEYS.replies,
     ],
   });

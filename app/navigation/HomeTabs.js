@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { useWaitingCaseCount } from '../../api/moderation';
 import { TabBar } from '../../components/layout/TabBar';
 import { useOpenPendingTarget } from '../../hooks/useOpenPendingTarget';
 import { ProfileScreen } from '../account/ProfileScreen';
@@ -18,6 +19,7 @@ function renderTabBar(props) {
 
 export function HomeTabs() {
   const { t } = useTranslation();
+  const waitingCaseCount = useWaitingCaseCount();
   useOpenPendingTarget();
 
   return (
@@ -45,7 +47,12 @@ export function HomeTabs() {
       <Tab.Screen
         name="Profile"
         component={ProfileScreen}
-        options={{ title: t('profile.title'), icon: 'person-circle' }}
+        options={{
+          title: t('profile.title'),
+          icon: 'person-circle',
+          badgeCount: waitingCaseCount,
+          badgeLabel: t('moderation.waiting', { count: waitingCaseCount }),
+        }}
       />
     </Tab.Navigator>
   );

@@ -8,12 +8,15 @@ import { EntryDetailScreen } from '../databank/EntryDetailScreen';
 import { EditHubItemScreen } from '../hub/EditHubItemScreen';
 import { HubItemDetailScreen } from '../hub/HubItemDetailScreen';
 import { NewHubItemScreen } from '../hub/NewHubItemScreen';
+import { ApplicantsScreen } from '../moderation/ApplicantsScreen';
 import { AuditLogScreen } from '../moderation/AuditLogScreen';
 import { CategoriesScreen } from '../moderation/CategoriesScreen';
 import { HiddenEntriesScreen } from '../moderation/HiddenEntriesScreen';
 import { MemberDetailScreen } from '../moderation/MemberDetailScreen';
 import { MemberSearchScreen } from '../moderation/MemberSearchScreen';
 import { ModerationScreen } from '../moderation/ModerationScreen';
+import { RegistrationChecksScreen } from '../moderation/RegistrationChecksScreen';
+import { ReportsScreen } from '../moderation/ReportsScreen';
 import { NotificationsScreen } from '../notifications/NotificationsScreen';
 import { EditQueryScreen } from '../queries/EditQueryScreen';
 import { NewQueryScreen } from '../queries/NewQueryScreen';
@@ -27,6 +30,9 @@ import { POST_FORM_OPTIONS, Stack, STACK_OPTIONS } from './stack';
 const MODERATOR_SCREENS = (
   <>
     <Stack.Screen name="Moderation" component={ModerationScreen} />
+    <Stack.Screen name="Reports" component={ReportsScreen} />
+    <Stack.Screen name="Applicants" component={ApplicantsScreen} />
+    <Stack.Screen name="RegistrationChecks" component={RegistrationChecksScreen} />
     <Stack.Screen name="MemberSearch" component={MemberSearchScreen} />
     <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
     <Stack.Screen name="Categories" component={CategoriesScreen} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useModerationSummary } from '../../api/moderation';
+import { useModerationSummary, useWaitingCaseCount } from '../../api/moderation';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { joinLabel } from '../../utils/text';
 import { Badge } from '../ui/Badge';
@@ -10,8 +10,7 @@ export function ModerationRow() {
   const summaryResult = useModerationSummary();
   useRefetchOnFocus(summaryResult);
 
-  const { applicantCount = 0, reportedTargetCount = 0 } = summaryResult.data ?? {};
-  const waitingCount = applicantCount + reportedTargetCount;
+  const waitingCount = useWaitingCaseCount();
   const label = t('moderation.title');
   const waitingLabel = waitingCount > 0 && t('moderation.waiting', { count: waitingCount });
 

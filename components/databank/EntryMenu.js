@@ -7,9 +7,9 @@ import { useAction } from '../../hooks/useAction';
 import { useCurrentUserId, useIsModerator } from '../../store/sessionStore';
 import { buildCategoryOptions } from '../../utils/labels';
 import { useContentActions } from '../content/useContentActions';
-import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { MenuButton } from '../sheets/MenuButton';
 import { OptionSheet } from '../sheets/OptionSheet';
+import { HideEntrySheet } from './HideEntrySheet';
 
 function EntryCategorySheet({ entry }) {
   const { t } = useTranslation();
@@ -29,29 +29,11 @@ function EntryCategorySheet({ entry }) {
   );
 }
 
-function HideEntrySheet({ entry }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const curateEntry = useCurateEntry(entry.id);
-
-  return (
-    <ConfirmSheet
-      icon="eye-off"
-      tone="warning"
-      title={t('databank.curation.hideTitle')}
-      message={t('databank.curation.hideMessage')}
-      confirmLabel={t('databank.curation.hide')}
-      successMessage={t('databank.curation.hidden')}
-      onConfirm={() => curateEntry({ hidden: true })}
-      onSuccess={navigation.goBack}
-    />
-  );
-}
-
 export function EntryMenu({ entry }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const openSheet = useOpenSheet();
-  const { buildReportAction } = useContentActions();
+  const { buildReportAction, buildRemoveAction } = useContentActions();
   const userId = useCurrentUserId();
   const isModerator = useIsModerator();
   const hasCategories = useCategories().data?.length > 0;
@@ -73,8 +55,10 @@ export function EntryMenu({ entry }) {
           icon: 'eye-off-outline',
           label: t('databank.curation.hide'),
           isWrite: true,
-          onPress: () => openSheet(<HideEntrySheet entry={entry} />),
+          onPress: () =>
+            openSheet(<HideEntrySheet entryId={entry.id} onSuccess={navigation.goBack} />),
         },
+        buildRemoveAction('reply', entry.replyId),
       ]}
     />
   );

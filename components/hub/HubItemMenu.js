@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDeleteHubItem } from '../../api/writes/hub';
 import { useCurrentUserId } from '../../store/sessionStore';
+import { useBlockAction } from '../content/useBlockAction';
 import { useContentActions } from '../content/useContentActions';
 import { MenuButton } from '../sheets/MenuButton';
 
@@ -9,6 +10,7 @@ export function HubItemMenu({ hubItem }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actions = useContentActions();
+  const blockAction = useBlockAction(hubItem);
   const deleteHubItem = useDeleteHubItem(hubItem.id);
   const isAuthor = hubItem.authorId === useCurrentUserId();
 
@@ -22,7 +24,8 @@ export function HubItemMenu({ hubItem }) {
   ];
   const readerActions = [
     actions.buildReportAction('hub', hubItem.id),
-    actions.buildBlockAction(hubItem.author),
+    blockAction,
+    actions.buildRemoveAction('hub', hubItem.id),
   ];
 
   return <MenuButton title={t('hub.menu')} actions={isAuthor ? authorActions : readerActions} />;

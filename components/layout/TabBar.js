@@ -1,19 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
+import { CountBadge } from '../ui/CountBadge';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const MAX_LABEL_FONT_SCALE = 1.2;
 
-function TabButton({ title, icon, isSelected, onPress }) {
+function TabButton({ title, icon, badgeCount, badgeLabel, isSelected, onPress }) {
   const color = isSelected ? 'primary' : 'textSecondary';
   return (
     <Touchable
       role="tab"
       aria-label={title}
       aria-selected={isSelected}
+      accessibilityValue={badgeCount > 0 ? { text: badgeLabel } : undefined}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={title}
       onPress={onPress}
@@ -29,6 +31,7 @@ function TabButton({ title, icon, isSelected, onPress }) {
       >
         {title}
       </Text>
+      <CountBadge count={badgeCount} style={styles.badge} />
     </Touchable>
   );
 }
@@ -72,6 +75,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
+  badge: { top: SPACING.xs, left: '50%', marginLeft: SPACING.xs },
   tab: {
     flexGrow: 1,
     flexShrink: 1,

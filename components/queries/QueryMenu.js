@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDeleteQuery } from '../../api/writes/queries';
 import { useCurrentUserId } from '../../store/sessionStore';
+import { useBlockAction } from '../content/useBlockAction';
 import { useContentActions } from '../content/useContentActions';
 import { MenuButton } from '../sheets/MenuButton';
 
@@ -9,6 +10,7 @@ export function QueryMenu({ query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actions = useContentActions();
+  const blockAction = useBlockAction(query);
   const deleteQuery = useDeleteQuery(query.id);
   const isAuthor = query.authorId === useCurrentUserId();
   const isEditable = isAuthor && query.state === 'open';
@@ -26,7 +28,8 @@ export function QueryMenu({ query }) {
             onDeleted: navigation.goBack,
           }),
         !isAuthor && actions.buildReportAction('query', query.id),
-        !isAuthor && actions.buildBlockAction(query.author),
+        !isAuthor && blockAction,
+        actions.buildRemoveAction('query', query.id),
       ]}
     />
   );

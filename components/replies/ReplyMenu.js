@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDeleteReply } from '../../api/writes/replies';
-import { useUnblockUser } from '../../hooks/useUnblockUser';
 import { useCurrentUserId } from '../../store/sessionStore';
+import { useBlockAction } from '../content/useBlockAction';
 import { useContentActions } from '../content/useContentActions';
 import { MenuButton } from '../sheets/MenuButton';
 
@@ -9,7 +9,7 @@ export function ReplyMenu({ reply, isQueryOpen }) {
   const { t } = useTranslation();
   const actions = useContentActions();
   const deleteReply = useDeleteReply(reply);
-  const { runAction: unblockAuthor } = useUnblockUser(reply.author);
+  const blockAction = useBlockAction(reply);
   const isAuthor = reply.authorId === useCurrentUserId();
   const isEditable = isAuthor && isQueryOpen;
 
@@ -24,13 +24,8 @@ export function ReplyMenu({ reply, isQueryOpen }) {
         isEditable &&
           actions.buildDeleteAction({ textKey: 'queries.reply.deletion', onDelete: deleteReply }),
         !isAuthor && actions.buildReportAction('reply', reply.id),
-        !isAuthor && !reply.isAuthorBlocked && actions.buildBlockAction(reply.author),
-        reply.isAuthorBlocked && {
-          icon: 'person-add-outline',
-          label: t('content.unblock.action', { name: reply.author.name }),
-          isWrite: true,
-          onPress: unblockAuthor,
-        },
+        !isAuthor && blockAction,
+        actions.buildRemoveAction('reply', reply.id),
       ]}
     />
   );

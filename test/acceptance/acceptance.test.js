@@ -75,7 +75,7 @@ test('Approval opens the app', async () => {
   await launchAppAs(await createModerator());
   await openModeration();
 
-  await pressButton('Approve');
+  await pressButtons('Pending applicants', 'Approve', 'Approve Nia Jones');
   await expectText('Nia Jones is now verified');
   await quitApp();
   await launchAppAs(applicant);

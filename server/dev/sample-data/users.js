@@ -9,6 +9,7 @@ const DECISIONS = [
   { key: 'rejection', status: 'rejected', action: 'applicant_rejected', outcome: 'rejected' },
   { key: 'approval', status: 'verified', action: 'applicant_approved', outcome: 'approved' },
   { key: 'promotion', status: 'verified', action: 'moderator_promoted' },
+  { key: 'recheck', status: 'verified', action: 'registration_confirmed' },
   { key: 'suspension', status: 'suspended', action: 'user_suspended' },
 ];
 
@@ -39,7 +40,7 @@ export async function insertSampleUser(context, user) {
   const userId = context.userIds[user.key];
   const registeredAt = subtractAge(user.age);
   const decisions = DECISIONS.filter(({ key }) => user[key]);
-  const verification = user.approval ?? user.promotion;
+  const verification = user.recheck ?? user.approval ?? user.promotion;
 
   await insertRow(context.db, 'users', {
     id: userId,

@@ -12,6 +12,10 @@ export function createIdKey(column, field = 'id') {
   return { column, field, isValid: isUuid };
 }
 
+export function createBooleanKey(column, field) {
+  return { column, field, isValid: (text) => ['true', 'false'].includes(text) };
+}
+
 function buildCursorCondition(cursor, { direction, keys }) {
   const columns = raw(keys.map(({ column }) => column).join());
   const operator = raw(direction === 'ASC' ? '>' : '<');

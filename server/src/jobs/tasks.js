@@ -4,13 +4,19 @@ import { createJobLogger } from '../common/job-logger.js';
 import { createMailTasks } from '../modules/auth/mail.tasks.js';
 import { deleteExpiredOneTimeCodes } from '../modules/auth/one-time-codes.repository.js';
 import { deleteExpiredSessions } from '../modules/auth/sessions.repository.js';
+import { sendDailySummaries } from '../modules/moderation/alerts.service.js';
 import { deliverNotificationBatch } from '../modules/notifications/fan-out.service.js';
 import { deliverPushes } from '../modules/notifications/push.service.js';
 import { deleteExpiredRateLimits } from '../modules/rate-limits/rate-limits.repository.js';
 import { unlockAbandonedJobs } from './job-locks.js';
 
-// Hourly, on one instance. A failed run is not retried, because the next one does its work.
-export const CRONTAB = '17 * * * * delete_expired_rows ?max=1';
+// Each run happens on one instance. Times are UTC.
+export const CRONTAB = [
+  // max=1 disables retries, because the next run does a failed run's work.
+  '17 * * * * delete_expired_rows ?max=1',
+  // fill=12h starts a run that was due while no instance was running.
+  '0 8 * * * send_moderation_summaries ?fill=12h',
+].join('\n');
 
 async function deleteFailedJobs({ pool, logger }) {
   const workerUtils = await makeWorkerUtils({ pgPool: pool, logger: createJobLogger(logger) });
@@ -50,6 +56,10 @@ export function createTaskList({ pool, logger, mailer, pushSender }) {
 
     async deliver_notification_batch({ batchId }) {
       await limitBatches(() => deliverNotificationBatch(pool, batchId));
+    },
+
+    async send_moderation_summaries() {
+      await sendDailySummaries(pool);
     },
 
     async delete_expired_rows() {

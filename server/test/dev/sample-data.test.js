@@ -107,6 +107,18 @@ describe('moderation', () => {
     expect(collectValues(targets, 'visibility')).toEqual(new Set(['visible', 'hidden']));
   });
 
+  it('has an urgent report on accepted advice', async () => {
+    const targets = await listItemsAs('moderator', '/moderation/reports');
+
+    expect(targets.filter(({ isUrgent, entry }) => isUrgent && entry)).not.toEqual([]);
+  });
+
+  it('has a name change and an annual registration check', async () => {
+    const users = await listItemsAs('moderator', '/moderation/registration-checks');
+
+    expect(collectValues(users, 'isNameBeingChecked')).toEqual(new Set([true, false]));
+  });
+
   it('has a hidden entry', async () => {
     expect(await listItemsAs('moderator', '/moderation/hidden-entries')).not.toEqual([]);
   });

@@ -32,7 +32,7 @@ describe.each([
     await removeTarget(target);
 
     expect(await listNotifications(target.author)).toMatchObject({
-      items: [{ text: `Your ${noun} was removed by a moderator`, target: null }],
+      items: [{ text: `Your ${noun} was removed: advertising`, target: null }],
     });
   });
 

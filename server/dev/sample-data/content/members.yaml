@@ -10,6 +10,7 @@
   careSetting: secondary
   specialty: Geriatric medicine
   promotion: { delay: 10m }
+  recheck: { moderator: amira, delay: 730d }
 
 - key: amira
   age: 880d
@@ -23,6 +24,7 @@
   approval: { moderator: helen, delay: 5h }
   promotion: { delay: 30d }
   blocks: [{ user: marcus, age: 10d }]
+  recheck: { moderator: helen, delay: 730d }
 
 - key: tom
   age: 870d
@@ -35,6 +37,7 @@
   specialty: Anticoagulation
   approval: { moderator: helen, delay: 5h }
   blocks: [{ user: jo, age: 18h }]
+  recheck: { moderator: helen, delay: 730d }
 
 - key: priya
   age: 860d
@@ -46,6 +49,7 @@
   careSetting: secondary
   specialty: Renal medicine
   approval: { moderator: helen, delay: 5h }
+  recheck: { moderator: amira, delay: 730d }
 
 - key: sian
   age: 840d
@@ -57,6 +61,7 @@
   careSetting: primary
   specialty: Respiratory
   approval: { moderator: amira, delay: 1d }
+  recheck: { moderator: helen, delay: 730d }
 
 - key: mei
   age: 830d
@@ -68,6 +73,7 @@
   careSetting: primary
   specialty: Medicines optimisation
   approval: { moderator: amira, delay: 1d }
+  recheck: { moderator: amira, delay: 730d }
 
 - key: fiona
   age: 610d
@@ -127,6 +133,7 @@
 - key: nia
   age: 210d
   name: Nia Castellano
+  verifiedName: Nia Bevan
   email: nia.castellano@example.org
   profession: allied_health
   regulator: hcpc

@@ -18,7 +18,8 @@ const HUB_ITEM_COLUMNS = sql`
 function buildDetailSelectSql(viewerId) {
   const bookmark = { userId: viewerId, targetType: 'hub', targetIdColumn: sql`h.id` };
   return sql`
-    SELECT ${HUB_ITEM_COLUMNS}, ${buildIsBookmarkedSql(bookmark)} AS "isBookmarked"
+    SELECT ${HUB_ITEM_COLUMNS}, ${buildIsBookmarkedSql(bookmark)} AS "isBookmarked",
+      ${buildIsBlockedSql({ blockerId: viewerId, blockedId: sql`h.author_id` })} AS "isAuthorBlocked"
     FROM visible_hub_items h`;
 }
 

@@ -31,6 +31,7 @@ function buildDetailSelectSql(viewerId) {
   const bookmark = { userId: viewerId, targetType: 'query', targetIdColumn: sql`q.id` };
   return sql`
     SELECT ${QUERY_COLUMNS}, ${buildIsBookmarkedSql(bookmark)} AS "isBookmarked",
+      ${buildIsBlockedSql({ blockerId: viewerId, blockedId: sql`q.author_id` })} AS "isAuthorBlocked",
       EXISTS (
         SELECT FROM subscriptions WHERE query_id = q.id AND user_id = ${viewerId}
       ) AS "isSubscribed",

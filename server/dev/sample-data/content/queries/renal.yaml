@@ -52,6 +52,12 @@ queries:
         delay: 1h
         body: Start at 1000 mg at night, and review sedation before each increase.
         endorsedBy: [sian]
+        reports:
+          - reporter: priya
+            delay: 44h
+            reason: unsafe_advice
+            note: This looks like ten times the usual dose.
+          - { reporter: mei, delay: 45h, reason: unsafe_advice }
         acceptance:
           delay: 2h
           bookmarkedBy: [amira, helen]
