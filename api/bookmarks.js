@@ -1,17 +1,23 @@
-import { withTargetEviction } from './cache/eviction';
 import { CACHE_KEYS } from './cache/keys';
 import { createListOptions, usePaginatedList } from './cache/lists';
+import { useResolvedRows, withPostStorage } from './posts/postLists';
+import { storeBookmarkPage } from './posts/postPages';
 
 export function getBookmarksKey(targetType) {
   return [...CACHE_KEYS.bookmarks, targetType];
 }
 
-/** Each item is a Bookmark, whose `target` holds the full text or is null. */
+function resolveBookmark(bookmark, post) {
+  return { ...bookmark, target: post ?? null };
+}
+
+/** Each item is a Bookmark, whose `target` is its post or null. */
 export function useBookmarkList(targetType) {
   const options = createListOptions({
     queryKey: getBookmarksKey(targetType),
     path: '/bookmarks',
     params: { targetType },
   });
-  return usePaginatedList(withTargetEviction(options));
+  const result = usePaginatedList(withPostStorage(options, storeBookmarkPage));
+  return { ...result, items: useResolvedRows(result.items, 'post', resolveBookmark) };
 }

@@ -1,24 +1,22 @@
-import { keepPreviousData } from '@tanstack/react-query';
-import { useContentDetail } from './cache/details';
 import { CACHE_KEYS } from './cache/keys';
-import { createListOptions, usePaginatedList } from './cache/lists';
+import { usePostDetail } from './posts/postDetails';
+import { usePostList } from './posts/postLists';
+import { filterSavedPosts } from './posts/savedFilters';
 
 /** @typedef {import('./generated/schema').components['schemas']['HubItemDetail']} HubItemDetail */
 
 /** @param {import('./generated/schema').operations['listHubItems']['parameters']['query']} params */
 export function useHubItemList(params) {
-  return usePaginatedList({
-    ...createListOptions({ queryKey: [...CACHE_KEYS.hubLists, params], path: '/hub', params }),
-    placeholderData: keepPreviousData,
+  return usePostList({
+    targetType: 'hub',
+    queryKey: [...CACHE_KEYS.hubLists, params],
+    path: '/hub',
+    params,
+    selectSavedPosts: (posts) => filterSavedPosts(posts, params),
   });
 }
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<HubItemDetail | null>} */
 export function useHubItemDetail(hubItemId) {
-  return useContentDetail({
-    targetType: 'hub',
-    targetId: hubItemId,
-    path: `/hub/${hubItemId}`,
-    listKey: CACHE_KEYS.hubLists,
-  });
+  return usePostDetail({ targetType: 'hub', targetId: hubItemId });
 }

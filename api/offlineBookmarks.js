@@ -1,7 +1,8 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { hashKey, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useIsOnline } from '../store/connectivityStore';
 import { useBookmarkList } from './bookmarks';
+import { isListOutdated } from './posts/outdatedLists';
 import { createReplyListOptions } from './replies';
 
 const REPLY_REFRESH_INTERVAL_MS = 24 * 60 * 60_000;
@@ -18,14 +19,18 @@ function useCompleteBookmarkList(targetType) {
   return items;
 }
 
-function prefetchReplies(cacheClient, query) {
+async function prefetchReplies(cacheClient, query) {
   const options = createReplyListOptions(query.id);
-  const cachedPages = cacheClient.getQueryData(options.queryKey)?.pages ?? [];
-  const isComplete = cachedPages.flatMap(({ items }) => items).length === query.replyCount;
+  // A fetch in flight can predate query.revision.
+  await Promise.allSettled([cacheClient.getQueryCache().get(hashKey(options.queryKey))?.promise]);
+
+  const data = cacheClient.getQueryData(options.queryKey);
+  const replyCount = data?.pages.flatMap(({ items }) => items).length;
+  const isCurrent = replyCount === query.replyCount && !isListOutdated(cacheClient, data);
   return cacheClient.prefetchInfiniteQuery({
     ...options,
     pages: Infinity,
-    staleTime: isComplete ? REPLY_REFRESH_INTERVAL_MS : 0,
+    staleTime: isCurrent ? REPLY_REFRESH_INTERVAL_MS : 0,
   });
 }
 

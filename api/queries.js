@@ -1,7 +1,7 @@
-import { keepPreviousData } from '@tanstack/react-query';
-import { useContentDetail } from './cache/details';
 import { CACHE_KEYS, getDetailKey } from './cache/keys';
-import { createListOptions, usePaginatedList } from './cache/lists';
+import { usePostDetail } from './posts/postDetails';
+import { usePostList } from './posts/postLists';
+import { filterSavedPosts } from './posts/savedFilters';
 
 /** @typedef {import('./generated/schema').components['schemas']['QueryDetail']} QueryDetail */
 
@@ -15,22 +15,16 @@ export function getRepliesKey(queryId) {
 
 /** @param {import('./generated/schema').operations['listQueries']['parameters']['query']} params */
 export function useQueryList(params) {
-  return usePaginatedList({
-    ...createListOptions({
-      queryKey: [...CACHE_KEYS.queryLists, params],
-      path: '/queries',
-      params,
-    }),
-    placeholderData: keepPreviousData,
+  return usePostList({
+    targetType: 'query',
+    queryKey: [...CACHE_KEYS.queryLists, params],
+    path: '/queries',
+    params,
+    selectSavedPosts: (posts) => filterSavedPosts(posts, params),
   });
 }
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<QueryDetail | null>} */
 export function useQueryDetail(queryId) {
-  return useContentDetail({
-    targetType: 'query',
-    targetId: queryId,
-    path: `/queries/${queryId}`,
-    listKey: CACHE_KEYS.queryLists,
-  });
+  return usePostDetail({ targetType: 'query', targetId: queryId });
 }

@@ -2,10 +2,14 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { refreshCurrentUser } from '../api/account';
+import { ignoreRequestError } from '../api/http/RequestError';
+import { eraseSavedCache } from '../api/persistence/savedCache';
 import { SystemAppearance } from '../components/layout/SystemAppearance';
 import { ToastHost } from '../components/layout/ToastHost';
 import { AppearanceProvider } from '../context/AppearanceContext';
 import { ServicesContext } from '../context/ServicesContext';
+import { useSessionStore } from '../store/sessionStore';
 import { CrashScreen } from './CrashScreen';
 import { RootNavigator } from './navigation/RootNavigator';
 import { useStartup } from './startup/useStartup';
@@ -17,6 +21,14 @@ export function App({ services }) {
     return null;
   }
 
+  // Saved data can cause the crash, so the user is refetched and Restart erases the saved cache.
+  function handleCrash(error) {
+    services.crashReporter.captureError(error);
+    if (useSessionStore.getState().token) {
+      refreshCurrentUser().catch(ignoreRequestError);
+    }
+  }
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -26,7 +38,8 @@ export function App({ services }) {
               <SystemAppearance />
               <ErrorBoundary
                 FallbackComponent={CrashScreen}
-                onError={(error) => services.crashReporter.captureError(error)}
+                onError={handleCrash}
+                onReset={eraseSavedCache}
               >
                 <RootNavigator />
                 <ToastHost />

@@ -3,6 +3,7 @@
  *
  * - `resourcePath` is its path in the API and in an app link.
  * - `tabName` lists it, and `screenName` shows it, with its id in the route param `idParam`.
+ * - `textField` holds its main text.
  * - `listKey` and `detailKey` are the prefixes of its cache keys.
  */
 export const POST_TYPES = {
@@ -11,6 +12,7 @@ export const POST_TYPES = {
     tabName: 'Queries',
     screenName: 'QueryDetail',
     idParam: 'queryId',
+    textField: 'body',
     listKey: ['queryLists'],
     detailKey: ['queryDetails'],
   },
@@ -19,6 +21,7 @@ export const POST_TYPES = {
     tabName: 'DataBank',
     screenName: 'EntryDetail',
     idParam: 'entryId',
+    textField: 'adviceBody',
     listKey: ['entryLists'],
     detailKey: ['entryDetails'],
   },
@@ -27,6 +30,7 @@ export const POST_TYPES = {
     tabName: 'Hub',
     screenName: 'HubItemDetail',
     idParam: 'hubItemId',
+    textField: 'summary',
     listKey: ['hubLists'],
     detailKey: ['hubDetails'],
   },

@@ -4,9 +4,7 @@ import { useAction } from './useAction';
 
 /** Returns a function that takes `{ targetType, targetId, isBookmarked }` and reports a failure. */
 export function useChangeBookmark() {
-  const { runAction: setBookmark } = useAction(useSetBookmark().mutateAsync, {
-    isRepeatable: true,
-  });
+  const { runAction: setBookmark } = useAction(useSetBookmark(), { isRepeatable: true });
 
   return function changeBookmark(change) {
     playLightHaptic();

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { subscribeToEvents } from '../api/realtime/events';
 import { useServices } from '../context/ServicesContext';
@@ -14,11 +14,12 @@ export function useRealtimeEvents() {
   const token = useSessionStore((state) => state.token);
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
+  const isRestoring = useIsRestoring();
 
   useEffect(() => {
-    if (!isOnline || !isForeground) {
+    if (!isOnline || !isForeground || isRestoring) {
       return undefined;
     }
     return subscribeToEvents(cacheClient, { apiUrl, token, minReconnectDelayMs });
-  }, [cacheClient, apiUrl, token, minReconnectDelayMs, isOnline, isForeground]);
+  }, [cacheClient, apiUrl, token, minReconnectDelayMs, isOnline, isForeground, isRestoring]);
 }

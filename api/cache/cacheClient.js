@@ -6,6 +6,19 @@ const TRANSIENT_LIFETIME_MS = 5 * 60_000;
 /** Options for data that is never saved on the phone: search text, and moderators' data. */
 export const TRANSIENT_OPTIONS = { gcTime: TRANSIENT_LIFETIME_MS, meta: { isTransient: true } };
 
+/** Returns the options that repeat a failed background read until it succeeds. */
+export function createRecoveryOptions({ statusPollIntervalMs }) {
+  return { refetchInterval: ({ state }) => state.status === 'error' && statusPollIntervalMs };
+}
+
+/** Refetches every read in use that has failed, so that one Retry restores the whole screen. */
+export function retryFailedReads(cacheClient) {
+  return cacheClient.refetchQueries(
+    { type: 'active', predicate: ({ state }) => state.status === 'error' },
+    { cancelRefetch: false },
+  );
+}
+
 function shouldRetryRead(failureCount, error) {
   return failureCount === 0 && error.isRetryable && getIsOnline();
 }

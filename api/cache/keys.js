@@ -6,6 +6,7 @@ import { POST_TYPES } from '../../constants/postTypes';
  */
 export const CACHE_KEYS = {
   currentUser: ['currentUser'],
+  postChanges: ['postChanges'],
   queryLists: POST_TYPES.query.listKey,
   queryDetails: POST_TYPES.query.detailKey,
   replies: ['replies'],

@@ -24,11 +24,17 @@ function flattenPages({ pages }) {
   return [...new Map(items.map((item) => [getItemKey(item), item])).values()];
 }
 
-/** Changes cached data without changing the time at which it was fetched. */
+export function limitPages({ pages, pageParams }, pageCount) {
+  return { pages: pages.slice(0, pageCount), pageParams: pageParams.slice(0, pageCount) };
+}
+
+/** Changes cached data, and keeps the time and the outcome of its last fetch. */
 export function updateCachedData(cacheClient, cacheKey, updateData) {
-  for (const { queryKey, state } of cacheClient.getQueryCache().findAll({ queryKey: cacheKey })) {
-    if (state.data) {
-      cacheClient.setQueryData(queryKey, updateData, { updatedAt: state.dataUpdatedAt });
+  for (const record of cacheClient.getQueryCache().findAll({ queryKey: cacheKey })) {
+    const { data, dataUpdatedAt, status, error } = record.state;
+    if (data) {
+      cacheClient.setQueryData(record.queryKey, updateData, { updatedAt: dataUpdatedAt });
+      record.setState({ status, error });
     }
   }
 }
@@ -75,12 +81,9 @@ export function usePaginatedList(options) {
   // A refetch requests each loaded page in sequence, so a pull to refresh keeps only the first.
   function reloadList() {
     if (getIsOnline()) {
-      updateCachedData(cacheClient, options.queryKey, ({ pages, pageParams }) => ({
-        pages: pages.slice(0, 1),
-        pageParams: pageParams.slice(0, 1),
-      }));
+      updateCachedData(cacheClient, options.queryKey, (data) => limitPages(data, 1));
     }
-    return result.refetch({ throwOnError: true });
+    return result.refetch();
   }
 
   return { ...result, items, reloadList };

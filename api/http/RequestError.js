@@ -20,3 +20,11 @@ export function ignoreRequestError(error) {
     throw error;
   }
 }
+
+/** A `catch` handler that returns null for a 404. */
+export function ignoreNotFound(error) {
+  if (error.code !== 'not_found') {
+    throw error;
+  }
+  return null;
+}

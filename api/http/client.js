@@ -2,29 +2,12 @@ import { create, isCancel } from 'axios';
 import { t } from '../../i18n';
 import { getIsOnline } from '../../store/connectivityStore';
 import { completePostedDrafts } from '../../store/draftStore';
-import { clearSession, setCurrentUser, useSessionStore } from '../../store/sessionStore';
+import { clearSession, useSessionStore } from '../../store/sessionStore';
 import { showToast } from '../../store/toastStore';
-import { ignoreRequestError, RequestError } from './RequestError';
+import { RequestError } from './RequestError';
 
 /** Its methods resolve to the response body, and reject with a RequestError. */
 export const apiClient = create();
-
-let userWriteCount = 0;
-
-/** Stores the user that a write returned. */
-export function storeSavedUser(user) {
-  userWriteCount += 1;
-  setCurrentUser(user);
-}
-
-/** Discards the response if a write returned a newer user while the request was in flight. */
-export async function refreshCurrentUser() {
-  const initialWriteCount = userWriteCount;
-  const user = await apiClient.get('/me');
-  if (userWriteCount === initialWriteCount) {
-    setCurrentUser(user);
-  }
-}
 
 function getAuthorization() {
   const { token } = useSessionStore.getState();
@@ -36,7 +19,7 @@ function addAuthorization(config) {
   return config;
 }
 
-function updateSessionFromError(error, requestConfig) {
+function updateSessionFromError(error, requestConfig, onAccessDenied) {
   const authorization = getAuthorization();
   const isCurrentSession = authorization && requestConfig?.headers.Authorization === authorization;
   if (!isCurrentSession) {
@@ -47,13 +30,26 @@ function updateSessionFromError(error, requestConfig) {
     showToast(t('errors.invalid_token'));
   }
   if (error.code === 'not_verified' || error.code === 'forbidden') {
-    refreshCurrentUser().catch(ignoreRequestError);
+    onAccessDenied();
   }
 }
 
-/** `checkConnection` runs when a request's outcome contradicts the connectivity store. */
-export function configureApiClient({ apiUrl, timeoutMs, checkConnection }) {
+// A Wi-Fi sign-in page answers any request with a 2xx status and its own body.
+function isApiResponse({ status, headers, data }) {
+  const hasBody = status === 200 || status === 201;
+  return !hasBody || (typeof data === 'object' && !headers['content-type']?.includes('html'));
+}
+
+/**
+ * @param {object} options
+ * @param {() => void} options.checkConnection Runs when an outcome contradicts the connectivity store.
+ * @param {() => void} options.onAccessDenied Runs after a 403: the user's status or role may have changed.
+ */
+export function configureApiClient({ apiUrl, timeoutMs, checkConnection, onAccessDenied }) {
   function handleResponse(response) {
+    if (!isApiResponse(response)) {
+      return handleError({ config: response.config });
+    }
     if (!getIsOnline()) {
       checkConnection();
     }
@@ -68,7 +64,7 @@ export function configureApiClient({ apiUrl, timeoutMs, checkConnection }) {
     if (error.code === 'network_error' && !isCancel(axiosError) && getIsOnline()) {
       checkConnection();
     }
-    updateSessionFromError(error, axiosError.config);
+    updateSessionFromError(error, axiosError.config, onAccessDenied);
     throw error;
   }
 

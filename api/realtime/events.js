@@ -1,22 +1,43 @@
+import { refreshCurrentUser } from '../account';
 import { invalidateKeys } from '../cache/cacheClient';
 import { CACHE_KEYS, hasKeyPrefix } from '../cache/keys';
-import { refreshCurrentUser } from '../http/client';
 import { ignoreRequestError } from '../http/RequestError';
 import { getNotificationKind } from '../notificationKinds';
 import { setUnreadCount } from '../notifications';
+import { getPost } from '../posts/postStore';
+import { synchronizeChangedPost } from '../posts/synchronization';
 import { getQueryDetailKey, getRepliesKey } from '../queries';
 import { openSocket } from './socket';
 
 const SESSION_ENDED_CLOSE_CODE = 4401;
 const NOT_VERIFIED_CLOSE_CODE = 4403;
+const MAX_WATCHED_QUERY_COUNT = 20;
 
-const THREAD_KEYS = [CACHE_KEYS.queryDetails, CACHE_KEYS.replies];
+/** What events keep current. The server does not replay those sent while the socket was down. */
+const LIVE_KEYS = [
+  CACHE_KEYS.postChanges,
+  CACHE_KEYS.notifications,
+  CACHE_KEYS.categories,
+  CACHE_KEYS.queryDetails,
+  CACHE_KEYS.replies,
+];
+
+function hasRevision(cacheClient, queryId) {
+  return getPost(cacheClient, { targetType: 'query', targetId: queryId })?.revision !== undefined;
+}
 
 function applyFrame(cacheClient, { type, data }) {
   if (type === 'unread.count') {
     setUnreadCount(cacheClient, data.count);
   }
-  if (type === 'reply.created') {
+  if (type === 'post.changed') {
+    synchronizeChangedPost(cacheClient, data.postId);
+  }
+  if (type === 'categories.changed') {
+    invalidateKeys(cacheClient, CACHE_KEYS.categories, CACHE_KEYS.postChanges);
+  }
+  // A server without revisions sends no post.changed.
+  if (type === 'reply.created' && !hasRevision(cacheClient, data.queryId)) {
     invalidateKeys(cacheClient, getQueryDetailKey(data.queryId), getRepliesKey(data.queryId));
   }
   if (type === 'notification.created') {
@@ -29,7 +50,8 @@ function listOpenQueryIds(cacheClient) {
   return cacheClient
     .getQueryCache()
     .findAll({ queryKey: CACHE_KEYS.replies, type: 'active' })
-    .map(({ queryKey: [, queryId] }) => queryId);
+    .map(({ queryKey: [, queryId] }) => queryId)
+    .slice(-MAX_WATCHED_QUERY_COUNT);
 }
 
 /** Applies the server's events to the cache until the returned function is called. */
@@ -41,8 +63,7 @@ export function subscribeToEvents(cacheClient, { apiUrl, token, minReconnectDela
 
     onOpen() {
       watchOpenQueries();
-      // The server does not replay the events that it sent while the socket was down.
-      invalidateKeys(cacheClient, CACHE_KEYS.notifications, ...THREAD_KEYS);
+      invalidateKeys(cacheClient, ...LIVE_KEYS);
     },
 
     onClose(code) {

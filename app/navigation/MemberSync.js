@@ -1,14 +1,21 @@
 import { useCurrentUserRefresh } from '../../api/account';
+import { createRecoveryOptions } from '../../api/cache/cacheClient';
+import { useCategories } from '../../api/categories';
 import { useEntrySearch } from '../../api/databank';
 import { useHubItemList } from '../../api/hub';
 import { useOfflineBookmarks } from '../../api/offlineBookmarks';
+import { usePostSynchronization } from '../../api/posts/synchronization';
 import { EditDraftMonitor } from '../../components/form/EditDraftMonitor';
+import { useServices } from '../../context/ServicesContext';
 import { usePushRegistration } from '../../hooks/usePush';
 import { useRealtimeEvents } from '../../hooks/useRealtimeEvents';
 
 /** Runs a member's background work. It is a component so that the work re-renders no screen. */
 export function MemberSync() {
+  const recoveryOptions = createRecoveryOptions(useServices().durations);
   useCurrentUserRefresh();
+  usePostSynchronization(recoveryOptions);
+  useCategories(recoveryOptions);
   useRealtimeEvents();
   useOfflineBookmarks();
   usePushRegistration();

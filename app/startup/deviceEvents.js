@@ -1,13 +1,16 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import * as Linking from 'expo-linking';
 import { AppState, Keyboard } from 'react-native';
-import { refreshCurrentUser } from '../../api/http/client';
+import { refreshCurrentUser } from '../../api/account';
 import { ignoreRequestError } from '../../api/http/RequestError';
+import { tickClock } from '../../store/clockStore';
 import { setIsOnline } from '../../store/connectivityStore';
 import { setPendingTarget } from '../../store/pendingTargetStore';
 import { usePreferenceStore } from '../../store/preferenceStore';
 import { setSessionLocked, useSessionStore } from '../../store/sessionStore';
 import { parseAppLink } from '../../utils/appLinks';
+
+const CLOCK_TICK_INTERVAL_MS = 60_000;
 
 function handleConnectivityChange(isOnline) {
   setIsOnline(isOnline);
@@ -18,6 +21,7 @@ function handleConnectivityChange(isOnline) {
 function handleAppStateChange(appState) {
   const isBackground = appState === 'background';
   focusManager.setFocused(!isBackground);
+  tickClock();
 
   const isSignedIn = useSessionStore.getState().user !== null;
   if (isBackground && isSignedIn && usePreferenceStore.getState().isAppLockEnabled) {
@@ -49,6 +53,7 @@ export function subscribeToDeviceEvents({ networkMonitor, pushService }) {
   const removePushListener = pushService.onReceive(handlePush);
   const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
   const linkSubscription = Linking.addEventListener('url', ({ url }) => handleAppLink(url));
+  const clockTimer = setInterval(tickClock, CLOCK_TICK_INTERVAL_MS);
   Linking.getInitialURL().then(handleAppLink);
 
   return () => {
@@ -56,5 +61,6 @@ export function subscribeToDeviceEvents({ networkMonitor, pushService }) {
     removePushListener();
     appStateSubscription.remove();
     linkSubscription.remove();
+    clearInterval(clockTimer);
   };
 }

@@ -1,6 +1,8 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { refreshCurrentUser } from '../../api/account';
 import { configureApiClient } from '../../api/http/client';
+import { ignoreRequestError } from '../../api/http/RequestError';
 import { useSessionStore } from '../../store/sessionStore';
 import { subscribeToDeviceEvents } from './deviceEvents';
 import { loadFonts } from './loadFonts';
@@ -27,6 +29,7 @@ async function prepareApp(services) {
     apiUrl: config.apiUrl,
     timeoutMs: durations.requestTimeoutMs,
     checkConnection: networkMonitor.checkConnection,
+    onAccessDenied: () => refreshCurrentUser().catch(ignoreRequestError),
   });
   await Promise.all([restoreState(services), loadFonts()]);
   shareService.deleteSharedFiles();

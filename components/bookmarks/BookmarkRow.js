@@ -16,15 +16,15 @@ const CARD_BY_TARGET_TYPE = { query: QueryCard, databank: EntryCard, hub: HubIte
 export const BookmarkRow = memo(function BookmarkRow({ bookmark }) {
   const { t } = useTranslation();
   const changeBookmark = useChangeBookmark();
-  const { targetType, targetId, target } = bookmark;
+  const { targetType, targetId, target, createdAt } = bookmark;
   const PostCard = CARD_BY_TARGET_TYPE[targetType];
 
   function removeBookmark() {
     changeBookmark({ targetType, targetId, isBookmarked: false });
-    // The server refuses a new bookmark of an unavailable target.
+    // The server rejects a new bookmark of an unavailable target.
     const undoAction = target && {
       label: t('common.undo'),
-      onPress: () => changeBookmark({ targetType, targetId, isBookmarked: true }),
+      onPress: () => changeBookmark({ targetType, targetId, createdAt, isBookmarked: true }),
     };
     showToast(t('bookmarks.removed'), undoAction);
   }

@@ -36,7 +36,7 @@ function UnavailableContent({ targetType, targetId }) {
   );
 }
 
-/** Replaces a detail whose useContentDetail `result` is loading, failed or no longer available. */
+/** Replaces a detail whose usePostDetail `result` is loading, failed or no longer available. */
 export function DetailFallback({ result, targetType, targetId }) {
   if (result.data === null) {
     return <UnavailableContent targetType={targetType} targetId={targetId} />;

@@ -1,18 +1,21 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../../context/AppearanceContext';
-import { OfflineBar } from './OfflineBar';
+import { ReadStatusContext } from '../../context/ReadStatusContext';
+import { RefreshStatusBar } from './RefreshStatusBar';
 
 /**
  * The frame of every screen. Its content scrolls under the home indicator and pads its own end.
+ * A PaginatedList or ScrollContent inside it reports its `result` to the status bar.
  *
  * @param {object} props
- * @param {number} [props.updatedAt] When the data on screen was fetched, for the Offline bar.
  * @param {React.ReactNode} [props.banner] Stays visible under the header.
  */
-export function Screen({ header, banner, updatedAt, children }) {
+export function Screen({ header, banner, children }) {
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
+  const [readStatuses, setReadStatuses] = useState([]);
 
   return (
     <View
@@ -25,9 +28,9 @@ export function Screen({ header, banner, updatedAt, children }) {
       }}
     >
       {header}
-      <OfflineBar updatedAt={updatedAt} hasMargin={!banner} />
+      <RefreshStatusBar readStatuses={readStatuses} hasMargin={!banner} />
       {banner}
-      {children}
+      <ReadStatusContext value={setReadStatuses}>{children}</ReadStatusContext>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
+import { useReadStatus } from '../../context/ReadStatusContext';
 import { PullToRefresh } from './PullToRefresh';
 
 /** With a TanStack `result`, pulling down refetches it. */
@@ -10,13 +11,12 @@ export function ScrollContent({ result, isBelowBanner, children }) {
   const insets = useSafeAreaInsets();
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
+  useReadStatus(result);
 
   return (
     <ScrollView
       ref={scrollRef}
-      refreshControl={
-        result && <PullToRefresh onRefresh={() => result.refetch({ throwOnError: true })} />
-      }
+      refreshControl={result && <PullToRefresh onRefresh={result.refetch} />}
       contentContainerStyle={[
         styles.content,
         isBelowBanner && styles.belowBanner,

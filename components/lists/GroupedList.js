@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { useClockTick } from '../../store/clockStore';
 import { GroupTitle } from '../ui/Group';
 import { GroupedRow } from './GroupedRow';
 import { PaginatedList } from './PaginatedList';
@@ -12,6 +13,9 @@ import { PaginatedList } from './PaginatedList';
  * @param {(item: object) => string} [props.getGroupTitle] A new title starts a new card.
  */
 export function GroupedList({ result, renderRow, getGroupTitle, ...props }) {
+  // getGroupTitle can depend on the date.
+  useClockTick();
+
   function renderItem({ item, index }) {
     const groupTitle = getGroupTitle?.(item);
     const isInGroup = (neighbour) =>

@@ -4,7 +4,7 @@ import { ErrorNotice } from '../ui/ErrorNotice';
 import { Spinner } from '../ui/Spinner';
 
 export function NextPageStatus({ result }) {
-  const hasFailed = result.isFetchNextPageError && !result.isFetching;
+  const hasFailed = result.isError && !result.isFetching;
   return (
     <View style={styles.container}>
       {hasFailed ? (

@@ -1,18 +1,40 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getItemKey } from '../../api/cache/lists';
 import { SPACING } from '../../constants/theme';
+import { useReadStatus } from '../../context/ReadStatusContext';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { PullToRefresh } from '../layout/PullToRefresh';
 import { ADD_BUTTON_SIZE } from '../ui/AddButton';
 import { LoadFallback } from '../ui/LoadFallback';
+import { StatusMessage } from '../ui/StatusMessage';
 import { NextPageStatus } from './NextPageStatus';
+import { SavedSubsetNotice } from './SavedSubsetNotice';
+import { useNextPageLoader } from './useNextPageLoader';
 
 function CardSeparator() {
   return <View style={styles.separator} />;
+}
+
+function EmptyList({ result, emptyState, isCompact }) {
+  const { t } = useTranslation();
+  if (!result.items) {
+    return <LoadFallback result={result} cardCount={isCompact ? 2 : 4} isCompact={isCompact} />;
+  }
+  if (result.isSavedSubset) {
+    return (
+      <StatusMessage
+        icon="cloud-offline-outline"
+        tone="neutral"
+        title={t('common.saved.noMatches')}
+      />
+    );
+  }
+  return result.hasNextPage ? null : emptyState;
 }
 
 /**
@@ -40,24 +62,13 @@ export function PaginatedList({
   useImperativeHandle(ref, () => listRef.current);
   useScrollToTop(listRef);
   useRefetchOnFocus(result);
+  useReadStatus(result);
+  const handleEndReached = useNextPageLoader(result, filterKey);
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [filterKey]);
 
-  async function handleEndReached() {
-    // Fetching the next page would cancel a refetch, so it waits for one that is in flight.
-    const { hasNextPage, isFetchNextPageError } = result.isRefetching
-      ? await result.refetch({ cancelRefetch: false })
-      : result;
-    if (hasNextPage && !isFetchNextPageError) {
-      result.fetchNextPage({ cancelRefetch: false });
-    }
-  }
-
-  const loadFallback = (
-    <LoadFallback result={result} cardCount={header ? 2 : 4} isCompact={Boolean(header)} />
-  );
   const bottomClearance = hasAddButton ? ADD_BUTTON_SIZE + SPACING.md : insets.bottom;
   return (
     <FlashList
@@ -72,8 +83,15 @@ export function PaginatedList({
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh onRefresh={onReload} />}
       ItemSeparatorComponent={CardSeparator}
-      ListHeaderComponent={header}
-      ListEmptyComponent={result.items ? emptyState : loadFallback}
+      ListHeaderComponent={
+        <>
+          {header}
+          {result.isSavedSubset && <SavedSubsetNotice />}
+        </>
+      }
+      ListEmptyComponent={
+        <EmptyList result={result} emptyState={emptyState} isCompact={Boolean(header)} />
+      }
       ListFooterComponent={result.hasNextPage ? <NextPageStatus result={result} /> : footer}
       contentContainerStyle={{
         paddingHorizontal: SPACING.lg,

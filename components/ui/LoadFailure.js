@@ -1,4 +1,6 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { retryFailedReads } from '../../api/cache/cacheClient';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { Button } from './Button';
@@ -7,6 +9,7 @@ import { StatusMessage } from './StatusMessage';
 /** Shown when `result` failed and nothing is cached. */
 export function LoadFailure({ result, isCompact }) {
   const { t } = useTranslation();
+  const cacheClient = useQueryClient();
   const isUnreachable = result.error.code === 'network_error';
   const title = isUnreachable ? t('errors.network_error') : t('common.loadFailed');
   useAnnouncement(title);
@@ -23,7 +26,7 @@ export function LoadFailure({ result, isCompact }) {
         label={t('common.retry')}
         variant="secondary"
         icon="refresh"
-        onPress={result.refetch}
+        onPress={() => retryFailedReads(cacheClient)}
       />
     </StatusMessage>
   );

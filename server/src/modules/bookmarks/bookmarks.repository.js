@@ -15,12 +15,12 @@ export function listBookmarksByUser(db, { userId, targetType, cursor }) {
 }
 
 /** Returns the existing bookmark, with its own id, when the user already has one for the target. */
-export function upsertBookmark(db, { id, userId, targetType, targetId }) {
+export function upsertBookmark(db, { id, userId, targetType, targetId, createdAt = null }) {
   // The update changes nothing, but DO NOTHING would return no row.
   return selectRow(
     db,
-    sql`INSERT INTO bookmarks (id, user_id, target_type, target_id)
-        VALUES (${id}, ${userId}, ${targetType}, ${targetId})
+    sql`INSERT INTO bookmarks (id, user_id, target_type, target_id, created_at)
+        VALUES (${id}, ${userId}, ${targetType}, ${targetId}, least(${createdAt}, now()))
         ON CONFLICT (user_id, target_type, target_id) DO UPDATE SET id = bookmarks.id
         RETURNING ${BOOKMARK_COLUMNS}`,
   );

@@ -1,0 +1,132 @@
+import { POST_TYPES } from '../../constants/postTypes';
+import { CACHE_KEYS, hasKeyPrefix } from '../cache/keys';
+import { limitPages } from '../cache/lists';
+import { isListOutdated, listPages } from '../posts/outdatedLists';
+import { getPostKey, hasFullText } from '../posts/postRecords';
+import { getPostRecords } from '../posts/postStore';
+
+/** Android cannot read an AsyncStorage value over about 2 MB, and stores 6 MB in all. */
+export const MAX_BYTES_BY_SECTION = {
+  query: 1_200_000,
+  databank: 1_800_000,
+  hub: 600_000,
+  lists: 1_200_000,
+};
+const MAX_PAGE_COUNT = 10;
+
+// Cached values are immutable, so each is measured once.
+const byteCountByValue = new WeakMap();
+
+function countBytes(value) {
+  if (!byteCountByValue.has(value)) {
+    byteCountByValue.set(value, new TextEncoder().encode(JSON.stringify(value)).length);
+  }
+  return byteCountByValue.get(value);
+}
+
+function countListBytes({ data, ...list }) {
+  return (data.pages ?? [data]).reduce((sum, page) => sum + countBytes(page), countBytes(list));
+}
+
+function selectWithinBytes(values, maxBytes, countValueBytes) {
+  const selectedValues = [];
+  let remainingBytes = maxBytes;
+  for (const value of values) {
+    const byteCount = countValueBytes(value);
+    if (byteCount <= remainingBytes) {
+      selectedValues.push(value);
+      remainingBytes -= byteCount;
+    }
+  }
+  return selectedValues;
+}
+
+function listPagePostKeys({ items, revisions = {} }) {
+  return [...items.map(({ postKey }) => postKey).filter(Boolean), ...Object.keys(revisions)];
+}
+
+function listPostKeys({ state }) {
+  return listPages(state.data).flatMap(listPagePostKeys);
+}
+
+function isBookmarkList({ queryKey }) {
+  return hasKeyPrefix(queryKey, CACHE_KEYS.bookmarks);
+}
+
+/** Returns the bookmarks, the lists in use, the bookmarked threads, then the rest, newest first. */
+function prioritizeLists(cacheClient) {
+  const lists = cacheClient
+    .getQueryCache()
+    .getAll()
+    .filter(
+      ({ state, meta }) =>
+        state.data && !meta?.isTransient && !isListOutdated(cacheClient, state.data),
+    )
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+
+  const bookmarkLists = lists.filter(isBookmarkList);
+  const bookmarkedKeys = new Set(bookmarkLists.flatMap(listPostKeys));
+  const bookmarkedThreads = lists.filter(
+    (list) =>
+      hasKeyPrefix(list.queryKey, CACHE_KEYS.replies) && bookmarkedKeys.has(listPostKeys(list)[0]),
+  );
+  const activeLists = lists.filter((list) => list.isActive());
+  return [...new Set([...bookmarkLists, ...activeLists, ...bookmarkedThreads, ...lists])];
+}
+
+function buildSavedList(list) {
+  const { data, dataUpdatedAt: updatedAt } = list.state;
+  const isLimited =
+    data.pages && !isBookmarkList(list) && !hasKeyPrefix(list.queryKey, CACHE_KEYS.replies);
+  return {
+    queryKey: list.queryKey,
+    updatedAt,
+    data: isLimited ? limitPages(data, MAX_PAGE_COUNT) : data,
+  };
+}
+
+/** Returns the records that `lists` refer to, in that order, then the rest, last read first. */
+function prioritizeRecords(records, lists) {
+  const listedRecords = lists
+    .flatMap(({ data }) => listPages(data).flatMap(listPagePostKeys))
+    .map((postKey) => records[postKey])
+    .filter(Boolean);
+  const otherRecords = Object.values(records)
+    .filter(hasFullText)
+    .sort((first, second) => second.readAt - first.readAt);
+  return [...new Set([...listedRecords, ...otherRecords])];
+}
+
+/** Returns `list` up to its first page that refers to an unsaved post, or nothing. */
+function limitToSavedPosts(list, savedKeys) {
+  const pageIndex = listPages(list.data).findIndex((page) =>
+    listPagePostKeys(page).some((postKey) => !savedKeys.has(postKey)),
+  );
+  if (pageIndex === -1) {
+    return [list];
+  }
+  return pageIndex === 0 ? [] : [{ ...list, data: limitPages(list.data, pageIndex) }];
+}
+
+/** Returns the PostRecords or the lists to save, for each key of MAX_BYTES_BY_SECTION. */
+export function selectSections(cacheClient) {
+  const lists = prioritizeLists(cacheClient).map(buildSavedList);
+  const records = prioritizeRecords(getPostRecords(cacheClient), lists);
+
+  const sections = {};
+  for (const targetType of Object.keys(POST_TYPES)) {
+    const typeRecords = records.filter((record) => record.targetType === targetType);
+    sections[targetType] = selectWithinBytes(
+      typeRecords,
+      MAX_BYTES_BY_SECTION[targetType],
+      countBytes,
+    );
+  }
+
+  const savedKeys = new Set(Object.values(sections).flat().map(getPostKey));
+  const completeLists = lists.flatMap((list) => limitToSavedPosts(list, savedKeys));
+  return {
+    ...sections,
+    lists: selectWithinBytes(completeLists, MAX_BYTES_BY_SECTION.lists, countListBytes),
+  };
+}

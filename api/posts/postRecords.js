@@ -1,0 +1,65 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { POST_TYPES } from '../../constants/postTypes';
+
+/**
+ * @typedef {object} PostRecord The phone's only copy of a query, an entry or a hub item.
+ * @property {string} targetType
+ * @property {string} targetId
+ * @property {object | null} [post] null when unavailable; undefined when only `title` is known.
+ * @property {string} [title]
+ * @property {number} revision 0 when the server or the saved cache predates revisions.
+ * @property {number} [detailRevision] The revision of the fields that only a detail route returns.
+ * @property {number} sequence The order in which its request started. 0 for a restored record.
+ * @property {number} readAt
+ */
+
+/** The revision of a post that is unavailable or not stored. */
+export const NO_REVISION = -1;
+
+export function getPostKey({ targetType, targetId }) {
+  return `${targetType}:${targetId}`;
+}
+
+export function getRevision(records, postKey) {
+  return records[postKey]?.revision ?? NO_REVISION;
+}
+
+/** False for a search result, which lacks the entry's text. */
+export function hasFullText({ targetType, post }) {
+  return post?.[POST_TYPES[targetType].textField] !== undefined;
+}
+
+function isNewerRecord(record, otherRecord) {
+  const areComparable = record.revision > 0 && otherRecord.revision > 0;
+  return areComparable && record.revision !== otherRecord.revision
+    ? record.revision > otherRecord.revision
+    : record.sequence >= otherRecord.sequence;
+}
+
+/** The higher revision wins. Without two different revisions, the later request wins. */
+export function mergeRecords(storedRecord, record) {
+  if (!storedRecord) {
+    return record;
+  }
+  const [older, newer] = isNewerRecord(record, storedRecord)
+    ? [storedRecord, record]
+    : [record, storedRecord];
+  if (!older.post || newer.post === null) {
+    return newer;
+  }
+  // A newer title must not head an older body.
+  if (!newer.post) {
+    return older;
+  }
+  return {
+    ...newer,
+    // A list row lacks the detail fields. An unchanged post keeps its identity, for memo().
+    post: replaceEqualDeep(storedRecord.post, { ...older.post, ...newer.post }),
+    detailRevision: newer.detailRevision ?? older.detailRevision,
+  };
+}
+
+/** Returns the revision at which every field of `record` is known. The server has no revision 0. */
+export function getCompleteRevision(record) {
+  return hasFullText(record) ? (record.detailRevision ?? record.revision) : 0;
+}

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { useCategories } from '../../api/categories';
+import { Chip } from '../ui/Chip';
+
+/** Takes the position of the category chips when the categories failed to load. */
+export function CategoriesRetryChip() {
+  const { t } = useTranslation();
+  const { isLoadingError, refetch } = useCategories();
+  if (!isLoadingError) {
+    return null;
+  }
+  return <Chip label={t('common.reloadCategories')} leadingIcon="refresh" onPress={refetch} />;
+}
