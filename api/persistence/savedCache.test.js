@@ -1,122 +1,171 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {
-  persistQueryClientRestore,
-  persistQueryClientSave,
-} from '@tanstack/react-query-persist-client';
 import { DURATIONS } from '../../constants/durations';
-import { clearSession, setSession } from '../../store/sessionStore';
-import { createCacheClient, TRANSIENT_OPTIONS } from './cacheClient';
-import { CACHE_KEYS } from './keys';
-import { createPersistOptions } from './persistence';
+import { createCacheClient, TRANSIENT_OPTIONS } from '../cache/cacheClient';
+import { CACHE_KEYS } from '../cache/keys';
+import { storeBookmarkPage, storePostPage, storeThreadPage } from '../posts/postPages';
+import { erasePost, getPost, getPostStore, startRead, storePost } from '../posts/postStore';
+import { restoreCache, saveCache, saveCacheChanges } from './savedCache';
 
 const DAY_MS = 24 * 60 * 60_000;
 const ANDROID_MAX_VALUE_BYTES = 2_000_000;
-const MEMBER = { id: 'member-id', status: 'verified' };
+const ANDROID_MAX_TOTAL_BYTES = 6_000_000;
+const MEMBER_ID = 'member-id';
 const BOOKMARKS_KEY = [...CACHE_KEYS.bookmarks, 'query'];
+// 100 KB in UTF-8.
+const LONG_TEXT = 'µ'.repeat(50_000);
 
 let cacheClient;
 
-function getDetailKey(queryId) {
-  return [...CACHE_KEYS.queryDetails, queryId];
+function listIndexes(length) {
+  return Array.from({ length }, (_, index) => index);
 }
 
-function buildList(pageCount, item) {
-  const pageParams = Array.from({ length: pageCount }, (_, index) => index);
-  return { pageParams, pages: pageParams.map(() => ({ items: [item] })) };
+function getQuery(client, targetId) {
+  return getPost(client, { targetType: 'query', targetId });
 }
 
-async function saveCache() {
-  const saving = persistQueryClientSave({
-    queryClient: cacheClient,
-    ...createPersistOptions(MEMBER.id, DURATIONS),
-  });
-  await jest.advanceTimersByTimeAsync(1_000);
-  await saving;
+/** Caches a list with one of `items` on each page. */
+function cacheList(queryKey, items, storePage, pageOptions) {
+  const read = startRead(cacheClient);
+  const pages = items.map((item) =>
+    storePage(cacheClient, { ...pageOptions, read, page: { items: [item] } }),
+  );
+  cacheClient.setQueryData(queryKey, { pages, pageParams: listIndexes(pages.length) });
 }
 
-async function restoreCache(userId = MEMBER.id) {
-  const queryClient = createCacheClient(DURATIONS);
-  await persistQueryClientRestore({ queryClient, ...createPersistOptions(userId, DURATIONS) });
-  return queryClient;
+function cacheBookmarks(queries) {
+  const bookmarks = queries.map((target) => ({ targetType: 'query', targetId: target.id, target }));
+  cacheList(BOOKMARKS_KEY, bookmarks, storeBookmarkPage);
+}
+
+function cacheThread(queryId, body) {
+  cacheList([...CACHE_KEYS.replies, queryId], [{ body }], storeThreadPage, { queryId });
+}
+
+/** Exceeds the limit of every section. The posts with id 19 are the newest. */
+function overfillCache() {
+  for (const id of listIndexes(20)) {
+    jest.advanceTimersByTime(1);
+    storePost(cacheClient, 'query', { id, body: LONG_TEXT });
+    storePost(cacheClient, 'databank', { id, adviceBody: LONG_TEXT });
+    storePost(cacheClient, 'hub', { id, summary: LONG_TEXT });
+    cacheThread(id, LONG_TEXT.repeat(2));
+  }
+}
+
+async function createRestoredClient(memberId = MEMBER_ID) {
+  const restoredClient = createCacheClient(DURATIONS);
+  await restoreCache(restoredClient, memberId);
+  return restoredClient;
 }
 
 async function saveAndRestoreCache() {
-  await saveCache();
-  return restoreCache();
+  await saveCache(cacheClient, MEMBER_ID);
+  return createRestoredClient();
 }
 
-/** Caches 3 MB of details in two-byte characters. The detail with index 0 is the newest. */
-function overfillCache() {
-  for (let index = 0; index < 30; index += 1) {
-    const detail = { body: 'µ'.repeat(50_000) };
-    cacheClient.setQueryData(getDetailKey(index), detail, { updatedAt: Date.now() - index });
-  }
+async function readSavedValues() {
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  return entries.map(([, value]) => value);
 }
 
 beforeAll(() => jest.useFakeTimers());
 
 beforeEach(async () => {
   await AsyncStorage.clear();
-  setSession({ token: 'token', user: MEMBER });
   cacheClient = createCacheClient(DURATIONS);
 });
 
-test('the saved cache stays within the size that Android can read back', async () => {
-  overfillCache();
+describe('a full cache', () => {
+  test('it stays within the limits of AsyncStorage on Android', async () => {
+    overfillCache();
 
-  await saveCache();
+    await saveCache(cacheClient, MEMBER_ID);
 
-  const savedText = await AsyncStorage.getItem('conferwell.cache');
-  expect(Buffer.byteLength(savedText)).toBeLessThan(ANDROID_MAX_VALUE_BYTES);
-});
+    const values = await readSavedValues();
+    expect(Math.max(...values.map((value) => Buffer.byteLength(value)))).toBeLessThan(
+      ANDROID_MAX_VALUE_BYTES,
+    );
+    expect(Buffer.byteLength(values.join(''))).toBeLessThan(ANDROID_MAX_TOTAL_BYTES);
+  });
 
-test('a full cache drops its oldest data', async () => {
-  overfillCache();
+  test('it drops the posts that were read first', async () => {
+    overfillCache();
 
-  const restoredClient = await saveAndRestoreCache();
+    const restoredClient = await saveAndRestoreCache();
 
-  expect(restoredClient.getQueryData(getDetailKey(0))).toBeDefined();
-  expect(restoredClient.getQueryData(getDetailKey(29))).toBeUndefined();
-});
+    expect(getQuery(restoredClient, 19)).toBeDefined();
+    expect(getQuery(restoredClient, 0)).toBeUndefined();
+  });
 
-test('a full cache keeps old bookmarks and their replies before newer data', async () => {
-  const repliesKey = [...CACHE_KEYS.replies, 'query-id'];
-  const list = buildList(1, { targetId: 'query-id', body: 'x'.repeat(200_000) });
-  cacheClient.setQueryData(BOOKMARKS_KEY, list, { updatedAt: Date.now() - DAY_MS });
-  cacheClient.setQueryData(repliesKey, list, { updatedAt: Date.now() - DAY_MS });
-  overfillCache();
+  test('it keeps an older bookmarked query and its replies', async () => {
+    cacheBookmarks([{ id: 'bookmarked', body: LONG_TEXT }]);
+    cacheThread('bookmarked', LONG_TEXT.repeat(2));
+    overfillCache();
 
-  const restoredClient = await saveAndRestoreCache();
+    const restoredClient = await saveAndRestoreCache();
 
-  expect(restoredClient.getQueryData(BOOKMARKS_KEY)).toBeDefined();
-  expect(restoredClient.getQueryData(repliesKey)).toBeDefined();
-});
+    expect(getQuery(restoredClient, 'bookmarked')).toBeDefined();
+    expect(restoredClient.getQueryData([...CACHE_KEYS.replies, 'bookmarked'])).toBeDefined();
+  });
 
-test('bookmarks that alone exceed the limit keep the first pages that fit', async () => {
-  cacheClient.setQueryData(BOOKMARKS_KEY, buildList(30, { body: 'x'.repeat(100_000) }));
+  test('it keeps only the bookmark pages whose posts fit', async () => {
+    cacheBookmarks(listIndexes(15).map((id) => ({ id, body: LONG_TEXT })));
 
-  const restoredClient = await saveAndRestoreCache();
+    const restoredClient = await saveAndRestoreCache();
 
-  expect(restoredClient.getQueryData(BOOKMARKS_KEY).pages).toHaveLength(11);
+    expect(restoredClient.getQueryData(BOOKMARKS_KEY).pages).toHaveLength(11);
+  });
 });
 
 test('a list keeps its first 10 pages', async () => {
-  cacheClient.setQueryData(CACHE_KEYS.queryLists, buildList(11, { id: 'query-id' }));
+  const queries = listIndexes(11).map((id) => ({ id, body: 'Text' }));
+  cacheList(CACHE_KEYS.queryLists, queries, storePostPage, { targetType: 'query' });
 
   const restoredClient = await saveAndRestoreCache();
 
-  expect(restoredClient.getQueryData(CACHE_KEYS.queryLists)).toEqual(
-    buildList(10, { id: 'query-id' }),
-  );
+  expect(restoredClient.getQueryData(CACHE_KEYS.queryLists).pages).toHaveLength(10);
 });
 
-test('data expires 30 days after it was fetched, however recently it was saved', async () => {
-  cacheClient.setQueryData(getDetailKey('newer'), {}, { updatedAt: Date.now() - 29 * DAY_MS });
-  cacheClient.setQueryData(getDetailKey('older'), {}, { updatedAt: Date.now() - 30 * DAY_MS });
+test('a post in a list and in the bookmarks is saved once', async () => {
+  const query = { id: 'query-id', body: 'Unique body' };
+  cacheList(CACHE_KEYS.queryLists, [query], storePostPage, { targetType: 'query' });
+  cacheBookmarks([query]);
 
-  const restoredClient = await saveAndRestoreCache();
+  await saveCache(cacheClient, MEMBER_ID);
 
-  expect(restoredClient.getQueriesData({})).toEqual([[getDetailKey('newer'), {}]]);
+  expect((await readSavedValues()).join('').match(/Unique body/g)).toHaveLength(1);
+});
+
+test.each([
+  [
+    'has a higher revision',
+    () => storePost(cacheClient, 'query', { id: 'query-id', body: 'Text', revision: 2 }),
+  ],
+  ['is erased', () => erasePost(cacheClient, { targetType: 'query', targetId: 'query-id' })],
+])('replies are not saved once their query %s', async (_description, changeQuery) => {
+  storePost(cacheClient, 'query', { id: 'query-id', body: 'Text', revision: 1 });
+  cacheThread('query-id', 'Outdated reply');
+  changeQuery();
+
+  await saveCache(cacheClient, MEMBER_ID);
+
+  expect((await readSavedValues()).join('')).not.toContain('Outdated reply');
+});
+
+test('a post expires 30 days after it was read', async () => {
+  storePost(cacheClient, 'query', { id: 'query-id', body: 'Text' });
+  jest.advanceTimersByTime(30 * DAY_MS);
+
+  expect(getQuery(await saveAndRestoreCache(), 'query-id')).toBeUndefined();
+});
+
+test('a synchronization renews the expiry of an unchanged post', async () => {
+  storePost(cacheClient, 'query', { id: 'query-id', body: 'Text' });
+  jest.advanceTimersByTime(30 * DAY_MS);
+  getPostStore(cacheClient).setState({ synchronizedAt: Date.now() });
+
+  expect(getQuery(await saveAndRestoreCache(), 'query-id')).toBeDefined();
 });
 
 test('transient data is not saved', async () => {
@@ -132,25 +181,67 @@ test('transient data is not saved', async () => {
 });
 
 test('another account does not restore the cache', async () => {
-  cacheClient.setQueryData(getDetailKey('query-id'), {});
-  await saveCache();
+  storePost(cacheClient, 'query', { id: 'query-id', body: 'Text' });
+  await saveCache(cacheClient, MEMBER_ID);
 
-  const restoredClient = await restoreCache('other-member-id');
-
-  expect(restoredClient.getQueriesData({})).toEqual([]);
+  expect(getQuery(await createRestoredClient('other-member-id'), 'query-id')).toBeUndefined();
 });
 
-test.each([
-  ['signed out', clearSession],
-  [
-    'been suspended',
-    () => setSession({ token: 'token', user: { ...MEMBER, status: 'suspended' } }),
-  ],
-])('nothing is saved once the member has %s', async (_description, endAccess) => {
-  cacheClient.setQueryData(getDetailKey('query-id'), {});
-  endAccess();
+test('a pending save is cancelled when saving stops', async () => {
+  const stopSaving = saveCacheChanges(cacheClient, { memberId: MEMBER_ID, throttleMs: 1_000 });
+  storePost(cacheClient, 'query', { id: 'query-id', body: 'Text' });
 
-  await saveCache();
+  stopSaving();
+  await jest.advanceTimersByTimeAsync(1_000);
 
-  expect(await AsyncStorage.getItem('conferwell.cache')).toBeNull();
+  expect(await readSavedValues()).toEqual([]);
+});
+
+describe('a version 1 cache', () => {
+  function saveVersion1Cache(responses) {
+    const queries = responses.map(({ queryKey, data, ageMs = 0 }) => ({
+      queryKey,
+      state: { data, dataUpdatedAt: Date.now() - ageMs },
+    }));
+    return AsyncStorage.setItem(
+      'conferwell.cache',
+      JSON.stringify({ buster: MEMBER_ID, clientState: { queries } }),
+    );
+  }
+
+  const LIST_RESPONSE = {
+    queryKey: ['queryLists', {}],
+    data: { pages: [{ items: [{ id: 'query-id', body: '5 mg/kg' }] }], pageParams: [null] },
+  };
+
+  test("it is replaced by sections that hold each post's newest copy", async () => {
+    await saveVersion1Cache([
+      LIST_RESPONSE,
+      {
+        queryKey: ['queryDetails', 'query-id'],
+        data: { id: 'query-id', body: '50 mg/kg' },
+        ageMs: 1,
+      },
+    ]);
+
+    await createRestoredClient();
+
+    expect((await readSavedValues()).join('')).not.toContain('50 mg/kg');
+    expect(getQuery(await createRestoredClient(), 'query-id').body).toBe('5 mg/kg');
+  });
+
+  test('its HTML responses are dropped, and the rest is kept', async () => {
+    await saveVersion1Cache([
+      LIST_RESPONSE,
+      { queryKey: ['categories'], data: '<html>' },
+      { queryKey: ['hubDetails', 'hub-id'], data: '<html>' },
+      { queryKey: ['notifications'], data: { pages: ['<html>'], pageParams: [null] } },
+    ]);
+
+    const restoredClient = await createRestoredClient();
+
+    expect(restoredClient.getQueriesData({}).map(([queryKey]) => queryKey)).toEqual([
+      LIST_RESPONSE.queryKey,
+    ]);
+  });
 });

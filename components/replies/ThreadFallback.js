@@ -1,13 +1,14 @@
+import { useStoredPost } from '../../api/posts/postDetails';
 import { useReadStatus } from '../../context/ReadStatusContext';
 import { Byline } from '../content/Byline';
 import { ConditionTags } from '../content/ConditionTags';
+import { DetailFallback } from '../content/DetailFallback';
 import { SavedSubsetNotice } from '../lists/SavedSubsetNotice';
 import { BodyText } from '../ui/BodyText';
 import { Title } from '../ui/Title';
 import { ReplyCard } from './ReplyCard';
 
-/** Replaces a thread that cannot be loaded with the part of it that its stored `entry` holds. */
-export function SavedSourceQuery({ entry, repliesResult }) {
+function SavedSourceQuery({ entry, repliesResult }) {
   useReadStatus(repliesResult);
   return (
     <>
@@ -19,4 +20,13 @@ export function SavedSourceQuery({ entry, repliesResult }) {
       <ReplyCard reply={repliesResult.items[0]} queryEditedAt={null} />
     </>
   );
+}
+
+/** Replaces a thread whose query is not stored. A stored entry supplies part of it offline. */
+export function ThreadFallback({ queryId, queryResult, repliesResult }) {
+  const entry = useStoredPost({ targetType: 'databank', targetId: queryId });
+  if (entry && repliesResult.isSavedSubset) {
+    return <SavedSourceQuery entry={entry} repliesResult={repliesResult} />;
+  }
+  return <DetailFallback result={queryResult} targetType="query" targetId={queryId} />;
 }
