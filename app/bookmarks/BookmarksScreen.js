@@ -36,10 +36,7 @@ export function BookmarksScreen({ navigation }) {
   );
 
   return (
-    <Screen
-      header={<TabHeader title={t('bookmarks.title')} />}
-      updatedAt={bookmarksResult.dataUpdatedAt}
-    >
+    <Screen header={<TabHeader title={t('bookmarks.title')} />}>
       <Toolbar>
         <SegmentedControl
           label={t('bookmarks.title')}
