@@ -37,7 +37,10 @@ function updateSessionFromError(error, requestConfig, onAccessDenied) {
 // A Wi-Fi sign-in page answers any request with a 2xx status and its own body.
 function isApiResponse({ status, headers, data }) {
   const hasBody = status === 200 || status === 201;
-  return !hasBody || (typeof data === 'object' && !headers['content-type']?.includes('html'));
+  return (
+    !hasBody ||
+    (Boolean(data) && typeof data === 'object' && !headers['content-type']?.includes('html'))
+  );
 }
 
 /**
