@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useIsModerator } from '../store/sessionStore';
 import { TRANSIENT_OPTIONS } from './cache/cacheClient';
 import { CACHE_KEYS } from './cache/keys';
@@ -25,7 +25,6 @@ function useModerationList(resourcePath, params = {}) {
       path: `/moderation/${resourcePath}`,
       params,
     }),
-    placeholderData: keepPreviousData,
     ...TRANSIENT_OPTIONS,
   });
 }

@@ -34,6 +34,15 @@ const translation = {
   queries,
 };
 
+// A newer server can send an enum value that has no label: `clinical_audit` becomes "Clinical audit".
+function formatMissingKey(key, defaultValue = key) {
+  if (!key.startsWith('enums.') || defaultValue !== key) {
+    return defaultValue;
+  }
+  const words = key.split('.').at(-1).replaceAll('_', ' ');
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
 const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
@@ -41,6 +50,7 @@ i18n.use(initReactI18next).init({
   resources: { 'en-GB': { translation } },
   // React Native renders strings as text, so HTML escaping would corrupt them.
   interpolation: { escapeValue: false },
+  parseMissingKeyHandler: formatMissingKey,
 });
 
 /** For code outside components, which use useTranslation. */

@@ -1298,6 +1298,9 @@ paths:
               properties:
                 targetType: { $ref: '#/components/schemas/BookmarkTargetType' }
                 targetId: { $ref: '#/components/schemas/Id' }
+                createdAt:
+                  $ref: '#/components/schemas/Timestamp'
+                  description: Restores a removed bookmark's position. A future time becomes the current time.
       responses:
         '200':
           description: Repeats an earlier request
@@ -2362,9 +2365,10 @@ components:
       allOf:
         - { $ref: '#/components/schemas/Reply' }
         - type: object
-          required: [queryTitle]
+          required: [queryTitle, queryRevision]
           properties:
             queryTitle: { type: string }
+            queryRevision: { $ref: '#/components/schemas/Revision' }
     DataBankEntry:
       type: object
       additionalProperties: false

@@ -1,5 +1,6 @@
+import { storeSavedUser } from '../account';
 import { CACHE_KEYS } from '../cache/keys';
-import { apiClient, storeSavedUser } from '../http/client';
+import { apiClient } from '../http/client';
 import { useWrite } from './useWrite';
 
 function cacheUser(_cacheClient, user) {
@@ -10,7 +11,7 @@ export function useUpdateProfile() {
   return useWrite({
     sendRequest: (changes) => apiClient.patch('/me', changes),
     updateCache: cacheUser,
-    staleKeys: [CACHE_KEYS.queryLists, CACHE_KEYS.hubLists, CACHE_KEYS.bookmarks],
+    staleKeys: [CACHE_KEYS.postChanges],
   });
 }
 

@@ -1,5 +1,5 @@
-import { evictTarget } from '../cache/eviction';
-import { CACHE_KEYS, getDetailKey } from '../cache/keys';
+import { CACHE_KEYS } from '../cache/keys';
+import { erasePost, storePost } from '../posts/postStore';
 import { useWrite } from './useWrite';
 import { apiClient } from '../http/client';
 
@@ -8,14 +8,7 @@ export function useCurateEntry(entryId) {
   return useWrite({
     sendRequest: (changes) => apiClient.patch(`/databank/${entryId}`, changes),
     updateCache: (cacheClient, entry) =>
-      entry.hidden
-        ? evictTarget(cacheClient, target)
-        : cacheClient.setQueryData(getDetailKey(target), entry),
-    staleKeys: [
-      CACHE_KEYS.entryLists,
-      CACHE_KEYS.queryDetails,
-      CACHE_KEYS.bookmarks,
-      CACHE_KEYS.moderation,
-    ],
+      entry.hidden ? erasePost(cacheClient, target) : storePost(cacheClient, 'databank', entry),
+    staleKeys: [CACHE_KEYS.entryLists, CACHE_KEYS.queryDetails, CACHE_KEYS.moderation],
   });
 }

@@ -1,5 +1,5 @@
-import { evictTarget } from '../cache/eviction';
 import { CACHE_KEYS, getDetailKey } from '../cache/keys';
+import { erasePost, storePost } from '../posts/postStore';
 import { isAlreadyDeleted, useWrite } from './useWrite';
 import { apiClient } from '../http/client';
 import { patchPost } from './versions';
@@ -7,9 +7,8 @@ import { patchPost } from './versions';
 function useHubItemWrite(sendFields) {
   return useWrite({
     sendRequest: (values) => sendFields({ ...values, url: values.url.trim() || null }),
-    updateCache: (cacheClient, hubItem) =>
-      cacheClient.setQueryData(getDetailKey({ targetType: 'hub', targetId: hubItem.id }), hubItem),
-    staleKeys: [CACHE_KEYS.hubLists, [...CACHE_KEYS.bookmarks, 'hub']],
+    updateCache: (cacheClient, hubItem) => storePost(cacheClient, 'hub', hubItem),
+    staleKeys: [CACHE_KEYS.hubLists],
   });
 }
 
@@ -26,7 +25,7 @@ export function useDeleteHubItem(hubItemId) {
   return useWrite({
     sendRequest: () => apiClient.delete(`/hub/${hubItemId}`),
     findEarlierResult: isAlreadyDeleted,
-    updateCache: (cacheClient) => evictTarget(cacheClient, target),
+    updateCache: (cacheClient) => erasePost(cacheClient, target),
     staleKeys: [getDetailKey(target)],
   });
 }

@@ -1,15 +1,16 @@
-import { evictTarget } from '../cache/eviction';
 import { CACHE_KEYS } from '../cache/keys';
 import { removeListItems, updateCachedData } from '../cache/lists';
 import { apiClient } from '../http/client';
 import { getModerationKey } from '../moderation';
+import { erasePost } from '../posts/postStore';
+import { eraseReply } from '../posts/replyLists';
 import { useWrite } from './useWrite';
 
 const POST_LIST_KEYS = [
   CACHE_KEYS.queryLists,
   CACHE_KEYS.entryLists,
   CACHE_KEYS.hubLists,
-  CACHE_KEYS.bookmarks,
+  CACHE_KEYS.postChanges,
 ];
 
 /** Returns 'dismissed' or 'actioned' when `error` says that the submitted reports are closed. */
@@ -126,7 +127,11 @@ export function useRemovePost(target) {
     findEarlierResult: (error) => getClosedReportState(error) === 'actioned',
     updateCache(cacheClient) {
       removeReportedTarget(cacheClient, target);
-      evictTarget(cacheClient, { targetType, targetId });
+      if (targetType === 'reply') {
+        eraseReply(cacheClient, targetId);
+      } else {
+        erasePost(cacheClient, target);
+      }
     },
     staleKeys: POST_LIST_KEYS,
   });

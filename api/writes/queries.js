@@ -1,6 +1,6 @@
-import { evictTarget } from '../cache/eviction';
 import { CACHE_KEYS } from '../cache/keys';
-import { updateCachedData, updateListItems } from '../cache/lists';
+import { erasePost, storePost, updatePost } from '../posts/postStore';
+import { updateReply } from '../posts/replyLists';
 import { isAlreadyDeleted, useWrite } from './useWrite';
 import { apiClient, toggleResource } from '../http/client';
 import { getQueryDetailKey, getRepliesKey } from '../queries';
@@ -10,9 +10,8 @@ function useQueryWrite(sendFields) {
   return useWrite({
     sendRequest: ({ conditionTags, ...values }) =>
       sendFields({ ...values, conditionCodes: conditionTags.map(({ code }) => code) }),
-    updateCache: (cacheClient, query) =>
-      cacheClient.setQueryData(getQueryDetailKey(query.id), query),
-    staleKeys: [CACHE_KEYS.queryLists, CACHE_KEYS.categories, [...CACHE_KEYS.bookmarks, 'query']],
+    updateCache: (cacheClient, query) => storePost(cacheClient, 'query', query),
+    staleKeys: [CACHE_KEYS.queryLists, CACHE_KEYS.categories],
   });
 }
 
@@ -29,7 +28,7 @@ export function useDeleteQuery(queryId) {
     sendRequest: () => apiClient.delete(`/queries/${queryId}`),
     findEarlierResult: isAlreadyDeleted,
     updateCache: (cacheClient) =>
-      evictTarget(cacheClient, { targetType: 'query', targetId: queryId }),
+      erasePost(cacheClient, { targetType: 'query', targetId: queryId }),
     staleKeys: [getQueryDetailKey(queryId), getRepliesKey(queryId)],
   });
 }
@@ -42,10 +41,8 @@ export function useAcceptReply(queryId) {
         replyVersion: reply.version,
       }),
     updateCache(cacheClient, query, reply) {
-      cacheClient.setQueryData(getQueryDetailKey(queryId), query);
-      updateListItems(cacheClient, getRepliesKey(queryId), ({ id }) => id === reply.id, {
-        accepted: true,
-      });
+      storePost(cacheClient, 'query', query);
+      updateReply(cacheClient, reply.id, { accepted: true });
     },
     staleKeys: [
       getQueryDetailKey(queryId),
@@ -60,10 +57,7 @@ export function useSetSubscription(queryId) {
   return useWrite({
     sendRequest: (isSubscribed) => toggleResource(`/queries/${queryId}/subscription`, isSubscribed),
     updateCache: (cacheClient, _response, isSubscribed) =>
-      updateCachedData(cacheClient, getQueryDetailKey(queryId), (query) => ({
-        ...query,
-        isSubscribed,
-      })),
+      updatePost(cacheClient, { targetType: 'query', targetId: queryId }, { isSubscribed }),
     staleKeys: [getQueryDetailKey(queryId)],
   });
 }

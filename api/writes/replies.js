@@ -1,22 +1,11 @@
 import { CACHE_KEYS, getDetailKey } from '../cache/keys';
-import {
-  removeListItems,
-  updateCachedData,
-  updateListItems,
-  updateListPages,
-} from '../cache/lists';
 import { fetchOwnReply } from '../ownReply';
+import { getPost, updatePost } from '../posts/postStore';
+import { eraseReply, storeReply, updateReply } from '../posts/replyLists';
 import { isAlreadyDeleted, useWrite } from './useWrite';
 import { apiClient, toggleResource } from '../http/client';
 import { getQueryDetailKey, getRepliesKey } from '../queries';
 import { sendVersionedRequest } from './versions';
-
-// reply belongs on the last page. If that is not loaded, scrolling fetches it.
-function appendReply(cacheClient, reply) {
-  updateListPages(cacheClient, getRepliesKey(reply.queryId), ({ items, nextCursor }) => ({
-    items: nextCursor ? items : [...items, reply],
-  }));
-}
 
 function listReplyDependentKeys(queryId) {
   const unansweredListsKey = [...CACHE_KEYS.queryLists, { unanswered: true }];
@@ -38,7 +27,7 @@ export function useCreateReply(queryId) {
         sendRequest: (body) => apiClient.post(`/queries/${queryId}/replies`, body),
         fetchLatestPost: () => apiClient.get(`/queries/${queryId}`),
       }),
-    updateCache: appendReply,
+    updateCache: storeReply,
     staleKeys: listReplyDependentKeys(queryId),
   });
 }
@@ -51,8 +40,7 @@ export function useUpdateReply(queryId) {
         sendRequest: (fields) => apiClient.patch(`/replies/${id}`, fields),
         fetchLatestPost: () => fetchOwnReply(id),
       }),
-    updateCache: (cacheClient, reply) =>
-      updateListItems(cacheClient, getRepliesKey(queryId), ({ id }) => id === reply.id, reply),
+    updateCache: storeReply,
     staleKeys: listReplyDependentKeys(queryId),
   });
 }
@@ -61,24 +49,21 @@ export function useDeleteReply({ id: replyId, queryId }) {
   return useWrite({
     sendRequest: () => apiClient.delete(`/replies/${replyId}`),
     findEarlierResult: isAlreadyDeleted,
-    updateCache: (cacheClient) =>
-      removeListItems(cacheClient, getRepliesKey(queryId), ({ id }) => id === replyId),
+    updateCache: (cacheClient) => eraseReply(cacheClient, replyId),
     staleKeys: listReplyDependentKeys(queryId),
   });
 }
 
 export function useSetEndorsement({ replyId, queryId }) {
-  const entryKey = getDetailKey({ targetType: 'databank', targetId: queryId });
+  const entryTarget = { targetType: 'databank', targetId: queryId };
   return useWrite({
     sendRequest: (isEndorsed) => toggleResource(`/replies/${replyId}/endorsement`, isEndorsed),
     updateCache(cacheClient, _response, isEndorsed) {
-      updateListItems(cacheClient, getRepliesKey(queryId), ({ id }) => id === replyId, {
-        isEndorsed,
-      });
-      updateCachedData(cacheClient, entryKey, (entry) =>
-        entry.replyId === replyId ? { ...entry, isEndorsed } : entry,
-      );
+      updateReply(cacheClient, replyId, { isEndorsed });
+      if (getPost(cacheClient, entryTarget)?.replyId === replyId) {
+        updatePost(cacheClient, entryTarget, { isEndorsed });
+      }
     },
-    staleKeys: [getRepliesKey(queryId), entryKey],
+    staleKeys: [getRepliesKey(queryId), getDetailKey(entryTarget)],
   });
 }

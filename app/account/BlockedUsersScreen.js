@@ -35,10 +35,7 @@ export function BlockedUsersScreen() {
   const usersResult = useBlockedUserList();
 
   return (
-    <Screen
-      header={<BackHeader title={t('profile.blocked.title')} />}
-      updatedAt={usersResult.dataUpdatedAt}
-    >
+    <Screen header={<BackHeader title={t('profile.blocked.title')} />}>
       <PaginatedList
         result={usersResult}
         renderItem={renderBlockedUser}

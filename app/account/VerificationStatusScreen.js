@@ -57,7 +57,7 @@ export function VerificationStatusScreen({ navigation }) {
   useRefetchOnFocus(userResult);
 
   return (
-    <Screen header={<VerificationHeader />} updatedAt={userResult.dataUpdatedAt}>
+    <Screen header={<VerificationHeader />}>
       <ScrollContent result={userResult}>
         <StatusMessage
           {...APPEARANCE_BY_STATUS[status]}

@@ -55,10 +55,7 @@ export function DataBankScreen() {
   );
 
   return (
-    <Screen
-      header={<TabHeader title={t('databank.title')} />}
-      updatedAt={entriesResult.dataUpdatedAt}
-    >
+    <Screen header={<TabHeader title={t('databank.title')} />}>
       <Toolbar isAboveChips>
         <SearchField label={t('databank.search')} value={inputText} onChangeText={setInputText} />
       </Toolbar>

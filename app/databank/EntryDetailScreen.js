@@ -52,7 +52,7 @@ export function EntryDetailScreen({ route }) {
   );
 
   return (
-    <Screen header={header} banner={<DisclaimerBanner />} updatedAt={entryResult.dataUpdatedAt}>
+    <Screen header={header} banner={<DisclaimerBanner />}>
       <ScrollContent result={entryResult} isBelowBanner>
         {headingEntry && <EntryHeading entry={headingEntry} />}
         {entry ? (

@@ -64,7 +64,7 @@ export function HubItemDetailScreen({ route }) {
   );
 
   return (
-    <Screen header={header} updatedAt={hubItemResult.dataUpdatedAt}>
+    <Screen header={header}>
       <ScrollContent result={hubItemResult}>
         {hubItem ? (
           <HubItemContent hubItem={hubItem} />

@@ -40,7 +40,7 @@ export function HubListScreen({ navigation }) {
   );
 
   return (
-    <Screen header={<TabHeader title={t('hub.title')} />} updatedAt={hubItemsResult.dataUpdatedAt}>
+    <Screen header={<TabHeader title={t('hub.title')} />}>
       <HubFilterBar filters={filters} />
       <HubItemList
         result={hubItemsResult}

@@ -16,10 +16,7 @@ export function AuditLogScreen() {
   const eventsResult = useAuditLog();
 
   return (
-    <Screen
-      header={<BackHeader title={t('moderation.auditLog.title')} />}
-      updatedAt={eventsResult.dataUpdatedAt}
-    >
+    <Screen header={<BackHeader title={t('moderation.auditLog.title')} />}>
       <GroupedList
         result={eventsResult}
         renderRow={renderAuditEvent}

@@ -71,7 +71,7 @@ export function CategoriesScreen() {
   );
 
   return (
-    <Screen header={header} updatedAt={categoriesResult.dataUpdatedAt}>
+    <Screen header={header}>
       <ScrollContent result={categoriesResult}>
         {categoriesResult.data ? (
           <CategoryList categories={categoriesResult.data} onAdd={handleAdd} />

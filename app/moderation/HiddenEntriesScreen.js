@@ -59,10 +59,7 @@ export function HiddenEntriesScreen() {
   const entriesResult = useHiddenEntryList();
 
   return (
-    <Screen
-      header={<BackHeader title={t('moderation.hiddenEntries.title')} />}
-      updatedAt={entriesResult.dataUpdatedAt}
-    >
+    <Screen header={<BackHeader title={t('moderation.hiddenEntries.title')} />}>
       <PaginatedList
         result={entriesResult}
         renderItem={renderHiddenEntry}

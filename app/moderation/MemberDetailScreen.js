@@ -88,10 +88,7 @@ export function MemberDetailScreen({ route }) {
   const postsResult = useUserPostList(route.params.userId);
 
   return (
-    <Screen
-      header={<BackHeader title={t('moderation.members.detailTitle')} />}
-      updatedAt={userResult.dataUpdatedAt}
-    >
+    <Screen header={<BackHeader title={t('moderation.members.detailTitle')} />}>
       {userResult.data ? (
         <PaginatedList
           result={postsResult}

@@ -51,10 +51,7 @@ export function MemberSearchScreen() {
   const usersResult = useUserSearch(searchText);
 
   return (
-    <Screen
-      header={<BackHeader title={t('moderation.members.title')} />}
-      updatedAt={usersResult.dataUpdatedAt}
-    >
+    <Screen header={<BackHeader title={t('moderation.members.title')} />}>
       <Toolbar>
         <SearchField
           label={t('moderation.members.search')}

@@ -28,10 +28,7 @@ export function ModerationScreen() {
   }
 
   return (
-    <Screen
-      header={<BackHeader title={t('moderation.title')} />}
-      updatedAt={summaryResult.dataUpdatedAt}
-    >
+    <Screen header={<BackHeader title={t('moderation.title')} />}>
       <ScrollContent result={{ refetch: refetchResults }}>
         {summaryResult.data ? (
           <>

@@ -28,7 +28,7 @@ export function NotificationsScreen() {
   );
 
   return (
-    <Screen header={header} updatedAt={notificationsResult.dataUpdatedAt}>
+    <Screen header={header}>
       <GroupedList
         result={notificationsResult}
         renderRow={renderNotification}

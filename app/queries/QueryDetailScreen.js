@@ -6,13 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useQueryDetail } from '../../api/queries';
 import { useReplyList } from '../../api/replies';
 import { BookmarkButton } from '../../components/bookmarks/BookmarkButton';
-import { DetailFallback } from '../../components/content/DetailFallback';
 import { BackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { QueryMenu } from '../../components/queries/QueryMenu';
 import { QueryThread } from '../../components/replies/QueryThread';
 import { ReplyComposer } from '../../components/replies/ReplyComposer';
+import { ThreadFallback } from '../../components/replies/ThreadFallback';
 import { DisclaimerBanner } from '../../components/ui/DisclaimerBanner';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 
@@ -38,7 +38,7 @@ function QueryDetail({ queryId }) {
   );
 
   return (
-    <Screen header={header} banner={<DisclaimerBanner />} updatedAt={queryResult.dataUpdatedAt}>
+    <Screen header={header} banner={<DisclaimerBanner />}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -53,7 +53,11 @@ function QueryDetail({ queryId }) {
           />
         ) : (
           <ScrollContent isBelowBanner>
-            <DetailFallback result={queryResult} targetType="query" targetId={queryId} />
+            <ThreadFallback
+              queryId={queryId}
+              queryResult={queryResult}
+              repliesResult={repliesResult}
+            />
           </ScrollContent>
         )}
         {query !== undefined && (

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useCategories } from '../../api/categories';
 import { ENUMS } from '../../api/generated/constraints';
 import { useQueryList } from '../../api/queries';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
+import { CategoriesRetryChip } from '../../components/lists/CategoriesRetryChip';
 import { FilterChip } from '../../components/lists/FilterChip';
 import { NoFilterMatches } from '../../components/lists/NoFilterMatches';
 import { AskQueryButton } from '../../components/queries/AskQueryButton';
@@ -11,17 +11,19 @@ import { QueryList } from '../../components/queries/QueryList';
 import { AddButton } from '../../components/ui/AddButton';
 import { ChipBar, ToggleChip } from '../../components/ui/Chip';
 import { StatusMessage } from '../../components/ui/StatusMessage';
+import { useCategoryFilterOptions } from '../../hooks/useCategoryFilterOptions';
 import { useFilters } from '../../hooks/useFilters';
 import { useCurrentUserId } from '../../store/sessionStore';
-import { buildCategoryOptions, buildOptions } from '../../utils/labels';
+import { buildOptions } from '../../utils/labels';
 
 function QueryFilterBar({ filters }) {
   const { t } = useTranslation();
   const userId = useCurrentUserId();
-  const categoryOptions = buildCategoryOptions(useCategories().data);
+  const categoryOptions = useCategoryFilterOptions(filters.getPickerProps('category'));
 
   return (
     <ChipBar>
+      <CategoriesRetryChip />
       {categoryOptions.length > 0 && (
         <FilterChip
           label={t('common.category')}
@@ -59,10 +61,7 @@ export function QueryListScreen({ navigation }) {
   );
 
   return (
-    <Screen
-      header={<TabHeader title={t('queries.title')} />}
-      updatedAt={queriesResult.dataUpdatedAt}
-    >
+    <Screen header={<TabHeader title={t('queries.title')} />}>
       <QueryFilterBar filters={filters} />
       <QueryList
         result={queriesResult}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useClockTick } from '../../store/clockStore';
 import { formatAge } from '../../utils/dates';
 import { describeRole, getAuthorName } from '../../utils/labels';
 import { joinDetails } from '../../utils/text';
@@ -11,6 +12,7 @@ import { Text } from '../ui/Text';
 /** `author` is null for a former member, of whom a reply keeps the `profession`. */
 export function Byline({ author, profession, createdAt, editedAt, children }) {
   const { t } = useTranslation();
+  useClockTick();
   const details = joinDetails(
     describeRole(author ?? { profession }),
     createdAt && formatAge(createdAt),

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useCategories } from '../../api/categories';
-import { buildCategoryOptions } from '../../utils/labels';
+import { useCategoryFilterOptions } from '../../hooks/useCategoryFilterOptions';
+import { CategoriesRetryChip } from '../lists/CategoriesRetryChip';
 import { ChipBar, ToggleChip } from '../ui/Chip';
 
 export function CategoryChips({ categoryId, onChange }) {
   const { t } = useTranslation();
-  const options = buildCategoryOptions(useCategories().data);
-  if (options.length === 0) {
+  const options = useCategoryFilterOptions({ value: categoryId, onChange });
+  const { isLoadingError } = useCategories();
+  if (options.length === 0 && !isLoadingError) {
     return null;
   }
 
@@ -25,6 +27,7 @@ export function CategoryChips({ categoryId, onChange }) {
           onPress={() => onChange(value === categoryId ? undefined : value)}
         />
       ))}
+      <CategoriesRetryChip />
     </ChipBar>
   );
 }

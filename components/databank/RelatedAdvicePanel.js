@@ -18,7 +18,7 @@ export function RelatedAdvicePanel() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const searchText = useSearchText(useWatch({ name: 'title' }));
-  const entries = useRelatedEntries({ searchText }).slice(0, MAX_ENTRY_COUNT);
+  const entries = useRelatedEntries({ searchText, keepsPrevious: true }).slice(0, MAX_ENTRY_COUNT);
   if (entries.length === 0) {
     return null;
   }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useClockTick } from '../../store/clockStore';
 import { formatDate, formatLongAge } from '../../utils/dates';
 import { Card } from '../ui/Card';
 import { DetailRow } from '../ui/DetailRow';
@@ -12,6 +13,7 @@ import { UserHeading } from './UserHeading';
 
 export function ApplicantCard({ applicant }) {
   const { t } = useTranslation();
+  useClockTick();
   const { emailConfirmed, applicationVersion, previouslyRejectedAt } = applicant;
   const [initialVersion] = useState(applicationVersion);
 

@@ -20,7 +20,7 @@ export function QueueScreen({ textKey, result, emptyState, children, ...listProp
   );
 
   return (
-    <Screen header={<BackHeader title={t(`${textKey}.title`)} />} updatedAt={result.dataUpdatedAt}>
+    <Screen header={<BackHeader title={t(`${textKey}.title`)} />}>
       {children}
       <PaginatedList result={result} emptyState={emptyState ?? emptyQueueMessage} {...listProps} />
     </Screen>

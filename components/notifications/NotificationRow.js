@@ -7,6 +7,7 @@ import { useMarkNotificationRead } from '../../api/writes/notifications';
 import { RADIUS } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
+import { useClockTick } from '../../store/clockStore';
 import { showToast } from '../../store/toastStore';
 import { formatAge, formatLongAge } from '../../utils/dates';
 import { joinLabel } from '../../utils/text';
@@ -17,6 +18,7 @@ import { Touchable } from '../ui/Touchable';
 
 export const NotificationRow = memo(function NotificationRow({ notification }) {
   const { t } = useTranslation();
+  useClockTick();
   const { colors } = useAppearance();
   const openTarget = useOpenTarget();
   const markNotificationRead = useMarkNotificationRead();

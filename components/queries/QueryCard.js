@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useClockTick } from '../../store/clockStore';
 import { formatAge, formatLongAge } from '../../utils/dates';
 import { joinDetails, joinLabel } from '../../utils/text';
 import { CategoryLine } from '../content/CategoryLine';
@@ -11,6 +12,7 @@ import { QueryStateBadge } from './QueryStateBadge';
 
 export const QueryCard = memo(function QueryCard({ post: query, ...props }) {
   const { t } = useTranslation();
+  useClockTick();
   const navigation = useNavigation();
   const replyCountText = t('queries.replyCount', { count: query.replyCount });
   const careSetting = t(`enums.CareSetting.${query.careSetting}`);

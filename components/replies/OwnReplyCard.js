@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useClockTick } from '../../store/clockStore';
 import { formatAge } from '../../utils/dates';
 import { describeEndorsements } from '../../utils/labels';
 import { joinDetails, joinLabel } from '../../utils/text';
@@ -11,6 +12,7 @@ const MAX_LINE_COUNT = 3;
 
 export function OwnReplyCard({ reply }) {
   const { t } = useTranslation();
+  useClockTick();
   const navigation = useNavigation();
   const acceptedLabel = reply.accepted && t('queries.accept.acceptedAdvice');
   const details = joinDetails(

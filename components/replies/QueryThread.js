@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useReadStatus } from '../../context/ReadStatusContext';
 import { useCurrentUserId } from '../../store/sessionStore';
 import { PaginatedList } from '../lists/PaginatedList';
 import { QueryOverview } from '../queries/QueryOverview';
@@ -9,6 +10,7 @@ export function QueryThread({ ref, query, queryResult, repliesResult }) {
   const { t } = useTranslation();
   const isQueryOpen = query.state === 'open';
   const isQueryAuthor = query.authorId === useCurrentUserId();
+  useReadStatus(queryResult);
 
   function renderReply({ item: reply }) {
     return (

@@ -39,7 +39,7 @@ function createFakeNetworkMonitor(apiUrl) {
 
   async function checkConnection() {
     const probe = axios.get(`${apiUrl}/health`, { adapter: sendCountedRequest }).then(
-      () => true,
+      ({ status }) => status === 204,
       () => false,
     );
     latestProbe = probe;

@@ -18,7 +18,10 @@ function repeatToLength(text, length) {
   return Array.from({ length }, (_value, index) => codePoints[index % codePoints.length]).join('');
 }
 
-function buildStringArbitrary({ pattern, minLength = 0, maxLength = 100 }) {
+function buildStringArbitrary({ format, pattern, minLength = 0, maxLength = 100 }) {
+  if (format === 'date-time') {
+    return fc.nat().map((seconds) => new Date(seconds * 1000).toISOString());
+  }
   if (pattern) {
     return fc.stringMatching(new RegExp(pattern));
   }

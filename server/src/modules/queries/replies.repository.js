@@ -4,6 +4,7 @@ import {
   buildHasNoticeSql,
   buildIsBlockedSql,
   buildNoticesSql,
+  buildRevisionSql,
 } from '../../db/fragments.js';
 import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
 import { executeStatement, selectRow, selectValue, sql } from '../../db/statements.js';
@@ -38,6 +39,7 @@ export function listRepliesByAuthor(db, { authorId, cursor }) {
   return selectPage(db, {
     select: sql`
       SELECT (SELECT title FROM queries WHERE id = r.query_id) AS "queryTitle",
+        ${buildRevisionSql(sql`r.query_id`)} AS "queryRevision",
         ${buildReplySql(authorId)}`,
     conditions: [sql`r.author_id = ${authorId}`],
     order: { direction: 'DESC', keys: SORT_KEYS },
