@@ -71,7 +71,13 @@ export function useUserSearch(searchText) {
 }
 
 export function useUserPostList(userId) {
-  return useModerationList(`users/${userId}/posts`);
+  return usePaginatedList({
+    ...createListOptions({
+      queryKey: [...getModerationKey('user-posts'), userId],
+      path: `/moderation/users/${userId}/posts`,
+    }),
+    ...TRANSIENT_OPTIONS,
+  });
 }
 
 export function useUserDetail(userId) {

@@ -1,5 +1,5 @@
 import { CACHE_KEYS } from '../cache/keys';
-import { removeListItems, updateCachedData } from '../cache/lists';
+import { removeListItems, updateCachedData, updateListItems } from '../cache/lists';
 import { apiClient } from '../http/client';
 import { getModerationKey } from '../moderation';
 import { erasePost } from '../posts/postStore';
@@ -125,7 +125,10 @@ export function useRemovePost(target) {
   return useDecision({
     sendRequest: (fields) => sendPostDecision(target, 'remove', fields),
     findEarlierResult: (error) => getClosedReportState(error) === 'actioned',
-    updateCache(cacheClient) {
+    updateCache(cacheClient, _response, { eraseText }) {
+      updateListItems(cacheClient, getModerationKey('user-posts'), ({ id }) => id === targetId, {
+        visibility: eraseText ? 'erased' : 'removed',
+      });
       removeReportedTarget(cacheClient, target);
       if (targetType === 'reply') {
         eraseReply(cacheClient, targetId);

@@ -20,6 +20,7 @@ import { LoadFallback } from '../../components/ui/LoadFallback';
 import { Notice } from '../../components/ui/Notice';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { SPACING } from '../../constants/theme';
+import { useReadStatus } from '../../context/ReadStatusContext';
 import { useOpenSheet } from '../../context/SheetContext';
 import { formatDate } from '../../utils/dates';
 
@@ -50,8 +51,11 @@ function StatusChangeButton({ user }) {
   );
 }
 
-function MemberDetail({ user }) {
+function MemberDetail({ result }) {
   const { t } = useTranslation();
+  const user = result.data;
+  useReadStatus(result);
+
   return (
     <Column gap="md" style={styles.details}>
       <Card>
@@ -93,7 +97,7 @@ export function MemberDetailScreen({ route }) {
         <PaginatedList
           result={postsResult}
           renderItem={renderPost}
-          header={<MemberDetail user={userResult.data} />}
+          header={<MemberDetail result={userResult} />}
           emptyState={
             <StatusMessage
               icon="chatbubbles-outline"

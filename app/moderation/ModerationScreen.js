@@ -29,7 +29,7 @@ export function ModerationScreen() {
 
   return (
     <Screen header={<BackHeader title={t('moderation.title')} />}>
-      <ScrollContent result={{ refetch: refetchResults }}>
+      <ScrollContent result={{ ...summaryResult, refetch: refetchResults }}>
         {summaryResult.data ? (
           <>
             <QueueGroup summary={summaryResult.data} />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { useReadStatus } from '../../context/ReadStatusContext';
 import { formatPercentage, formatWait } from '../../utils/statistics';
 import { Group } from '../ui/Group';
 import { LoadFailure } from '../ui/LoadFailure';
@@ -11,6 +12,7 @@ const MISSING_VALUE = '–';
 /** Keeps its height while `result` loads, so that the rows below it do not move. */
 export function ForumStatistics({ result }) {
   const { t } = useTranslation();
+  useReadStatus(result);
   const { queryCount, answeredQueryCount, medianWaitSeconds } = result.data ?? {};
   const items = [
     {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { useClockTick } from '../../store/clockStore';
 import { formatElapsedTime } from '../../utils/statistics';
 import { joinLabel } from '../../utils/text';
 import { Badge } from '../ui/Badge';
@@ -47,6 +48,7 @@ function QueueRow({ routeName, icon, tone, title, description, count, urgentCoun
 
 export function QueueGroup({ summary }) {
   const { t } = useTranslation();
+  useClockTick();
   const { registrationCheckCount, nameChangeCount } = summary;
   const annualCheckCount = registrationCheckCount - nameChangeCount;
   const describeOldest = (timestamp) =>
