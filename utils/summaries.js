@@ -1,12 +1,23 @@
 import { t } from '../i18n';
+import { formatNoticeHeading } from './advice';
 import { buildAppLink } from './appLinks';
 import { formatLongDate } from './dates';
 
-/** A summary leaves the members' space, so it has no names and no query body. */
+function formatNotice(notice) {
+  return t('notices.summary.notice', {
+    heading: formatNoticeHeading(notice),
+    date: formatLongDate(notice.createdAt),
+    body: notice.body,
+  });
+}
+
+/** A summary is shared outside the app, so it omits names and `queryBody`. */
 export function buildEntrySummary(entry) {
+  const { notices = [], adviceBody } = entry;
   return [
     entry.title,
-    entry.adviceBody,
+    ...notices.map(formatNotice),
+    notices.length > 0 ? t('notices.summary.originalAdvice', { body: adviceBody }) : adviceBody,
     t('databank.summaryAttribution', {
       profession: t(`enums.Profession.${entry.adviceAuthorProfession}`),
       date: formatLongDate(entry.acceptedAt),

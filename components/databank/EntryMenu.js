@@ -7,6 +7,7 @@ import { useAction } from '../../hooks/useAction';
 import { useCurrentUserId, useIsModerator } from '../../store/sessionStore';
 import { buildCategoryOptions } from '../../utils/labels';
 import { useContentActions } from '../content/useContentActions';
+import { useAddNoticeAction } from '../notices/useAddNoticeAction';
 import { MenuButton } from '../sheets/MenuButton';
 import { OptionSheet } from '../sheets/OptionSheet';
 import { HideEntrySheet } from './HideEntrySheet';
@@ -36,12 +37,17 @@ export function EntryMenu({ entry }) {
   const { buildReportAction, buildRemoveAction } = useContentActions();
   const userId = useCurrentUserId();
   const isModerator = useIsModerator();
+  const addNoticeAction = useAddNoticeAction({
+    entryId: entry.id,
+    adviserId: entry.adviceAuthorId,
+  });
   const hasCategories = useCategories().data?.length > 0;
 
   return (
     <MenuButton
       title={t('databank.menu')}
       actions={[
+        addNoticeAction,
         entry.adviceAuthorId !== userId && buildReportAction('reply', entry.replyId),
         entry.queryAuthor?.id !== userId && buildReportAction('query', entry.queryId),
         isModerator &&

@@ -10,6 +10,7 @@ import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { useClockTick } from '../../store/clockStore';
 import { showToast } from '../../store/toastStore';
 import { formatAge, formatLongAge } from '../../utils/dates';
+import { formatNotificationDetail } from '../../utils/notificationDetails';
 import { joinLabel } from '../../utils/text';
 import { Circle } from '../ui/Circle';
 import { Column, Row } from '../ui/Flex';
@@ -23,9 +24,8 @@ export const NotificationRow = memo(function NotificationRow({ notification }) {
   const openTarget = useOpenTarget();
   const markNotificationRead = useMarkNotificationRead();
   const { text, target, outcome, read: isRead, createdAt } = notification;
-  const { icon, tone } = getNotificationKind(notification.kind);
-  const detail =
-    target?.title ?? t([`notifications.outcomes.${outcome}`, 'content.unavailable.title']);
+  const { icon, tone } = getNotificationKind(notification.kind, outcome);
+  const detail = formatNotificationDetail(notification);
 
   function handlePress() {
     if (!isRead) {

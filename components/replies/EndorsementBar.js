@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useSetEndorsement } from '../../api/writes/replies';
 import { useAction } from '../../hooks/useAction';
 import { useCurrentUserId } from '../../store/sessionStore';
+import { getAdviceStatus } from '../../utils/advice';
 import { describeEndorsements } from '../../utils/labels';
-import { ToggleChip } from '../ui/Chip';
 import { Column, Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
 
 /** `advice` is the reply, or the Data Bank entry that holds it. */
 export function EndorsementBar({ advice, replyId, authorId }) {
@@ -14,20 +15,23 @@ export function EndorsementBar({ advice, replyId, authorId }) {
   const isAuthor = authorId === useCurrentUserId();
   const setEndorsement = useSetEndorsement({ replyId, queryId });
   const { runAction: changeEndorsement, isPending, pendingVariables } = useAction(setEndorsement);
-  const isSelected = isPending ? pendingVariables : isEndorsed;
+  const isSelected = isPending ? pendingVariables.isEndorsed : isEndorsed;
+  const replyVersion = advice.replyVersion ?? advice.version;
 
-  if (isAuthor && endorsementCount === 0) {
+  if (getAdviceStatus(advice) !== 'current' || (isAuthor && endorsementCount === 0)) {
     return null;
   }
   return (
     <Row gap="md">
       {!isAuthor && (
-        <ToggleChip
+        <TextButton
           label={t('queries.endorsements.action')}
-          leadingIcon={isSelected ? 'thumbs-up' : 'thumbs-up-outline'}
-          isSelected={isSelected}
+          icon={isSelected ? 'thumbs-up' : 'thumbs-up-outline'}
+          color={isSelected ? 'primary' : 'text'}
+          role="checkbox"
+          aria-checked={isSelected}
           isWrite
-          onPress={() => changeEndorsement(!isEndorsed)}
+          onPress={() => changeEndorsement({ isEndorsed: !isEndorsed, replyVersion })}
         />
       )}
       {endorsementCount > 0 && (

@@ -118,49 +118,6 @@ describe('changing a reply', () => {
   });
 });
 
-describe('accepting', () => {
-  async function acceptEditedReply() {
-    await openThreadAs(author);
-    await pressButton('Accept');
-    await waitForSocket();
-    await waitUntilIdle();
-    await sendRequest(adviser, `PATCH /replies/${reply.id}`, { body: NEW_BODY });
-    await pressButton('Accept advice');
-    await expectText('This reply was edited after you read it. It now says:');
-  }
-
-  test('only the query’s author can accept a reply', async () => {
-    await openThreadAs(await createMember({ name: 'Priya Nair' }));
-
-    await expectNoControl('button', 'Accept');
-  });
-
-  test('cancelling the confirmation accepts nothing', async () => {
-    await openThreadAs(author);
-
-    await pressButtons('Accept', 'Cancel');
-
-    await expectControl('button', 'Send reply');
-    expect(device.network.listRequests(/accept/)).toEqual([]);
-  });
-
-  test('a reply that changed after it was read is shown and not accepted', async () => {
-    await acceptEditedReply();
-
-    await expectText(NEW_BODY);
-    expect(await sendRequest(author, `GET /queries/${query.id}`)).toMatchObject({ state: 'open' });
-  });
-
-  test('a second confirmation accepts the changed text', async () => {
-    await acceptEditedReply();
-
-    await pressButtons('Accept advice', 'Open in the Data Bank');
-
-    await expectControl('button', 'Open source query');
-    await expectText(NEW_BODY);
-  });
-});
-
 describe('endorsements', () => {
   test('agreement is counted by profession', async () => {
     await sendRequest(await createPharmacist(), `PUT /replies/${reply.id}/endorsement`);
@@ -180,6 +137,28 @@ describe('endorsements', () => {
     await toggleCheckbox('Agree');
 
     await expectText('1 pharmacist agrees');
+  });
+
+  test('editing a reply warns that its agreements are cleared', async () => {
+    await sendRequest(author, `PUT /replies/${reply.id}/endorsement`);
+    await openThreadAs(adviser);
+
+    await pressButtons('Reply options', 'Edit reply');
+
+    await expectText(/^1 member agrees with this reply. Changing it clears/);
+  });
+
+  test('agreeing with a stale version fails and shows the new text', async () => {
+    device.network.blockSockets();
+    await openThreadAs(author);
+    await waitUntilIdle();
+    await sendRequest(adviser, `PATCH /replies/${reply.id}`, { body: NEW_BODY });
+
+    await toggleCheckbox('Agree');
+
+    await expectText(/^This changed while you were reading it/);
+    await expectText(NEW_BODY);
+    await expectControl('checkbox', 'Agree', { checked: false });
   });
 
   test('a member cannot agree with their own reply', async () => {

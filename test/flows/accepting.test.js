@@ -1,0 +1,112 @@
+import { device, launchAppAs } from '../support/device';
+import {
+  createMember,
+  createPharmacist,
+  createQuery,
+  createReply,
+  suspendUser,
+} from '../support/factories';
+import { waitForSocket, waitUntilIdle } from '../support/network';
+import {
+  expectControl,
+  expectNoControl,
+  expectText,
+  pressButton,
+  pressButtons,
+} from '../support/screen';
+import { sendRequest } from '../support/workerServer';
+
+const WEEKLY_BODY = 'Give 7.5 mg once WEEKLY.';
+const DAILY_BODY = 'Give 25 mg once a DAY.';
+
+let author;
+let adviser;
+let query;
+let reply;
+
+beforeEach(async () => {
+  [author, adviser] = await Promise.all([createMember(), createPharmacist()]);
+  query = await createQuery({ author });
+  reply = await createReply({ query, author: adviser, body: WEEKLY_BODY });
+});
+
+function editReply() {
+  return sendRequest(adviser, `PATCH /replies/${reply.id}`, { body: DAILY_BODY });
+}
+
+// An open sheet hides the thread from queries, so expectText then matches only the sheet.
+async function openAcceptSheet() {
+  await launchAppAs(author);
+  await pressButtons(query.title, 'Accept');
+  await expectControl('button', 'Accept advice');
+}
+
+test('only the query’s author can accept a reply', async () => {
+  await launchAppAs(await createMember({ name: 'Priya Nair' }));
+
+  await pressButton(query.title);
+
+  await expectText(WEEKLY_BODY);
+  await expectNoControl('button', 'Accept');
+});
+
+test('cancelling the confirmation accepts nothing', async () => {
+  await openAcceptSheet();
+
+  await pressButton('Cancel');
+
+  await expectControl('button', 'Send reply');
+  expect(device.network.listRequests(/accept/)).toEqual([]);
+});
+
+test('the sheet quotes an edited reply and says that it was edited', async () => {
+  await editReply();
+
+  await openAcceptSheet();
+
+  await expectText(DAILY_BODY);
+  await expectText('This reply was edited just now. Read it again before you accept.');
+});
+
+test('an edit that the phone has not received is shown and not accepted', async () => {
+  device.network.blockSockets();
+  await openAcceptSheet();
+  await waitUntilIdle();
+  await editReply();
+
+  await pressButton('Accept advice');
+
+  await expectText(DAILY_BODY);
+  await expectText(/^This reply was edited after you opened it/);
+  expect(await sendRequest(author, `GET /queries/${query.id}`)).toMatchObject({ state: 'open' });
+});
+
+test('an edit that arrives while the sheet is open is accepted under another label', async () => {
+  await openAcceptSheet();
+  await waitForSocket();
+  await waitUntilIdle();
+  await editReply();
+
+  await pressButtons('Accept the edited advice', 'Open in the Data Bank');
+
+  await expectControl('button', 'Open source query');
+  await expectText(DAILY_BODY);
+});
+
+test('the sheet and the entry say that the reply predates the query’s last edit', async () => {
+  await sendRequest(author, `PATCH /queries/${query.id}`, { body: `${query.body} eGFR is 28.` });
+  await openAcceptSheet();
+  await expectText(/^This reply was written before you last edited your query/);
+
+  await pressButtons('Accept advice', 'Open in the Data Bank');
+
+  await expectText(/^This advice was written before the query was last edited/);
+});
+
+test('the sheet warns that a suspended member is not verified', async () => {
+  await suspendUser(adviser);
+
+  await openAcceptSheet();
+
+  await expectText(/^Ben Carter is not currently a verified member/);
+});
