@@ -1,22 +1,41 @@
 import { CACHE_KEYS, getDetailKey } from '../cache/keys';
 import { apiClient } from '../http/client';
+import { getPost, updatePost } from '../posts/postStore';
+import { updateReply } from '../posts/replyLists';
 import { getQueryDetailKey, getRepliesKey } from '../queries';
 import { useWrite } from './useWrite';
 
+function getEntryTarget(entryId) {
+  return { targetType: 'databank', targetId: entryId };
+}
+
+/** Applies `changeNotices` to the notices of the stored entry and of its accepted reply. */
+function updateNotices(cacheClient, entryId, changeNotices) {
+  const entryTarget = getEntryTarget(entryId);
+  const entry = getPost(cacheClient, entryTarget);
+  updatePost(cacheClient, entryTarget, { notices: changeNotices(entry?.notices ?? []) });
+
+  const replyPages = cacheClient.getQueryData(getRepliesKey(entryId))?.pages ?? [];
+  const reply = replyPages.flatMap(({ items }) => items).find(({ accepted }) => accepted);
+  if (reply) {
+    updateReply(cacheClient, reply.id, { notices: changeNotices(reply.notices ?? []) });
+  }
+}
+
+function omitNotice(notices, noticeId) {
+  return notices.filter(({ id }) => id !== noticeId);
+}
+
 function listAdviceKeys(entryId) {
-  return [
-    getDetailKey({ targetType: 'databank', targetId: entryId }),
-    getQueryDetailKey(entryId),
-    getRepliesKey(entryId),
-    CACHE_KEYS.entryLists,
-    CACHE_KEYS.ownReplies,
-    CACHE_KEYS.bookmarks,
-  ];
+  return [getDetailKey(getEntryTarget(entryId)), getQueryDetailKey(entryId), CACHE_KEYS.moderation];
 }
 
 export function useCreateNotice(entryId) {
   return useWrite({
     sendRequest: (fields) => apiClient.post(`/databank/${entryId}/notices`, fields),
+    // post.changed can store notice before this response arrives.
+    updateCache: (cacheClient, notice) =>
+      updateNotices(cacheClient, entryId, (notices) => [notice, ...omitNotice(notices, notice.id)]),
     staleKeys: listAdviceKeys(entryId),
   });
 }
@@ -24,6 +43,8 @@ export function useCreateNotice(entryId) {
 export function useEraseNotice({ id: noticeId, entryId }) {
   return useWrite({
     sendRequest: () => apiClient.delete(`/notices/${noticeId}`),
+    updateCache: (cacheClient) =>
+      updateNotices(cacheClient, entryId, (notices) => omitNotice(notices, noticeId)),
     staleKeys: listAdviceKeys(entryId),
   });
 }
