@@ -12,6 +12,7 @@ import forms from './en-GB/forms.json';
 import guard from './en-GB/guard.json';
 import hub from './en-GB/hub.json';
 import moderation from './en-GB/moderation.json';
+import notices from './en-GB/notices.json';
 import notifications from './en-GB/notifications.json';
 import profile from './en-GB/profile.json';
 import queries from './en-GB/queries.json';
@@ -29,6 +30,7 @@ const translation = {
   guard,
   hub,
   moderation,
+  notices,
   notifications,
   profile,
   queries,

@@ -3,7 +3,7 @@ import { fetchOwnReply } from '../ownReply';
 import { getPost, updatePost } from '../posts/postStore';
 import { eraseReply, storeReply, updateReply } from '../posts/replyLists';
 import { isAlreadyDeleted, useWrite } from './useWrite';
-import { apiClient, toggleResource } from '../http/client';
+import { apiClient } from '../http/client';
 import { getQueryDetailKey, getRepliesKey } from '../queries';
 import { sendVersionedRequest } from './versions';
 
@@ -56,9 +56,11 @@ export function useDeleteReply({ id: replyId, queryId }) {
 
 export function useSetEndorsement({ replyId, queryId }) {
   const entryTarget = { targetType: 'databank', targetId: queryId };
+  const path = `/replies/${replyId}/endorsement`;
   return useWrite({
-    sendRequest: (isEndorsed) => toggleResource(`/replies/${replyId}/endorsement`, isEndorsed),
-    updateCache(cacheClient, _response, isEndorsed) {
+    sendRequest: ({ isEndorsed, replyVersion }) =>
+      isEndorsed ? apiClient.put(path, { replyVersion }) : apiClient.delete(path),
+    updateCache(cacheClient, _response, { isEndorsed }) {
       updateReply(cacheClient, replyId, { isEndorsed });
       if (getPost(cacheClient, entryTarget)?.replyId === replyId) {
         updatePost(cacheClient, entryTarget, { isEndorsed });

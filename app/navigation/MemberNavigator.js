@@ -17,6 +17,7 @@ import { MemberSearchScreen } from '../moderation/MemberSearchScreen';
 import { ModerationScreen } from '../moderation/ModerationScreen';
 import { RegistrationChecksScreen } from '../moderation/RegistrationChecksScreen';
 import { ReportsScreen } from '../moderation/ReportsScreen';
+import { NewNoticeScreen } from '../notices/NewNoticeScreen';
 import { NotificationsScreen } from '../notifications/NotificationsScreen';
 import { EditQueryScreen } from '../queries/EditQueryScreen';
 import { NewQueryScreen } from '../queries/NewQueryScreen';
@@ -61,6 +62,7 @@ export function MemberNavigator() {
           <Stack.Screen name="NewQuery" component={NewQueryScreen} />
           <Stack.Screen name="EditQuery" component={EditQueryScreen} />
           <Stack.Screen name="EditReply" component={EditReplyScreen} />
+          <Stack.Screen name="NewNotice" component={NewNoticeScreen} />
           <Stack.Screen name="NewHubItem" component={NewHubItemScreen} />
           <Stack.Screen name="EditHubItem" component={EditHubItemScreen} />
         </Stack.Group>

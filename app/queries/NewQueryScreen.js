@@ -14,7 +14,14 @@ export function NewQueryScreen({ navigation, route }) {
 
   return (
     <QueryForm
-      initialValues={{ title, body: '', categoryId: null, conditionTags: [], careSetting }}
+      initialValues={{
+        title,
+        body: '',
+        categoryId: null,
+        conditionTags: [],
+        careSetting,
+        ...route.params?.initialValues,
+      }}
       onSaved={handleSaved}
     />
   );

@@ -5,6 +5,9 @@ import { StyleSheet } from 'react-native';
 import { useRelatedEntries } from '../../api/databank';
 import { SPACING } from '../../constants/theme';
 import { useSearchText } from '../../hooks/useSearchText';
+import { describeLeadingNotice } from '../../utils/advice';
+import { joinLabel } from '../../utils/text';
+import { NoticeExcerpt } from '../notices/NoticeExcerpt';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
@@ -31,16 +34,17 @@ export function RelatedAdvicePanel() {
           {t('databank.relatedInForm')}
         </Text>
       </Row>
-      {entries.map(({ id: entryId, title }) => (
+      {entries.map(({ id: entryId, title, notices }) => (
         <Touchable
           key={entryId}
-          aria-label={title}
+          aria-label={joinLabel(title, describeLeadingNotice({ notices }))}
           onPress={() => navigation.navigate('EntryDetail', { entryId })}
         >
           <Row isSpread style={styles.entry}>
             <Text variant="bodySmall">{title}</Text>
             <Icon name="chevron-forward" size={16} />
           </Row>
+          <NoticeExcerpt notices={notices} />
         </Touchable>
       ))}
     </Card>

@@ -4,21 +4,21 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { Byline } from '../content/Byline';
 import { CategoryLine } from '../content/CategoryLine';
 import { ConditionTags } from '../content/ConditionTags';
+import { QueryAdviceWarning } from '../notices/QueryAdviceWarning';
 import { BodyText } from '../ui/BodyText';
 import { Column, Row } from '../ui/Flex';
 import { Group } from '../ui/Group';
-import { Notice } from '../ui/Notice';
 import { ScreenLinkRow } from '../ui/ScreenLinkRow';
 import { Text } from '../ui/Text';
 import { Title } from '../ui/Title';
 import { FollowButton } from './FollowButton';
 import { QueryStateBadge } from './QueryStateBadge';
 
-function ResolutionNotice({ query }) {
+function EntryLink({ query }) {
   const { t } = useTranslation();
   // A list row, from which the screen first paints, has no isEntryAvailable.
   if (query.isEntryAvailable === false) {
-    return <Notice tone="neutral" icon="eye-off" message={t('queries.resolution.withdrawn')} />;
+    return null;
   }
   return (
     <Group>
@@ -52,7 +52,8 @@ export function QueryOverview({ query }) {
       </Column>
       <BodyText text={query.body} />
       <ConditionTags conditions={query.conditionTags} />
-      {!isOpen && <ResolutionNotice query={query} />}
+      <QueryAdviceWarning query={query} />
+      {!isOpen && <EntryLink query={query} />}
       <Row isSpread style={styles.repliesHeading}>
         <Text role="heading" variant="heading">
           {t('queries.replyCount', { count: query.replyCount })}

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ADVICE_STATUSES } from '../../constants/adviceStatuses';
 import { useClockTick } from '../../store/clockStore';
+import { describeLeadingNotice, getAdviceStatus } from '../../utils/advice';
 import { formatAge } from '../../utils/dates';
 import { describeEndorsements } from '../../utils/labels';
 import { joinDetails, joinLabel } from '../../utils/text';
+import { NoticeExcerpt } from '../notices/NoticeExcerpt';
 import { Card } from '../ui/Card';
 import { IconCaption } from '../ui/IconCaption';
 import { Text } from '../ui/Text';
@@ -14,25 +17,33 @@ export function OwnReplyCard({ reply }) {
   const { t } = useTranslation();
   useClockTick();
   const navigation = useNavigation();
-  const acceptedLabel = reply.accepted && t('queries.accept.acceptedAdvice');
+  const status = getAdviceStatus(reply);
+  const { icon, tone } = ADVICE_STATUSES[status];
+  const statusLabel = reply.accepted && t(`enums.AdviceStatus.${status}`);
   const details = joinDetails(
-    acceptedLabel,
+    statusLabel,
     formatAge(reply.createdAt),
     reply.endorsementCount > 0 && describeEndorsements(reply),
   );
 
   return (
     <Card
-      aria-label={joinLabel(reply.queryTitle, acceptedLabel, reply.body)}
+      aria-label={joinLabel(
+        reply.queryTitle,
+        statusLabel,
+        describeLeadingNotice(reply),
+        reply.body,
+      )}
       onPress={() => navigation.navigate('QueryDetail', { queryId: reply.queryId })}
     >
       <Text variant="cardTitle">{reply.queryTitle}</Text>
+      <NoticeExcerpt notices={reply.notices} />
       <Text variant="bodySmall" color="textSecondary" numberOfLines={MAX_LINE_COUNT}>
         {reply.body}
       </Text>
       <IconCaption
-        icon={reply.accepted ? 'checkmark-circle' : 'chatbubble-outline'}
-        iconColor={reply.accepted ? 'success' : 'textSecondary'}
+        icon={reply.accepted ? icon : 'chatbubble-outline'}
+        iconColor={reply.accepted ? tone : 'textSecondary'}
       >
         {details}
       </IconCaption>

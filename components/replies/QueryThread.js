@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useReadStatus } from '../../context/ReadStatusContext';
 import { useCurrentUserId } from '../../store/sessionStore';
+import { getQueryAdviceStatus } from '../../utils/advice';
 import { PaginatedList } from '../lists/PaginatedList';
 import { QueryOverview } from '../queries/QueryOverview';
 import { Text } from '../ui/Text';
@@ -20,6 +21,7 @@ export function QueryThread({ ref, query, queryResult, repliesResult }) {
         isQueryOpen={isQueryOpen}
         isQueryAuthor={isQueryAuthor}
         queryEditedAt={query.editedAt}
+        queryAdviceStatus={getQueryAdviceStatus(query)}
       />
     );
   }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useOpenSheet } from '../../context/SheetContext';
 import { useCurrentUserId } from '../../store/sessionStore';
+import { isBeforeQueryEdit } from '../../utils/advice';
 import { Byline } from '../content/Byline';
 import { BodyText } from '../ui/BodyText';
 import { Button } from '../ui/Button';
@@ -12,9 +13,9 @@ import { Row } from '../ui/Flex';
 import { IconCaption } from '../ui/IconCaption';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
-import { AcceptedAdviceCard } from './AcceptedAdviceCard';
 import { AcceptSheet } from './AcceptSheet';
 import { EndorsementBar } from './EndorsementBar';
+import { ReplyFrame } from './ReplyFrame';
 import { ReplyMenu } from './ReplyMenu';
 
 function CollapsedReply({ onExpand }) {
@@ -36,6 +37,7 @@ export const ReplyCard = memo(function ReplyCard({
   isQueryOpen,
   isQueryAuthor,
   queryEditedAt,
+  queryAdviceStatus,
 }) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
@@ -46,11 +48,8 @@ export const ReplyCard = memo(function ReplyCard({
     return <CollapsedReply onExpand={() => setIsExpanded(true)} />;
   }
 
-  const Container = reply.accepted ? AcceptedAdviceCard : Card;
-  const predatesQueryEdit =
-    queryEditedAt !== null && (reply.editedAt ?? reply.createdAt) < queryEditedAt;
   return (
-    <Container>
+    <ReplyFrame reply={reply} queryAdviceStatus={queryAdviceStatus}>
       <Byline
         author={reply.author}
         profession={reply.authorProfession}
@@ -60,7 +59,7 @@ export const ReplyCard = memo(function ReplyCard({
         <ReplyMenu reply={reply} isQueryOpen={isQueryOpen} />
       </Byline>
       <BodyText text={reply.body} />
-      {predatesQueryEdit && (
+      {isBeforeQueryEdit(reply, queryEditedAt) && (
         <IconCaption icon="time-outline">{t('queries.reply.predatesEdit')}</IconCaption>
       )}
       <EndorsementBar advice={reply} replyId={reply.id} authorId={reply.authorId} />
@@ -74,7 +73,7 @@ export const ReplyCard = memo(function ReplyCard({
           onPress={() => openSheet(<AcceptSheet reply={reply} />)}
         />
       )}
-    </Container>
+    </ReplyFrame>
   );
 });
 

@@ -13,7 +13,7 @@ import { Sheet } from './Sheet';
  * `onSuccess` are useAction's.
  *
  * @param {object} props
- * @param {string} props.message Names the consequence.
+ * @param {string} [props.message] Names the consequence, unless `children` do.
  * @param {boolean} [props.isWrite] False when `onConfirm` works offline.
  */
 export function ConfirmSheet({
@@ -62,7 +62,7 @@ export function ConfirmSheet({
   return (
     <LockContext value={isPending}>
       <Sheet footer={buttons} {...sheetProps}>
-        <Text color="textSecondary">{message}</Text>
+        {message && <Text color="textSecondary">{message}</Text>}
         {children}
       </Sheet>
     </LockContext>

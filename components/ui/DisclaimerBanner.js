@@ -7,8 +7,8 @@ export function DisclaimerBanner() {
   return (
     <Notice
       isBanner
-      tone="warning"
-      icon="information-circle"
+      tone="neutral"
+      icon="information-circle-outline"
       message={t('about.disclaimer.banner')}
       maxFontScale={MAX_BAR_FONT_SCALE}
     />

@@ -2,6 +2,7 @@ import { ACCOUNT_VIEWS } from './account';
 import { AUTH_VIEWS } from './auth';
 import { LIBRARY_VIEWS } from './library';
 import { MODERATION_VIEWS } from './moderation';
+import { NOTICE_VIEWS } from './notices';
 import { QUERY_VIEWS } from './queries';
 
 /** @type {import('../support/openView').View[]} */
@@ -9,6 +10,7 @@ export const VIEWS = [
   ...AUTH_VIEWS,
   ...QUERY_VIEWS,
   ...LIBRARY_VIEWS,
+  ...NOTICE_VIEWS,
   ...ACCOUNT_VIEWS,
   ...MODERATION_VIEWS,
 ];

@@ -163,7 +163,7 @@ describe('removed content', () => {
     await openTab('Queries');
     await openQuery(QUERY_TEXT);
 
-    await expectText(/it has been withdrawn from the Data Bank/);
+    await expectText(/advice that resolved this query/);
     await waitUntilErased(entry.adviceBody);
   });
 
