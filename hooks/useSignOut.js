@@ -1,23 +1,20 @@
-import { revokeSession } from '../api/writes/auth';
 import { useServices } from '../context/ServicesContext';
-import { deleteUserDrafts } from '../store/draftStore';
-import { setPreferences } from '../store/preferenceStore';
-import { clearSession, useCurrentUserId } from '../store/sessionStore';
-import { hideToast } from '../store/toastStore';
+import { eraseLocalAccount } from '../store/localAccount';
+import { useSessionStore } from '../store/sessionStore';
+import { addSignedOutToken } from '../store/signedOutTokenStore';
 
-/** Returns a function that signs out at once, online or not, and erases the account's local data. */
+/** Returns a function that signs out at once, online or not. useSessionRevocation sends the request. */
 export function useSignOut() {
-  const { pushService, shareService } = useServices();
-  const userId = useCurrentUserId();
+  const { pushService } = useServices();
 
   return function signOut() {
-    // If these fail, the session expires unused, and the next sign-in takes over the device token.
-    Promise.allSettled([pushService.unregister(), revokeSession()]);
-
-    clearSession();
-    hideToast();
-    deleteUserDrafts(userId);
-    setPreferences({ isAppLockEnabled: false });
-    shareService.deleteSharedFiles();
+    const { token, user } = useSessionStore.getState();
+    if (!user) {
+      return;
+    }
+    // A failure needs no retry, because revoking the session also deletes its device token.
+    Promise.allSettled([pushService.unregister()]);
+    addSignedOutToken(token);
+    eraseLocalAccount(user.id);
   };
 }

@@ -10,6 +10,7 @@ const ICON_BY_POINT = {
   confidentiality: 'lock-closed-outline',
   competence: 'ribbon-outline',
   respect: 'people-outline',
+  abuse: 'hand-left-outline',
   advertising: 'megaphone-outline',
   reporting: 'flag-outline',
 };

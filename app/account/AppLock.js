@@ -26,8 +26,8 @@ function LockScreen() {
     }
   }
 
-  // Android's passcode prompt backgrounds the app, so prompting on each return would never end.
-  const promptOnce = useEffectEvent(() => {
+  // Android's passcode prompt toggles isForeground, so prompting on each change would loop.
+  const showInitialPrompt = useEffectEvent(() => {
     if (!hasPromptedRef.current) {
       hasPromptedRef.current = true;
       unlockApp();
@@ -36,7 +36,7 @@ function LockScreen() {
 
   useEffect(() => {
     if (isForeground) {
-      promptOnce();
+      showInitialPrompt();
     }
   }, [isForeground]);
 

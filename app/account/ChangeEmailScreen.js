@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useChangeEmail } from '../../api/writes/account';
@@ -9,11 +10,28 @@ import { useCurrentUser } from '../../store/sessionStore';
 
 export function ChangeEmailScreen({ navigation }) {
   const { t } = useTranslation();
-  const { email } = useCurrentUser();
-  const form = useForm({ defaultValues: { email, currentPassword: '' } });
+  const [initialUser] = useState(useCurrentUser());
+  const form = useForm({
+    defaultValues: { email: initialUser.pendingEmail ?? initialUser.email, currentPassword: '' },
+  });
+
+  function describeOutcome({ email, pendingEmail }) {
+    if (pendingEmail) {
+      return undefined;
+    }
+    if (email !== initialUser.email) {
+      return t('auth.changeEmail.done');
+    }
+    return initialUser.pendingEmail
+      ? t('auth.changeEmail.cancelled')
+      : t('auth.changeEmail.unchanged');
+  }
+
   const submission = useFormSubmission(form, useChangeEmail(), {
-    successMessage: t('auth.changeEmail.done'),
-    onSuccess: navigation.goBack,
+    successMessage: describeOutcome,
+    // popTo replaces this screen when ConfirmEmail is not in the stack.
+    onSuccess: ({ pendingEmail }) =>
+      pendingEmail ? navigation.popTo('ConfirmEmail') : navigation.goBack(),
   });
 
   return (

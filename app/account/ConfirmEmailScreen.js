@@ -1,33 +1,37 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useConfirmEmail, useRequestEmailConfirmation } from '../../api/writes/account';
+import {
+  useCancelEmailChange,
+  useConfirmEmail,
+  useRequestEmailConfirmation,
+} from '../../api/writes/account';
 import { OneTimeCodeField } from '../../components/account/AccountFields';
+import { CodeHelpGroup } from '../../components/account/CodeHelpGroup';
+import { useEmailConfirmation } from '../../components/account/useEmailConfirmation';
+import { WriteRow } from '../../components/account/WriteRow';
 import { FormScreen } from '../../components/form/FormScreen';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { BackHeader } from '../../components/layout/Header';
-import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
-import { Row } from '../../components/ui/Flex';
-import { Notice } from '../../components/ui/Notice';
+import { ScreenLinkRow } from '../../components/ui/ScreenLinkRow';
 import { Text } from '../../components/ui/Text';
-import { TextButton } from '../../components/ui/TextButton';
+import { Title } from '../../components/ui/Title';
 import { useAction } from '../../hooks/useAction';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useCurrentUser } from '../../store/sessionStore';
 
 export function ConfirmEmailScreen({ navigation }) {
   const { t } = useTranslation();
-  const { email } = useCurrentUser();
-  const [codeRecipient, setCodeRecipient] = useState(null);
-  const isCodeSent = codeRecipient === email;
-
-  const codeRequest = useAction(useRequestEmailConfirmation(), {
-    onSuccess: () => setCodeRecipient(email),
-  });
+  const { email, pendingEmail } = useCurrentUser();
+  const recipient = pendingEmail ?? email;
+  const { hasActiveCode } = useEmailConfirmation();
+  const requestCode = useRequestEmailConfirmation();
   const form = useForm({ defaultValues: { oneTimeCode: '' } });
-  const submission = useFormSubmission(form, useConfirmEmail(), {
-    successMessage: t('auth.confirmEmail.done'),
+  const submission = useFormSubmission(form, useConfirmEmail(recipient), {
+    successMessage: pendingEmail ? t('auth.changeEmail.done') : t('auth.confirmEmail.done'),
+    onSuccess: navigation.goBack,
+  });
+  const cancellation = useAction(useCancelEmailChange(), {
+    successMessage: t('auth.changeEmail.cancelled'),
     onSuccess: navigation.goBack,
   });
 
@@ -37,34 +41,34 @@ export function ConfirmEmailScreen({ navigation }) {
       header={<BackHeader title={t('auth.confirmEmail.title')} />}
       footer={<SubmitButton submission={submission} label={t('auth.confirmEmail.submit')} />}
     >
-      <Text color="textSecondary">{t('auth.confirmEmail.message')}</Text>
-      <Card>
-        <Row isSpread>
-          <Text isBold>{email}</Text>
-          <TextButton
-            label={t('common.change')}
-            aria-label={t('auth.changeEmail.title')}
-            onPress={() => navigation.navigate('ChangeEmail')}
-          />
-        </Row>
-        {isCodeSent && (
-          <Notice
-            tone="success"
-            icon="checkmark-circle"
-            message={t('auth.confirmEmail.codeSent')}
+      <Title>{t('auth.enterCode')}</Title>
+      <Text color="textSecondary">
+        {hasActiveCode
+          ? t('auth.confirmEmail.codeSent', { email: recipient })
+          : t('auth.confirmEmail.codeNeeded', { email: recipient })}
+      </Text>
+      {pendingEmail && (
+        <Text color="textSecondary">{t('auth.confirmEmail.currentEmail', { email })}</Text>
+      )}
+      <OneTimeCodeField onSubmitEditing={submission.submitForm} />
+      <CodeHelpGroup
+        hasCode={hasActiveCode}
+        requestCode={requestCode}
+        help={t('auth.confirmEmail.help')}
+      >
+        <ScreenLinkRow
+          routeName="ChangeEmail"
+          icon="at-outline"
+          label={t('auth.confirmEmail.useAnother')}
+        />
+        {pendingEmail && (
+          <WriteRow
+            icon="arrow-undo-outline"
+            label={t('auth.changeEmail.cancel')}
+            action={cancellation}
           />
         )}
-        <Button
-          label={isCodeSent ? t('auth.confirmEmail.resend') : t('auth.sendCode')}
-          icon="mail-outline"
-          variant="secondary"
-          isCompact
-          isWrite
-          isBusy={codeRequest.isPending}
-          onPress={codeRequest.runAction}
-        />
-      </Card>
-      <OneTimeCodeField onSubmitEditing={submission.submitForm} />
+      </CodeHelpGroup>
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
-import { useForm } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useResubmitApplication } from '../../api/writes/account';
 import { NameField } from '../../components/account/AccountFields';
@@ -6,7 +7,28 @@ import { RegistrationFields } from '../../components/account/RegistrationFields'
 import { StatusReasonNotice } from '../../components/account/StatusReasonNotice';
 import { SaveFormScreen } from '../../components/form/SaveFormScreen';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useCurrentUser } from '../../store/sessionStore';
+import { useCurrentUser, useSessionStore } from '../../store/sessionStore';
+import { showToast } from '../../store/toastStore';
+
+/** Approval unmounts the screen, so a toast reports edits that the approved application lacks. */
+function useUnsavedEditsWarning(form, { applicationVersion }) {
+  const { t } = useTranslation();
+  const { isDirty } = useFormState({ control: form.control });
+
+  useEffect(
+    () =>
+      useSessionStore.subscribe(({ user }) => {
+        if (
+          isDirty &&
+          user?.status === 'verified' &&
+          user.applicationVersion === applicationVersion
+        ) {
+          showToast(t('errors.application_approved'));
+        }
+      }),
+    [isDirty, applicationVersion, t],
+  );
+}
 
 export function EditApplicationScreen({ navigation }) {
   const { t } = useTranslation();
@@ -28,6 +50,7 @@ export function EditApplicationScreen({ navigation }) {
     successMessage: t('auth.application.done'),
     onSuccess: navigation.goBack,
   });
+  useUnsavedEditsWarning(form, user);
 
   return (
     <SaveFormScreen

@@ -13,7 +13,8 @@ export function EditProfileScreen({ navigation }) {
   const { name, specialty, careSetting } = useCurrentUser();
   const form = useForm({ defaultValues: { name, specialty, careSetting } });
   const submission = useFormSubmission(form, useUpdateProfile(), {
-    successMessage: t('common.changesSaved'),
+    successMessage: (user) =>
+      user.isNameBeingChecked ? t('profile.nameCheck.saved') : t('common.changesSaved'),
     onSuccess: navigation.goBack,
   });
 
@@ -23,7 +24,7 @@ export function EditProfileScreen({ navigation }) {
       submission={submission}
       submitLabel={t('common.saveChanges')}
     >
-      <NameField nextFieldName="specialty" />
+      <NameField hint={t('profile.nameCheck.hint')} nextFieldName="specialty" />
       <SpecialtyField />
       <CareSettingField />
       <Notice tone="info" icon="shield-checkmark" message={t('profile.editHint')} />

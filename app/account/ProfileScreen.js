@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUserRefresh } from '../../api/account';
 import { AboutGroup } from '../../components/about/AboutGroup';
 import { AppearanceRow } from '../../components/account/AppearanceRow';
-import { ConfirmEmailRow } from '../../components/account/ConfirmEmailRow';
+import { ConfirmEmailPrompt } from '../../components/account/ConfirmEmailPrompt';
 import { DeleteAccountRow } from '../../components/account/DeleteAccountRow';
 import { ModerationRow } from '../../components/account/ModerationRow';
 import { ProfileCard } from '../../components/account/ProfileCard';
@@ -16,10 +16,11 @@ import { Group } from '../../components/ui/Group';
 import { ScreenLinkRow } from '../../components/ui/ScreenLinkRow';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useCurrentUser, useIsModerator } from '../../store/sessionStore';
+import { describeRegistration } from '../../utils/labels';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
-  const { emailConfirmed } = useCurrentUser();
+  const user = useCurrentUser();
   const isModerator = useIsModerator();
   const requestSignOut = useRequestSignOut();
   const userResult = useCurrentUserRefresh();
@@ -29,6 +30,7 @@ export function ProfileScreen() {
     <Screen header={<TabHeader title={t('profile.title')} />}>
       <ScrollContent result={userResult}>
         <ProfileCard />
+        <ConfirmEmailPrompt />
         <Group>
           <ScreenLinkRow
             routeName="MyPosts"
@@ -36,10 +38,15 @@ export function ProfileScreen() {
             label={t('profile.myPosts.title')}
           />
           {isModerator && <ModerationRow />}
-          {!emailConfirmed && <ConfirmEmailRow />}
         </Group>
         <PushSettings />
         <Group title={t('profile.account')}>
+          <ScreenLinkRow
+            routeName="Registration"
+            icon="shield-checkmark-outline"
+            label={t('profile.registration.title')}
+            description={describeRegistration(user)}
+          />
           <AppearanceRow />
           <ScreenLinkRow
             routeName="Security"

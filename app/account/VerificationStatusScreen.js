@@ -4,9 +4,11 @@ import { useCurrentUserRefresh } from '../../api/account';
 import { AboutGroup } from '../../components/about/AboutGroup';
 import { ContactRow } from '../../components/about/ContactRow';
 import { ChangeEmailRow } from '../../components/account/ChangeEmailRow';
-import { ConfirmEmailRow } from '../../components/account/ConfirmEmailRow';
+import { ConfirmEmailPrompt } from '../../components/account/ConfirmEmailPrompt';
 import { DeleteAccountRow } from '../../components/account/DeleteAccountRow';
+import { ExportDataRow } from '../../components/account/ExportDataRow';
 import { RegistrationDetails } from '../../components/account/RegistrationDetails';
+import { SignOutOthersRow } from '../../components/account/SignOutOthersRow';
 import { StatusReasonNotice } from '../../components/account/StatusReasonNotice';
 import { useRequestSignOut } from '../../components/account/useRequestSignOut';
 import { Header, HeaderTextButton } from '../../components/layout/Header';
@@ -66,6 +68,7 @@ export function VerificationStatusScreen({ navigation }) {
           isCompact
         />
         <StatusReasonNotice user={user} />
+        <ConfirmEmailPrompt />
         <RegistrationDetails user={user} />
         {status !== 'suspended' && (
           <Button
@@ -82,12 +85,13 @@ export function VerificationStatusScreen({ navigation }) {
               onPress={pushPermission.requestPermission}
             />
           )}
-          {!user.emailConfirmed && <ConfirmEmailRow />}
           {status !== 'pending' && contactEmail && <ContactRow />}
         </Group>
         <AboutGroup />
         <Group title={t('profile.account')}>
           <ChangeEmailRow />
+          <SignOutOthersRow />
+          <ExportDataRow />
           <DeleteAccountRow />
         </Group>
       </ScrollContent>

@@ -1,30 +1,24 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ignoreRequestError } from '../../api/http/RequestError';
-import { useConfirmPasswordReset, useSignIn } from '../../api/writes/auth';
+import { useRequestPasswordReset, useResetPassword } from '../../api/writes/auth';
 import { OneTimeCodeField, PasswordField } from '../../components/account/AccountFields';
+import { CodeHelpGroup } from '../../components/account/CodeHelpGroup';
 import { SaveFormScreen } from '../../components/form/SaveFormScreen';
 import { Text } from '../../components/ui/Text';
 import { Title } from '../../components/ui/Title';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { showToast } from '../../store/toastStore';
 
-export function ResetPasswordScreen({ navigation, route }) {
+export function ResetPasswordScreen({ route }) {
   const { t } = useTranslation();
   const { email, isCodeRequested } = route.params;
+  const requestPasswordReset = useRequestPasswordReset();
+  const resetPassword = useResetPassword();
   const form = useForm({ defaultValues: { oneTimeCode: '', password: '' } });
-  const confirmPasswordReset = useConfirmPasswordReset();
-  const signIn = useSignIn();
-
-  async function resetPassword({ oneTimeCode, password }) {
-    await confirmPasswordReset({ email, oneTimeCode, password });
+  const submission = useFormSubmission(form, async (values) => {
+    await resetPassword({ email, ...values });
+    // resetPassword signs in, and useAction omits successMessage after a change of user.
     showToast(t('auth.passwordChanged'));
-    await signIn({ email, password }).catch(ignoreRequestError);
-  }
-
-  // A successful signIn unmounts this screen, so onSuccess runs only when signIn failed.
-  const submission = useFormSubmission(form, resetPassword, {
-    onSuccess: () => navigation.popToTop(),
   });
 
   return (
@@ -33,7 +27,7 @@ export function ResetPasswordScreen({ navigation, route }) {
       submission={submission}
       submitLabel={t('auth.resetPassword.submit')}
     >
-      <Title>{t('auth.resetPassword.heading')}</Title>
+      <Title>{t('auth.enterCode')}</Title>
       <Text color="textSecondary">
         {isCodeRequested
           ? t('auth.resetPassword.codeRequested', { email })
@@ -44,6 +38,11 @@ export function ResetPasswordScreen({ navigation, route }) {
         isNew
         label={t('auth.fields.newPassword')}
         onSubmitEditing={submission.submitForm}
+      />
+      <CodeHelpGroup
+        hasCode={isCodeRequested}
+        requestCode={() => requestPasswordReset({ email })}
+        help={t('auth.resetPassword.help')}
       />
     </SaveFormScreen>
   );

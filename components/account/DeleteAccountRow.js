@@ -1,27 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDeleteAccount } from '../../api/writes/account';
+import { useServices } from '../../context/ServicesContext';
 import { useCloseSheet, useOpenSheet } from '../../context/SheetContext';
-import { useSignOut } from '../../hooks/useSignOut';
 import { useCurrentUser } from '../../store/sessionStore';
-import { showToast } from '../../store/toastStore';
+import { ContactRow } from '../about/ContactRow';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { ActionRow } from '../ui/ActionRow';
+import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
+
+const AUTHOR_STATUSES = ['verified', 'suspended'];
 
 function DeleteAccountSheet() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const closeSheet = useCloseSheet();
   const deleteAccount = useDeleteAccount();
-  const signOut = useSignOut();
+  const { contactEmail } = useServices().config.operator;
   const { status } = useCurrentUser();
-
-  async function handleConfirm() {
-    await deleteAccount();
-    signOut();
-    showToast(t('profile.deletion.done'));
-  }
 
   function openMyPosts() {
     closeSheet();
@@ -35,8 +32,14 @@ function DeleteAccountSheet() {
       title={t('profile.deletion.title')}
       message={t('profile.deletion.message', { context: status })}
       confirmLabel={t('profile.deletion.confirm')}
-      onConfirm={handleConfirm}
+      onConfirm={deleteAccount}
     >
+      {AUTHOR_STATUSES.includes(status) && (
+        <>
+          <Text color="textSecondary">{t('profile.deletion.postErasure')}</Text>
+          {contactEmail && <ContactRow />}
+        </>
+      )}
       {status === 'verified' && (
         <TextButton
           label={t('profile.deletion.reviewPosts')}

@@ -2,17 +2,32 @@ import { useTranslation } from 'react-i18next';
 import { fetchAccountExport } from '../../api/account';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
-import { isSignedInAs } from '../../store/sessionStore';
-import { ActionRow } from '../ui/ActionRow';
-import { Spinner } from '../ui/Spinner';
+import { isSignedInAs, useSessionStore } from '../../store/sessionStore';
+import { WriteRow } from './WriteRow';
 
 const EXPORT_FILE_NAME = 'conferwell-data.json';
+
+function waitUntilUnlocked() {
+  return new Promise((resolve) => {
+    const unsubscribe = useSessionStore.subscribe(resolveIfUnlocked);
+    resolveIfUnlocked(useSessionStore.getState());
+
+    function resolveIfUnlocked({ isLocked }) {
+      if (!isLocked) {
+        unsubscribe();
+        resolve();
+      }
+    }
+  });
+}
 
 export function ExportDataRow() {
   const { t } = useTranslation();
   const { shareService } = useServices();
-  const { runAction: exportData, isPending } = useAction(async () => {
+  const exportAction = useAction(async () => {
     const accountExport = await fetchAccountExport();
+    // The share sheet is a native modal, which AppLock cannot cover.
+    await waitUntilUnlocked();
     if (isSignedInAs(accountExport.user.id)) {
       const content = JSON.stringify(accountExport, null, 2);
       await shareService.shareJsonFile({ fileName: EXPORT_FILE_NAME, content });
@@ -20,15 +35,11 @@ export function ExportDataRow() {
   });
 
   return (
-    <ActionRow
+    <WriteRow
       icon="download-outline"
       label={t('profile.security.export')}
       description={t('profile.security.exportHint')}
-      aria-busy={isPending}
-      isWrite
-      onPress={exportData}
-    >
-      {isPending && <Spinner />}
-    </ActionRow>
+      action={exportAction}
+    />
   );
 }

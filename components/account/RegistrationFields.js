@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ENUMS, LIMITS } from '../../api/generated/constraints';
@@ -20,9 +21,12 @@ export function RegistrationFields() {
   const { t } = useTranslation();
   const { setValue } = useFormContext();
   const regulator = useWatch({ name: 'regulator' });
+  const [isRegulatorChosen, setIsRegulatorChosen] = useState(Boolean(regulator));
 
   function selectUsualRegulator(profession) {
-    setValue('regulator', USUAL_REGULATOR_BY_PROFESSION[profession], { shouldValidate: true });
+    if (!isRegulatorChosen) {
+      setValue('regulator', USUAL_REGULATOR_BY_PROFESSION[profession], { shouldValidate: true });
+    }
   }
 
   return (
@@ -37,6 +41,7 @@ export function RegistrationFields() {
         name="regulator"
         label={t('auth.fields.regulator')}
         options={buildOptions(ENUMS.Regulator, 'Regulator')}
+        onSelect={() => setIsRegulatorChosen(true)}
       />
       {regulator === 'other' && (
         <TextField

@@ -8,6 +8,7 @@ import { Avatar } from '../ui/Avatar';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { NameCheckBadge } from './NameCheckBadge';
 
 /** `author` is null for a former member, of whom a reply keeps the `profession`. */
 export function Byline({ author, profession, createdAt, editedAt, children }) {
@@ -31,6 +32,11 @@ export function Byline({ author, profession, createdAt, editedAt, children }) {
             </View>
           )}
         </Row>
+        {author?.isNameBeingChecked && (
+          <Row>
+            <NameCheckBadge />
+          </Row>
+        )}
         {details !== '' && (
           <Text variant="caption" color="textSecondary">
             {details}

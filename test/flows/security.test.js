@@ -1,7 +1,14 @@
 import { device, launchAppAs, restartApp } from '../support/device';
 import { cycleAppState } from '../support/deviceEvents';
-import { createMember, createQuery, PASSWORD } from '../support/factories';
-import { openSecurity } from '../support/flows';
+import {
+  createMember,
+  createPharmacist,
+  createQuery,
+  PASSWORD,
+  suspendUser,
+} from '../support/factories';
+import { openSecurity, signIn } from '../support/flows';
+import { waitForSocket, waitUntilIdle } from '../support/network';
 import {
   expectControl,
   expectNoControl,
@@ -29,16 +36,6 @@ describe('Security and privacy', () => {
     await pressButton('Save');
   }
 
-  test('a changed email is shown in its normal form', async () => {
-    await pressButton('Change email');
-    await typeText('Email', ' Amara.Okafor@Example.org');
-    await typeText('Password', PASSWORD);
-
-    await pressButton('Save');
-
-    await expectControl('button', 'Change email, amara.okafor@example.org');
-  });
-
   test('a changed password signs in, and this phone stays signed in', async () => {
     const password = 'meadow biscuit compass';
 
@@ -56,10 +53,29 @@ describe('Security and privacy', () => {
     expect(await device.services.tokenStorage.getToken()).toBe(member.token);
   });
 
-  test('a common password is refused', async () => {
+  test('a common password shows an error', async () => {
     await submitPasswordChange({ currentPassword: PASSWORD, password: 'password123' });
 
     await expectText('This password is too common');
+  });
+
+  test('an unchanged password says that nothing changed', async () => {
+    await submitPasswordChange({ currentPassword: PASSWORD, password: PASSWORD });
+
+    await expectText('That’s already your password, so nothing changed');
+  });
+
+  test('"Sign out other devices" ends only the other sessions', async () => {
+    const otherSession = await sendRequest(null, 'POST /auth/login', {
+      email: member.email,
+      password: PASSWORD,
+    });
+
+    await pressButtons('Sign out other devices', 'Sign them out');
+
+    await expectText('Your other devices are signed out');
+    await expect(sendRequest(otherSession, 'GET /me')).rejects.toThrow('invalid_token');
+    await expect(sendRequest(member, 'GET /me')).resolves.toMatchObject({ id: member.id });
   });
 
   test('the export is shared as a JSON file', async () => {
@@ -80,6 +96,11 @@ describe('Security and privacy', () => {
       device.services.deviceLock.authenticateOwner.mockResolvedValue(false);
     }
 
+    function unlockApp() {
+      device.services.deviceLock.authenticateOwner.mockResolvedValue(true);
+      return pressButton('Unlock');
+    }
+
     test('it hides the app after the background', async () => {
       await enableAppLock();
 
@@ -93,11 +114,52 @@ describe('Security and privacy', () => {
       await enableAppLock();
       cycleAppState();
       await expectText('Conferwell is locked');
-      device.services.deviceLock.authenticateOwner.mockResolvedValue(true);
 
-      await pressButton('Unlock');
+      await unlockApp();
 
       await expectControl('switch', 'App lock');
+    });
+
+    test('it hides a toast until the unlock', async () => {
+      await enableAppLock();
+      device.network.rejectRequests(/export/);
+      await pressButton('Export my data');
+      await expectControl('button', 'Retry');
+
+      cycleAppState();
+
+      await expectNoControl('button', 'Retry');
+      await unlockApp();
+      await expectControl('button', 'Retry');
+    });
+
+    test('it delays the share sheet of an export in flight until the unlock', async () => {
+      const { shareJsonFile } = device.services.shareService;
+      await enableAppLock();
+      const releaseResponses = device.network.holdResponses(/export/);
+      await pressButton('Export my data');
+
+      cycleAppState();
+      releaseResponses();
+      await waitUntilIdle();
+
+      expect(shareJsonFile).not.toHaveBeenCalled();
+      await unlockApp();
+      await waitUntil(() => expect(shareJsonFile).toHaveBeenCalledTimes(1));
+    });
+
+    test.each([
+      ['stays on for the same member', () => member, true],
+      ['is off for another member', createPharmacist, false],
+    ])('after a revoked session it %s', async (_description, getNextMember, checked) => {
+      await enableAppLock();
+      await waitForSocket();
+      await sendRequest(member, 'POST /auth/logout');
+
+      await signIn(await getNextMember());
+
+      await openSecurity();
+      await expectControl('switch', 'App lock', { checked });
     });
 
     test('it covers the app switcher’s preview', async () => {
@@ -134,4 +196,14 @@ describe('Security and privacy', () => {
       await expectControl('switch', 'App lock', { checked: false });
     });
   });
+});
+
+test('a suspended user can export their data', async () => {
+  const member = await createMember();
+  await suspendUser(member);
+  await launchAppAs({ ...member, status: 'suspended' });
+
+  await pressButton('Export my data');
+
+  await waitUntil(() => expect(device.services.shareService.shareJsonFile).toHaveBeenCalled());
 });

@@ -1,4 +1,6 @@
-import { device, launchAppAs } from '../support/device';
+import { DRAFT_TITLE, writeQueryDraft } from '../support/accountFlows';
+import { device, launchAppAs, restartApp } from '../support/device';
+import { cycleAppState } from '../support/deviceEvents';
 import {
   createBookmark,
   createHubItem,
@@ -10,14 +12,13 @@ import {
 } from '../support/factories';
 import {
   expectUnreadCount,
-  fillNewQuery,
   openHubItem,
   openQuery,
   openSecurity,
   signIn,
   signOut,
 } from '../support/flows';
-import { waitForRequest, waitForSocket, waitUntilIdle } from '../support/network';
+import { setAirplaneMode, waitForRequest, waitForSocket, waitUntilIdle } from '../support/network';
 import {
   expectControl,
   expectInputValue,
@@ -32,13 +33,6 @@ import {
 import { readStorage, waitUntilErased, waitUntilStored } from '../support/storage';
 import { sendRequest } from '../support/workerServer';
 
-const DRAFT_TITLE = 'Unsent question about lithium';
-
-async function writeQueryDraft() {
-  await fillNewQuery({ title: DRAFT_TITLE });
-  await pressButton('Close');
-}
-
 describe('signing out', () => {
   test('signing out ends the session on the server and deletes the token', async () => {
     const member = await createMember();
@@ -48,6 +42,42 @@ describe('signing out', () => {
 
     await waitUntil(() => expect(sendRequest(member, 'GET /me')).rejects.toThrow('invalid_token'));
     expect(await device.services.tokenStorage.getToken()).toBeNull();
+  });
+
+  test.each([
+    ['reconnecting', () => {}],
+    ['restarting and reconnecting', restartApp],
+  ])('signing out offline ends the session after %s', async (_description, runOfflineStep) => {
+    const member = await createMember();
+    await launchAppAs(member);
+    await setAirplaneMode(true);
+    await signOut();
+    await runOfflineStep();
+    await waitUntilIdle();
+
+    await setAirplaneMode(false);
+
+    await waitUntil(async () =>
+      expect(await device.services.tokenStorage.getSignedOutTokens()).toEqual([]),
+    );
+    await expect(sendRequest(member, 'GET /me')).rejects.toThrow('invalid_token');
+  });
+
+  test('a failed sign-out request is retried without affecting the next session', async () => {
+    const [member, nextMember] = await Promise.all([createMember(), createPharmacist()]);
+    const removeFault = device.network.rejectRequests(/logout/);
+    await launchAppAs(member);
+    await signOut();
+    await signIn(nextMember);
+    await expectControl('tab', 'Queries');
+    await waitUntilIdle();
+
+    removeFault();
+    cycleAppState();
+
+    await waitUntil(() => expect(sendRequest(member, 'GET /me')).rejects.toThrow('invalid_token'));
+    const token = await device.services.tokenStorage.getToken();
+    expect(await sendRequest({ token }, 'GET /me')).toMatchObject({ id: nextMember.id });
   });
 
   test('signing out erases the cache', async () => {
@@ -156,6 +186,18 @@ describe('the next account on the phone', () => {
     expect(bookmarks.items).toEqual([]);
   });
 
+  test('does not open the target of the previous account’s push', async () => {
+    const [member, query] = await Promise.all([createMember(), createQuery()]);
+    await launchAppAs(member);
+    await switchAccount();
+
+    const data = { userId: member.id, targetType: 'query', targetId: query.id };
+    device.services.pushService.emitPush({ data, isTapped: true });
+    await waitUntilIdle();
+
+    expect(listTexts(query.body)).toEqual([]);
+  });
+
   test('does not see the drafts of an expired session', async () => {
     const [member, nextMember] = await Promise.all([createMember(), createPharmacist()]);
     await launchAppAs(member);
@@ -182,6 +224,16 @@ describe('losing access', () => {
     await waitUntilErased(hubItem.title);
   });
 
+  test('an expired session dismisses its delivered pushes', async () => {
+    const member = await createMember();
+    await sendRequest(member, 'POST /auth/logout');
+
+    await launchAppAs(member);
+
+    await expectControl('button', 'Sign in');
+    expect(device.services.pushService.calls).toContainEqual({ method: 'dismissPushes' });
+  });
+
   test('an expired session keeps the drafts', async () => {
     const member = await createMember();
     await launchAppAs(member);
@@ -206,61 +258,5 @@ describe('losing access', () => {
     await expectText('Account suspended');
     await waitUntilIdle();
     expect(await readStorage()).not.toContain(query.title);
-  });
-});
-
-describe('deleting the account', () => {
-  test('deletion removes the account', async () => {
-    const member = await createMember();
-    await launchAppAs(member);
-    await openTab('Profile');
-
-    await pressButtons('Delete account', 'Delete my account');
-
-    await expectText('Your account has been deleted');
-    await signIn(member);
-    await expectText(/^That email and password don’t match/);
-  });
-
-  test('deletion erases the drafts', async () => {
-    await launchAppAs(await createMember());
-    await writeQueryDraft();
-    await openTab('Profile');
-
-    await pressButtons('Delete account', 'Delete my account');
-
-    await waitUntilErased(DRAFT_TITLE);
-  });
-
-  test('deletion erases the drafts when the session ends before the response arrives', async () => {
-    const releaseResponses = device.network.holdResponses(/^DELETE \/me/);
-    await launchAppAs(await createMember());
-    await writeQueryDraft();
-    await openTab('Profile');
-    await waitForSocket();
-
-    await pressButtons('Delete account', 'Delete my account');
-    await expectControl('button', 'Sign in');
-    releaseResponses();
-
-    await waitUntilErased(DRAFT_TITLE);
-  });
-
-  test('the confirmation says that posts stay', async () => {
-    await launchAppAs(await createMember());
-    await openTab('Profile');
-
-    await pressButton('Delete account');
-
-    await expectText(/Your posts stay, under “Former member”/);
-  });
-
-  test('the confirmation links to My posts', async () => {
-    await launchAppAs(await createMember());
-    await openTab('Profile');
-
-    await pressButtons('Delete account', 'Review my posts first');
-
-    await expectText('You haven’t asked a query yet');
   });
 });

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { executeStatement, sql } from '../../src/db/statements.js';
 import { requestApproval } from '../support/applicants.js';
 import {
   requestConfirmationCode,
@@ -11,14 +12,15 @@ import { requestBookmark } from '../support/bookmarks.js';
 import { registerDevice } from '../support/devices.js';
 import { expectError } from '../support/errors.js';
 import { createHubItem } from '../support/hub.js';
+import { runJob } from '../support/jobs.js';
 import { getResource } from '../support/lists.js';
 import { lockRow } from '../support/locks.js';
 import { fakeMailer } from '../support/mail.js';
 import { requestSuspension } from '../support/members.js';
 import { createQuery, createReply, createResolvedQuery } from '../support/queries.js';
 import { reportTarget } from '../support/reports.js';
-import { requestAs, setUpTestServer } from '../support/server.js';
-import { addSession } from '../support/sessions.js';
+import { requestAs, setUpTestServer, testServer } from '../support/server.js';
+import { addSession, signOut } from '../support/sessions.js';
 import { listTablesContaining } from '../support/stored-text.js';
 import { createUser, createVerifiedUser, deleteAccount } from '../support/users.js';
 
@@ -126,4 +128,40 @@ describe('DELETE /me', () => {
       expect(await listTablesContaining(registrationNumber)).toEqual(expectedTables);
     },
   );
+});
+
+describe('the field rule accountDeleted', () => {
+  async function listErrorRules(user) {
+    const { body } = await requestAs(user).get('/me').expect(401);
+    return body.fields?.map(({ rule }) => rule) ?? [];
+  }
+
+  it("is returned to a deleted account's other session", async () => {
+    const user = await createUser();
+
+    await deleteAccount(await addSession(user));
+
+    expect(await listErrorRules(user)).toEqual(['accountDeleted']);
+  });
+
+  it('is not returned after a sign-out', async () => {
+    const user = await createUser();
+
+    await signOut(user);
+
+    expect(await listErrorRules(user)).toEqual([]);
+  });
+
+  it('is not returned after 30 days', async () => {
+    const user = await createUser();
+    await deleteAccount(user);
+    await executeStatement(
+      testServer.pool,
+      sql`UPDATE deleted_account_tokens SET created_at = created_at - interval '30 days'`,
+    );
+
+    await runJob('delete_expired_rows');
+
+    expect(await listErrorRules(user)).toEqual([]);
+  });
 });

@@ -1,5 +1,6 @@
 import { ApiError, assertFound } from '../../common/errors.js';
 import { withTransaction } from '../../db/transaction.js';
+import { insertDeletedAccountTokens } from '../auth/sessions.repository.js';
 import { lockUserQueries } from '../queries/queries.repository.js';
 import { assertValidProfileText, validateApplication } from '../users/application.service.js';
 import { deleteUser, replaceApplication, updateProfileFields } from '../users/users.repository.js';
@@ -36,6 +37,7 @@ export function deleteAccount(pool, userId) {
     }
     // A reply or an accept locks its query and then its recipients. The reverse order would deadlock.
     await lockUserQueries(client, userId);
+    await insertDeletedAccountTokens(client, userId);
     await deleteUser(client, userId);
   });
 }

@@ -1,4 +1,4 @@
-import { executeStatement, selectRow, sql } from '../../db/statements.js';
+import { executeStatement, selectRow, selectValue, sql } from '../../db/statements.js';
 
 export const SESSION_IDLE_TIMEOUT = sql`interval '30 days'`;
 // last_used_at is written at most this often, so that most reads write nothing.
@@ -32,10 +32,29 @@ export function deleteSession(db, sessionId) {
   return executeStatement(db, sql`DELETE FROM sessions WHERE id = ${sessionId}`);
 }
 
-export function deleteExpiredSessions(db) {
-  return executeStatement(
+export async function deleteExpiredSessions(db) {
+  await executeStatement(
     db,
     sql`DELETE FROM sessions WHERE last_used_at <= now() - ${SESSION_IDLE_TIMEOUT}`,
+  );
+  await executeStatement(
+    db,
+    sql`DELETE FROM deleted_account_tokens WHERE created_at <= now() - ${SESSION_IDLE_TIMEOUT}`,
+  );
+}
+
+export function insertDeletedAccountTokens(client, userId) {
+  return executeStatement(
+    client,
+    sql`INSERT INTO deleted_account_tokens (token_hash)
+        SELECT token_hash FROM sessions WHERE user_id = ${userId}`,
+  );
+}
+
+export function isDeletedAccountToken(db, tokenHash) {
+  return selectValue(
+    db,
+    sql`SELECT EXISTS (SELECT FROM deleted_account_tokens WHERE token_hash = ${tokenHash})`,
   );
 }
 

@@ -1,8 +1,18 @@
 import { hash, randomBytes } from 'node:crypto';
 import { ApiError } from '../../common/errors.js';
-import { findActiveSession, insertSession, updateSessionLastUse } from './sessions.repository.js';
+import {
+  findActiveSession,
+  insertSession,
+  isDeletedAccountToken,
+  updateSessionLastUse,
+} from './sessions.repository.js';
 
 const TOKEN_BYTES = 32;
+const ACCOUNT_DELETED_FIELD_ERROR = {
+  name: 'token',
+  rule: 'accountDeleted',
+  message: 'belongs to a deleted account',
+};
 
 function hashToken(token) {
   return hash('sha256', token, 'buffer');
@@ -18,7 +28,10 @@ export async function createSession(db, userId) {
 export async function authenticateToken(db, token) {
   const session = token && (await findActiveSession(db, hashToken(token)));
   if (!session) {
-    throw new ApiError('invalid_token', 'bearer token is missing, unknown or expired');
+    const isAccountDeleted = token && (await isDeletedAccountToken(db, hashToken(token)));
+    throw new ApiError('invalid_token', 'bearer token is missing, unknown or expired', {
+      fields: isAccountDeleted ? [ACCOUNT_DELETED_FIELD_ERROR] : undefined,
+    });
   }
   if (session.isLastUseStale) {
     await updateSessionLastUse(db, session.id);
