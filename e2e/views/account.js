@@ -1,8 +1,31 @@
-import { fillFields, pressControls, waitForText } from '../support/actions';
+import { SAMPLE_PASSWORD } from '../../server/dev/sample-data/logins';
+import { fillFields, pressControls, submitSignIn, waitForText } from '../support/actions';
 import { LIST_STATES } from '../support/dataStates';
 import { API_URL } from '../support/settings';
 
 const SECURITY_PATH = ['Profile', 'Security and privacy'];
+
+const RENAMED_MEMBER = { email: 'nia.castellano@example.org', password: SAMPLE_PASSWORD };
+
+/** Relaunches with `fields` merged into GET /me, because other views share the sample accounts. */
+async function overrideCurrentUser(page, fields) {
+  await page.route(`${API_URL}/me`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+  });
+  await page.reload();
+}
+
+function buildRenamedMemberView(name, path) {
+  return {
+    name,
+    login: null,
+    async prepare(page) {
+      await submitSignIn(page, RENAMED_MEMBER);
+      await pressControls(page, ...path);
+    },
+  };
+}
 
 export const ACCOUNT_VIEWS = [
   {
@@ -18,6 +41,26 @@ export const ACCOUNT_VIEWS = [
     states: ['offline', 'longest-text'],
   },
   { name: 'edit-profile', path: ['Profile', 'Edit profile'] },
+  { name: 'my-registration', path: ['Profile', /^My registration/] },
+  buildRenamedMemberView('name-check-profile', ['Profile']),
+  buildRenamedMemberView('name-check-registration', ['Profile', /^My registration/]),
+  {
+    name: 'confirm-email-prompt',
+    async prepare(page) {
+      await overrideCurrentUser(page, { emailConfirmed: false });
+      await waitForText(page, 'Not now');
+    },
+  },
+  {
+    name: 'confirm-new-email',
+    async prepare(page) {
+      await page.route(`${API_URL}/me/email-confirmation`, (route) =>
+        route.fulfill({ json: { isMailConfigured: true, hasActiveCode: true } }),
+      );
+      await overrideCurrentUser(page, { pendingEmail: 'amira.rahman@example.org' });
+      await pressControls(page, 'Confirm your email');
+    },
+  },
   { name: 'appearance-sheet', path: ['Profile', /^Appearance/] },
   { name: 'delete-account-sheet', path: ['Profile', 'Delete account'] },
   {
@@ -48,6 +91,7 @@ export const ACCOUNT_VIEWS = [
   },
   { name: 'security', path: SECURITY_PATH },
   { name: 'change-password', path: [...SECURITY_PATH, 'Change password'] },
+  { name: 'sign-out-others-sheet', path: [...SECURITY_PATH, /^Sign out other devices/] },
   {
     name: 'blocked-members',
     path: [...SECURITY_PATH, 'Blocked members'],

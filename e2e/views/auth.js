@@ -4,7 +4,7 @@ export const AUTH_VIEWS = [
   { name: 'sign-in', login: null, states: ['offline'] },
   { name: 'sign-in-invalid', login: null, path: ['Sign in'] },
   {
-    name: 'sign-in-refused',
+    name: 'sign-in-rejected',
     login: null,
     async prepare(page) {
       await submitSignIn(page, { email: 'unknown@example.org', password: 'wrong password' });

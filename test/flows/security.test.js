@@ -14,6 +14,7 @@ import {
   expectNoControl,
   expectText,
   pressButton,
+  pressButtons,
   toggleSwitch,
   typeText,
   waitUntil,

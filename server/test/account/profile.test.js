@@ -45,7 +45,7 @@ describe('PATCH /me', () => {
     ['profession', 'nurse'],
     ['registrationNumber', '7654321'],
     ['verifiedName', 'Another Name'],
-  ])('refuses to change %s', async (name, value) => {
+  ])('rejects to change %s', async (name, value) => {
     const user = await createVerifiedUser();
 
     const response = await requestAs(user)
@@ -55,7 +55,7 @@ describe('PATCH /me', () => {
     expectFieldError(response, name);
   });
 
-  it('refuses a patient identifier in text that members can read', async () => {
+  it('rejects a patient identifier in text that members can read', async () => {
     const user = await createVerifiedUser();
 
     const response = await requestAs(user).patch('/me').send({ specialty: 'See 485 777 3456' });

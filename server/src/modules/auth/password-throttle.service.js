@@ -1,6 +1,6 @@
 import { buildRateLimitKey, getClientNetwork } from '../rate-limits/rate-limit-keys.js';
 import { createLimiter } from '../rate-limits/rate-limits.repository.js';
-import { createRateLimitError } from '../rate-limits/rate-limits.service.js';
+import { assertBelowRateLimit, createRateLimitError } from '../rate-limits/rate-limits.service.js';
 
 const THROTTLE_SECONDS = 15 * 60;
 const NETWORK_LIMIT = {
@@ -15,19 +15,17 @@ const ACCOUNT_LIMIT = {
 };
 
 function createFailureCounter(pool, limit, ...keyParts) {
-  return { limit, limiter: createLimiter(pool, limit), key: buildRateLimitKey(...keyParts) };
-}
-
-async function assertBelowLimit({ limit, limiter, key }) {
-  const state = await limiter.get(key);
-  if (state?.remainingPoints === 0) {
-    throw createRateLimitError(limit, state);
-  }
+  return {
+    limit,
+    keyParts,
+    limiter: createLimiter(pool, limit),
+    key: buildRateLimitKey(...keyParts),
+  };
 }
 
 /**
  * A correct attempt adds zero points through the same atomic upsert as a failure. The row lock then
- * orders parallel attempts, and each one after the limit is refused, whether or not it is correct.
+ * orders parallel attempts, and each one after the limit throws, regardless of isCorrect.
  */
 async function recordAttempt({ limit, limiter, key }, isCorrect) {
   const points = isCorrect ? 0 : 1;
@@ -54,8 +52,9 @@ export async function throttlePasswordCheck(
   const network = getClientNetwork(ipAddress);
   const accountCounter = createFailureCounter(pool, ACCOUNT_LIMIT, email, passwordHash);
   const networkCounter = createFailureCounter(pool, NETWORK_LIMIT, email, passwordHash, network);
-  await assertBelowLimit(accountCounter);
-  await assertBelowLimit(networkCounter);
+  for (const { limit, keyParts } of [accountCounter, networkCounter]) {
+    await assertBelowRateLimit(pool, limit, ...keyParts);
+  }
 
   const isCorrect = await checkPassword();
   // networkCounter is first, so that one network cannot reach ACCOUNT_LIMIT and lock the user out.
