@@ -15,7 +15,7 @@ function createSession({ email, password }) {
   return apiClient.post('/auth/login', { email, password });
 }
 
-/** Returns undefined when `credentials` are incorrect. */
+/** Returns null when `credentials` are incorrect. */
 function tryCreateSession(credentials) {
   return createSession(credentials).catch(ignoreErrorCode('invalid_credentials'));
 }
