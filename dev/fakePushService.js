@@ -39,6 +39,10 @@ export function createFakePushService({
       await unregisterDevice();
     },
 
+    async dismissPushes() {
+      calls.push({ method: 'dismissPushes' });
+    },
+
     onReceive(handler) {
       handlers.add(handler);
       if (launchPush) {

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { ENUMS } from '../api/generated/constraints';
 import { t } from '.';
 
-const SOURCE_DIRECTORIES = ['api', 'app', 'components', 'hooks', 'services', 'utils'];
+const SOURCE_DIRECTORIES = ['api', 'app', 'components', 'hooks', 'services', 'store', 'utils'];
 const UNDISPLAYED_ENUMS = ['DevicePlatform', 'NotificationKind', 'UserRole'];
 // i18next chooses between these by `count` or `context`.
 const VARIANT_SUFFIX = /_(zero|one|other)$|(?<=\.message)_\w+$/;

@@ -233,6 +233,7 @@ paths:
       operationId: deleteAccount
       tags: [account]
       summary: Delete my account and keep my posts without an author
+      description: For 30 days, its tokens get invalid_token with the field rule accountDeleted.
       x-access: signed_in
       responses:
         '204': { description: No content }

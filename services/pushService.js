@@ -10,6 +10,7 @@ import { t } from '../i18n';
  * @property {() => Promise<string>} getDeviceToken Rejects in a build without push credentials.
  * @property {(token: string) => Promise<void>} register
  * @property {() => Promise<void>} unregister
+ * @property {() => Promise<void>} dismissPushes Removes delivered pushes from the notification tray.
  * @property {(handler: (push: { data: object, isTapped: boolean }) => void) => () => void} onReceive
  */
 
@@ -71,12 +72,10 @@ export function createPushService() {
     register: (token) => registerDevice({ token, platform: Platform.OS }),
 
     async unregister() {
-      await Promise.all([
-        unregisterDevice(),
-        Notifications.unregisterForNotificationsAsync(),
-        Notifications.dismissAllNotificationsAsync(),
-      ]);
+      await Promise.all([unregisterDevice(), Notifications.unregisterForNotificationsAsync()]);
     },
+
+    dismissPushes: () => Notifications.dismissAllNotificationsAsync(),
 
     onReceive: subscribeToPushes,
   };

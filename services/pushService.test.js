@@ -49,12 +49,17 @@ test.each([
   expect(callNames).toEqual(expectedCallNames);
 });
 
-test('unregistering stops and clears the phone’s pushes even when the request fails', async () => {
+test('unregistering stops the phone’s pushes even when the request fails', async () => {
   sendRequest.mockRejectedValueOnce(new Error('network is unreachable'));
 
   await expect(createPushService().unregister()).rejects.toThrow('network is unreachable');
 
   expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('dismissPushes clears the notification tray', async () => {
+  await createPushService().dismissPushes();
+
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });
 

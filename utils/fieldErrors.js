@@ -29,7 +29,12 @@ export function getFieldErrors({ code, fields }) {
     case 'duplicate_category_name':
       return [{ name: 'name', message: t('errors.duplicate_category_name') }];
     case 'invalid_one_time_code':
-      return [{ name: 'oneTimeCode', message: t('errors.invalid_one_time_code') }];
+      return [
+        {
+          name: 'oneTimeCode',
+          message: t('errors.invalid_one_time_code', { context: fields[0]?.rule }),
+        },
+      ];
     case 'invalid_credentials':
       return [{ name: 'currentPassword', message: t('forms.wrongPassword') }];
     default:

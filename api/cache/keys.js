@@ -6,6 +6,8 @@ import { POST_TYPES } from '../../constants/postTypes';
  */
 export const CACHE_KEYS = {
   currentUser: ['currentUser'],
+  emailConfirmation: ['emailConfirmation'],
+  sessionRevocation: ['sessionRevocation'],
   postChanges: ['postChanges'],
   queryLists: POST_TYPES.query.listKey,
   queryDetails: POST_TYPES.query.detailKey,

@@ -21,10 +21,18 @@ export function ignoreRequestError(error) {
   }
 }
 
-/** A `catch` handler that returns null for a 404. */
-export function ignoreNotFound(error) {
-  if (error.code !== 'not_found') {
-    throw error;
-  }
-  return null;
+/** Returns a `catch` handler that returns null for an error with `code`, and rethrows any other. */
+export function ignoreErrorCode(code) {
+  return (error) => {
+    if (error.code !== code) {
+      throw error;
+    }
+    return null;
+  };
+}
+
+export const ignoreNotFound = ignoreErrorCode('not_found');
+
+export function hasFieldRule({ fields = [] }, rule) {
+  return fields.some((field) => field.rule === rule);
 }

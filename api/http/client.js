@@ -2,9 +2,10 @@ import { create, isCancel } from 'axios';
 import { t } from '../../i18n';
 import { getIsOnline } from '../../store/connectivityStore';
 import { completePostedDrafts } from '../../store/draftStore';
+import { handleAccountDeletion } from '../../store/localAccount';
 import { clearSession, useSessionStore } from '../../store/sessionStore';
 import { showToast } from '../../store/toastStore';
-import { RequestError } from './RequestError';
+import { hasFieldRule, RequestError } from './RequestError';
 
 /** Its methods resolve to the response body, and reject with a RequestError. */
 export const apiClient = create();
@@ -15,7 +16,7 @@ function getAuthorization() {
 }
 
 function addAuthorization(config) {
-  config.headers.Authorization = getAuthorization();
+  config.headers.Authorization ??= getAuthorization();
   return config;
 }
 
@@ -25,7 +26,9 @@ function updateSessionFromError(error, requestConfig, onAccessDenied) {
   if (!isCurrentSession) {
     return;
   }
-  if (error.code === 'invalid_token') {
+  if (hasFieldRule(error, 'accountDeleted')) {
+    handleAccountDeletion(useSessionStore.getState().user.id);
+  } else if (error.code === 'invalid_token') {
     clearSession();
     showToast(t('errors.invalid_token'));
   }

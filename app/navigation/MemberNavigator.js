@@ -3,6 +3,7 @@ import { BlockedUsersScreen } from '../account/BlockedUsersScreen';
 import { ChangePasswordScreen } from '../account/ChangePasswordScreen';
 import { EditProfileScreen } from '../account/EditProfileScreen';
 import { MyPostsScreen } from '../account/MyPostsScreen';
+import { RegistrationScreen } from '../account/RegistrationScreen';
 import { SecurityScreen } from '../account/SecurityScreen';
 import { EntryDetailScreen } from '../databank/EntryDetailScreen';
 import { EditHubItemScreen } from '../hub/EditHubItemScreen';
@@ -54,6 +55,7 @@ export function MemberNavigator() {
         <Stack.Screen name="HubItemDetail" component={HubItemDetailScreen} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="Registration" component={RegistrationScreen} />
         <Stack.Screen name="MyPosts" component={MyPostsScreen} />
         <Stack.Screen name="Security" component={SecurityScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { SheetProvider } from '../../components/sheets/SheetProvider';
 import { useAppearance } from '../../context/AppearanceContext';
+import { useSessionRevocation } from '../../hooks/useSessionRevocation';
 import { useCurrentUserId, useIsVerified } from '../../store/sessionStore';
 import { AppLock } from '../account/AppLock';
 import { ApplicantNavigator } from './ApplicantNavigator';
@@ -15,6 +16,7 @@ function useNavigationTheme() {
 }
 
 function SessionNavigator({ isSignedIn, isVerified }) {
+  useSessionRevocation();
   if (!isSignedIn) {
     return <SignedOutNavigator />;
   }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ENUMS } from '../../api/generated/constraints';
 import { useQueryList } from '../../api/queries';
+import { ConfirmEmailPrompt } from '../../components/account/ConfirmEmailPrompt';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { CategoriesRetryChip } from '../../components/lists/CategoriesRetryChip';
@@ -62,6 +63,7 @@ export function QueryListScreen({ navigation }) {
 
   return (
     <Screen header={<TabHeader title={t('queries.title')} />}>
+      <ConfirmEmailPrompt isBanner />
       <QueryFilterBar filters={filters} />
       <QueryList
         result={queriesResult}

@@ -6,6 +6,7 @@ import {
   setSessionLocked,
   useSessionStore,
 } from '../../store/sessionStore';
+import { useSignedOutTokenStore } from '../../store/signedOutTokenStore';
 
 const PERSISTED_STORES = [useSessionStore, usePreferenceStore, useDraftStore];
 
@@ -17,6 +18,9 @@ export async function restoreState({ tokenStorage, crashReporter }) {
       crashReporter.captureError(error);
       return null;
     }),
+    tokenStorage
+      .getSignedOutTokens()
+      .then((tokens) => useSignedOutTokenStore.setState({ tokens }), crashReporter.captureError),
     ...PERSISTED_STORES.map((store) => store.persist.rehydrate()),
   ]);
 

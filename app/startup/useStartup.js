@@ -3,25 +3,12 @@ import { useEffect, useState } from 'react';
 import { refreshCurrentUser } from '../../api/account';
 import { configureApiClient } from '../../api/http/client';
 import { ignoreRequestError } from '../../api/http/RequestError';
-import { useSessionStore } from '../../store/sessionStore';
+import { subscribeToSessionChanges } from '../account/sessionChanges';
 import { subscribeToDeviceEvents } from './deviceEvents';
 import { loadFonts } from './loadFonts';
 import { restoreState } from './restoreState';
 
 SplashScreen.preventAutoHideAsync();
-
-function saveTokenChanges({ tokenStorage }) {
-  return useSessionStore.subscribe(({ token }, previousState) => {
-    if (token === previousState.token) {
-      return;
-    }
-    if (token) {
-      tokenStorage.setToken(token);
-    } else {
-      tokenStorage.deleteToken();
-    }
-  });
-}
 
 async function prepareApp(services) {
   const { config, durations, networkMonitor, shareService } = services;
@@ -50,7 +37,10 @@ export function useStartup(services) {
       return undefined;
     }
     SplashScreen.hide();
-    const unsubscribeFunctions = [saveTokenChanges(services), subscribeToDeviceEvents(services)];
+    const unsubscribeFunctions = [
+      subscribeToSessionChanges(services),
+      subscribeToDeviceEvents(services),
+    ];
     return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }, [isReady, services]);
 

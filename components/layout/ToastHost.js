@@ -7,6 +7,7 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSessionStore } from '../../store/sessionStore';
 import { startTapGuard } from '../../store/tapGuardStore';
 import { hideToast, setToastHeight, useToastStore } from '../../store/toastStore';
 import { joinLabel } from '../../utils/text';
@@ -22,7 +23,9 @@ export function ToastHost() {
   const { toastMs, actionToastMs, tapGuardMs } = useServices().durations;
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const toast = useToastStore((state) => state.toast);
+  const isLocked = useSessionStore((state) => state.isLocked);
+  // AppLock does not cover this component, so a toast and its timer wait until the unlock.
+  const toast = useToastStore((state) => (isLocked ? null : state.toast));
   const isSheetOpen = useToastStore((state) => state.openSheetCount > 0);
   useAnnouncement(toast && joinLabel(toast.title, toast.message));
 

@@ -2,6 +2,7 @@ import { PreviewSwitch } from './PreviewSwitch';
 import { PreviewWebView } from './PreviewWebView';
 
 const TOKEN_KEY = 'conferwell.preview-token';
+const SIGNED_OUT_TOKENS_KEY = 'conferwell.preview-signed-out-tokens';
 
 function downloadJsonFile({ fileName, content }) {
   const link = document.createElement('a');
@@ -20,6 +21,10 @@ export function createPreviewServices() {
       getToken: async () => localStorage.getItem(TOKEN_KEY),
       setToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
       deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+      getSignedOutTokens: async () =>
+        JSON.parse(localStorage.getItem(SIGNED_OUT_TOKENS_KEY) ?? '[]'),
+      setSignedOutTokens: async (tokens) =>
+        localStorage.setItem(SIGNED_OUT_TOKENS_KEY, JSON.stringify(tokens)),
     },
     shareService: {
       shareText: async (text) => window.alert(text),

@@ -10,6 +10,7 @@ import { usePendingRequestStore } from '../../store/pendingRequestStore';
 import { usePendingTargetStore } from '../../store/pendingTargetStore';
 import { usePreferenceStore } from '../../store/preferenceStore';
 import { setSession, useSessionStore } from '../../store/sessionStore';
+import { useSignedOutTokenStore } from '../../store/signedOutTokenStore';
 import { useTapGuardStore } from '../../store/tapGuardStore';
 import { useToastStore } from '../../store/toastStore';
 import { closeDatabase, deleteAllRows } from './database';
@@ -26,6 +27,7 @@ const STORES = [
   usePendingTargetStore,
   usePreferenceStore,
   useSessionStore,
+  useSignedOutTokenStore,
   useTapGuardStore,
   useToastStore,
 ];

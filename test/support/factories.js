@@ -1,8 +1,10 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { executeSql } from './database';
 import { sendRequest } from './workerServer';
 
 export const PASSWORD = 'kettle harbour lantern';
+const PASSWORD_HASH =
+  '$argon2id$v=19$m=19456,t=2,p=1$pOAeTm+890bKktnvvVPbxQ$i1/PM8gUHiJRyquDWBUQK7q07lHnwZYTOLUjM1vNVdM';
 
 export function buildRegistration(fields) {
   const registrationNumber = String(randomInt(1_000_000, 10_000_000));
@@ -25,14 +27,29 @@ export async function createApplicant(fields) {
   return { ...user, token };
 }
 
-// Approval through the API would add a moderator, a notification and an audit event to each test.
+// The API would run Argon2id twice, and add a mail, a moderator, a notification and an audit event.
 async function createVerifiedUser(role, fields) {
-  const user = await createApplicant(fields);
+  const token = randomUUID();
+  const registration = buildRegistration(fields);
   await executeSql(
-    `UPDATE users SET status = 'verified', verified_name = name, role = $2 WHERE id = $1`,
-    [user.id, role],
+    `WITH inserted_user AS (
+       INSERT INTO users (
+         name, verified_name, email, profession, regulator, registration_number, care_setting,
+         specialty, role, password_hash, status, email_confirmed, registration_checked_at
+       )
+       SELECT name, name, email, profession, regulator, "registrationNumber", "careSetting",
+         specialty, $2, $3, 'verified', coalesce("emailConfirmed", true), now()
+       FROM json_to_record($1) AS registration (
+         name text, email text, profession profession, regulator regulator,
+         "registrationNumber" text, "careSetting" care_setting, specialty text,
+         "emailConfirmed" boolean
+       )
+       RETURNING id
+     )
+     INSERT INTO sessions (user_id, token_hash) SELECT id, sha256($4) FROM inserted_user`,
+    [JSON.stringify(registration), role, PASSWORD_HASH, token],
   );
-  return { ...user, status: 'verified', role };
+  return { ...(await sendRequest({ token }, 'GET /me')), token };
 }
 
 export function createMember(fields) {

@@ -21,6 +21,7 @@ const TEST_DURATIONS = {
 
 function createFakeTokenStorage() {
   let storedToken = null;
+  let signedOutTokens = [];
   return {
     getToken: jest.fn(async () => storedToken),
     async setToken(token) {
@@ -28,6 +29,10 @@ function createFakeTokenStorage() {
     },
     async deleteToken() {
       storedToken = null;
+    },
+    getSignedOutTokens: async () => signedOutTokens,
+    async setSignedOutTokens(tokens) {
+      signedOutTokens = tokens;
     },
   };
 }
