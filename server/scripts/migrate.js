@@ -1,7 +1,9 @@
-import { migrateDatabase } from '../src/db/migrations.js';
+import { upgradeDatabase } from '../src/upgrade.js';
 import { runOperatorCommand } from './operator-command.js';
 
-await runOperatorCommand(async ({ config, logger }) => {
-  const names = await migrateDatabase({ databaseUrl: config.databaseUrl, logger });
-  return names.map((name) => `Applied ${name}`).join('\n') || 'No pending migrations.';
+await runOperatorCommand(async ({ config: { databaseUrl }, logger }) => {
+  const { migrationNames, indexedCount } = await upgradeDatabase({ databaseUrl, logger });
+  const summary =
+    migrationNames.map((name) => `Applied ${name}`).join('\n') || 'No pending migrations.';
+  return indexedCount > 0 ? `${summary}\nPosts indexed for search: ${indexedCount}` : summary;
 });

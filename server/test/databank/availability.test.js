@@ -31,8 +31,8 @@ describe.each(ENTRY_WITHDRAWALS)('when %s', (_description, withdrawEntry) => {
     expect((await searchDataBank({ q: 'warfrin' })).suggestions).toEqual([]);
   });
 
-  it('related advice omits the entry', async () => {
-    expect(await findRelatedAdvice({ searchText: 'warfarin' })).toEqual({ items: [] });
+  it.each(['warfarin', 'warfrin'])('related advice for %j omits it', async (searchText) => {
+    expect(await findRelatedAdvice({ searchText })).toEqual({ items: [], otherNames: [] });
   });
 
   it('GET /databank/:id returns 404', async () => {

@@ -54,6 +54,8 @@ const MATCHES = {
   'Guillain–Barré after influenza': ['guillain-barre', 'GUILLAIN\u00a0BARRE'],
   'Slowly rising ßhCG': ['beta hcg', 'β-hCG'],
   'Deranged U+E in A+E': ['U&E', 'A&E', 'ue'],
+  'Statin rhabdo-\nmyolysis': ['rhabdomyolysis'],
+  'Heparin thrombo\u00ad\r\ncytopenia': ['thrombocytopenia'],
   'LEVOTHYROXINE 25ΜG': ['25mcg'],
 };
 

@@ -28,6 +28,15 @@ describe('GET /databank ranking', () => {
     expect(listItemIds(await searchDataBank({ q: 'AF' }))).toEqual(entryIds);
   });
 
+  it('sets isPrefixOnly when a short word only starts a longer one', async () => {
+    await createEntryIds(['Rate control in AF', 'Driving after a seizure']);
+
+    expect((await searchDataBank({ q: 'AF' })).items).toMatchObject([
+      { title: 'Rate control in AF', isPrefixOnly: false },
+      { title: 'Driving after a seizure', isPrefixOnly: true },
+    ]);
+  });
+
   it('counts a title match only when the title holds every word', async () => {
     const entryIds = [
       await createEntryId({ title: 'Warfarin and clarithromycin' }),

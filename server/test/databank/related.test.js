@@ -34,6 +34,35 @@ const RELATED_CASES = [
   ['Vaccines after treatment for ALL', 'acute lymphoblastic leukemia'],
   ['Vertigo in Ménière’s disease', 'menieres'],
   ['Cough on an ACE inhibitor', 'ＡＣＥｉ'],
+  ['Driving after a pulmonary embolism', 'PE'],
+  ['Beta blockers in asthma', 'asthmatic'],
+  ['Dosing in kidney disease', 'renal'],
+  ['Low sodium on citalopram', 'SSRI'],
+  ['Stopping an SSRI slowly', 'citalopram'],
+  ['Stopping an SSRI slowly', 'antidepressant'],
+  ['Sticky eye despite fusidic acid', 'Fucithalmic'],
+  ['Rash on piperacillin with tazobactam', 'Tazocin'],
+  ['Rash on piperacillin/tazobactam', 'Tazocin'],
+  ['Rash on day five of Tazocin', 'piperacillin'],
+  ['Oral morphine to a syringe driver', 'opioid conversion'],
+  ['Apixaban before a dental extraction', 'eliqis'],
+  ['Apixaban before a dental extraction', 'eliq'],
+];
+
+// An entry's title, and a searchText that must not find it.
+const UNRELATED_CASES = [
+  ['Hydroxyzine for itch', 'hydralazine'],
+  ['Prednisolone for gout', 'prednisone'],
+  ['Duloxetine and sweating', 'fluoxetine'],
+  ['Sertraline and sweating', 'citalopram'],
+  ['Titrating insulin glargine', 'Levemir'],
+  ['Nimodipine by feeding tube', 'nisoldipine'],
+  ['Dysphagia after a stroke', 'dysphasia'],
+  ['Hyperkalaemia on ramipril', 'hypokalaemia'],
+  ['Packing a wound cavity', 'parking'],
+  ['Head injury on warfarin', 'head lice combing'],
+  ['Reversal with vitamin K', 'vitamin A'],
+  ['Warfarin and clarithromycin', 'insulin'],
 ];
 
 async function listRelatedIds(searchText) {
@@ -45,6 +74,63 @@ describe('POST /databank/related', () => {
     const entryId = await createEntryId({ title });
 
     expect(await listRelatedIds(searchText)).toEqual([entryId]);
+  });
+
+  it.each(UNRELATED_CASES)('does not find %j by %j', async (title, searchText) => {
+    await createEntryId({ title });
+
+    expect(await listRelatedIds(searchText)).toEqual([]);
+  });
+
+  it.each([
+    ['diltia', 'diltiazem'],
+    ['doxycyline', 'doxycycline'],
+    ['rhabdo', 'rhabdomyolysis'],
+    ['encrustaton', 'encrustation'],
+    ['Eliquis', 'apixaban'],
+  ])('finds advice by %j, and lists %j in otherNames', async (searchText, name) => {
+    const id = await createEntryId({ adviceBody: `Consider ${name} here.` });
+
+    expect(await findRelatedAdvice({ searchText })).toMatchObject({
+      items: [{ id }],
+      otherNames: [name],
+    });
+  });
+
+  it('omits a form of a typed word from otherNames', async () => {
+    await createEntryId({ title: 'Rashes with co-amoxiclav' });
+
+    const { otherNames } = await findRelatedAdvice({ searchText: 'co-amoxiclav rash' });
+
+    expect(otherNames).toEqual([]);
+  });
+
+  it('ranks a medicine in the advice above its class in a title', async () => {
+    const entryIds = [
+      await createEntryId({ adviceBody: 'Change to lansoprazole.' }),
+      await createEntryId({ title: 'Stopping a PPI' }),
+    ];
+
+    expect(await listRelatedIds('lansoprazole')).toEqual(entryIds);
+  });
+
+  it('omits only whole-word keyword matches with excludeKeywordMatches', async () => {
+    const [, entryId] = await createEntryIds(['Fast AF at rest', 'Atrial fibrillation after flu']);
+
+    const result = await findRelatedAdvice({ searchText: 'AF', excludeKeywordMatches: true });
+
+    expect(listItemIds(result)).toEqual([entryId]);
+  });
+
+  it('ranks a match on searchText above a match on bodyText', async () => {
+    const entryIds = await createEntryIds(['Starting ivabradine', 'Starting ranolazine']);
+
+    const result = await findRelatedAdvice({
+      searchText: 'Is ivabradine suitable?',
+      bodyText: 'He has angina on exertion and already takes ranolazine.',
+    });
+
+    expect(listItemIds(result)).toEqual(entryIds);
   });
 
   it.each([

@@ -45,6 +45,12 @@ describe('GET /databank suggestions', () => {
     });
   });
 
+  it('does not suggest one medicine for another', async () => {
+    await createEntryId({ title: 'Duloxetine and sweating' });
+
+    expect(await listSuggestions('fluoxetine')).toEqual([]);
+  });
+
   it('returns at most three', async () => {
     await createEntryId({ title: 'Pain, gain, main, rain and vain' });
 

@@ -14,6 +14,7 @@ describe('createPrefixHighlighter', () => {
     ['sjogrens', 'In Sjögren’s syndrome', ['Sjögren’s']],
     ['sjog', 'In Sjo\u0308gren syndrome', ['Sjo\u0308gren']],
     ['hodgkins', 'Non-Hodgkin’s lymphoma', ['Hodgkin’s']],
+    ['rhabdomyolysis', 'In rhabdo-\nmyolysis', ['rhabdo-\nmyolysis']],
     ['beta', 'A β-blocker', ['β']],
     ['2.5mg', 'Ramipril 2.5 mg or 25', ['2.5', 'mg']],
     ['0.5', 'Give .5 mg', ['.5']],

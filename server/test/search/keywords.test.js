@@ -10,6 +10,8 @@ describe('extractKeywords', () => {
     ['a dose without a leading zero', 'give .5', ['give', '0.5']],
     ['a number after a full stop', 'dose.5', ['dose', '5']],
     ['a range', '2-5', ['2', '5']],
+    ['a range over two lines', '2-\n5', ['2', '5']],
+    ['a list', 'rash\n- fever -\ncough', ['rash', 'fever', 'cough']],
     ['a power', '10⁹', ['10', '9']],
     ['alternatives', 'digoxin/amiodarone', ['digoxin', 'amiodarone']],
     ['comparisons', 'K<normal and Na>', ['k', 'normal', 'na']],

@@ -1,6 +1,5 @@
-import measureEditDistance from 'damerau-levenshtein';
-
 import { listConditions } from '../../text/search/condition-list.js';
+import { isMisspelling } from '../../text/search/spelling.js';
 import { createTerm, parseTermLists } from './conditions.terms.js';
 
 /**
@@ -11,9 +10,6 @@ import { createTerm, parseTermLists } from './conditions.terms.js';
  * @property {import('./conditions.terms.js').Term[]} terms
  */
 
-// One edit in a word of five letters, and two in a word of nine.
-const MIN_SIMILARITY = 0.77;
-const MAX_EDIT_COUNT = 2;
 const MIN_ROOT_LENGTH = 6;
 const MAX_SUFFIX_LENGTH = 3;
 
@@ -71,14 +67,6 @@ export function findPhrasesByTerm(term) {
 /** @returns {Set<Phrase>} The phrases that contain term, whole or as a prefix. */
 export function findPhrasesByPrefix(term) {
   return new Set([...findPhrasesByTerm(term), ...(phrasesByPrefix.get(term.text) ?? [])]);
-}
-
-function isMisspelling(stem, indexedStem) {
-  if (stem[0] !== indexedStem[0] || Math.abs(stem.length - indexedStem.length) > MAX_EDIT_COUNT) {
-    return false;
-  }
-  const { steps, similarity } = measureEditDistance(stem, indexedStem);
-  return steps <= MAX_EDIT_COUNT && similarity >= MIN_SIMILARITY;
 }
 
 /** A derivative adds a prefix (microprolactinoma) or changes the suffix (dehydrated). */

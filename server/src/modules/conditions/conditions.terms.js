@@ -1,5 +1,6 @@
 import { parseSearchWords } from '../../text/search/keywords.js';
 import { removeInflection } from '../../text/search/stemming.js';
+import { SYNONYMS } from '../../text/search/word-lists.js';
 
 /**
  * @typedef {object} Term
@@ -16,44 +17,22 @@ const INTERCHANGEABLE_WORDS = [
   ['sprain', 'sprained'],
   ['tear', 'torn', 'rupture', 'ruptured'],
   ['perforation', 'perforated'],
-  ['bleeding', 'haemorrhage'],
   ['infection', 'infected'],
-  ['swelling', 'swollen'],
   ['lump', 'mass'],
   ['seizure', 'fit', 'convulsion'],
   ['pain', 'painful', 'ache'],
-  ['stone', 'calculus', 'calculi'],
   ['overdose', 'od', 'poisoning', 'toxicity'],
   ['dependence', 'dependency', 'addiction'],
   ['allergy', 'allergic'],
   ['deficiency', 'deficient'],
-  ['tendinopathy', 'tendinitis', 'tendonitis'],
   ['diabetes', 'diabetic', 'dm'],
-  ['raised', 'high', 'elevated'],
-  ['abnormal', 'deranged'],
-  ['kidney', 'renal'],
-  ['liver', 'hepatic'],
-  ['heart', 'cardiac'],
-  ['lung', 'pulmonary'],
   ['neonatal', 'newborn', 'neonate'],
   ['postnatal', 'postpartum'],
   ['disease', 'disorder', 'syndrome', 'problem', 'dysfunction'],
   ['bruise', 'bruising', 'bruised', 'contusion'],
   ['wound', 'laceration', 'cut'],
-  ['blocked', 'blockage', 'obstruction', 'obstructed'],
   ['low', 'reduced'],
-  ['stomach', 'gastric'],
-  ['abdominal', 'abdomen', 'abdo', 'tummy'],
-  ['eye', 'ocular'],
   ['mouth', 'oral'],
-  ['spine', 'spinal'],
-  ['testicle', 'testis', 'testicular'],
-  ['ovary', 'ovarian'],
-  ['uterus', 'uterine', 'womb'],
-  ['vulva', 'vulval', 'vulvar'],
-  ['pancreas', 'pancreatic'],
-  ['spleen', 'splenic'],
-  ['metastases', 'metastasis', 'metastatic', 'mets', 'secondaries'],
   ['tuberculosis', 'tuberculous', 'tb'],
   ['immunisation', 'vaccination', 'vaccine', 'jab'],
   ['1', 'one'],
@@ -63,7 +42,9 @@ const INTERCHANGEABLE_WORDS = [
 const DETACHED_PREFIX_PATTERN = /\b(ante|hyper|hypo|non|peri|post|pre|schizo|sub) /gi;
 
 const KEYS_BY_STEM = new Map(
-  INTERCHANGEABLE_WORDS.flatMap((words) => words.map((word) => [removeInflection(word), words[0]])),
+  [...SYNONYMS, ...INTERCHANGEABLE_WORDS].flatMap((words) =>
+    words.map((word) => [removeInflection(word), words[0]]),
+  ),
 );
 
 /** @returns {Term} */

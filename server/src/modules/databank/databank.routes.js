@@ -1,6 +1,9 @@
 import { getEntry } from './entries.service.js';
-import { findRelatedEntries } from './related.service.js';
+import { findRelatedEntries, listEntriesRelatedToEntry } from './related.service.js';
+import { listNewestEntryRevisions } from './search.repository.js';
 import { searchEntries } from './search.service.js';
+
+const NEWEST_ENTRY_COUNT = 200;
 
 export function createDataBankRoutes({ pool }) {
   return {
@@ -10,7 +13,17 @@ export function createDataBankRoutes({ pool }) {
     },
 
     async findRelatedEntries({ body }, response) {
-      response.json({ items: await findRelatedEntries(pool, body) });
+      response.json(await findRelatedEntries(pool, body));
+    },
+
+    async listEntriesRelatedToEntry({ params, user }, response) {
+      response.json(
+        await listEntriesRelatedToEntry(pool, { entryId: params.id, viewerId: user.id }),
+      );
+    },
+
+    async listNewestEntries(_request, response) {
+      response.json({ items: await listNewestEntryRevisions(pool, NEWEST_ENTRY_COUNT) });
     },
 
     async getEntry({ params, user }, response) {

@@ -1,33 +1,32 @@
 import { assertFound } from '../../common/errors.js';
-import { buildIndexColumns } from '../../text/search/index-columns.js';
-import { isSpellable } from '../../text/search/spelling.js';
+import { buildKeywordColumns } from '../../text/search/keywords.js';
+import { listPostTexts } from '../search/documents.repository.js';
+import { indexPosts } from '../search/indexer.service.js';
 import {
   clearEntryText,
   findEntryForUpdate,
   insertEntries,
   listEntriesByIds,
+  updateEntryKeywords,
 } from './entries.repository.js';
 import { eraseEntryNotices } from './notices.repository.js';
-import { deletePostings, insertPostings } from './postings.repository.js';
-import { deleteUnusedWords, insertWords } from './vocabulary.repository.js';
 
 /** Stores and indexes any number of entries with a fixed number of statements. */
 export async function createEntries(client, entries) {
-  const rows = [];
-  const termWeightsById = new Map();
-  for (const entry of entries) {
-    const { termWeights, ...keywordColumns } = buildIndexColumns(entry);
-    rows.push({ ...entry, ...keywordColumns });
-    termWeightsById.set(entry.id, termWeights);
-  }
+  const rows = entries.map((entry) => ({ ...entry, ...buildKeywordColumns(entry) }));
+  const entryIds = entries.map(({ id }) => id);
+  await insertEntries(client, rows);
+  await indexPosts(client, 'databank', entryIds);
+}
 
-  const insertedRows = await insertEntries(client, rows);
-  await insertWords(client, rows.flatMap(({ keywords }) => keywords).filter(isSpellable));
-  await insertPostings(
+/** Recomputes the keyword columns, for when the tokenizer has changed. */
+export async function rebuildEntryKeywords(client, entryIds) {
+  const entries = await listPostTexts(client, 'databank', entryIds);
+  await updateEntryKeywords(
     client,
-    insertedRows.map(({ id, entryNumber }) => ({
-      entryNumber,
-      termWeights: termWeightsById.get(id),
+    entries.map(({ id, bodies: [queryBody], ...entry }) => ({
+      id,
+      ...buildKeywordColumns({ ...entry, queryBody }),
     })),
   );
 }
@@ -54,10 +53,7 @@ export async function getEntry(db, { entryId, viewerId }) {
   return entry;
 }
 
-/**
- * Erases the entry's copy of its removed query or reply. Removal is final, so the whole entry also
- * leaves the search indexes. Does nothing when `entryId` has no entry.
- */
+/** Erases the entry's copy of its removed query or reply. Does nothing when `entryId` has no entry. */
 export async function eraseEntryText(client, { entryId, targetType }) {
   const entry = await findEntryForUpdate(client, entryId);
   if (!entry) {
@@ -67,6 +63,5 @@ export async function eraseEntryText(client, { entryId, targetType }) {
   await clearEntryText(client, { entryId, targetType });
   // A notice can quote the erased text.
   await eraseEntryNotices(client, entryId);
-  await deleteUnusedWords(client, entry.keywords);
-  await deletePostings(client, entry.entryNumber);
+  await indexPosts(client, 'databank', [entryId]);
 }

@@ -1,29 +1,37 @@
-import { selectScoredTerms } from '../../text/search/bm25.js';
-import { mergeRanges } from '../../text/search/highlighting.js';
-import { buildSearchTerms, findTermOccurrences } from '../../text/search/terms.js';
-import { listTermCounts, listTopScoringEntries } from './postings.repository.js';
+import { parseSearchWords } from '../../text/search/keywords.js';
+import { buildStrictTsquery } from '../../text/search/tsquery.js';
+import { rankRelatedPosts } from '../search/related.service.js';
+import { getEntry } from './entries.service.js';
 import { buildSearchResult } from './search-results.js';
+import { listResultRows } from './search-results.repository.js';
+import { buildRelatableEntriesSql } from './search.repository.js';
 
 const MAX_RELATED_COUNT = 5;
 
-export async function findRelatedEntries(db, { searchText, categoryId }) {
-  const searchTerms = buildSearchTerms(searchText);
-  const termCounts = await listTermCounts(
-    db,
-    searchTerms.map(({ term }) => term),
-  );
-  const terms = selectScoredTerms(searchTerms, termCounts);
-  const distinctiveTerms = new Set(
-    terms.filter(({ isDistinctive }) => isDistinctive).map(({ term }) => term),
-  );
-  if (distinctiveTerms.size === 0) {
-    return [];
-  }
+async function rankEntries(db, { searchText, bodyText, ...filters }) {
+  const { postIds, highlighter } = await rankRelatedPosts(db, {
+    targetType: 'databank',
+    eligiblePosts: buildRelatableEntriesSql(filters),
+    limit: MAX_RELATED_COUNT,
+    searchText,
+    bodyText,
+  });
+  const rows = await listResultRows(db, postIds);
+  const items = rows.map((row) => buildSearchResult(row, highlighter.findRanges));
+  return { items, otherNames: highlighter.listOtherNames(items) };
+}
 
-  function findRanges(text) {
-    return mergeRanges(findTermOccurrences(text).filter(({ term }) => distinctiveTerms.has(term)));
-  }
+export function findRelatedEntries(db, { excludeKeywordMatches, ...search }) {
+  const excludedTsquery =
+    excludeKeywordMatches && buildStrictTsquery(parseSearchWords(search.searchText));
+  return rankEntries(db, { ...search, excludedTsquery });
+}
 
-  const entries = await listTopScoringEntries(db, { terms, categoryId, limit: MAX_RELATED_COUNT });
-  return entries.map((entry) => buildSearchResult(entry, findRanges));
+export async function listEntriesRelatedToEntry(db, { entryId, viewerId }) {
+  const { title, conditionTags, queryBody } = await getEntry(db, { entryId, viewerId });
+  return rankEntries(db, {
+    searchText: [title, ...conditionTags.map((tag) => tag.title)].join('; '),
+    bodyText: queryBody,
+    excludedEntryId: entryId,
+  });
 }

@@ -3,8 +3,30 @@ import { createPrefixHighlighter } from '../../text/search/highlighting.js';
 import { parseSearchWords } from '../../text/search/keywords.js';
 import { buildPrefixTsquery, buildStrictTsquery } from '../../text/search/tsquery.js';
 import { buildSearchResult } from './search-results.js';
-import { listMatchingEntries } from './search.repository.js';
+import { listResultRows } from './search-results.repository.js';
+import { listTierMatches, listTiers } from './search.repository.js';
 import { suggestSpellings } from './suggestions.service.js';
+
+/** Reads the tiers in order, until it has `limit` matches. */
+async function listMatches(db, { searchWords, categoryId, limit }) {
+  const strictTsquery = buildStrictTsquery(searchWords);
+  const tiers = listTiers({ strictTsquery, prefixTsquery: buildPrefixTsquery(searchWords) });
+  let matches = [];
+  for (const tier of tiers) {
+    if (matches.length < limit) {
+      const search = { tier, strictTsquery, categoryId, limit: limit - matches.length };
+      matches = matches.concat(await listTierMatches(db, search));
+    }
+  }
+  return matches;
+}
+
+async function buildResults(db, { matches, searchWords }) {
+  const matchesById = new Map(matches.map((match) => [match.id, match]));
+  const rows = await listResultRows(db, [...matchesById.keys()]);
+  const findRanges = createPrefixHighlighter(searchWords);
+  return rows.map((row) => buildSearchResult({ ...row, ...matchesById.get(row.id) }, findRanges));
+}
 
 export async function searchEntries(db, { searchText = '', categoryId, page = 1 }) {
   const searchWords = parseSearchWords(searchText);
@@ -12,18 +34,13 @@ export async function searchEntries(db, { searchText = '', categoryId, page = 1 
     return { items: [], nextPage: null, suggestions: [] };
   }
 
-  const entries = await listMatchingEntries(db, {
-    strictTsquery: buildStrictTsquery(searchWords),
-    prefixTsquery: buildPrefixTsquery(searchWords),
-    categoryId,
-    offset: (page - 1) * PAGE_SIZE,
-    limit: PAGE_SIZE + 1,
-  });
-  const hasNoResults = page === 1 && entries.length === 0;
-  const findRanges = createPrefixHighlighter(searchWords);
+  const endIndex = page * PAGE_SIZE;
+  const matches = await listMatches(db, { searchWords, categoryId, limit: endIndex + 1 });
+  const pageMatches = matches.slice(endIndex - PAGE_SIZE, endIndex);
+  const hasNoResults = page === 1 && matches.length === 0;
   return {
-    items: entries.slice(0, PAGE_SIZE).map((entry) => buildSearchResult(entry, findRanges)),
-    nextPage: entries.length > PAGE_SIZE ? page + 1 : null,
+    items: await buildResults(db, { matches: pageMatches, searchWords }),
+    nextPage: matches.length > endIndex ? page + 1 : null,
     suggestions: hasNoResults ? await suggestSpellings(db, { searchText, categoryId }) : [],
   };
 }

@@ -1,8 +1,9 @@
 import { parseSearchWords } from '../../text/search/keywords.js';
-import { isSpellable, listSingleEdits, selectCorrections } from '../../text/search/spelling.js';
+import { isMedicineWord } from '../../text/search/names.js';
+import { isSpellable, selectCorrections } from '../../text/search/spelling.js';
 import { buildPrefixTsquery, formatLexeme } from '../../text/search/tsquery.js';
+import { listSimilarWords } from '../search/vocabulary.repository.js';
 import { countMatches } from './search.repository.js';
-import { listSimilarWords } from './vocabulary.repository.js';
 
 const MAX_SUGGESTION_COUNT = 3;
 // Counting stops here, and a word that this many entries hold is taken to be spelled correctly.
@@ -32,14 +33,14 @@ function rankMatchingItems(items) {
 async function selectAvailableCorrections(db, { corrections, categoryId }) {
   const countedCorrections = await addMatchCounts(db, {
     items: corrections,
-    buildTsquery: ({ word }) => formatLexeme(word, { isPrefix: false }),
+    buildTsquery: ({ word }) => formatLexeme(word),
     categoryId,
   });
   return rankMatchingItems(countedCorrections);
 }
 
 /** Returns the parts that match nothing, or else the rarest: an entry can hold the same typo. */
-async function listSuspectParts(db, { parts, categoryId }) {
+async function listRarestParts(db, { parts, categoryId }) {
   const countedParts = await addMatchCounts(db, {
     items: parts.filter(({ text }) => isSpellable(text)),
     buildTsquery: ({ text }) => formatLexeme(text, { isPrefix: true }),
@@ -61,7 +62,9 @@ function applyCorrection(candidate, { word, start, end, distance }) {
 /** Returns each of `candidates` with each correction of `part`, closest first. */
 async function respellPart(db, { candidates, part, categoryId }) {
   const { text: token, start, end } = part;
-  const words = await listSimilarWords(db, { token, variants: listSingleEdits(token) });
+  const similarWords = await listSimilarWords(db, token);
+  // One medicine is never a misspelling of another: prednisone is not prednisolone.
+  const words = similarWords.filter((word) => !(isMedicineWord(token) && isMedicineWord(word)));
   const corrections = await selectAvailableCorrections(db, {
     corrections: selectCorrections(token, words),
     categoryId,
@@ -76,10 +79,10 @@ async function respellPart(db, { candidates, part, categoryId }) {
 }
 
 async function listRespelledCandidates(db, { searchText, parts, categoryId }) {
-  const suspectParts = await listSuspectParts(db, { parts, categoryId });
+  const rarestParts = await listRarestParts(db, { parts, categoryId });
   let candidates = [{ text: searchText, distance: 0 }];
   // The last part goes first, so that a replacement does not move the offsets of the others.
-  for (const part of suspectParts.toReversed()) {
+  for (const part of rarestParts.toReversed()) {
     candidates = await respellPart(db, { candidates, part, categoryId });
   }
   return candidates.filter(({ distance }) => distance > 0);

@@ -37,7 +37,7 @@ export function buildExcerpt(sourceText, ranges) {
   return {
     text: prefix + text.slice(start, end) + suffix,
     ranges: ranges
-      .filter((range) => range.start < end)
+      .filter((range, index) => index === 0 || range.end <= end)
       .map((range) => ({ start: range.start + offset, end: Math.min(range.end, end) + offset })),
   };
 }

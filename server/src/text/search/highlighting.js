@@ -4,6 +4,7 @@ import { MAX_SHORT_WORD_LENGTH } from './tsquery.js';
 const CANDIDATE_PREFIX_LENGTH = 4;
 // The characters that folding can change into others.
 const FOLDABLE_CHARACTER = String.raw`[^\0-\x7f\u2010-\u2027]`;
+const LINE_WRAP_PATTERN = /[-\u00ad\u2010-\u2013][ \t]*\r?\n|\u00ad /;
 
 /** Returns sorted, disjoint `{ start, end }` ranges that cover the same offsets. */
 export function mergeRanges(ranges) {
@@ -69,6 +70,18 @@ function findChunkStart(text, index) {
   return start;
 }
 
+/** Returns the `{ offset, chunk }` substrings of `text` that can hold a match. */
+function listCandidateChunks(text, candidatePattern) {
+  // A wrapped word contains whitespace, so it would span two chunks.
+  if (LINE_WRAP_PATTERN.test(text)) {
+    return [{ offset: 0, chunk: text }];
+  }
+  return Array.from(text.matchAll(candidatePattern), (match) => {
+    const offset = findChunkStart(text, match.index);
+    return { offset, chunk: text.slice(offset, match.index + match[0].length) };
+  });
+}
+
 /**
  * Returns a function that finds where `searchWords` match in a text. Tokenizing a page of results
  * in full would cost more than the search, so it tokenizes only the chunks that could match.
@@ -78,12 +91,11 @@ export function createPrefixHighlighter(searchWords) {
   const candidatePattern = buildCandidatePattern(searchForms);
 
   return function findRanges(text) {
-    const ranges = [...text.matchAll(candidatePattern)].flatMap((match) => {
-      const offset = findChunkStart(text, match.index);
-      return tokenizeText(text.slice(offset, match.index + match[0].length))
+    const ranges = listCandidateChunks(text, candidatePattern).flatMap(({ offset, chunk }) =>
+      tokenizeText(chunk)
         .flatMap((word) => findWordRanges(word, searchForms))
-        .map(({ start, end }) => ({ start: offset + start, end: offset + end }));
-    });
+        .map(({ start, end }) => ({ start: offset + start, end: offset + end })),
+    );
     return mergeRanges(ranges);
   };
 }

@@ -37,6 +37,15 @@ export function extractKeywords(text) {
   return [...new Set(keywords)];
 }
 
+/** Returns the two keyword columns of an entry. The advice adds no keyword. */
+export function buildKeywordColumns({ title, queryBody, conditionTags }) {
+  const texts = [title, queryBody, ...conditionTags.map((tag) => tag.title)];
+  return {
+    titleKeywords: extractKeywords(title),
+    keywords: [...new Set(texts.flatMap(extractKeywords))],
+  };
+}
+
 /**
  * Returns the words that a search must match. Stop-words count only when there are no other words,
  * because "the" is also a prefix of "theophylline". A compound of stop-words has no `parts`.

@@ -4,6 +4,8 @@ import measureEditDistance from 'damerau-levenshtein';
 const SPELLABLE_PATTERN = /^[a-z]{3,32}$/;
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 const MAX_SINGLE_EDIT_LENGTH = 5;
+const MIN_MISSPELLED_LENGTH = 5;
+const MIN_DOUBLE_EDIT_LENGTH = 8;
 const MIN_INCOMPLETE_LENGTH = 6;
 const MAX_ENUMERATED_LENGTH = 7;
 
@@ -35,11 +37,11 @@ function measureDistance(token, word) {
   if (token.length < MIN_INCOMPLETE_LENGTH) {
     return distance;
   }
-  // The member may still be typing, so completing the word counts as one edit.
+  // `token` can be incomplete, so completing it to `word` counts as one edit.
   return Math.min(distance, measureEditDistance(token, word.slice(0, token.length)).steps + 1);
 }
 
-/** Returns the `words` that `token` could be a misspelling of, as `{ word, distance }`. */
+/** Returns the `words` to suggest in place of `token`, closest first, as `{ word, distance }`. */
 export function selectCorrections(token, words) {
   const maxDistance = token.length <= MAX_SINGLE_EDIT_LENGTH ? 1 : 2;
   return words
@@ -47,4 +49,30 @@ export function selectCorrections(token, words) {
     .map((word) => ({ word, distance: measureDistance(token, word) }))
     .filter(({ distance }) => distance <= maxDistance)
     .sort((left, right) => left.distance - right.distance);
+}
+
+function extractConsonants(word) {
+  return word
+    .replaceAll('ph', 'f')
+    .replaceAll(/[aeiouyh]/g, '')
+    .replaceAll(/(.)\1/g, '$1');
+}
+
+/**
+ * Returns whether a search may read `token` as `word` without confirmation, which is stricter than
+ * selectCorrections: one edit, or two that keep the consonants ("clarythromicin").
+ */
+export function isMisspelling(token, word) {
+  const length = Math.max(token.length, word.length);
+  if (length < MIN_MISSPELLED_LENGTH || Math.abs(token.length - word.length) > 2) {
+    return false;
+  }
+  const isLong = length >= MIN_DOUBLE_EDIT_LENGTH;
+  if (!isLong && token[0] !== word[0]) {
+    return false;
+  }
+  const { steps } = measureEditDistance(token, word);
+  return (
+    steps <= 1 || (steps === 2 && isLong && extractConsonants(token) === extractConsonants(word))
+  );
 }

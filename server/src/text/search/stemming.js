@@ -2,6 +2,9 @@ import { stemmer } from 'stemmer';
 
 // A shorter token is usually an abbreviation, whose final s is not a plural: ACS, ALS.
 const MIN_STEMMED_LENGTH = 4;
+// The endings by which Porter stems of one clinical root differ: asthma and asthmat(ic), allergi and
+// allerg(ic), pregnant and pregnanc(y), psychosi(s) and psychot(ic).
+const ROOT_ENDING_PATTERN = /(?<=.{4})(?:ia|i|(?<=m)at?|(?<=[opy])(?:si|t)|(?<=[ae]n)[ct]|ist)$/;
 
 /** The length conditions leave short words unchanged: toe, four, rise. */
 function convertToUsSpelling(token) {
@@ -12,9 +15,12 @@ function convertToUsSpelling(token) {
     .replace('sulph', 'sulf');
 }
 
-/** Returns the Porter stem of a folded token, the same for its UK and US spellings. */
+/** Returns the stem of a folded token, the same for its UK and US spellings. */
 export function stemToken(token) {
-  return token.length < MIN_STEMMED_LENGTH ? token : stemmer(convertToUsSpelling(token));
+  if (token.length < MIN_STEMMED_LENGTH) {
+    return token;
+  }
+  return stemmer(convertToUsSpelling(token)).replace(ROOT_ENDING_PATTERN, '');
 }
 
 /**

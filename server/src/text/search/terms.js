@@ -1,69 +1,57 @@
-import { findAliasOccurrences } from './aliases.js';
+import { findNames } from './names.js';
 import { stemToken } from './stemming.js';
-import { isNumber, tokenizeText } from './tokenizer.js';
-import { COMMON_WORDS, FUNCTION_WORDS } from './word-lists.js';
+import { tokenizeText } from './tokenizer.js';
+import { formatLexeme } from './tsquery.js';
+import { FUNCTION_WORDS } from './word-lists.js';
 
-const COMMON_STEMS = new Set([...COMMON_WORDS].map(stemToken));
-const INITIALISM_LENGTHS = [3, 4, 5];
-// The weight of a term that is a guess, or that repeats what another term says.
-const SECONDARY_WEIGHT = 0.5;
+/** Keeps a document below the 1 MB that PostgreSQL allows a tsvector. */
+export const MAX_TERM_COUNT = 3_000;
+// ts_rank gives the nth occurrence of a term 1/n² of its weight, so later ones add almost nothing.
+const MAX_OCCURRENCE_COUNT = 4;
 
-function findStemOccurrences(words) {
-  return words
-    .flatMap((word) => (word.parts.length > 1 ? [...word.parts, word] : word.parts))
-    .filter(({ text }) => !FUNCTION_WORDS.has(text))
-    .map(({ text, start, end }) => ({ term: stemToken(text), start, end }));
-}
+/**
+ * Returns a `{ term, start, end }` for each word of `text`, its stem, each listed name, and the
+ * classes and components of each medicine.
+ */
+export function findTermOccurrences(text) {
+  const words = tokenizeText(text);
+  const occurrences = [];
+  const addTerms = (terms, { start, end }) =>
+    terms.forEach((term) => occurrences.push({ term, start, end }));
 
-/** Returns a `{ term, start, end }` for each stem and each alias in `text`. */
-export function findTermOccurrences(text, words = tokenizeText(text)) {
-  return [...findStemOccurrences(words), ...findAliasOccurrences(text, words)];
-}
-
-function countCovering(occurrences, { start, end }) {
-  return occurrences.filter((other) => other.start <= start && end <= other.end).length;
-}
-
-/** Members abbreviate phrases that no alias lists: "sentinel lymph node biopsy" gives "slnb". */
-function listInitialisms(words) {
-  const tokens = words.flatMap((word) => word.parts.map(({ text }) => text));
-  return INITIALISM_LENGTHS.flatMap((length) =>
-    tokens
-      .map((_token, index) => tokens.slice(index, index + length))
-      .filter((phrase) => phrase.length === length)
-      .filter((phrase) => phrase.every((token) => !FUNCTION_WORDS.has(token) && !isNumber(token)))
-      .map((phrase) => phrase.map(([initial]) => initial).join('')),
-  );
+  for (const word of words) {
+    const tokens = word.parts.length > 1 ? [...word.parts, word] : word.parts;
+    for (const token of tokens.filter((item) => !FUNCTION_WORDS.has(item.text))) {
+      const stem = stemToken(token.text);
+      addTerms(stem === token.text ? [stem] : [stem, token.text], token);
+    }
+  }
+  for (const name of findNames(text, words)) {
+    const { term, classes, components } = name.group;
+    addTerms([term, ...[...classes, ...components].map(({ memberTerm }) => memberTerm)], name);
+  }
+  return occurrences;
 }
 
 /**
- * Returns the distinct terms to search for. An entry is related only when it holds a term that
- * `isDistinctive`; the other terms only order the entries.
+ * Returns the search document of any post, as a tsvector literal. An occurrence in the title or a
+ * tag has weight A, and any other has weight D. Positions only count the occurrences.
  *
- * @returns {{ term: string, weight: number, isDistinctive: boolean }[]}
+ * @param {{ title?: string, conditionTags?: { title: string }[], bodies: string[] }} post
  */
-export function buildSearchTerms(searchText) {
-  const words = tokenizeText(searchText);
-  const aliases = findAliasOccurrences(searchText, words);
-  const stems = findStemOccurrences(words);
-
-  const initialismTerms = listInitialisms(words).map((initialism) => ({
-    term: stemToken(initialism),
-    weight: SECONDARY_WEIGHT,
-    isDistinctive: false,
-  }));
-  const stemTerms = stems.map(({ term, ...range }) => {
-    const isDistinctive = term.length > 1 && !isNumber(term) && !COMMON_STEMS.has(term);
-    const isPrimary = isDistinctive && countCovering([...stems, ...aliases], range) === 1;
-    return { term, weight: isPrimary ? 1 : SECONDARY_WEIGHT, isDistinctive };
-  });
-  const aliasTerms = aliases.map(({ term, ...range }) => ({
-    term,
-    weight: 1 / countCovering([...stems, ...aliases], range),
-    // An alias term is # and the first name of its group: "twice daily" gives #bd.
-    isDistinctive: !COMMON_WORDS.has(term.slice(1)),
-  }));
-
-  const terms = [...initialismTerms, ...stemTerms, ...aliasTerms];
-  return [...new Map(terms.map((searchTerm) => [searchTerm.term, searchTerm])).values()];
+export function buildDocument({ title = '', conditionTags = [], bodies }) {
+  const textsByWeight = { A: [title, ...conditionTags.map((tag) => tag.title)], D: bodies };
+  const positionsByTerm = new Map();
+  for (const [weight, texts] of Object.entries(textsByWeight)) {
+    for (const { term } of texts.flatMap(findTermOccurrences)) {
+      const positions = positionsByTerm.get(term) ?? [];
+      if (positions.length < MAX_OCCURRENCE_COUNT) {
+        positionsByTerm.set(term, [...positions, `${positions.length + 1}${weight}`]);
+      }
+    }
+  }
+  return [...positionsByTerm]
+    .slice(0, MAX_TERM_COUNT)
+    .map(([term, positions]) => `${formatLexeme(term)}:${positions.join()}`)
+    .join(' ');
 }

@@ -15,7 +15,7 @@ const LETTER = String.raw`[[\p{L}\p{Nl}]--\p{Script=Greek}]`;
 const PART_PATTERN = new RegExp(
   [
     // Letters, with their accents and any invisible characters between them. Mu starts a unit: μg.
-    String.raw`[μΜ]?${LETTER}[${LETTER}\p{M}\p{Cf}]*`,
+    String.raw`[μΜ]?${LETTER}[${LETTER}\p{M}\p{Cf}]*(?<!\p{Cf})`,
     // Greek letters form their own part: TNFα.
     String.raw`\p{Script=Greek}[\p{Script=Greek}\p{M}]*`,
     // 25, 50,000 and 2.5.
@@ -31,6 +31,8 @@ const PART_PATTERN = new RegExp(
 const NUMBER_PATTERN = /^\p{N}/u;
 const APOSTROPHE_PATTERN = /^['`]$/;
 const CONNECTOR_PATTERN = /^[-&]$/;
+// A hyphen or soft hyphen at the end of a line, as in text copied from a PDF.
+const LINE_WRAP_PATTERN = /^(?:-[ \t]*\r?\n|\u00ad[ \t]*\r?\n|\u00ad)[ \t]*$/;
 const INITIALS_SEPARATOR_PATTERN = /^[./+]$/;
 const CLITICS = new Set(['s', 't', 'd', 'm', 'll', 're', 've']);
 
@@ -54,6 +56,9 @@ function isSameWord(previousPart, separator, part) {
   // i.v., V/Q and U+E are one word each, and digoxin/amiodarone is two.
   if (INITIALS_SEPARATOR_PATTERN.test(separator)) {
     return [previousPart, part].every(({ text }) => text.length === 1 && !isNumber(text));
+  }
+  if (LINE_WRAP_PATTERN.test(separator)) {
+    return !isNumber(previousPart.text) && !isNumber(part.text);
   }
   return (
     separator === '' || CONNECTOR_PATTERN.test(separator) || APOSTROPHE_PATTERN.test(separator)

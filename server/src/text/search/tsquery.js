@@ -2,9 +2,9 @@ import { isNumber } from './tokenizer.js';
 
 export const MAX_SHORT_WORD_LENGTH = 3;
 
-// Tokens hold only letters, digits and number punctuation, so they need no escaping.
-export function formatLexeme(token, { isPrefix }) {
-  return isPrefix ? `'${token}':*` : `'${token}'`;
+/** Quotes `term` for a tsquery or tsvector literal. No term contains a backslash. */
+export function formatLexeme(term, { isPrefix = false } = {}) {
+  return `'${term.replaceAll("'", "''")}'${isPrefix ? ':*' : ''}`;
 }
 
 function formatWord(word, minPrefixLength) {
