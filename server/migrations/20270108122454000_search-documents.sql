@@ -65,3 +65,8 @@ CREATE TRIGGER entry_documents_add_terms AFTER INSERT ON entry_documents
 
 CREATE TRIGGER entry_documents_subtract_terms AFTER DELETE ON entry_documents
   REFERENCING OLD TABLE AS documents FOR EACH STATEMENT EXECUTE FUNCTION count_entry_terms('-1');
+
+-- A bulk load with session_replication_role = replica must also maintain the counts.
+ALTER TABLE entry_documents
+  ENABLE ALWAYS TRIGGER entry_documents_add_terms,
+  ENABLE ALWAYS TRIGGER entry_documents_subtract_terms;
