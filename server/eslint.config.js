@@ -17,7 +17,7 @@ const LAYERS = [
   ['modules/posts'],
   ['modules/queries', 'modules/hub'],
   ['modules/databank'],
-  ['modules/categories', 'modules/conditions', 'modules/notifications'],
+  ['modules/categories', 'modules/conditions', 'modules/notifications', 'modules/search'],
   ['modules/auth'],
   ['modules/users', 'modules/audit', 'modules/rate-limits'],
   ['db', 'text'],

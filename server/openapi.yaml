@@ -586,8 +586,10 @@ paths:
       operationId: listQueries
       tags: [queries]
       summary: List queries, open first, then newest first
+      description: q keeps the queries whose text, tags and visible replies hold every word.
       x-access: verified
       parameters:
+        - { $ref: '#/components/parameters/SearchText' }
         - name: category
           in: query
           schema: { $ref: '#/components/schemas/Id' }
@@ -649,6 +651,40 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/QueryDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /queries/related:
+    post:
+      operationId: findRelatedQueries
+      tags: [queries]
+      summary: Rank up to three open queries by their relation to a draft
+      description: A read. POST keeps draft text out of URLs.
+      x-access: verified
+      x-cost: search
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [searchText]
+              properties:
+                searchText: { $ref: '#/components/schemas/RelatedSearchText' }
+                bodyText: { $ref: '#/components/schemas/RelatedBodyText' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/QueryDetail' }
         default: { $ref: '#/components/responses/Error' }
 
   /queries/{id}:
@@ -946,7 +982,7 @@ paths:
     post:
       operationId: findRelatedEntries
       tags: [databank]
-      summary: Rank up to five entries by any of the words
+      summary: Rank up to five entries by their relation to a search or a draft
       description: A read. POST keeps draft text out of URLs.
       x-access: verified
       x-cost: search
@@ -961,6 +997,25 @@ paths:
               properties:
                 searchText: { $ref: '#/components/schemas/RelatedSearchText' }
                 categoryId: { $ref: '#/components/schemas/NullableId' }
+                bodyText: { $ref: '#/components/schemas/RelatedBodyText' }
+                excludeKeywordMatches:
+                  type: boolean
+                  description: Omits what GET /databank lists for searchText with isPrefixOnly false.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RelatedEntries' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /databank/newest:
+    get:
+      operationId: listNewestEntries
+      tags: [databank]
+      summary: List the ids and revisions of the newest 200 available entries
+      description: POST /posts/changes returns those that the phone lacks, for offline search.
+      x-access: verified
       responses:
         '200':
           description: OK
@@ -973,7 +1028,30 @@ paths:
                 properties:
                   items:
                     type: array
-                    items: { $ref: '#/components/schemas/DataBankResult' }
+                    items:
+                      type: object
+                      additionalProperties: false
+                      required: [id, revision]
+                      properties:
+                        id: { $ref: '#/components/schemas/Id' }
+                        revision: { type: integer }
+        default: { $ref: '#/components/responses/Error' }
+
+  /databank/{id}/related:
+    get:
+      operationId: listEntriesRelatedToEntry
+      tags: [databank]
+      summary: Rank up to five other entries by their relation to an available entry
+      x-access: verified
+      x-cost: search
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RelatedEntries' }
         default: { $ref: '#/components/responses/Error' }
 
   /databank/{id}:
@@ -1093,8 +1171,10 @@ paths:
       operationId: listHubItems
       tags: [hub]
       summary: List Learning Hub items, newest first
+      description: q keeps the items whose title and summary hold every word.
       x-access: verified
       parameters:
+        - { $ref: '#/components/parameters/SearchText' }
         - name: therapeuticArea
           in: query
           schema: { $ref: '#/components/schemas/TherapeuticArea' }
@@ -2109,6 +2189,10 @@ components:
     ModerationReason: { type: string, minLength: 1, maxLength: 500 }
     SearchText: { type: string, maxLength: 200 }
     RelatedSearchText: { type: string, maxLength: 500 }
+    RelatedBodyText:
+      type: string
+      maxLength: 5000
+      description: A draft's body. Its words weigh less than those of searchText.
     Error:
       type: object
       additionalProperties: false
@@ -2264,6 +2348,7 @@ components:
         version: { $ref: '#/components/schemas/Version' }
         title: { type: string }
         body: { type: string }
+        searchMatch: { $ref: '#/components/schemas/SearchMatch' }
         categoryId: { $ref: '#/components/schemas/NullableId' }
         categoryName: { type: [string, 'null'] }
         conditionTags:
@@ -2441,6 +2526,35 @@ components:
           start: { type: integer }
           end: { type: integer }
       description: Sorted, disjoint UTF-16 offsets. end is exclusive.
+    HighlightRanges:
+      type: object
+      additionalProperties: false
+      required: [title, excerpt]
+      properties:
+        title: { $ref: '#/components/schemas/TextRanges' }
+        excerpt: { $ref: '#/components/schemas/TextRanges' }
+    SearchMatch:
+      type: object
+      additionalProperties: false
+      required: [excerpt, highlightRanges]
+      properties:
+        excerpt:
+          type: [string, 'null']
+          description: A passage of the body or summary, when that matches and the title does not.
+        highlightRanges: { $ref: '#/components/schemas/HighlightRanges' }
+      description: Only in search results. It has no ranges when only a tag or a reply matches.
+    RelatedEntries:
+      type: object
+      additionalProperties: false
+      required: [items, otherNames]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/DataBankResult' }
+        otherNames:
+          type: array
+          items: { type: string }
+          description: Up to five names and spellings, other than those typed, that items matched by.
     DataBankResult:
       type: object
       additionalProperties: false
@@ -2451,6 +2565,8 @@ components:
         - title
         - excerpt
         - highlightRanges
+        - notices
+        - endorsementCount
         - adviceAuthorProfession
         - categoryId
         - categoryName
@@ -2462,14 +2578,17 @@ components:
         title: { type: string }
         excerpt:
           type: string
-          description: A short passage of the advice, or of the query when only that holds a match.
-        highlightRanges:
-          type: object
-          additionalProperties: false
-          required: [title, excerpt]
-          properties:
-            title: { $ref: '#/components/schemas/TextRanges' }
-            excerpt: { $ref: '#/components/schemas/TextRanges' }
+          description: >-
+            The start of the newest notice, or else a short passage of the advice, or of the query
+            when only that holds a match.
+        highlightRanges: { $ref: '#/components/schemas/HighlightRanges' }
+        isPrefixOnly:
+          type: boolean
+          description: >-
+            Only in GET /databank. True when the entry matches only because a search word of up to
+            three characters starts a longer word.
+        notices: { $ref: '#/components/schemas/Notices' }
+        endorsementCount: { type: integer }
         adviceAuthorProfession: { $ref: '#/components/schemas/Profession' }
         categoryId: { $ref: '#/components/schemas/NullableId' }
         categoryName: { type: [string, 'null'] }
@@ -2500,6 +2619,7 @@ components:
         type: { $ref: '#/components/schemas/HubItemType' }
         therapeuticArea: { $ref: '#/components/schemas/TherapeuticArea' }
         summary: { type: string }
+        searchMatch: { $ref: '#/components/schemas/SearchMatch' }
         url: { type: [string, 'null'] }
         state: { type: string, enum: [visible] }
         editedAt: { $ref: '#/components/schemas/NullableTimestamp' }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
-import { migrateDatabase } from '../src/db/migrations.js';
 import { connectDatabase } from '../src/db/pool.js';
 import { createLogger } from '../src/logger.js';
+import { upgradeDatabase } from '../src/upgrade.js';
 
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/conferwell_dev';
@@ -59,7 +59,7 @@ export function buildScratchDatabaseUrl() {
 export async function createScratchDatabase() {
   const databaseUrl = buildScratchDatabaseUrl();
   await createDatabase(databaseUrl);
-  await migrateDatabase({ databaseUrl, logger });
+  await upgradeDatabase({ databaseUrl, logger });
   return databaseUrl;
 }
 

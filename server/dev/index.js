@@ -2,12 +2,12 @@ import { parseArgs } from 'node:util';
 import { runCommand } from '../src/command.js';
 import { OperatorError } from '../src/common/errors.js';
 import { loadConfig } from '../src/config.js';
-import { migrateDatabase } from '../src/db/migrations.js';
 import { connectDatabase } from '../src/db/pool.js';
 import { hasSampleData } from '../src/db/sample-data-marker.js';
 import { createLogger } from '../src/logger.js';
 import { startServer } from '../src/server.js';
 import { enableGracefulShutdown } from '../src/shutdown.js';
+import { upgradeDatabase } from '../src/upgrade.js';
 import { createConsoleMailer } from './console-mailer.js';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases.js';
 import { createFakePushSender } from './fake-push-sender.js';
@@ -28,7 +28,7 @@ async function prepareDatabase({ databaseUrl, logger, shouldLoadSampleData }) {
   await createDatabaseIfMissing(databaseUrl);
   const pool = await connectDatabase({ databaseUrl, logger });
   try {
-    await migrateDatabase({ databaseUrl, logger });
+    await upgradeDatabase({ databaseUrl, logger });
     if (shouldLoadSampleData) {
       await loadSampleData(pool);
     }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { indexPosts } from '../../src/modules/search/indexer.service.js';
 import { insertSampleBookmarks } from './bookmarks.js';
 import { insertSampleReports } from './reports.js';
 import { insertRow } from './rows.js';
@@ -19,4 +20,5 @@ export async function insertSampleHubItem(context, record) {
   });
   await insertSampleBookmarks(context, 'hub', hubItem);
   await insertSampleReports(context, 'hub', hubItem);
+  await indexPosts(context.db, 'hub', [hubItem.id]);
 }

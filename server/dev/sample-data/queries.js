@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { indexPosts } from '../../src/modules/search/indexer.service.js';
 import { findConditionByCode } from '../../src/text/search/condition-list.js';
 import { insertSampleBookmarks } from './bookmarks.js';
 import { insertSampleReply } from './replies.js';
@@ -67,5 +68,6 @@ export async function insertSampleQuery(context, { replies: replyRecords = [], .
     await insertSampleReply(context, query, reply);
   }
   await insertSubscriptions(context, query, replies);
+  await indexPosts(db, 'query', [query.id]);
   await insertSampleBookmarks(context, 'query', query);
 }

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import pg from 'pg';
 import { buildScratchDatabaseUrl, createDatabase } from '../../dev/databases.js';
-import { migrateDatabase } from '../../src/db/migrations.js';
 import { createLogger } from '../../src/logger.js';
+import { upgradeDatabase } from '../../src/upgrade.js';
 import { requestAnonymously } from './server.js';
 
 // A pg_dump of format version 1. Its rows are fictional and model-labelled. Never regenerate it.
@@ -29,7 +29,7 @@ export async function restoreVersion1Database() {
 
 export async function createUpgradedDatabase() {
   const databaseUrl = await restoreVersion1Database();
-  await migrateDatabase({ databaseUrl, logger: createLogger({ logLevel: 'silent' }) });
+  await upgradeDatabase({ databaseUrl, logger: createLogger({ logLevel: 'silent' }) });
   return databaseUrl;
 }
 

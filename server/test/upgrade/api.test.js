@@ -1,6 +1,6 @@
 import { beforeAll, expect, it } from 'vitest';
 import { listAllItems } from '../support/lists.js';
-import { setUpTestServer } from '../support/server.js';
+import { requestAs, setUpTestServer } from '../support/server.js';
 import { createUpgradedDatabase, signInVersion1User } from '../support/version-1.js';
 
 let member;
@@ -24,6 +24,21 @@ it('finds a version 1 entry by keyword', async () => {
   expect(await listAllItems(member, '/databank', { q: 'clarith' })).toMatchObject([
     { title: 'Warfarin and clarithromycin' },
   ]);
+});
+
+it.each([
+  ['/queries', 'Lanoxin', 'Digoxin in renal impairment'],
+  ['/hub', 'AF', 'Managing atrial fibrillation'],
+])('finds a version 1 post in %s by %j', async (path, q, title) => {
+  expect(await listAllItems(member, path, { q })).toMatchObject([{ title }]);
+});
+
+it('finds a version 1 entry as related advice', async () => {
+  const { body } = await requestAs(member)
+    .post('/databank/related')
+    .send({ searchText: 'macrolide' });
+
+  expect(body.items).toMatchObject([{ title: 'Warfarin and clarithromycin' }]);
 });
 
 it('returns the target of each version 1 bookmark', async () => {

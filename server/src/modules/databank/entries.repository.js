@@ -60,15 +60,15 @@ export function listHiddenEntries(db, { viewerId, cursor }) {
 export function findEntryForUpdate(client, entryId) {
   return selectRow(
     client,
-    sql`SELECT id, entry_number AS "entryNumber", category_id AS "categoryId", hidden,
-          is_source_visible AS "isSourceVisible", tsvector_to_array(keywords) AS keywords
+    sql`SELECT id, category_id AS "categoryId", hidden,
+          is_source_visible AS "isSourceVisible"
         FROM data_bank_entries WHERE id = ${entryId} FOR NO KEY UPDATE`,
   );
 }
 
-/** Returns the `id` and `entryNumber` of each entry. `acceptedAt` defaults to the current time. */
+/** `acceptedAt` defaults to the current time. */
 export function insertEntries(db, entries) {
-  return selectRows(
+  return executeStatement(
     db,
     sql`INSERT INTO data_bank_entries (
           id, reply_id, title, query_body, advice_body, advice_author_profession, category_id,
@@ -82,8 +82,19 @@ export function insertEntries(db, entries) {
           id uuid, "replyId" uuid, title text, "queryBody" text, "adviceBody" text,
           "adviceAuthorProfession" profession, "categoryId" uuid, "acceptedAt" timestamptz,
           "titleKeywords" text[], keywords text[]
-        )
-        RETURNING id, entry_number AS "entryNumber"`,
+        )`,
+  );
+}
+
+/** Skips the entries whose keywords are unchanged. */
+export function updateEntryKeywords(db, entries) {
+  const keywordColumns = sql`(array_to_tsvector("titleKeywords"), array_to_tsvector(entry.keywords))`;
+  return executeStatement(
+    db,
+    sql`UPDATE data_bank_entries e SET (title_keywords, keywords) = ${keywordColumns}
+        FROM json_to_recordset(${JSON.stringify(entries)})
+          AS entry (id uuid, "titleKeywords" text[], keywords text[])
+        WHERE e.id = entry.id AND (e.title_keywords, e.keywords) <> ${keywordColumns}`,
   );
 }
 

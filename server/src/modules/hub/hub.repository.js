@@ -4,8 +4,9 @@ import {
   buildIsBookmarkedSql,
   buildRevisionSql,
 } from '../../db/fragments.js';
-import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
+import { createIdKey, createTimestampKey } from '../../db/pagination.js';
 import { executeStatement, selectRow, selectRows, sql } from '../../db/statements.js';
+import { selectSearchPage } from '../search/documents.repository.js';
 
 const STORED_COLUMNS = sql`
   h.id, h.author_id AS "authorId", h.title, h.type, h.therapeutic_area AS "therapeuticArea",
@@ -23,8 +24,9 @@ function buildDetailSelectSql(viewerId) {
     FROM visible_hub_items h`;
 }
 
-export function listHubItems(db, { viewerId, therapeuticArea, type, authorId, cursor }) {
-  return selectPage(db, {
+export function listHubItems(db, { viewerId, therapeuticArea, type, authorId, tsquery, cursor }) {
+  return selectSearchPage(db, {
+    search: { targetType: 'hub', idColumn: sql`h.id`, tsquery },
     select: sql`SELECT ${HUB_ITEM_COLUMNS} FROM visible_hub_items h`,
     conditions: [
       sql`NOT ${buildIsBlockedSql({ blockerId: viewerId, blockedId: sql`h.author_id` })}`,

@@ -1,10 +1,15 @@
-import { listHubItems } from './hub.repository.js';
-import { createHubItem, deleteHubItem, getHubItem, updateHubItem } from './hub.service.js';
+import {
+  createHubItem,
+  deleteHubItem,
+  getHubItem,
+  searchHubItems,
+  updateHubItem,
+} from './hub.service.js';
 
 export function createHubRoutes({ pool }) {
   return {
     async listHubItems({ query: params, user }, response) {
-      response.json(await listHubItems(pool, { ...params, viewerId: user.id }));
+      response.json(await searchHubItems(pool, { ...params, viewerId: user.id }));
     },
 
     async createHubItem({ body, user }, response) {

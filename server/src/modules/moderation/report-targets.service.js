@@ -10,9 +10,11 @@ import {
 } from '../queries/queries.repository.js';
 import {
   eraseReplyText,
+  findQueryIdByReplyId,
   markReplyRemoved,
   setReplyHiddenByReports,
 } from '../queries/replies.repository.js';
+import { indexPosts } from '../search/indexer.service.js';
 
 const WRITERS_BY_TARGET_TYPE = {
   query: {
@@ -32,14 +34,24 @@ const WRITERS_BY_TARGET_TYPE = {
   },
 };
 
-export function setTargetHidden(db, { targetType, targetId }, isHidden) {
-  return WRITERS_BY_TARGET_TYPE[targetType].setHidden(db, targetId, isHidden);
+/** A reply is indexed as part of its query. */
+async function indexTarget(db, { targetType, targetId }) {
+  return targetType === 'reply'
+    ? indexPosts(db, 'query', [await findQueryIdByReplyId(db, targetId)])
+    : indexPosts(db, targetType, [targetId]);
 }
 
-export function markTargetRemoved(db, { targetType, targetId }) {
-  return WRITERS_BY_TARGET_TYPE[targetType].markRemoved(db, targetId);
+export async function setTargetHidden(db, { targetType, targetId }, isHidden) {
+  await WRITERS_BY_TARGET_TYPE[targetType].setHidden(db, targetId, isHidden);
+  await indexTarget(db, { targetType, targetId });
 }
 
-export function eraseTargetText(db, { targetType, targetId }) {
-  return WRITERS_BY_TARGET_TYPE[targetType].eraseText(db, targetId);
+export async function markTargetRemoved(db, { targetType, targetId }) {
+  await WRITERS_BY_TARGET_TYPE[targetType].markRemoved(db, targetId);
+  await indexTarget(db, { targetType, targetId });
+}
+
+export async function eraseTargetText(db, { targetType, targetId }) {
+  await WRITERS_BY_TARGET_TYPE[targetType].eraseText(db, targetId);
+  await indexTarget(db, { targetType, targetId });
 }

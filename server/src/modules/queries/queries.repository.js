@@ -4,8 +4,9 @@ import {
   buildIsBookmarkedSql,
   buildRevisionSql,
 } from '../../db/fragments.js';
-import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
+import { createIdKey, createTimestampKey } from '../../db/pagination.js';
 import { executeStatement, selectRow, selectRows, selectValue, sql } from '../../db/statements.js';
+import { selectSearchPage } from '../search/documents.repository.js';
 
 const OPEN_THEN_NEWEST_FIRST = {
   direction: 'DESC',
@@ -40,8 +41,12 @@ function buildDetailSelectSql(viewerId) {
     FROM visible_queries q`;
 }
 
-export function listQueries(db, { viewerId, category, state, authorId, unanswered, cursor }) {
-  return selectPage(db, {
+export function listQueries(
+  db,
+  { viewerId, category, state, authorId, unanswered, tsquery, cursor },
+) {
+  return selectSearchPage(db, {
+    search: { targetType: 'query', idColumn: sql`q.id`, tsquery },
     select: sql`SELECT ${QUERY_COLUMNS} FROM visible_queries q`,
     conditions: [
       sql`NOT ${buildIsBlockedSql({ blockerId: viewerId, blockedId: sql`q.author_id` })}`,
@@ -53,6 +58,13 @@ export function listQueries(db, { viewerId, category, state, authorId, unanswere
     order: OPEN_THEN_NEWEST_FIRST,
     cursor,
   });
+}
+
+/** Builds rankRelatedPosts' `eligiblePosts`. */
+export function buildOpenQueriesSql(viewerId) {
+  const isBlocked = buildIsBlockedSql({ blockerId: viewerId, blockedId: sql`q.author_id` });
+  return sql`SELECT q.id, q.created_at AS posted_at FROM visible_queries q
+    WHERE q.state = 'open' AND NOT ${isBlocked}`;
 }
 
 export function listQueriesByIds(db, { queryIds, viewerId }) {

@@ -1,11 +1,15 @@
 import { acceptReply } from './acceptance.service.js';
-import { listQueries } from './queries.repository.js';
 import { createQuery, deleteQuery, getQuery, updateQuery } from './queries.service.js';
+import { findRelatedQueries, searchQueries } from './query-search.service.js';
 
 export function createQueryRoutes({ pool }) {
   return {
     async listQueries({ query: params, user }, response) {
-      response.json(await listQueries(pool, { ...params, viewerId: user.id }));
+      response.json(await searchQueries(pool, { ...params, viewerId: user.id }));
+    },
+
+    async findRelatedQueries({ body, user }, response) {
+      response.json({ items: await findRelatedQueries(pool, { ...body, viewerId: user.id }) });
     },
 
     async createQuery({ body, user }, response) {

@@ -6,6 +6,7 @@ import { withTransaction } from '../../db/transaction.js';
 import { assertNoPatientIdentifiers } from '../../text/identifiers/guard.js';
 import { findConditionByCode } from '../../text/search/condition-list.js';
 import { assertValidCategoryId } from '../categories/categories.service.js';
+import { indexPosts } from '../search/indexer.service.js';
 import { assertAuthor } from '../users/authorship.js';
 import {
   deleteUnreferencedQuery,
@@ -67,6 +68,7 @@ export function createQuery(pool, { authorId, input }) {
 
     const isCreated = await insertQuery(client, fields);
     if (isCreated) {
+      await indexPosts(client, 'query', [id]);
       await insertSubscription(client, { queryId: id, userId: authorId });
     }
 
@@ -107,6 +109,7 @@ export function updateQuery(pool, { queryId, userId, input }) {
 
     if (hasChangedFields(query, fields)) {
       await updateQueryContent(client, { id: queryId, ...fields });
+      await indexPosts(client, 'query', [queryId]);
     }
     return findQueryDetail(client, { queryId, viewerId: userId });
   });

@@ -5,6 +5,7 @@ import { assertVersion, isRepeatedEdit } from '../../common/versions.js';
 import { withTransaction } from '../../db/transaction.js';
 import { assertNoPatientIdentifiers } from '../../text/identifiers/guard.js';
 import { createNotifications } from '../notifications/notifications.service.js';
+import { indexNewReply, indexPosts } from '../search/indexer.service.js';
 import { assertAuthor } from '../users/authorship.js';
 import { deleteReplyEndorsements } from './endorsements.repository.js';
 import { isQueryVisible } from './queries.repository.js';
@@ -80,6 +81,7 @@ export function createReply(pool, { queryId, authorId, input }) {
     assertQueryOpen(query);
     assertVersion(query, input.queryVersion);
     await insertSubscription(client, { queryId, userId: authorId });
+    await indexNewReply(client, reply);
     await notifySubscribers(client, reply);
     return { reply, isCreated };
   });
@@ -100,6 +102,7 @@ export function updateReply(pool, { replyId, userId, input }) {
     if (body !== reply.body) {
       await updateReplyBody(client, { replyId, body });
       await clearEndorsements(client, reply);
+      await indexPosts(client, 'query', [query.id]);
     }
     return findReplyById(client, { replyId, viewerId: userId });
   });
@@ -111,5 +114,6 @@ export function deleteReply(pool, { replyId, userId }) {
     assertAuthor(reply, userId);
     assertQueryOpen(query);
     await deleteReplyById(client, replyId);
+    await indexPosts(client, 'query', [query.id]);
   });
 }
