@@ -6,6 +6,7 @@ import { handleAccountDeletion } from '../../store/localAccount';
 import { clearSession, useSessionStore } from '../../store/sessionStore';
 import { showToast } from '../../store/toastStore';
 import { hasFieldRule, RequestError } from './RequestError';
+import { omitUnsupportedFields } from './unsupportedFields';
 
 /** Its methods resolve to the response body, and reject with a RequestError. */
 export const apiClient = create();
@@ -20,12 +21,12 @@ function addAuthorization(config) {
   return config;
 }
 
-function updateSessionFromError(error, requestConfig, onAccessDenied) {
+function isFromCurrentSession(requestConfig) {
   const authorization = getAuthorization();
-  const isCurrentSession = authorization && requestConfig?.headers.Authorization === authorization;
-  if (!isCurrentSession) {
-    return;
-  }
+  return authorization !== undefined && requestConfig?.headers.Authorization === authorization;
+}
+
+function updateSessionFromError(error, onAccessDenied) {
   if (hasFieldRule(error, 'accountDeleted')) {
     handleAccountDeletion(useSessionStore.getState().user.id);
   } else if (error.code === 'invalid_token') {
@@ -70,7 +71,16 @@ export function configureApiClient({ apiUrl, timeoutMs, checkConnection, onAcces
     if (error.code === 'network_error' && !isCancel(axiosError) && getIsOnline()) {
       checkConnection();
     }
-    updateSessionFromError(error, axiosError.config, onAccessDenied);
+    const { config } = axiosError;
+    if (!isFromCurrentSession(config)) {
+      throw error;
+    }
+
+    const supportedBody = omitUnsupportedFields(config.data, error);
+    if (supportedBody) {
+      return apiClient.request({ method: config.method, url: config.url, data: supportedBody });
+    }
+    updateSessionFromError(error, onAccessDenied);
     throw error;
   }
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { POST_TYPES } from '../../constants/postTypes';
 import { invalidateKeys, TRANSIENT_OPTIONS } from '../cache/cacheClient';
-import { CACHE_KEYS, getDetailKey } from '../cache/keys';
+import { CACHE_KEYS, getDetailKey, hasKeyPrefix } from '../cache/keys';
 import { apiClient } from '../http/client';
 import { ignoreNotFound, ignoreRequestError } from '../http/RequestError';
 import { getCompleteRevision, getPostKey } from './postRecords';
@@ -35,34 +35,42 @@ export async function synchronizePosts(cacheClient, targets, { signal } = {}) {
   return true;
 }
 
-function waitForPendingReads(cacheClient) {
-  const reads = cacheClient.getQueryCache().findAll({ fetchStatus: 'fetching' });
-  return Promise.allSettled(reads.map(({ promise }) => promise));
+/** Synchronizes the records that match, and then those that the reads in flight have added. */
+async function synchronizeRecords(cacheClient, isMatch, options) {
+  const listRecords = () => Object.values(getPostRecords(cacheClient)).filter(isMatch);
+  const initialRecords = getPostRecords(cacheClient);
+  // Their responses can predate the change that this synchronization follows.
+  const pendingReads = cacheClient
+    .getQueryCache()
+    .findAll({ fetchStatus: 'fetching' })
+    .filter(({ queryKey }) => !hasKeyPrefix(queryKey, CACHE_KEYS.postChanges))
+    .map(({ promise }) => promise);
+
+  if (!(await synchronizePosts(cacheClient, listRecords(), options))) {
+    return false;
+  }
+  await Promise.allSettled(pendingReads);
+  const addedRecords = listRecords().filter((record) => !(getPostKey(record) in initialRecords));
+  return synchronizePosts(cacheClient, addedRecords, options);
 }
 
 /** Synchronizes the stored posts with `postId`. A query and its entry share an id. */
 export async function synchronizeChangedPost(cacheClient, postId) {
-  const targets = Object.keys(POST_TYPES).map((targetType) => ({ targetType, targetId: postId }));
-  const isStored = (target) => getPostKey(target) in getPostRecords(cacheClient);
-  const unstoredTargets = targets.filter((target) => !isStored(target));
-  // A response in flight can predate the change, and store the post after this event.
-  const pendingReads = waitForPendingReads(cacheClient);
-
   try {
-    await synchronizePosts(cacheClient, targets.filter(isStored));
-    await pendingReads;
-    await synchronizePosts(cacheClient, unstoredTargets.filter(isStored));
+    await synchronizeRecords(cacheClient, ({ targetId }) => targetId === postId);
   } catch (error) {
     ignoreRequestError(error);
-    invalidateKeys(cacheClient, CACHE_KEYS.postChanges, ...targets.map(getDetailKey));
+    // An open detail then refreshes, or shows that it failed to.
+    const detailKeys = Object.keys(POST_TYPES).map((targetType) =>
+      getDetailKey({ targetType, targetId: postId }),
+    );
+    invalidateKeys(cacheClient, CACHE_KEYS.postChanges, ...detailKeys);
   }
 }
 
 async function synchronizeAllPosts({ client: cacheClient, signal }) {
   const startedAt = Date.now();
-  const records = Object.values(getPostRecords(cacheClient));
-  const isSynchronized = await synchronizePosts(cacheClient, records, { signal });
-  if (isSynchronized) {
+  if (await synchronizeRecords(cacheClient, () => true, { signal })) {
     getPostStore(cacheClient).setState({ synchronizedAt: startedAt });
   }
   return null;
@@ -73,6 +81,8 @@ export function usePostSynchronization(options) {
   useQuery({
     queryKey: CACHE_KEYS.postChanges,
     queryFn: synchronizeAllPosts,
+    // With data, an invalidation restarts the run in flight instead of waiting for it.
+    initialData: null,
     ...TRANSIENT_OPTIONS,
     ...options,
   });

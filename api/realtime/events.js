@@ -43,6 +43,7 @@ function applyFrame(cacheClient, { type, data }) {
   if (type === 'notification.created') {
     const { staleKeys } = getNotificationKind(data.kind);
     invalidateKeys(cacheClient, CACHE_KEYS.notifications, ...staleKeys);
+    synchronizeChangedPost(cacheClient, data.targetId);
   }
 }
 

@@ -1,12 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { device, launchAppAs } from '../support/device';
-import { createBookmark, createMember, createQuery, removeContent } from '../support/factories';
+import {
+  createBookmark,
+  createMember,
+  createQuery,
+  createSequence,
+  removeContent,
+} from '../support/factories';
 import { openQuery, sendReply } from '../support/flows';
-import { pullToRefresh } from '../support/lists';
+import { expectRows, pullToRefresh } from '../support/lists';
 import { waitForRequest, waitUntilIdle } from '../support/network';
 import {
   expectControl,
   expectText,
+  getControl,
   openTab,
   pressButton,
   pressButtons,
@@ -134,5 +141,39 @@ describe('the Bookmarks tab', () => {
     await pressButtons('No longer available', 'Remove bookmark');
 
     await expectText('No saved queries');
+  });
+});
+
+describe('a list of several bookmarks', () => {
+  beforeEach(() =>
+    createSequence(3, async (rowNumber) => {
+      const target = await createQuery({ author: member, title: `Row number ${rowNumber}` });
+      await createBookmark({ user: member, targetType: 'query', target });
+    }),
+  );
+
+  async function removeMiddleRow() {
+    await launchAppAs(member);
+    await openTab('Bookmarks');
+    await pressButton('Remove bookmark: Row number 2');
+    await expectRows(/^Row number/, ['Row number 3', 'Row number 1']);
+  }
+
+  test('Undo returns a row to its position', async () => {
+    await removeMiddleRow();
+
+    await pressButton('Undo');
+
+    await expectRows(/^Row number/, ['Row number 3', 'Row number 2', 'Row number 1']);
+  });
+
+  test('the second tap of a double tap does not remove the row that moved under it', async () => {
+    device.services.durations.tapGuardMs = 60_000;
+    await removeMiddleRow();
+
+    fireEvent.press(getControl('button', 'Remove bookmark: Row number 1'));
+    await waitUntilIdle();
+
+    expect(await countBookmarks()).toBe(2);
   });
 });

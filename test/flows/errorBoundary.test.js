@@ -1,7 +1,10 @@
-import { device } from '../support/device';
-import { createMember } from '../support/factories';
-import { launchAndOpenHubItem } from '../support/flows';
-import { expectControl, expectText, pressButton } from '../support/screen';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { device, launchApp, launchAppAs, quitApp } from '../support/device';
+import { createMember, createQuery, QUERY_TEXT } from '../support/factories';
+import { fillNewQuery, launchAndOpenHubItem } from '../support/flows';
+import { waitUntilIdle } from '../support/network';
+import { expectControl, expectInputValue, expectText, pressButton } from '../support/screen';
+import { waitUntilStored } from '../support/storage';
 
 const PAGE_URL = 'https://www.example.org/guidance/ng196';
 
@@ -34,5 +37,46 @@ describe('the error boundary', () => {
     await pressButton('Restart');
 
     await expectControl('tab', 'Queries');
+  });
+});
+
+describe('invalid saved data', () => {
+  const STORAGE_KEY = 'conferwell.cache.query';
+  let query;
+
+  async function relaunchWithSavedQueries(replaceJson) {
+    await waitUntilIdle();
+    await quitApp();
+    await AsyncStorage.setItem(STORAGE_KEY, replaceJson(await AsyncStorage.getItem(STORAGE_KEY)));
+    await launchApp();
+  }
+
+  beforeEach(async () => {
+    device.services.crashReporter.captureError.mockImplementation();
+    query = await createQuery({ title: 'Digoxin in renal impairment' });
+    await launchAppAs(member);
+    await expectText(query.title);
+  });
+
+  test('after a saved post causes a crash, Restart recovers and keeps the drafts', async () => {
+    await fillNewQuery();
+    await waitUntilStored(QUERY_TEXT.body);
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    await relaunchWithSavedQueries((json) => json.replaceAll(query.createdAt, 'invalid date'));
+    await expectText('Something went wrong');
+    consoleError.mockRestore();
+
+    await pressButton('Restart');
+
+    await expectText(query.title);
+    await pressButton('New query');
+    await expectInputValue('Title', QUERY_TEXT.title);
+  });
+
+  test('truncated JSON is reported, and the list loads from the server', async () => {
+    await relaunchWithSavedQueries((json) => json.slice(0, -1));
+
+    await expectText(query.title);
+    expect(device.services.crashReporter.captureError).toHaveBeenCalledTimes(1);
   });
 });

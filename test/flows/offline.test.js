@@ -1,4 +1,4 @@
-import { device, launchApp, launchAppAs, quitApp } from '../support/device';
+import { device, launchAppAs } from '../support/device';
 import {
   createBookmark,
   createEntry,
@@ -10,14 +10,15 @@ import {
   REPLY_BODY,
 } from '../support/factories';
 import { fillNewQuery, openBookmarks, openQuery } from '../support/flows';
-import { pullToRefresh } from '../support/lists';
-import { setAirplaneMode, waitUntilIdle } from '../support/network';
+import { expectRows, pullToRefresh } from '../support/lists';
+import { restartInAirplaneMode, setAirplaneMode, waitUntilIdle } from '../support/network';
 import {
   expectControl,
   expectNoText,
   expectText,
   pressButton,
   pressButtons,
+  toggleCheckbox,
 } from '../support/screen';
 import { waitUntilStored } from '../support/storage';
 
@@ -28,13 +29,6 @@ beforeEach(async () => {
   member = await createMember();
   query = await createQuery({ author: member, title: 'Digoxin in renal impairment' });
 });
-
-async function restartInAirplaneMode() {
-  await quitApp();
-  await setAirplaneMode(true);
-  await launchApp();
-  await expectText(/^Offline/);
-}
 
 test('a launch in airplane mode keeps the session and the loaded lists', async () => {
   await launchAppAs(member);
@@ -143,3 +137,37 @@ test('reconnecting removes the bar and refreshes the list', async () => {
   await expectText(newQuery.title);
   await expectNoText(/^Offline/);
 });
+
+test('a filter that was never loaded lists the saved queries that match it', async () => {
+  const otherQuery = await createQuery();
+  await launchAppAs(member);
+  await expectText(otherQuery.title);
+  await setAirplaneMode(true);
+
+  await toggleCheckbox('Mine');
+
+  await expectText('Saved on this phone');
+  await expectRows(/^(Digoxin|Warfarin)/, [query.title]);
+});
+
+test.each([
+  ['is saved', /^GET \/queries\//],
+  ['was never loaded', /^GET \/queries/],
+])(
+  'a bookmarked entry supplies the advice of a source query that %s',
+  async (_state, failingRoutes) => {
+    const entry = await createEntry();
+    await createBookmark({ user: member, targetType: 'databank', target: entry });
+    device.network.rejectRequests(failingRoutes);
+    await launchAppAs(member);
+    await waitUntilIdle();
+    await restartInAirplaneMode();
+
+    await openBookmarks('Data Bank');
+    await pressButtons(entry.title, /^Open source query/);
+
+    await expectText('Saved on this phone');
+    await expectText(entry.queryBody);
+    await expectText(entry.adviceBody);
+  },
+);

@@ -45,8 +45,11 @@ function holdAllResponses() {
   return device.network.holdResponses(/^\w+ \/(?!health)/);
 }
 
+// No screen waits for the synchronization, which follows the reads.
 function listRoutes() {
-  return new Set(device.network.listRequests().map(({ route }) => route));
+  return new Set(
+    device.network.listRequests(/^(?!POST \/posts\/changes)/).map(({ route }) => route),
+  );
 }
 
 describe('on a slow connection', () => {

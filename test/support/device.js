@@ -78,7 +78,7 @@ export async function restartApp() {
 }
 
 /** Saves a session on the phone, as an earlier sign-in would have. */
-async function saveSession({ token, ...user }) {
+export async function saveSession({ token, ...user }) {
   setSession({ token, user });
   await device.services.tokenStorage.setToken(token);
   await quitApp();

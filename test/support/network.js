@@ -1,6 +1,6 @@
-import { device } from './device';
+import { device, launchApp, quitApp } from './device';
 import { countDueTimers, countInFlightRequests, waitForRender } from './pendingWork';
-import { waitUntil } from './screen';
+import { expectText, waitUntil } from './screen';
 
 /** `assertCondition` must hold before and after a render, because a render can start requests. */
 function waitUntilStable(assertCondition) {
@@ -47,4 +47,11 @@ export function waitForRequest(pattern) {
 export async function setAirplaneMode(isEnabled) {
   device.network.setReachable(!isEnabled);
   await device.services.networkMonitor.checkConnection();
+}
+
+export async function restartInAirplaneMode() {
+  await quitApp();
+  await setAirplaneMode(true);
+  await launchApp();
+  await expectText(/^Offline/);
 }

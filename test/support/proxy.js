@@ -121,6 +121,22 @@ export async function startProxy(upstreamUrl) {
         body: JSON.stringify({ code, message: `the proxy rejected ${pattern}` }),
       })),
 
+    /** Answers as a Wi-Fi sign-in page does. The server does not get the requests. */
+    respondWithHtml: (pattern) =>
+      addFault(pattern, () => ({
+        status: 200,
+        headers: { 'content-type': 'text/html' },
+        body: '<html>Sign in to the hospital Wi-Fi</html>',
+      })),
+
+    /** Passes the server's JSON through the reviver `replaceValue`. */
+    rewriteResponses: (pattern, replaceValue) =>
+      addFault(pattern, async (forwardRequest) => {
+        const { status, body } = await forwardRequest();
+        const json = body.length > 0 ? JSON.stringify(JSON.parse(body, replaceValue)) : undefined;
+        return { status, headers: { 'content-type': 'application/json' }, body: json };
+      }),
+
     /** Closes and rejects WebSockets until the returned function is called. */
     blockSockets() {
       areSocketsAllowed = false;

@@ -71,7 +71,7 @@ describe.each(TARGET_TYPES)('a bookmark with targetType %s', (targetType) => {
     expect(await listAllItems(member, '/bookmarks')).toHaveLength(1);
   });
 
-  it('is refused and not stored when the target is unavailable', async () => {
+  it('is rejected and not stored when the target is unavailable', async () => {
     const target = await createTarget(targetType);
     await hideTarget({ ...target, targetType: targetType === 'hub' ? 'hub' : 'query' });
 
@@ -148,4 +148,32 @@ describe('DELETE /bookmarks/:targetType/:targetId', () => {
 
     expect(response.status).toBe(204);
   });
+});
+
+describe('createdAt in POST /bookmarks', () => {
+  async function requestDatedBookmark(createdAt) {
+    const target = await createTarget('hub');
+    return requestAs(member)
+      .post('/bookmarks')
+      .send({ ...target, createdAt });
+  }
+
+  it('is stored when it is in the past', async () => {
+    const { body } = await requestDatedBookmark('2020-01-02T03:04:05.678Z');
+
+    expect(body.createdAt).toBe('2020-01-02T03:04:05.678Z');
+  });
+
+  it('becomes the current time when it is in the future', async () => {
+    const { body } = await requestDatedBookmark('9999-01-01T00:00:00Z');
+
+    expect(Date.parse(body.createdAt)).toBeLessThan(Date.now() + 60_000);
+  });
+
+  it.each(['0000-01-01T00:00:00Z', '2016-12-31T23:59:60Z', 'yesterday'])(
+    'returns 400 for %s',
+    async (createdAt) => {
+      expect(await requestDatedBookmark(createdAt)).toHaveProperty('status', 400);
+    },
+  );
 });

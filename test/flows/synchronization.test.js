@@ -1,0 +1,209 @@
+import { device, launchApp, launchAppAs, quitApp } from '../support/device';
+import { cycleAppState } from '../support/deviceEvents';
+import {
+  acceptReply,
+  createBookmark,
+  createEntry,
+  createHubItem,
+  createMember,
+  createModerator,
+  createQuery,
+  createReply,
+  hideEntry,
+  removeContent,
+} from '../support/factories';
+import { openBookmarks, openHubItem, openQuery } from '../support/flows';
+import { restartInAirplaneMode, waitForSocket, waitUntilIdle } from '../support/network';
+import {
+  expectControl,
+  expectNoControl,
+  expectNoText,
+  expectText,
+  openTab,
+  pressButton,
+  selectRadio,
+  toggleCheckbox,
+} from '../support/screen';
+import { readStorage, waitUntilErased, waitUntilStored } from '../support/storage';
+import { sendRequest } from '../support/workerServer';
+
+const WRONG_TEXT = 'The loading dose is 50 mg/kg, given once.';
+const CORRECTED_TEXT = 'The loading dose is 5 mg/kg, given once.';
+
+let member;
+let colleague;
+
+beforeEach(async () => {
+  [member, colleague] = await Promise.all([createMember(), createMember({ name: 'Ben Carter' })]);
+});
+
+async function createThread() {
+  const query = await createQuery({ author: member });
+  return { query, reply: await createReply({ query, author: colleague, body: WRONG_TEXT }) };
+}
+
+function correctReply(reply) {
+  return sendRequest(colleague, `PATCH /replies/${reply.id}`, { body: CORRECTED_TEXT });
+}
+
+/** Runs `changeContent` while the app is closed, then launches the app and lets it synchronize. */
+async function relaunchAfter(changeContent) {
+  await waitUntilIdle();
+  await quitApp();
+  await changeContent();
+  await launchApp();
+  await waitForSocket();
+  await waitUntilIdle();
+}
+
+describe('at launch', () => {
+  test.each(['query', 'reply'])(
+    'a removed %s leaves the storage, with its copy in an earlier filter',
+    async (targetType) => {
+      const thread = await createThread();
+      await launchAppAs(member);
+      await toggleCheckbox('Mine');
+      await openQuery(thread.query);
+      await waitUntilStored(WRONG_TEXT);
+
+      await relaunchAfter(() => removeContent({ targetType, targetId: thread[targetType].id }));
+
+      const storedText = await readStorage();
+      expect(storedText).not.toContain(WRONG_TEXT);
+      expect(storedText.includes(thread.query.title)).toBe(targetType === 'reply');
+    },
+  );
+
+  test('My replies does not outlive a removed query', async () => {
+    const query = await createQuery({ author: colleague });
+    await createReply({ query, author: member, body: WRONG_TEXT });
+    await launchAppAs(member);
+    await openTab('Profile');
+    await pressButton('My posts');
+    await selectRadio('Replies');
+    await waitUntilStored(WRONG_TEXT);
+
+    await relaunchAfter(() => removeContent({ targetType: 'query', targetId: query.id }));
+
+    expect(await readStorage()).not.toContain(WRONG_TEXT);
+  });
+
+  test('a bookmarked hub item receives its correction', async () => {
+    const hubItem = await createHubItem({ author: colleague, summary: WRONG_TEXT });
+    await launchAppAs(member);
+    await openHubItem(hubItem);
+    await pressButton('Bookmark');
+
+    await relaunchAfter(() =>
+      sendRequest(colleague, `PATCH /hub/${hubItem.id}`, { summary: CORRECTED_TEXT }),
+    );
+
+    await restartInAirplaneMode();
+    await openBookmarks('Learning Hub');
+    await pressButton(hubItem.title);
+    await expectText(CORRECTED_TEXT);
+  });
+
+  test('a bookmarked query receives the correction of a reply', async () => {
+    const { query, reply } = await createThread();
+    await createBookmark({ user: member, targetType: 'query', target: query });
+    await launchAppAs(member);
+    await waitUntilStored(WRONG_TEXT);
+
+    await relaunchAfter(() => correctReply(reply));
+
+    await restartInAirplaneMode();
+    await openQuery(query);
+    await expectText(CORRECTED_TEXT);
+  });
+
+  test('a bookmarked entry that was hidden and restored opens offline', async () => {
+    const entry = await createEntry();
+    await createBookmark({ user: member, targetType: 'databank', target: entry });
+    await hideEntry(entry);
+    await launchAppAs(member);
+    await openBookmarks('Data Bank');
+    await expectText('No longer available');
+
+    await relaunchAfter(async () =>
+      sendRequest(await createModerator(), `PATCH /databank/${entry.id}`, { hidden: false }),
+    );
+
+    await restartInAirplaneMode();
+    await openBookmarks('Data Bank');
+    await pressButton(entry.title);
+    await expectText(entry.adviceBody);
+  });
+});
+
+describe('an open thread', () => {
+  let query;
+  let reply;
+
+  beforeEach(async () => {
+    ({ query, reply } = await createThread());
+    await launchAppAs(await createMember());
+    await openQuery(query);
+    await expectText(WRONG_TEXT);
+    await waitForSocket();
+    await waitUntilIdle();
+  });
+
+  test('it follows a correction and an acceptance', async () => {
+    await acceptReply({ reply: await correctReply(reply), queryAuthor: member });
+
+    await expectText(CORRECTED_TEXT);
+    await expectText('Resolved');
+    await expectNoControl('button', 'Send reply');
+  });
+
+  test('it follows the deletion of a reply', async () => {
+    await sendRequest(colleague, `DELETE /replies/${reply.id}`);
+
+    await expectNoText(WRONG_TEXT);
+  });
+
+  test('it follows the removal of its query', async () => {
+    await removeContent({ targetType: 'query', targetId: query.id });
+
+    await expectText('No longer available');
+    await waitUntilErased(WRONG_TEXT);
+  });
+
+  test('it drops the replies of a changed query when their refetch fails', async () => {
+    device.network.rejectRequests(/replies/);
+
+    await correctReply(reply);
+
+    await expectText('This didn’t load');
+    await expectNoText(WRONG_TEXT);
+  });
+});
+
+test("a row's reply count includes a reply that arrived while the socket was down", async () => {
+  const query = await createQuery({ author: member });
+  await launchAppAs(member);
+  await waitForSocket();
+  await waitUntilIdle();
+  const allowSockets = device.network.blockSockets();
+  await createReply({ query, author: colleague });
+
+  allowSockets();
+
+  await expectControl('button', /^Warfarin.*, 1 reply,/);
+});
+
+test('a 404 from /posts/changes erases nothing', async () => {
+  const { query } = await createThread();
+  device.network.rejectRequests(/posts\/changes/, { status: 404, code: 'not_found' });
+  await launchAppAs(member);
+  await openQuery(query);
+  await waitUntilStored(WRONG_TEXT);
+
+  cycleAppState();
+  await waitUntilIdle();
+
+  await restartInAirplaneMode();
+  await openQuery(query);
+  await expectText(WRONG_TEXT);
+});
