@@ -112,6 +112,12 @@ export function updatePost(cacheClient, target, changes) {
   }
 }
 
+export function updateAuthorPosts(cacheClient, authorId, changes) {
+  Object.values(getPostRecords(cacheClient))
+    .filter(({ post }) => post?.authorId === authorId)
+    .forEach((record) => updatePost(cacheClient, record, changes));
+}
+
 /** Re-renders when the result of `selectValue(state)` changes, compared shallowly. */
 export function usePostStore(selectValue) {
   return useStore(getPostStore(useQueryClient()), useShallow(selectValue));

@@ -25,6 +25,7 @@ export function filterSavedPosts(posts, params) {
     return undefined;
   }
   return posts
+    .filter(({ isAuthorBlocked }) => !isAuthorBlocked)
     .filter((post) => filters.every(([name, value]) => MATCHERS[name](post, value)))
     .sort(comparePosts);
 }

@@ -5,7 +5,8 @@ import { Chip } from '../ui/Chip';
 /** Takes the position of the category chips when the categories failed to load. */
 export function CategoriesRetryChip() {
   const { t } = useTranslation();
-  const { isLoadingError, refetch } = useCategories();
+  // A refetch on mount would clear the error that made a parent mount this chip.
+  const { isLoadingError, refetch } = useCategories({ retryOnMount: false });
   if (!isLoadingError) {
     return null;
   }

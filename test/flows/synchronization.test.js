@@ -66,7 +66,10 @@ describe('at launch', () => {
       await openQuery(thread.query);
       await waitUntilStored(WRONG_TEXT);
 
-      await relaunchAfter(() => removeContent({ targetType, targetId: thread[targetType].id }));
+      const route = `POST /moderation/reports/${targetType}/${thread[targetType].id}/remove`;
+      await relaunchAfter(async () =>
+        sendRequest(await createModerator(), route, { reason: 'advertising', eraseText: true }),
+      );
 
       const storedText = await readStorage();
       expect(storedText).not.toContain(WRONG_TEXT);
