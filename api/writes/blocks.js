@@ -1,10 +1,13 @@
 import { CACHE_KEYS } from '../cache/keys';
 import { useWrite } from './useWrite';
 import { toggleResource } from '../http/client';
+import { updateAuthorPosts } from '../posts/postStore';
 
 export function useSetBlocked(userId) {
   return useWrite({
     sendRequest: (isBlocked) => toggleResource(`/blocked-users/${userId}`, isBlocked),
+    updateCache: (cacheClient, _response, isAuthorBlocked) =>
+      updateAuthorPosts(cacheClient, userId, { isAuthorBlocked }),
     staleKeys: [
       CACHE_KEYS.blockedUsers,
       CACHE_KEYS.queryLists,

@@ -12,6 +12,7 @@ import { CareSettingField } from '../form/CareSettingField';
 import { DraftFormScreen } from '../form/DraftFormScreen';
 import { SelectField } from '../form/SelectField';
 import { TextField } from '../form/TextField';
+import { CategoriesRetryChip } from '../lists/CategoriesRetryChip';
 import { DiscardSheet } from '../sheets/DiscardSheet';
 import { Notice } from '../ui/Notice';
 import { TextButton } from '../ui/TextButton';
@@ -110,6 +111,7 @@ export function QueryForm({ initialValues, onSaved }) {
         multiline
       />
       {categories?.length > 0 && <CategoryField categories={categories} />}
+      <CategoriesRetryChip />
       <ConditionsField />
       <CareSettingField />
     </DraftFormScreen>

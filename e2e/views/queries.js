@@ -17,6 +17,43 @@ export const QUERY_VIEWS = [
     path: ['Resolved', 'Unanswered'],
     prepare: (page) => waitForText(page, 'Clear filters'),
   },
+  {
+    name: 'queries-refresh-failed',
+    path: ['Mine'],
+    async prepare(page) {
+      await page.route(`${API_URL}/queries*`, (route) => route.fulfill({ status: 500, json: {} }));
+      await pressControls(page, 'Mine');
+      await waitForText(page, 'Couldn’t refresh');
+    },
+  },
+  {
+    name: 'queries-saved',
+    async prepare(page) {
+      await waitForText(page, OWN_QUERY);
+      await page.context().setOffline(true);
+      await pressControls(page, 'Mine');
+      await waitForText(page, 'Saved on this phone');
+    },
+  },
+  {
+    name: 'query-saved-advice',
+    path: ['Data Bank'],
+    async prepare(page) {
+      await page.route(`${API_URL}/queries/**`, ROUTE_HANDLER_BY_STATE.error);
+      await page
+        .getByRole('button', { name: /Accepted/ })
+        .first()
+        .click();
+      await pressControls(page, /^Open source query/);
+      await waitForText(page, 'Saved on this phone');
+    },
+  },
+  {
+    name: 'new-query-categories',
+    path: ['New query'],
+    requestPath: /^\/categories$/,
+    states: ['error'],
+  },
   { name: 'category-filter-sheet', path: ['Category'] },
   { name: 'query', path: [OWN_QUERY], requestPath: /^\/queries\/./, states: DETAIL_STATES },
   { name: 'query-unanswered', path: [/^Afternoon hyperglycaemia/] },
