@@ -4,13 +4,17 @@ import { create } from 'zustand';
 
 export const useTapGuardStore = create(() => ({ timer: null, lastPressedId: null }));
 
+export function stopTapGuard() {
+  clearTimeout(useTapGuardStore.getState().timer);
+  useTapGuardStore.setState({ timer: null });
+}
+
 export function startTapGuard(durationMs) {
   if (!durationMs) {
     return;
   }
   clearTimeout(useTapGuardStore.getState().timer);
-  const timer = setTimeout(() => useTapGuardStore.setState({ timer: null }), durationMs);
-  useTapGuardStore.setState({ timer });
+  useTapGuardStore.setState({ timer: setTimeout(stopTapGuard, durationMs) });
 }
 
 export function recordPress(controlId) {

@@ -113,3 +113,41 @@ describe('app links and push taps', () => {
     await expectText(query.body);
   });
 });
+
+describe('a link that is opened after the session ended unnoticed', () => {
+  async function openLinkInEndedSession() {
+    device.network.blockSockets();
+    await launchAppAs(member);
+    await waitUntilIdle();
+    await sendRequest(member, 'POST /auth/logout');
+    openAppLink(`conferwell://queries/${query.id}`);
+  }
+
+  test('opens its target after that member signs in', async () => {
+    await openLinkInEndedSession();
+
+    await signIn(member);
+
+    await expectText(query.body);
+  });
+
+  test('opens its target after sign-in when it launched the app', async () => {
+    await sendRequest(member, 'POST /auth/logout');
+    Linking.getInitialURL.mockResolvedValueOnce(`conferwell://queries/${query.id}`);
+    await launchAppAs(member);
+
+    await signIn(member);
+
+    await expectText(query.body);
+  });
+
+  test('opens nothing for another member', async () => {
+    await openLinkInEndedSession();
+
+    await signIn(await createMember());
+
+    await expectText(query.title);
+    await waitUntilIdle();
+    await expectControl('tab', 'Queries');
+  });
+});

@@ -1,0 +1,90 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { stopTapGuard } from '../../store/tapGuardStore';
+import { showToast } from '../../store/toastStore';
+import { device, launchAppAs } from '../support/device';
+import { createMember, createQuery } from '../support/factories';
+import { openQuery } from '../support/flows';
+import { waitUntilIdle } from '../support/network';
+import {
+  expectNoControl,
+  expectNoText,
+  expectText,
+  pressButton,
+  typeText,
+} from '../support/screen';
+
+let member;
+
+beforeEach(async () => {
+  member = await createMember();
+});
+
+afterEach(stopTapGuard);
+
+async function openQueryMenu(queryFields) {
+  const query = await createQuery(queryFields);
+  await launchAppAs(member);
+  await openQuery(query);
+  await pressButton('Query options');
+}
+
+test('a menu closes when a push opens another query', async () => {
+  const otherQuery = await createQuery({
+    title: 'Digoxin in renal impairment',
+    body: 'Is 125 micrograms too much at an eGFR of 28?',
+  });
+  await openQueryMenu({ author: member });
+  await expectText('Delete query');
+
+  const data = { targetType: 'query', targetId: otherQuery.id };
+  device.services.pushService.emitPush({ data, isTapped: true });
+
+  await expectText(otherQuery.body);
+  await expectNoControl('button', 'Delete query');
+});
+
+test('the second tap of a double tap does not confirm a deletion', async () => {
+  device.services.durations.tapGuardMs = 60_000;
+  await openQueryMenu({ author: member });
+  await expectText('Delete query');
+  act(stopTapGuard);
+  await pressButton('Delete query');
+  await expectText('Delete this query?');
+
+  await pressButton('Delete query');
+
+  await waitUntilIdle();
+  expect(device.network.listRequests(/^DELETE/)).toEqual([]);
+});
+
+test('a tap on a toast dismisses it and leaves the sheet open', async () => {
+  await openQueryMenu({ author: member });
+  await pressButton('Delete query');
+  showToast('Report dismissed');
+  await expectText('Report dismissed');
+
+  fireEvent.press(screen.getByText('Report dismissed'));
+
+  await expectNoText('Report dismissed');
+  await expectText('Delete this query?');
+});
+
+test('Cancel closes a form sheet', async () => {
+  await openQueryMenu();
+  await pressButton('Report query');
+  await expectText('Send report');
+
+  await pressButton('Cancel');
+
+  await expectNoControl('button', 'Send report');
+});
+
+test('Cancel asks before it closes a form sheet with typed text', async () => {
+  await openQueryMenu();
+  await pressButton('Report query');
+  await typeText('Note (optional)', 'The dose is wrong');
+
+  await pressButton('Cancel');
+
+  await expectText('Discard what you’ve typed?');
+});
