@@ -1,8 +1,8 @@
 // A layout change can move a control under the second tap of a double tap. While the guard is
-// active, each guarded Touchable except the last one pressed ignores presses.
+// active, each guarded Touchable ignores presses.
 import { create } from 'zustand';
 
-export const useTapGuardStore = create(() => ({ timer: null, lastPressedId: null }));
+const useTapGuardStore = create(() => ({ timer: null }));
 
 export function stopTapGuard() {
   clearTimeout(useTapGuardStore.getState().timer);
@@ -10,19 +10,13 @@ export function stopTapGuard() {
 }
 
 export function startTapGuard(durationMs) {
-  if (!durationMs) {
-    return;
+  if (durationMs > 0) {
+    clearTimeout(useTapGuardStore.getState().timer);
+    useTapGuardStore.setState({ timer: setTimeout(stopTapGuard, durationMs) });
   }
-  clearTimeout(useTapGuardStore.getState().timer);
-  useTapGuardStore.setState({ timer: setTimeout(stopTapGuard, durationMs) });
 }
 
-export function recordPress(controlId) {
-  useTapGuardStore.setState({ lastPressedId: controlId });
-}
-
-export function useIsTapBlocked(controlId, isGuarded) {
-  return useTapGuardStore(
-    ({ timer, lastPressedId }) => isGuarded && timer !== null && lastPressedId !== controlId,
-  );
+/** A component without `isGuarded` does not re-render when the guard changes. */
+export function useIsTapBlocked(isGuarded = true) {
+  return useTapGuardStore(({ timer }) => isGuarded && timer !== null);
 }

@@ -1,4 +1,4 @@
-import { useId, useLayoutEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -63,7 +63,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const closeSheet = useCloseSheet();
   const isLocked = useIsLocked();
-  const isTapBlocked = useIsTapBlocked(useId(), true);
+  const isTapBlocked = useIsTapBlocked();
   const toastHeight = useToastStore((state) => (state.toast ? state.toastHeight : 0));
   const { dragGesture, dragStyle } = useDragToDismiss(handleDismiss);
   const heightStyle = isFullHeight ? styles.fullHeight : styles.contentHeight;

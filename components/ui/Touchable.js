@@ -1,10 +1,9 @@
-import { useId } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { useIsLocked } from '../../context/LockContext';
 import { t } from '../../i18n';
 import { useIsOnline } from '../../store/connectivityStore';
-import { recordPress, useIsTapBlocked } from '../../store/tapGuardStore';
+import { useIsTapBlocked } from '../../store/tapGuardStore';
 import { showToast } from '../../store/toastStore';
 
 /**
@@ -12,22 +11,22 @@ import { showToast } from '../../store/toastStore';
  *
  * @param {object} props
  * @param {boolean} [props.isWrite] Disables it while offline, when a press shows the reason.
- * @param {boolean} [props.isGuarded] Ignores presses while the tap guard is active.
+ * @param {boolean} [props.isGuarded] Ignores presses while the tap guard is active. A switch or
+ *   a checkbox is reversible, so by default it is not guarded.
  */
 export function Touchable({
   role = 'button',
   isWrite = false,
-  isGuarded = isWrite,
+  isGuarded = isWrite && role === 'button',
   isDisabled,
   onPress,
   style,
   children,
   ...props
 }) {
-  const controlId = useId();
   const isOnline = useIsOnline();
   const isLocked = useIsLocked() && !props['aria-busy'];
-  const isTapBlocked = useIsTapBlocked(controlId, isGuarded);
+  const isTapBlocked = useIsTapBlocked(isGuarded);
   const isOfflineWrite = isWrite && !isOnline;
   const isInactive = Boolean(isDisabled || isLocked || isOfflineWrite);
 
@@ -35,7 +34,6 @@ export function Touchable({
     if (isOfflineWrite) {
       showToast(t('common.offline.writeReason'));
     } else if (!isTapBlocked) {
-      recordPress(controlId);
       onPress();
     }
   }

@@ -28,34 +28,19 @@ test('offline, an enabled child covers the padding, and a press on it shows the 
   expect(useToastStore.getState().toast.message).toBe('You can do this when you’re back online.');
 });
 
-describe('after a press that starts the tap guard', () => {
-  function pressRow(rowKey) {
-    screen.rerender(<Touchable key={rowKey} isWrite onPress={onPress} />);
-    fireEvent.press(screen.getByRole('button'));
-  }
+test.each([
+  ['button', 0, 0],
+  ['button', TAP_GUARD_MS, 1],
+  ['switch', 0, 1],
+])(
+  'a %s pressed %i ms into the tap guard calls onPress %i times',
+  (role, elapsedMs, expectedCount) => {
+    startTapGuard(TAP_GUARD_MS);
+    render(<Touchable role={role} isWrite onPress={onPress} />);
+    act(() => jest.advanceTimersByTime(elapsedMs));
 
-  beforeEach(() => {
-    render(<Touchable key="first" isWrite onPress={() => startTapGuard(TAP_GUARD_MS)} />);
-    fireEvent.press(screen.getByRole('button'));
-  });
+    fireEvent.press(screen.getByRole(role));
 
-  test('another control ignores a press', () => {
-    pressRow('second');
-
-    expect(onPress).not.toHaveBeenCalled();
-  });
-
-  test('the same control accepts a press', () => {
-    pressRow('first');
-
-    expect(onPress).toHaveBeenCalled();
-  });
-
-  test('another control accepts a press once the guard expires', () => {
-    act(() => jest.advanceTimersByTime(TAP_GUARD_MS));
-
-    pressRow('second');
-
-    expect(onPress).toHaveBeenCalled();
-  });
-});
+    expect(onPress).toHaveBeenCalledTimes(expectedCount);
+  },
+);

@@ -129,7 +129,7 @@ describe('a form without a draft', () => {
   test('an invalid field that has been hidden is ignored', async () => {
     await fillAccountForm();
     await pickOption('Profession', 'Other');
-    await typeText('Name of your regulator', 'x'.repeat(200));
+    await typeText('Regulator’s name', 'x'.repeat(200));
     await pickOption('Profession', 'Doctor');
 
     await pressButton('Submit');

@@ -19,8 +19,6 @@ beforeEach(async () => {
   member = await createMember();
 });
 
-afterEach(stopTapGuard);
-
 async function openQueryMenu(queryFields) {
   const query = await createQuery(queryFields);
   await launchAppAs(member);
