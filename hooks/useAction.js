@@ -56,7 +56,7 @@ export function useAction(sendRequest, options = {}) {
     isRepeatable,
     hasRetryAction = true,
   } = options;
-  const { crashReporter, durations } = useServices();
+  const { crashReporter } = useServices();
   const userId = useCurrentUserId();
   const getIsVisible = useVisibilityCheck();
   const pendingRequest = usePendingRequest(requestKey);
@@ -105,9 +105,9 @@ export function useAction(sendRequest, options = {}) {
       return;
     }
     addPendingRequest(requestKey, variables);
-    startTapGuard(durations.tapGuardMs);
+    startTapGuard();
     const result = await settleRequest(variables);
-    startTapGuard(durations.tapGuardMs);
+    startTapGuard();
     removePendingRequest(requestKey);
     setOutcome(result);
 

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { getItemKey } from '../api/cache/lists';
-import { useServices } from '../context/ServicesContext';
 import { startTapGuard } from '../store/tapGuardStore';
 
 /** Starts the tap guard when another item takes a row's index, as after a live update. */
 export function useRowShiftGuard(items) {
   const navigation = useNavigation();
-  const { tapGuardMs } = useServices().durations;
   const previousKeysRef = useRef([]);
 
   const handleItemsChange = useEffectEvent(() => {
@@ -17,7 +15,7 @@ export function useRowShiftGuard(items) {
       .some((previousKey, index) => previousKey !== keys[index]);
     previousKeysRef.current = keys;
     if (hasShifted && navigation.isFocused()) {
-      startTapGuard(tapGuardMs);
+      startTapGuard();
     }
   });
 

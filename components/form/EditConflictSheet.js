@@ -16,7 +16,6 @@ export function EditConflictSheet({ submission }) {
         { label: t('forms.editConflict.returnToDraft') },
         {
           label: t('forms.editConflict.keepLatest'),
-          isGuarded: true,
           onPress: () => submission.keepPost(latestPost),
         },
         {

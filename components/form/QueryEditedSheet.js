@@ -22,7 +22,7 @@ export function QueryEditedSheet({ submission }) {
     <ChoiceSheet
       title={t('forms.queryEdited.title', { context })}
       choices={[
-        { label: t('forms.queryEdited.review'), isGuarded: true, onPress: markQueryRead },
+        { label: t('forms.queryEdited.review'), onPress: markQueryRead },
         { label: t('forms.queryEdited.send'), isWrite: true, onPress: sendReply },
       ]}
     >

@@ -13,7 +13,6 @@ export function SubmitButton({ submission, label, variant, cancelButton }) {
     <Button
       label={label}
       variant={variant}
-      isGuarded
       isDisabled={!isOnline}
       isBusy={submission.isPending}
       onPress={submission.submitForm}

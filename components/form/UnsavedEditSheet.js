@@ -29,8 +29,8 @@ export function UnsavedEditSheet({ draft, reason, onDeleteDraft }) {
     <ChoiceSheet
       title={t('forms.unsavedEdit.title')}
       choices={[
-        { label: t('queries.reply.copy'), isGuarded: true, onPress: copyDraft },
-        { label: t('forms.discard.confirm'), isGuarded: true, onPress: onDeleteDraft },
+        { label: t('queries.reply.copy'), onPress: copyDraft },
+        { label: t('forms.discard.confirm'), onPress: onDeleteDraft },
       ]}
       onDismiss={handleDismiss}
     >

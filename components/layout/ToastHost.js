@@ -8,7 +8,7 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSessionStore } from '../../store/sessionStore';
-import { startTapGuard } from '../../store/tapGuardStore';
+import { recordTap, startTapGuard } from '../../store/tapGuardStore';
 import { hideToast, setToastHeight, useToastStore } from '../../store/toastStore';
 import { joinLabel } from '../../utils/text';
 import { Text } from '../ui/Text';
@@ -20,7 +20,7 @@ const BOTTOM_OFFSET = 84;
 /** A tap dismisses the toast, and never reaches a control behind it. */
 export function ToastHost() {
   const { colors } = useAppearance();
-  const { toastMs, actionToastMs, tapGuardMs } = useServices().durations;
+  const { toastMs, actionToastMs } = useServices().durations;
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const isLocked = useSessionStore((state) => state.isLocked);
@@ -42,8 +42,13 @@ export function ToastHost() {
   }
 
   function dismissToast() {
-    startTapGuard(tapGuardMs);
+    startTapGuard();
     hideToast();
+  }
+
+  function handleMessagePress(event) {
+    recordTap(event);
+    dismissToast();
   }
 
   function handleActionPress() {
@@ -62,7 +67,12 @@ export function ToastHost() {
       onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height)}
       style={[styles.toast, positionStyle, { backgroundColor: colors.text }]}
     >
-      <Pressable accessible={false} tabIndex={-1} onPress={dismissToast} style={styles.message}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={handleMessagePress}
+        style={styles.message}
+      >
         {toast.title && (
           <Text variant="bodySmall" color="background" isBold>
             {toast.title}

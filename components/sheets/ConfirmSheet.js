@@ -51,7 +51,6 @@ export function ConfirmSheet({
         label={confirmLabel}
         variant={sheetProps.tone === 'danger' ? 'danger' : 'primary'}
         isWrite={isWrite}
-        isGuarded
         isBusy={isPending}
         onPress={handleConfirm}
       />

@@ -19,7 +19,7 @@ import { useIsLocked } from '../../context/LockContext';
 import { useCloseSheet } from '../../context/SheetContext';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsTapBlocked } from '../../store/tapGuardStore';
+import { recordTap } from '../../store/tapGuardStore';
 import { registerOpenSheet, useToastStore } from '../../store/toastStore';
 import { Circle } from '../ui/Circle';
 import { Title } from '../ui/Title';
@@ -63,7 +63,6 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const closeSheet = useCloseSheet();
   const isLocked = useIsLocked();
-  const isTapBlocked = useIsTapBlocked();
   const toastHeight = useToastStore((state) => (state.toast ? state.toastHeight : 0));
   const { dragGesture, dragStyle } = useDragToDismiss(handleDismiss);
   const heightStyle = isFullHeight ? styles.fullHeight : styles.contentHeight;
@@ -77,6 +76,11 @@ export function Sheet({
     }
   }
 
+  function handleScrimPress(event) {
+    recordTap(event);
+    handleDismiss();
+  }
+
   return (
     <>
       <Animated.View
@@ -87,7 +91,7 @@ export function Sheet({
         <Pressable
           role="button"
           aria-label={t('common.close')}
-          onPress={isTapBlocked ? undefined : handleDismiss}
+          onPress={handleScrimPress}
           style={styles.scrim}
         />
       </Animated.View>

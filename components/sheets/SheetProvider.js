@@ -1,7 +1,6 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useServices } from '../../context/ServicesContext';
 import { CloseSheetContext, OpenSheetContext } from '../../context/SheetContext';
 import { startTapGuard } from '../../store/tapGuardStore';
 
@@ -18,7 +17,6 @@ function getRouteSignature(navigation) {
 export function SheetProvider({ children }) {
   // Undefined for the app lock, which is outside the NavigationContainer.
   const navigation = use(NavigationContainerRefContext);
-  const { tapGuardMs } = useServices().durations;
   const [sheets, setSheets] = useState([]);
   const nextSheetId = useRef(0);
 
@@ -28,16 +26,16 @@ export function SheetProvider({ children }) {
       const routeSignature = getRouteSignature(navigation);
 
       function closeSheet() {
-        startTapGuard(tapGuardMs);
+        startTapGuard();
         setSheets((openSheets) => openSheets.filter((sheet) => sheet.id !== id));
       }
 
       Keyboard.dismiss();
-      startTapGuard(tapGuardMs);
+      startTapGuard();
       setSheets((openSheets) => [...openSheets, { id, element, routeSignature, closeSheet }]);
       return closeSheet;
     },
-    [navigation, tapGuardMs],
+    [navigation],
   );
 
   useEffect(

@@ -3,7 +3,7 @@ import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { useIsLocked } from '../../context/LockContext';
 import { t } from '../../i18n';
 import { useIsOnline } from '../../store/connectivityStore';
-import { useIsTapBlocked } from '../../store/tapGuardStore';
+import { recordTap } from '../../store/tapGuardStore';
 import { showToast } from '../../store/toastStore';
 
 /**
@@ -11,13 +11,10 @@ import { showToast } from '../../store/toastStore';
  *
  * @param {object} props
  * @param {boolean} [props.isWrite] Disables it while offline, when a press shows the reason.
- * @param {boolean} [props.isGuarded] Ignores presses while the tap guard is active. A switch or
- *   a checkbox is reversible, so by default it is not guarded.
  */
 export function Touchable({
   role = 'button',
-  isWrite = false,
-  isGuarded = isWrite && role === 'button',
+  isWrite,
   isDisabled,
   onPress,
   style,
@@ -26,14 +23,14 @@ export function Touchable({
 }) {
   const isOnline = useIsOnline();
   const isLocked = useIsLocked() && !props['aria-busy'];
-  const isTapBlocked = useIsTapBlocked(isGuarded);
   const isOfflineWrite = isWrite && !isOnline;
   const isInactive = Boolean(isDisabled || isLocked || isOfflineWrite);
 
-  function handlePress() {
+  function handlePress(event) {
+    recordTap(event);
     if (isOfflineWrite) {
       showToast(t('common.offline.writeReason'));
-    } else if (!isTapBlocked) {
+    } else {
       onPress();
     }
   }
@@ -42,18 +39,18 @@ export function Touchable({
     <Pressable
       role={role}
       disabled={isDisabled || isLocked || undefined}
-      aria-disabled={isInactive || isTapBlocked}
+      aria-disabled={isInactive}
       onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,
-        pressed && !isTapBlocked && styles.pressed,
+        pressed && styles.pressed,
         isInactive && styles.inactive,
       ]}
       {...props}
     >
       {/* Android's TouchTargetHelper skips a view with aria-disabled, but not its children. */}
-      {(isInactive || isTapBlocked) && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {isInactive && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       {children}
     </Pressable>
   );

@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { stopTapGuard } from '../../store/tapGuardStore';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { showToast } from '../../store/toastStore';
 import { device, launchAppAs } from '../support/device';
 import { createMember, createQuery } from '../support/factories';
@@ -12,6 +11,7 @@ import {
   pressButton,
   typeText,
 } from '../support/screen';
+import { tapButton } from '../support/taps';
 
 let member;
 
@@ -41,18 +41,25 @@ test('a menu closes when a push opens another query', async () => {
   await expectNoControl('button', 'Delete query');
 });
 
-test('the second tap of a double tap does not confirm a deletion', async () => {
-  device.services.durations.tapGuardMs = 60_000;
-  await openQueryMenu({ author: member });
-  await expectText('Delete query');
-  act(stopTapGuard);
-  await pressButton('Delete query');
-  await expectText('Delete this query?');
+describe('after a tap that opens a confirmation', () => {
+  beforeEach(async () => {
+    await openQueryMenu({ author: member });
+    await tapButton('Delete query', { pageX: 200, pageY: 700 });
+    await expectText('Delete this query?');
+  });
 
-  await pressButton('Delete query');
+  test('a second tap near it does not confirm', async () => {
+    await tapButton('Delete query', { pageX: 210, pageY: 690 });
 
-  await waitUntilIdle();
-  expect(device.network.listRequests(/^DELETE/)).toEqual([]);
+    await waitUntilIdle();
+    expect(device.network.listRequests(/^DELETE/)).toEqual([]);
+  });
+
+  test('a tap elsewhere confirms at once', async () => {
+    await tapButton('Delete query', { pageX: 200, pageY: 640 });
+
+    await expectText('Query deleted');
+  });
 });
 
 test('a tap on a toast dismisses it and leaves the sheet open', async () => {
