@@ -21,7 +21,7 @@ test.each([
   ['removed', ['b'], true],
   ['inserted first', ['c', 'a', 'b'], true],
   ['appended', ['a', 'b', 'c'], false],
-])('when a row is %s to give %j, the guard's active state is %s', (_change, ids, expected) => {
+])('when a row is %s to give %j, isGuardActive is %s', (_change, ids, expected) => {
   const { result, rerender, unmount } = renderHook(useGuardedRows, {
     initialProps: ['a', 'b'],
     wrapper: FocusedScreen,
