@@ -28,6 +28,12 @@ const APIS_MISSING_FROM_HERMES = [
   { object: 'crypto' },
 ];
 
+const WRITE_MESSAGE = 'Declare the write in api/writes/, and pass it to useAction.';
+const REQUEST_IMPORTS = [
+  { group: ['@tanstack/react-query'], importNames: ['useMutation'], message: WRITE_MESSAGE },
+  { group: ['**/api/http/client'], importNames: ['apiClient'], message: WRITE_MESSAGE },
+];
+
 const TEST_FILES = ['**/*.test.js', 'test/**'];
 const NODE_FILES = ['**/*.config.js', 'scripts/**', 'e2e/**', 'bench/**'];
 
@@ -49,6 +55,10 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones: LAYER_ZONES }],
       'no-restricted-properties': ['error', ...APIS_MISSING_FROM_HERMES],
     },
+  },
+  {
+    files: ['app/**', 'components/**', 'hooks/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: REQUEST_IMPORTS }] },
   },
   { files: NODE_FILES, languageOptions: { globals: globals.node } },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.node, ...globals.jest } } },

@@ -7,6 +7,7 @@ import { ignoreRequestError } from '../api/http/RequestError';
 import { eraseSavedCache } from '../api/persistence/savedCache';
 import { SystemAppearance } from '../components/layout/SystemAppearance';
 import { ToastHost } from '../components/layout/ToastHost';
+import { TapGuard } from '../components/ui/TapGuard';
 import { AppearanceProvider } from '../context/AppearanceContext';
 import { ServicesContext } from '../context/ServicesContext';
 import { useSessionStore } from '../store/sessionStore';
@@ -43,6 +44,7 @@ export function App({ services }) {
               >
                 <RootNavigator />
                 <ToastHost />
+                <TapGuard />
               </ErrorBoundary>
             </AppearanceProvider>
           </ServicesContext>

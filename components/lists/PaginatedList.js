@@ -8,6 +8,7 @@ import { getItemKey } from '../../api/cache/lists';
 import { SPACING } from '../../constants/theme';
 import { useReadStatus } from '../../context/ReadStatusContext';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useRowShiftGuard } from '../../hooks/useRowShiftGuard';
 import { PullToRefresh } from '../layout/PullToRefresh';
 import { ADD_BUTTON_SIZE } from '../ui/AddButton';
 import { LoadFallback } from '../ui/LoadFallback';
@@ -63,6 +64,7 @@ export function PaginatedList({
   useScrollToTop(listRef);
   useRefetchOnFocus(result);
   useReadStatus(result);
+  useRowShiftGuard(result.items);
   const handleEndReached = useNextPageLoader(result, filterKey);
 
   useEffect(() => {

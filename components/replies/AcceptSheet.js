@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useQueryDetail } from '../../api/queries';
 import { useReplyList } from '../../api/replies';
 import { useAcceptReply } from '../../api/writes/queries';
-import { useServices } from '../../context/ServicesContext';
 import { playLightHaptic } from '../../services/haptics';
 import { startTapGuard } from '../../store/tapGuardStore';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
@@ -14,7 +13,6 @@ import { AcceptWarnings } from './AcceptWarnings';
 /** Quotes and accepts the latest version of `reply`, which is the version that opened the sheet. */
 export function AcceptSheet({ reply }) {
   const { t } = useTranslation();
-  const { tapGuardMs } = useServices().durations;
   const acceptReply = useAcceptReply(reply.queryId);
   const { data: query } = useQueryDetail(reply.queryId);
   const { items: replies } = useReplyList(reply.queryId);
@@ -23,8 +21,8 @@ export function AcceptSheet({ reply }) {
 
   // Ignores a tap that was intended for the previous version.
   useEffect(() => {
-    startTapGuard(tapGuardMs);
-  }, [latestReply.version, tapGuardMs]);
+    startTapGuard();
+  }, [latestReply.version]);
 
   return (
     <ConfirmSheet

@@ -9,6 +9,7 @@ import { API_URL } from './settings';
  * @property {string | null} [login] The sample login; 'moderator' by default, and null for none.
  * @property {(string | RegExp)[]} [path] The controls that are pressed to reach it.
  * @property {(page: object) => Promise<void>} [prepare] Runs after `path`.
+ * @property {boolean} [isPending] True when `prepare` leaves a request in flight.
  * @property {RegExp} [requestPath] Matches the requests for its data.
  * @property {string[]} [states] Its states besides 'content'.
  */
@@ -59,6 +60,6 @@ export async function openView(page, view, state = 'content') {
   }
   await pressControls(page, ...path);
   await prepare?.(page);
-  await waitForState(page, state);
+  await waitForState(page, view.isPending ? 'loading' : state);
   await waitForAnimations(page);
 }

@@ -4,11 +4,13 @@ import { LIBRARY_VIEWS } from './library';
 import { MODERATION_VIEWS } from './moderation';
 import { NOTICE_VIEWS } from './notices';
 import { QUERY_VIEWS } from './queries';
+import { WRITE_VIEWS } from './writes';
 
 /** @type {import('../support/openView').View[]} */
 export const VIEWS = [
   ...AUTH_VIEWS,
   ...QUERY_VIEWS,
+  ...WRITE_VIEWS,
   ...LIBRARY_VIEWS,
   ...NOTICE_VIEWS,
   ...ACCOUNT_VIEWS,

@@ -13,12 +13,12 @@ import { waitForRequest, waitUntilIdle } from '../support/network';
 import {
   expectControl,
   expectText,
-  getControl,
   openTab,
   pressButton,
   pressButtons,
   waitUntil,
 } from '../support/screen';
+import { tapButton } from '../support/taps';
 import { sendRequest } from '../support/workerServer';
 
 let member;
@@ -155,7 +155,7 @@ describe('a list of several bookmarks', () => {
   async function removeMiddleRow() {
     await launchAppAs(member);
     await openTab('Bookmarks');
-    await pressButton('Remove bookmark: Row number 2');
+    await tapButton('Remove bookmark: Row number 2');
     await expectRows(/^Row number/, ['Row number 3', 'Row number 1']);
   }
 
@@ -168,10 +168,9 @@ describe('a list of several bookmarks', () => {
   });
 
   test('the second tap of a double tap does not remove the row that moved under it', async () => {
-    device.services.durations.tapGuardMs = 60_000;
     await removeMiddleRow();
 
-    fireEvent.press(getControl('button', 'Remove bookmark: Row number 1'));
+    await tapButton('Remove bookmark: Row number 1');
     await waitUntilIdle();
 
     expect(await countBookmarks()).toBe(2);

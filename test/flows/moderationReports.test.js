@@ -1,4 +1,3 @@
-import { fireEvent } from '@testing-library/react-native';
 import { executeSql } from '../support/database';
 import { device, launchAppAs } from '../support/device';
 import {
@@ -29,6 +28,7 @@ import {
   waitUntil,
 } from '../support/screen';
 import { waitUntilErased, waitUntilStored } from '../support/storage';
+import { tapButton, tapElement } from '../support/taps';
 import { sendRequest } from '../support/workerServer';
 
 let moderator;
@@ -170,11 +170,10 @@ test('a double tap on Dismiss decides one case', async () => {
   await createReportedReply();
   await launchReports();
   await waitUntil(() => expect(listControls('button', 'Dismiss')).toHaveLength(2));
-  device.services.durations.tapGuardMs = 60_000;
 
-  fireEvent.press(listControls('button', 'Dismiss')[0]);
+  tapElement(listControls('button', 'Dismiss')[0]);
   await expectText('Report dismissed');
-  fireEvent.press(await expectControl('button', 'Dismiss'));
+  await tapButton('Dismiss');
 
   await waitUntilIdle();
   expect(device.network.listRequests(/dismiss$/)).toHaveLength(1);

@@ -14,7 +14,7 @@ const TEST_DURATIONS = {
   minReconnectDelayMs: 20,
   statusPollIntervalMs: HOUR_MS,
   cacheSaveThrottleMs: 0,
-  tapGuardMs: 0,
+  tapGuardMs: HOUR_MS,
   toastMs: HOUR_MS,
   actionToastMs: HOUR_MS,
 };
