@@ -6,7 +6,7 @@ import {
 } from '../modules/rate-limits/rate-limits.service.js';
 
 export const READ_POINTS_BY_COST = { read: 1, search: 5, export: 20 };
-const REJECTION_DELAY_MS = 100;
+const REJECTION_DELAY_MS = 200;
 
 export function buildMinuteLimit(name, maxCount) {
   return { name, maxCount, windowSeconds: 60 };
@@ -41,7 +41,8 @@ export function createRateLimit({ pool, config }) {
 export function createRejectionDelay({ rejectionDelayMs = REJECTION_DELAY_MS }) {
   return async function delayRejection(error, _request, _response, next) {
     if (error.code === 'rate_limited') {
-      await sleep(rejectionDelayMs);
+      // Without jitter, the client's parallel connections would retry in bursts.
+      await sleep(rejectionDelayMs * (1 + Math.random()));
     }
     next(error);
   };
