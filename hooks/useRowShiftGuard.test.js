@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { renderHook } from '@testing-library/react-native';
-import { recordTap, stopTapGuard, useGuardedPosition } from '../store/tapGuardStore';
+import { recordTap, stopTapGuard, useGuardedArea } from '../store/tapGuardStore';
 import { useRowShiftGuard } from './useRowShiftGuard';
 
 function FocusedScreen({ children }) {
@@ -9,7 +9,7 @@ function FocusedScreen({ children }) {
 
 function useGuardedRows(ids) {
   useRowShiftGuard(ids.map((id) => ({ id })));
-  return useGuardedPosition() !== null;
+  return useGuardedArea() !== null;
 }
 
 beforeEach(() => {

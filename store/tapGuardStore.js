@@ -1,8 +1,9 @@
-// A layout change can move a control under the second tap of a double tap. startTapGuard makes
-// TapGuard cover the position of the last tap, and leaves the rest of the screen usable.
+// A layout change can move a control under a tap. TapGuard briefly covers `guardedArea`, a style.
 import { create } from 'zustand';
 
-export const useTapGuardStore = create(() => ({ lastTapPosition: null, guardedPosition: null }));
+const GUARD_SIZE = 64;
+
+export const useTapGuardStore = create(() => ({ lastTapPosition: null, guardedArea: null }));
 
 /** A press from a screen reader or a keyboard has no `pageX`. */
 export function recordTap(pressEvent) {
@@ -10,16 +11,27 @@ export function recordTap(pressEvent) {
   useTapGuardStore.setState({ lastTapPosition: pageX === undefined ? null : { pageX, pageY } });
 }
 
-/** Each call sets a new `guardedPosition` object, which restarts TapGuard's timer. */
+/** Guards the position of the last tap, where the second tap of a double tap lands. */
 export function startTapGuard() {
   const { lastTapPosition } = useTapGuardStore.getState();
-  useTapGuardStore.setState({ guardedPosition: lastTapPosition && { ...lastTapPosition } });
+  if (lastTapPosition) {
+    const left = lastTapPosition.pageX - GUARD_SIZE / 2;
+    const top = lastTapPosition.pageY - GUARD_SIZE / 2;
+    useTapGuardStore.setState({
+      guardedArea: { left, top, width: GUARD_SIZE, height: GUARD_SIZE },
+    });
+  }
+}
+
+/** Guards every position, for when the text that a button confirms has just changed. */
+export function startFullScreenTapGuard() {
+  useTapGuardStore.setState({ guardedArea: { left: 0, top: 0, right: 0, bottom: 0 } });
 }
 
 export function stopTapGuard() {
-  useTapGuardStore.setState({ guardedPosition: null });
+  useTapGuardStore.setState({ guardedArea: null });
 }
 
-export function useGuardedPosition() {
-  return useTapGuardStore((state) => state.guardedPosition);
+export function useGuardedArea() {
+  return useTapGuardStore((state) => state.guardedArea);
 }

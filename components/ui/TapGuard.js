@@ -1,39 +1,29 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
-import { stopTapGuard, useGuardedPosition } from '../../store/tapGuardStore';
+import { stopTapGuard, useGuardedArea } from '../../store/tapGuardStore';
 
-const GUARD_RADIUS = 32;
-
-/** An invisible view above the app that takes the touches near the guarded position. */
+/** An invisible view above the app that takes the touches in the guarded area for `tapGuardMs`. */
 export function TapGuard() {
   const { tapGuardMs } = useServices().durations;
-  const position = useGuardedPosition();
+  const guardedArea = useGuardedArea();
 
   useEffect(() => {
-    const timer = position && setTimeout(stopTapGuard, tapGuardMs);
+    const timer = guardedArea && setTimeout(stopTapGuard, tapGuardMs);
     return () => clearTimeout(timer);
-  }, [position, tapGuardMs]);
+  }, [guardedArea, tapGuardMs]);
 
-  if (!position) {
+  if (!guardedArea) {
     return null;
   }
-
   return (
-    <View style={[StyleSheet.absoluteFill, styles.clip]}>
-      <View
-        testID="tap-guard"
-        collapsable={false}
-        style={[
-          styles.guard,
-          { left: position.pageX - GUARD_RADIUS, top: position.pageY - GUARD_RADIUS },
-        ]}
-      />
+    <View style={[StyleSheet.absoluteFill, styles.container]}>
+      <View testID="tap-guard" collapsable={false} style={[styles.guard, guardedArea]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  clip: { overflow: 'hidden', pointerEvents: 'box-none' },
-  guard: { position: 'absolute', width: 2 * GUARD_RADIUS, height: 2 * GUARD_RADIUS },
+  container: { overflow: 'hidden', pointerEvents: 'box-none' },
+  guard: { position: 'absolute' },
 });
