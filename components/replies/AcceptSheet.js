@@ -4,7 +4,7 @@ import { useQueryDetail } from '../../api/queries';
 import { useReplyList } from '../../api/replies';
 import { useAcceptReply } from '../../api/writes/queries';
 import { playLightHaptic } from '../../services/haptics';
-import { startTapGuard } from '../../store/tapGuardStore';
+import { startFullScreenTapGuard } from '../../store/tapGuardStore';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -21,8 +21,10 @@ export function AcceptSheet({ reply }) {
 
   // Ignores a tap that was intended for the previous version.
   useEffect(() => {
-    startTapGuard();
-  }, [latestReply.version]);
+    if (isEditedWhileOpen) {
+      startFullScreenTapGuard();
+    }
+  }, [isEditedWhileOpen, latestReply.version]);
 
   return (
     <ConfirmSheet
