@@ -48,7 +48,7 @@ describe('when database connections are cut', () => {
     expect(response).toMatchObject({ status: 503, body: { code: 'database_unavailable' } });
   });
 
-  it('refuses a new socket with 503', async () => {
+  it('rejects a new socket with 503', async () => {
     const { proxy, server, user } = await startProxiedServer();
 
     proxy.cutConnections();

@@ -30,7 +30,7 @@ async function createThrottledUser() {
 }
 
 describe('the sign-in throttle', () => {
-  it('refuses the correct password after 10 failures from one address', async () => {
+  it('rejects the correct password after 10 failures from one address', async () => {
     expectError(await requestSignIn(await createThrottledUser()), 429, 'rate_limited');
   });
 
@@ -94,7 +94,7 @@ describe('the sign-in throttle', () => {
     expect(await requestSignIn(user).set(OTHER_ADDRESS_HEADER)).toHaveProperty('status', 200);
   });
 
-  it('refuses every address after 100 failures from all addresses', async () => {
+  it('rejects every address after 100 failures from all addresses', async () => {
     const user = await createUser();
 
     const statusCounts = await countParallelStatuses(105, (index) =>
