@@ -17,7 +17,7 @@ function getValidationMessage(fields) {
     : t([`forms.serverRules.${rule}`, 'forms.serverRules.other']);
 }
 
-/** Returns the `{ name, message }` of each form field that a refused request concerns. */
+/** Returns the `{ name, message }` of each form field that a RequestError names. */
 export function getFieldErrors({ code, fields }) {
   switch (code) {
     case 'patient_identifier':
