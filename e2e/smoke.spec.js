@@ -93,3 +93,22 @@ test('dragging a bookmark to the left removes it, and offers Undo', async ({ pag
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
   await expect(page.getByRole('button', { name })).toBeHidden();
 });
+
+test('the tap guard takes the second tap on a bookmark’s remove button', async ({ page }) => {
+  await page.clock.install();
+  await openView(page, { login: 'member', path: ['Bookmarks'] });
+  // The request stays in flight, so the sample data is unchanged.
+  await page.route(/\/bookmarks\/query\//, () => {});
+  const removeButton = page.getByRole('button', { name: /^Remove bookmark/ }).first();
+  const { x, y, width, height } = await removeButton.boundingBox();
+  const position = [x + width / 2, y + height / 2];
+  await page.clock.pauseAt(Date.now() + 5_000);
+
+  await page.mouse.click(...position);
+
+  const secondTapTarget = await page.evaluate(
+    (point) => document.elementFromPoint(...point).dataset.testid,
+    position,
+  );
+  expect(secondTapTarget).toBe('tap-guard');
+});
