@@ -12,6 +12,12 @@ export default defineConfig({
     baseURL: PREVIEW_URL,
     launchOptions: LAUNCH_OPTIONS,
     viewport: PHONE_VIEWPORT,
+    storageState: {
+      cookies: [],
+      origins: [
+        { origin: PREVIEW_URL, localStorage: [{ name: 'preview-api-url', value: API_URL }] },
+      ],
+    },
     hasTouch: true,
     locale: 'en-GB',
     actionTimeout: 30_000,
@@ -25,7 +31,7 @@ export default defineConfig({
     command: `npx expo start --no-dev --port ${new URL(PREVIEW_URL).port}`,
     cwd: 'dev',
     // CI stops Metro from watching files and reading keys.
-    env: { CI: '1', EXPO_PUBLIC_API_URL: API_URL },
+    env: { CI: '1' },
     url: PREVIEW_URL,
     timeout: 180_000,
   },

@@ -12,8 +12,12 @@ const API_PORT = 3000;
 
 const isPreview = Platform.OS === 'web';
 const metroUrl = isPreview ? window.location.href : `http://${Constants.expoConfig.hostUri}`;
+// The Playwright runs store their own URL, because Metro caches an inlined environment variable.
+const storedApiUrl = isPreview ? localStorage.getItem('preview-api-url') : null;
 const apiUrl =
-  process.env.EXPO_PUBLIC_API_URL ?? `http://${new URL(metroUrl).hostname}:${API_PORT}`;
+  storedApiUrl ??
+  process.env.EXPO_PUBLIC_API_URL ??
+  `http://${new URL(metroUrl).hostname}:${API_PORT}`;
 
 const services = {
   ...createDeviceServices(apiUrl),
