@@ -39,7 +39,9 @@ export function useWaitingCaseCount() {
   if (!isEnabled || !summary) {
     return 0;
   }
-  return summary.reportedTargetCount + summary.applicantCount + summary.registrationCheckCount;
+  // A version 1 server omits registrationCheckCount.
+  const { reportedTargetCount, applicantCount, registrationCheckCount = 0 } = summary;
+  return reportedTargetCount + applicantCount + registrationCheckCount;
 }
 
 export function useForumStatistics() {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useHiddenEntryList } from '../../api/moderation';
 import { useCurateEntry } from '../../api/writes/databank';
@@ -6,8 +7,10 @@ import { CategoryLine } from '../../components/content/CategoryLine';
 import { BackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { PaginatedList } from '../../components/lists/PaginatedList';
+import { NoticeList } from '../../components/notices/NoticeList';
 import { BodyText } from '../../components/ui/BodyText';
 import { Button } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/ButtonRow';
 import { Card } from '../../components/ui/Card';
 import { ScreenLinkRow } from '../../components/ui/ScreenLinkRow';
 import { StatusMessage } from '../../components/ui/StatusMessage';
@@ -16,6 +19,7 @@ import { useAction } from '../../hooks/useAction';
 
 function HiddenEntryCard({ entry }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const curateEntry = useCurateEntry(entry.id);
   const { runAction: unhideEntry, isPending } = useAction(() => curateEntry({ hidden: false }), {
     successMessage: t('moderation.hiddenEntries.unhidden'),
@@ -25,6 +29,7 @@ function HiddenEntryCard({ entry }) {
     <Card role="group" aria-label={entry.title}>
       <CategoryLine categoryName={entry.categoryName} />
       <Text variant="cardTitle">{entry.title}</Text>
+      <NoticeList notices={entry.notices} />
       <BodyText variant="bodySmall" text={entry.adviceBody} />
       <Byline
         author={entry.adviceAuthor}
@@ -37,15 +42,26 @@ function HiddenEntryCard({ entry }) {
         icon="chatbubbles-outline"
         label={t('databank.openQuery')}
       />
-      <Button
-        label={t('moderation.hiddenEntries.unhide')}
-        variant="secondary"
-        icon="eye-outline"
-        isCompact
-        isWrite
-        isBusy={isPending}
-        onPress={unhideEntry}
-      />
+      <ButtonRow>
+        <Button
+          label={t('notices.add')}
+          variant="secondary"
+          isCompact
+          isWrite
+          onPress={() =>
+            navigation.navigate('NewNotice', { entryId: entry.id, title: entry.title })
+          }
+        />
+        <Button
+          label={t('moderation.hiddenEntries.unhide')}
+          variant="secondary"
+          icon="eye-outline"
+          isCompact
+          isWrite
+          isBusy={isPending}
+          onPress={unhideEntry}
+        />
+      </ButtonRow>
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useUserDetail, useUserPostList } from '../../api/moderation';
 import { RegistrationDetails } from '../../components/account/RegistrationDetails';
 import { StatusReasonNotice } from '../../components/account/StatusReasonNotice';
+import { NameCheckBadge } from '../../components/content/NameCheckBadge';
 import { BackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -60,14 +61,21 @@ function MemberDetail({ result }) {
     <Column gap="md" style={styles.details}>
       <Card>
         <UserHeading user={user} />
-        <Row>
+        <Row isWrapping>
           <UserStatusBadge user={user} />
+          {user.isNameBeingChecked && <NameCheckBadge />}
         </Row>
       </Card>
       <StatusReasonNotice user={user} />
       <RegistrationDetails user={user}>
         {user.verifiedName && (
           <DetailRow label={t('moderation.verifiedAs')} value={user.verifiedName} />
+        )}
+        {user.registrationCheckedAt && (
+          <DetailRow
+            label={t('moderation.checks.lastChecked')}
+            value={formatDate(user.registrationCheckedAt)}
+          />
         )}
         <DetailRow label={t('auth.fields.email')} value={user.email} />
         <DetailRow

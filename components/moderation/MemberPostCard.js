@@ -3,6 +3,7 @@ import { useOpenSheet } from '../../context/SheetContext';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { formatDate } from '../../utils/dates';
 import { useContentActions } from '../content/useContentActions';
+import { NoticeExcerpt } from '../notices/NoticeExcerpt';
 import { MenuButton } from '../sheets/MenuButton';
 import { Badge } from '../ui/Badge';
 import { BodyText } from '../ui/BodyText';
@@ -65,6 +66,7 @@ export function MemberPostCard({ post }) {
         <MemberPostMenu post={post} />
       </Row>
       {Boolean(title) && <Text variant="cardTitle">{title}</Text>}
+      {isAcceptedAdvice && <NoticeExcerpt notices={post.notices} />}
       {Boolean(body) && <BodyText variant="bodySmall" text={body} />}
       {url && <BodyText variant="bodySmall" text={url} />}
     </Card>

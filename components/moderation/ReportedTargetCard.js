@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { Byline } from '../content/Byline';
+import { NoticeList } from '../notices/NoticeList';
 import { Badge } from '../ui/Badge';
 import { BodyText } from '../ui/BodyText';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Flex';
 import { IconCaption } from '../ui/IconCaption';
-import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { ReportButtons } from './ReportButtons';
 import { ReportedTargetMenu } from './ReportedTargetMenu';
@@ -19,7 +19,11 @@ function EntryBadge({ entry }) {
   return entry.hidden ? (
     <Badge icon="eye-off" label={t('moderation.reports.entryHidden')} />
   ) : (
-    <Badge tone="success" icon="library" label={t('moderation.reports.inDataBank')} />
+    <Badge
+      tone={entry.status === 'current' ? 'success' : 'neutral'}
+      icon="library"
+      label={t('moderation.reports.inDataBank')}
+    />
   );
 }
 
@@ -44,7 +48,7 @@ function ReportedContent({ reportedTarget }) {
 
 export function ReportedTargetCard({ reportedTarget }) {
   const { t } = useTranslation();
-  const { targetType, visibility, title, reports, isUrgent, entry, canDismiss } = reportedTarget;
+  const { targetType, visibility, title, reports, isUrgent, entry } = reportedTarget;
   const typeLabel = t(`enums.ReportTargetType.${targetType}`);
 
   return (
@@ -60,11 +64,9 @@ export function ReportedTargetCard({ reportedTarget }) {
         <ReportedTargetMenu reportedTarget={reportedTarget} />
       </Row>
       {Boolean(title) && <Text variant="cardTitle">{title}</Text>}
+      <NoticeList notices={reportedTarget.notices} />
       <ReportedContent reportedTarget={reportedTarget} />
       <ReportSummary reports={reports} />
-      {!canDismiss && (
-        <Notice tone="info" icon="shield" message={t('moderation.reports.ownPost')} />
-      )}
       <ReportButtons reportedTarget={reportedTarget} />
     </Card>
   );

@@ -10,7 +10,9 @@ export function ReportedTargetMenu({ reportedTarget }) {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const openTarget = useOpenTarget();
-  const { targetType, targetId, queryId, visibility, author, canSuspendAuthor } = reportedTarget;
+  const { targetType, targetId, queryId, visibility, author } = reportedTarget;
+  // A version 1 server omits canSuspendAuthor.
+  const { canSuspendAuthor = author?.isVerified } = reportedTarget;
   const isReply = targetType === 'reply';
   const canOpen = isReply ? queryId !== null : visibility === 'visible';
 

@@ -15,7 +15,7 @@ import {
 import { openEntry, openHubItem, openQuery } from '../support/flows';
 import { expectRows } from '../support/lists';
 import { launchModeration } from '../support/moderation';
-import { waitUntilIdle } from '../support/network';
+import { waitForSocket, waitUntilIdle } from '../support/network';
 import {
   expectControl,
   expectNoControl,
@@ -61,6 +61,17 @@ test('the Profile tab counts the waiting cases', async () => {
   await launchAppAs(moderator);
 
   await expectControl('tab', 'Profile', { value: { text: '2 waiting' } });
+});
+
+test('an urgent report updates the Profile tab’s count at once', async () => {
+  const hubItem = await createHubItem();
+  await launchAppAs(moderator);
+  await waitForSocket();
+  await waitUntilIdle();
+
+  await createReport({ targetType: 'hub', targetId: hubItem.id, reason: 'unsafe_advice' });
+
+  await expectControl('tab', 'Profile', { value: { text: '1 waiting' } });
 });
 
 test('each queue shows its count and the age of its oldest case', async () => {

@@ -126,14 +126,14 @@ test('a moderator’s post has no Suspend', async () => {
   await expectNoControl('button', /^Suspend/);
 });
 
-test('a moderator’s own post has no Dismiss while there is another moderator', async () => {
+test('a moderator’s own post cannot be dismissed while there is another moderator', async () => {
   await createModerator();
   await createReportedReply(moderator);
 
   await launchReports();
 
   await expectText(/only another moderator can dismiss/);
-  await expectNoControl('button', 'Dismiss');
+  await expectControl('button', 'Dismiss', { disabled: true });
 });
 
 test('dismissing a case that changed shows the new card', async () => {
@@ -201,10 +201,19 @@ describe('a report on accepted advice', () => {
     await expectText('In the Data Bank');
   });
 
+  test('shows a notice that is added from its card', async () => {
+    await pressButton('Add a notice');
+    await typeText('What should colleagues know?', 'Check it on day two instead.');
+    await pressButton('Add notice');
+
+    await expectControl('button', 'Dismiss');
+    await expectText('Check it on day two instead.');
+  });
+
   test('hides the entry from its card', async () => {
     await pressButtons('Hide entry', 'Hide entry');
 
-    await expectNoControl('button', 'Hide entry');
+    await expectControl('button', 'Hide entry', { disabled: true });
     await expect(sendRequest(await createMember(), `GET /databank/${entry.id}`)).rejects.toThrow(
       'not_found',
     );

@@ -45,8 +45,9 @@ export function listReportCases(db, { cursor }) {
         CASE WHEN t.id IS NULL THEN 'deleted' WHEN t.is_visible THEN 'visible' ELSE 'hidden' END
           AS visibility,
         (
-          SELECT json_build_object('id', id, 'hidden', hidden, 'isSourceVisible', is_source_visible)
-          FROM data_bank_entries WHERE id = t.entry_id
+          SELECT json_build_object('id', id, 'hidden', hidden, 'status', status)
+          FROM data_bank_entries JOIN accepted_advice ON entry_id = id
+          WHERE id = t.entry_id AND status <> 'removed'
         ) AS entry,
         ${buildNoticesSql(sql`t.entry_id`)} AS notices,
         ${buildAuthorSql(sql`c.target_author_id`)} AS author,
