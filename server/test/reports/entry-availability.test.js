@@ -55,8 +55,8 @@ describe.each(['query', 'reply'])('an entry whose %s is reported', (targetType) 
   });
 
   it('stays unavailable after dismissal if a moderator hid the entry', async () => {
-    await requestEntryUpdate(query.id, { hidden: true });
     await hideTarget(target);
+    await requestEntryUpdate(query.id, { hidden: true });
 
     await decideReports(target, { decision: 'dismiss' });
 

@@ -104,7 +104,7 @@ describe('GET /moderation/reports', () => {
     await reportTarget(target);
 
     expect(await findReportedTarget(target)).toMatchObject({
-      entry: { id: query.id, hidden: false, isSourceVisible: true },
+      entry: { id: query.id, hidden: false, status: 'current' },
     });
   });
 

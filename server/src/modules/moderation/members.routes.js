@@ -14,8 +14,7 @@ export function createMemberRoutes({ pool }) {
     },
 
     async listUserPosts({ params, query: { cursor } }, response) {
-      const user = await getUser(pool, params.id);
-      response.json(await listUserPosts(pool, { userId: user.id, cursor }));
+      response.json(await listUserPosts(pool, { userId: params.id, cursor }));
     },
 
     async listRegistrationChecks({ query: { cursor }, user }, response) {
