@@ -2802,11 +2802,11 @@ components:
         entry:
           type: [object, 'null']
           additionalProperties: false
-          required: [id, hidden, isSourceVisible]
+          required: [id, hidden, status]
           properties:
             id: { $ref: '#/components/schemas/Id' }
             hidden: { type: boolean }
-            isSourceVisible: { type: boolean }
+            status: { $ref: '#/components/schemas/AdviceStatus' }
           description: The Data Bank entry that holds this query or accepted reply.
         notices: { $ref: '#/components/schemas/Notices' }
         caseDigest: { $ref: '#/components/schemas/CaseDigest' }

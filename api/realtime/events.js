@@ -18,6 +18,7 @@ const LIVE_KEYS = [
   CACHE_KEYS.postChanges,
   CACHE_KEYS.notifications,
   CACHE_KEYS.categories,
+  CACHE_KEYS.moderation,
   CACHE_KEYS.queryDetails,
   CACHE_KEYS.replies,
 ];

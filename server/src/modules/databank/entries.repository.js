@@ -42,8 +42,9 @@ export function listEntriesByIds(db, { entryIds, viewerId }) {
   return selectRows(db, sql`${select} WHERE e.id = ANY (${entryIds})`);
 }
 
-export function findCuratableEntry(db, { entryId, viewerId }) {
-  const select = buildDetailSelectSql(sql`curatable_entries`, viewerId);
+/** For moderators: also finds an entry that is not available. */
+export function findEntryById(db, { entryId, viewerId }) {
+  const select = buildDetailSelectSql(sql`data_bank_entries`, viewerId);
   return selectRow(db, sql`${select} WHERE e.id = ${entryId}`);
 }
 
@@ -60,8 +61,7 @@ export function listHiddenEntries(db, { viewerId, cursor }) {
 export function findEntryForUpdate(client, entryId) {
   return selectRow(
     client,
-    sql`SELECT id, category_id AS "categoryId", hidden,
-          is_source_visible AS "isSourceVisible"
+    sql`SELECT id, category_id AS "categoryId", hidden
         FROM data_bank_entries WHERE id = ${entryId} FOR NO KEY UPDATE`,
   );
 }
