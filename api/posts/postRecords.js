@@ -63,3 +63,19 @@ export function mergeRecords(storedRecord, record) {
 export function getCompleteRevision(record) {
   return hasFullText(record) ? (record.detailRevision ?? record.revision) : 0;
 }
+
+/**
+ * Returns the records that a revision stored since `previousRecords` shows to be outdated: the
+ * entry of a newer query, the query of a newer entry, or the detail fields of a newer list row.
+ */
+export function listSupersededRecords(records, previousRecords) {
+  const newRevisionById = new Map(
+    Object.entries(records)
+      .filter(([postKey, { revision }]) => revision > getRevision(previousRecords, postKey))
+      .map(([, { targetId, revision }]) => [targetId, revision]),
+  );
+  return Object.values(records).filter(
+    (record) =>
+      hasFullText(record) && getCompleteRevision(record) < newRevisionById.get(record.targetId),
+  );
+}

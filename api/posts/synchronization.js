@@ -1,10 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { POST_TYPES } from '../../constants/postTypes';
 import { invalidateKeys, TRANSIENT_OPTIONS } from '../cache/cacheClient';
 import { CACHE_KEYS, getDetailKey, hasKeyPrefix } from '../cache/keys';
 import { apiClient } from '../http/client';
 import { ignoreNotFound, ignoreRequestError } from '../http/RequestError';
-import { getCompleteRevision, getPostKey } from './postRecords';
+import { getCompleteRevision, getPostKey, listSupersededRecords } from './postRecords';
 import { getPostRecords, getPostStore, startRead, storePosts } from './postStore';
 
 const MAX_TARGETS_PER_REQUEST = 200;
@@ -76,8 +77,18 @@ async function synchronizeAllPosts({ client: cacheClient, signal }) {
   return null;
 }
 
+function watchSupersededRecords(cacheClient) {
+  return getPostStore(cacheClient).subscribe(({ records }, previousState) => {
+    const supersededRecords = listSupersededRecords(records, previousState.records);
+    synchronizePosts(cacheClient, supersededRecords).catch(ignoreRequestError);
+  });
+}
+
 /** Synchronizes every stored post on mount, on reconnecting and on returning to the foreground. */
 export function usePostSynchronization(options) {
+  const cacheClient = useQueryClient();
+  useEffect(() => watchSupersededRecords(cacheClient), [cacheClient]);
+
   useQuery({
     queryKey: CACHE_KEYS.postChanges,
     queryFn: synchronizeAllPosts,

@@ -210,3 +210,22 @@ test('a 404 from /posts/changes erases nothing', async () => {
   await openQuery(query);
   await expectText(WRONG_TEXT);
 });
+
+test('reading a newer query updates its stored entry while the socket is down', async () => {
+  const entry = await createEntry({ adviser: colleague, adviceBody: WRONG_TEXT });
+  await createBookmark({ user: member, targetType: 'databank', target: entry });
+  device.network.blockSockets();
+  await launchAppAs(member);
+  await waitUntilStored(WRONG_TEXT);
+  await waitUntilIdle();
+  const notice = { kind: 'correction', body: CORRECTED_TEXT };
+  await sendRequest(colleague, `POST /databank/${entry.id}/notices`, notice);
+
+  await pressButton(entry.title);
+  await waitUntilIdle();
+
+  await restartInAirplaneMode();
+  await openBookmarks('Data Bank');
+  await pressButton(entry.title);
+  await expectText(CORRECTED_TEXT);
+});
