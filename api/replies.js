@@ -1,7 +1,12 @@
 import { CACHE_KEYS } from './cache/keys';
 import { createListOptions, usePaginatedList } from './cache/lists';
 import { useStoredPost } from './posts/postDetails';
-import { useIsListUnavailable, useResolvedRows, withPostStorage } from './posts/postLists';
+import {
+  useIsListUnavailable,
+  useResolvedRows,
+  useSavedSubset,
+  withPostStorage,
+} from './posts/postLists';
 import { storeOwnReplyPage, storeThreadPage } from './posts/postPages';
 import { getRepliesKey } from './queries';
 
@@ -35,9 +40,7 @@ export function useReplyList(queryId) {
   const result = usePaginatedList(createReplyListOptions(queryId));
   const isUnavailable = useIsListUnavailable(result);
   const entry = useStoredPost({ targetType: 'databank', targetId: queryId });
-  return isUnavailable && entry
-    ? { ...result, items: [buildAcceptedReply(entry)], isSavedSubset: true }
-    : result;
+  return useSavedSubset(result, isUnavailable && entry ? [buildAcceptedReply(entry)] : undefined);
 }
 
 function resolveOwnReply(reply, queryTitle) {

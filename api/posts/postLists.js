@@ -45,6 +45,12 @@ export function useIsListUnavailable(result) {
   return !result.items && (!isOnline || Boolean(result.error?.isRetryable));
 }
 
+/** Returns `result` with `savedItems`, which the last synchronization checked, if there are any. */
+export function useSavedSubset(result, savedItems) {
+  const dataUpdatedAt = usePostStore(({ synchronizedAt }) => savedItems && synchronizedAt);
+  return savedItems ? { ...result, items: savedItems, dataUpdatedAt, isSavedSubset: true } : result;
+}
+
 /**
  * A usePaginatedList whose `items` are posts. Other fields of `list` override TanStack's options.
  *
@@ -60,6 +66,5 @@ export function usePostList({ targetType, path, params, selectSavedPosts, ...opt
   const isUnavailable = useIsListUnavailable(result);
   const storedPosts = useStoredPosts(targetType, isUnavailable);
   const savedItems = isUnavailable ? selectSavedPosts?.(storedPosts) : undefined;
-  const isSavedSubset = savedItems !== undefined && storedPosts.length > 0;
-  return { ...result, items: isSavedSubset ? savedItems : items, isSavedSubset };
+  return useSavedSubset({ ...result, items }, storedPosts.length > 0 ? savedItems : undefined);
 }

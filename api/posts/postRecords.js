@@ -29,11 +29,17 @@ export function hasFullText({ targetType, post }) {
   return post?.[POST_TYPES[targetType].textField] !== undefined;
 }
 
+/** Returns 0 when either revision is unknown. */
+function compareRevisions(revision, otherRevision) {
+  return revision > 0 && otherRevision > 0 ? revision - otherRevision : 0;
+}
+
 function isNewerRecord(record, otherRecord) {
-  const areComparable = record.revision > 0 && otherRecord.revision > 0;
-  return areComparable && record.revision !== otherRecord.revision
-    ? record.revision > otherRecord.revision
-    : record.sequence >= otherRecord.sequence;
+  const order =
+    compareRevisions(record.revision, otherRecord.revision) ||
+    compareRevisions(record.detailRevision, otherRecord.detailRevision) ||
+    record.sequence - otherRecord.sequence;
+  return order >= 0;
 }
 
 /** The higher revision wins. Without two different revisions, the later request wins. */

@@ -97,3 +97,13 @@ test("a notification's title does not replace the title of a stored post", () =>
 
   expect(getRecord().title).toBe('Stored title');
 });
+
+test('a detail replaces older detail fields after a later list row with the same revision', () => {
+  storeQuery({ revision: 1, isBookmarked: true, adviceStatus: 'current' });
+  const read = startRead(cacheClient);
+  storeQuery({ revision: 2 });
+
+  storeQuery({ revision: 2, isBookmarked: true, adviceStatus: 'withdrawn' }, read);
+
+  expect(getPost(cacheClient, TARGET).adviceStatus).toBe('withdrawn');
+});

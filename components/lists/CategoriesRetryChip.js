@@ -1,14 +1,25 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useCategories } from '../../api/categories';
 import { Chip } from '../ui/Chip';
 
 /** Takes the position of the category chips when the categories failed to load. */
 export function CategoriesRetryChip() {
   const { t } = useTranslation();
-  // A refetch on mount would clear the error that made a parent mount this chip.
-  const { isLoadingError, refetch } = useCategories({ retryOnMount: false });
-  if (!isLoadingError) {
+  const { data, errorUpdateCount, isFetching, refetch } = useCategories({ retryOnMount: false });
+  if (data || errorUpdateCount === 0) {
     return null;
   }
-  return <Chip label={t('common.reloadCategories')} leadingIcon="refresh" onPress={refetch} />;
+  return (
+    <Chip
+      label={t('common.reloadCategories')}
+      leadingIcon="refresh"
+      isDisabled={isFetching}
+      aria-busy={isFetching}
+      style={styles.chip}
+      onPress={refetch}
+    />
+  );
 }
+
+const styles = StyleSheet.create({ chip: { alignSelf: 'flex-start' } });

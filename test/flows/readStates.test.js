@@ -11,7 +11,13 @@ import {
   createSequence,
   REPLY_BODY,
 } from '../support/factories';
-import { openNotifications, openQuery, searchDataBank, sendReply } from '../support/flows';
+import {
+  fillNewQuery,
+  openNotifications,
+  openQuery,
+  searchDataBank,
+  sendReply,
+} from '../support/flows';
 import { scrollToRow } from '../support/lists';
 import { setAirplaneMode, waitForRequest, waitForSocket, waitUntilIdle } from '../support/network';
 import {
@@ -204,6 +210,17 @@ describe('categories', () => {
     await pressButton('Reload categories');
 
     await expectControl(role, name);
+  });
+
+  test('posting a query without them says that it needs one', async () => {
+    await createCategory('Renal');
+    device.network.rejectRequests(/categories/);
+    await launchAndWaitUntilIdle();
+    await fillNewQuery();
+
+    await pressButton('Post query');
+
+    await expectText('Choose one to continue');
   });
 
   test('a new category appears as a chip', async () => {
