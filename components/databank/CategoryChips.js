@@ -7,8 +7,9 @@ import { ChipBar, ToggleChip } from '../ui/Chip';
 export function CategoryChips({ categoryId, onChange }) {
   const { t } = useTranslation();
   const options = useCategoryFilterOptions({ value: categoryId, onChange });
-  const { isLoadingError } = useCategories();
-  if (options.length === 0 && !isLoadingError) {
+  const { data: categories, errorUpdateCount } = useCategories();
+  const hasLoadFailed = !categories && errorUpdateCount > 0;
+  if (options.length === 0 && !hasLoadFailed) {
     return null;
   }
 

@@ -61,7 +61,8 @@ function EarlierDraftNotice({ draft, newTitle }) {
 export function QueryForm({ initialValues, onSaved }) {
   const { t } = useTranslation();
   const isEdit = 'id' in initialValues;
-  const { data: categories } = useCategories();
+  const { data: categories, errorUpdateCount } = useCategories();
+  const needsCategory = categories ? categories.length > 0 : errorUpdateCount > 0;
   const createQuery = useCreateQuery();
   const updateQuery = useUpdateQuery();
   const saveQuery = isEdit ? updateQuery : createQuery;
@@ -110,7 +111,7 @@ export function QueryForm({ initialValues, onSaved }) {
         hasCounter
         multiline
       />
-      {categories?.length > 0 && <CategoryField categories={categories} />}
+      {needsCategory && <CategoryField categories={categories} />}
       <CategoriesRetryChip />
       <ConditionsField />
       <CareSettingField />

@@ -19,8 +19,9 @@ export const QUERY_VIEWS = [
   },
   {
     name: 'queries-refresh-failed',
-    path: ['Mine'],
     async prepare(page) {
+      await waitForText(page, COLLEAGUE_QUERY);
+      await pressControls(page, 'Mine');
       await page.route(`${API_URL}/queries*`, (route) => route.fulfill({ status: 500, json: {} }));
       await pressControls(page, 'Mine');
       await waitForText(page, 'Couldn’t refresh');
