@@ -82,7 +82,7 @@ describe('changing a reply', () => {
     await expectText(/Edited/);
   });
 
-  test('editing a removed reply is refused, keeps the text and notifies no one', async () => {
+  test('editing a removed reply fails, keeps the text and notifies no one', async () => {
     await editReply();
     await removeContent({ targetType: 'reply', targetId: reply.id });
     const earlierNotifications = await sendRequest(author, 'GET /notifications');

@@ -52,7 +52,7 @@ describe('PUT /replies/:id/endorsement', () => {
     ]);
   });
 
-  it("refuses a member's own reply", async () => {
+  it("returns 403 for a member's own reply", async () => {
     expectError(await putEndorsement(adviser), 403, 'forbidden');
   });
 

@@ -43,11 +43,11 @@ describe('POST /hub', () => {
     ['title', 4],
     ['title', 151],
     ['summary', 2001],
-  ])('refuses a %s of %i code points', async (name, length) => {
+  ])('returns 400 for a %s of %i code points', async (name, length) => {
     expectFieldError(await postHubItem({ [name]: '💊'.repeat(length) }), name);
   });
 
-  it.each(['type', 'therapeuticArea'])('refuses an unknown %s', async (name) => {
+  it.each(['type', 'therapeuticArea'])('returns 400 for an unknown %s', async (name) => {
     expectFieldError(await postHubItem({ [name]: 'unknown' }), name);
   });
 });
@@ -71,7 +71,7 @@ describe("an item's link must be a valid https URL", () => {
     'https://example.com@example.org',
     'https://example.org:port',
     'https://[example.org',
-  ])('refuses %j', async (url) => {
+  ])('returns 400 for %j', async (url) => {
     expectFieldError(await postHubItem({ url }), 'url');
   });
 });

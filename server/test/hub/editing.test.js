@@ -43,9 +43,12 @@ describe('PATCH /hub/:id', () => {
     expect(response.body).toMatchObject({ ...fields, editedAt: null });
   });
 
-  it.each(['http://example.org', 'https://example.org:port'])('refuses the url %j', async (url) => {
-    expectFieldError(await patchHubItem({ url }), 'url');
-  });
+  it.each(['http://example.org', 'https://example.org:port'])(
+    'returns 400 for the url %j',
+    async (url) => {
+      expectFieldError(await patchHubItem({ url }), 'url');
+    },
+  );
 
   it('lets nobody but the author edit, not even a moderator', async () => {
     expectError(await patchHubItem({ type: 'other' }, await createModerator()), 403, 'forbidden');

@@ -1,7 +1,7 @@
 import { isVisible } from './model.js';
 
-/** Returns the status that refuses a write to `post` by `user`, or undefined if it is allowed. */
-export function getRefusalStatus(model, { user, post }) {
+/** Returns the error status of a write to `post` by `user`, or undefined if it is allowed. */
+export function getErrorStatus(model, { user, post }) {
   if (user.isDeleted) {
     return 401;
   }
@@ -26,10 +26,10 @@ export function getReportStatus(model, { reporter, post }) {
 
 export function getAcceptanceStatus(model, reply) {
   const { query, acceptedReply } = model;
-  const refusalStatus = getRefusalStatus(model, { user: query.author, post: query });
-  if (refusalStatus) {
-    const isRepeat = refusalStatus === 409 && reply === acceptedReply;
-    return isRepeat ? 200 : refusalStatus;
+  const errorStatus = getErrorStatus(model, { user: query.author, post: query });
+  if (errorStatus) {
+    const isRepeat = errorStatus === 409 && reply === acceptedReply;
+    return isRepeat ? 200 : errorStatus;
   }
   if (!isVisible(model, reply)) {
     return 404;

@@ -1,7 +1,7 @@
 import { requestAcceptance } from '../support/queries.js';
 import { requestDecision, requestReport } from '../support/reports.js';
 import { requestAs } from '../support/server.js';
-import { getAcceptanceStatus, getRefusalStatus, getReportStatus } from './expected-statuses.js';
+import { getAcceptanceStatus, getErrorStatus, getReportStatus } from './expected-statuses.js';
 import { buildPost, isVisible, listPosts } from './model.js';
 
 function selectItem(items, index) {
@@ -12,7 +12,7 @@ async function postReply(model, { member }) {
   const response = await requestAs(member)
     .post(`/queries/${model.query.targetId}/replies`)
     .send({ body: `Advice number ${model.replies.length}` })
-    .expect(getRefusalStatus(model, { user: member, post: model.query }) ?? 201);
+    .expect(getErrorStatus(model, { user: member, post: model.query }) ?? 201);
   if (response.ok) {
     model.replies.push(buildPost('reply', response.body, member));
   }
@@ -23,7 +23,7 @@ async function editReply(model, { reply }) {
   const response = await requestAs(reply.author)
     .patch(`/replies/${reply.targetId}`)
     .send({ body })
-    .expect(getRefusalStatus(model, { user: reply.author, post: reply }) ?? 200);
+    .expect(getErrorStatus(model, { user: reply.author, post: reply }) ?? 200);
   if (response.ok) {
     Object.assign(reply, { body, version: reply.version + 1 });
   }
@@ -32,7 +32,7 @@ async function editReply(model, { reply }) {
 async function deleteReply(model, { reply }) {
   const response = await requestAs(reply.author)
     .delete(`/replies/${reply.targetId}`)
-    .expect(getRefusalStatus(model, { user: reply.author, post: reply }) ?? 204);
+    .expect(getErrorStatus(model, { user: reply.author, post: reply }) ?? 204);
   if (response.ok) {
     reply.state = 'deleted';
   }

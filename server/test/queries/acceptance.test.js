@@ -78,7 +78,7 @@ describe('POST /queries/:id/accept', () => {
     expect(await listAllItems(adviser, '/notifications')).toHaveLength(1);
   });
 
-  it('refuses to accept a second reply', async () => {
+  it('returns 409 for a second reply', async () => {
     const secondReply = await createReply({ query });
     await requestAcceptance({ author, reply });
 

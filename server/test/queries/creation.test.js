@@ -58,7 +58,7 @@ describe('POST /queries', () => {
     });
 
     it.each([minLength - 1, maxLength + 1])(
-      'refuses %i, counted after trimming',
+      'returns 400 for %i, counted after trimming',
       async (length) => {
         const response = await requestQuery({ [name]: ` ${'💊'.repeat(length)} ` });
 
@@ -78,7 +78,7 @@ describe('POST /queries', () => {
   it.each([
     ['an unknown condition code', ['U99.9']],
     ['more than 5 condition tags', ['I10', 'I48', 'I50', 'J45', 'E11', 'N18']],
-  ])('refuses %s', async (_description, conditionCodes) => {
+  ])('returns 400 for %s', async (_description, conditionCodes) => {
     expectFieldError(await requestQuery({ conditionCodes }), 'conditionCodes');
   });
 });

@@ -77,20 +77,20 @@ describe('DELETE /queries/:id', () => {
     expectError(await deleteQuery(await createModerator()), 403, 'forbidden');
   });
 
-  it('refuses while the query has a reply', async () => {
+  it('returns 409 while the query has a reply', async () => {
     await createReply({ query });
 
     expectError(await deleteQuery(), 409, 'query_not_deletable');
   });
 
-  it('refuses while the query has a hidden reply', async () => {
+  it('returns 409 while the query has a hidden reply', async () => {
     const reply = await createReply({ query });
     await hideTarget({ targetType: 'reply', targetId: reply.id });
 
     expectError(await deleteQuery(), 409, 'query_not_deletable');
   });
 
-  it('refuses while the query has an open report', async () => {
+  it('returns 409 while the query has an open report', async () => {
     await reportTarget({ targetType: 'query', targetId: query.id });
 
     expectError(await deleteQuery(), 409, 'query_not_deletable');

@@ -63,7 +63,7 @@ describe('POST /queries/:id/replies', () => {
     expect(await listAllItems(author, '/notifications')).toEqual([]);
   });
 
-  it('refuses a new reply to a resolved query and stores nothing', async () => {
+  it('returns 409 for a new reply to a resolved query and stores nothing', async () => {
     await requestAcceptance({ author, reply: await createReply({ query }) });
 
     expectError(await postReply(), 409, 'query_not_open');
@@ -86,7 +86,7 @@ describe('reply length of 10 to 3,000 code points', () => {
   it.each([
     [9, ` ${'x'.repeat(9)} `],
     [3001, `${LONGEST_BODY}x`],
-  ])('refuses %i', async (_length, body) => {
+  ])('returns 400 for %i', async (_length, body) => {
     expectFieldError(await postReply({ body }), 'body');
   });
 });

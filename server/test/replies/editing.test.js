@@ -57,17 +57,17 @@ describe.each([
   ['editing', patchReply],
   ['deleting', deleteReply],
 ])('%s a reply', (_operation, requestChange) => {
-  it("is refused to anyone but the reply's author", async () => {
+  it("returns 403 to anyone but the reply's author", async () => {
     expectError(await requestChange(author), 403, 'forbidden');
   });
 
-  it('is refused once it is accepted', async () => {
+  it('returns 409 once it is accepted', async () => {
     await requestAcceptance({ author, reply });
 
     expectError(await requestChange(adviser), 409, 'query_not_open');
   });
 
-  it('is refused once another reply resolves the query', async () => {
+  it('returns 409 once another reply resolves the query', async () => {
     await requestAcceptance({ author, reply: await createReply({ query }) });
 
     expectError(await requestChange(adviser), 409, 'query_not_open');

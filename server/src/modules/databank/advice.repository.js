@@ -17,13 +17,13 @@ export async function findAdviceForUpdate(client, entryId) {
 export function listAdviceRecipientIds(db, entryId) {
   return selectValue(
     db,
-    sql`SELECT array_remove(ARRAY(
+    sql`SELECT to_json(array_remove(ARRAY(
           SELECT unnest(ARRAY[a.asker_id, a.adviser_id])
           UNION SELECT user_id FROM subscriptions WHERE query_id = a.entry_id
           UNION SELECT user_id FROM endorsements WHERE reply_id = a.reply_id
           UNION SELECT user_id FROM bookmarks
             WHERE target_id = a.entry_id AND target_type IN ('query', 'databank')
-        ), NULL)
+        ), NULL))
         FROM accepted_advice a WHERE a.entry_id = ${entryId}`,
   );
 }
