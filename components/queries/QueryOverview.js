@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { getQueryAdviceStatus } from '../../utils/advice';
 import { Byline } from '../content/Byline';
 import { CategoryLine } from '../content/CategoryLine';
 import { ConditionTags } from '../content/ConditionTags';
@@ -45,7 +46,7 @@ export function QueryOverview({ query }) {
           categoryName={query.categoryName}
           detail={t(`enums.CareSetting.${query.careSetting}`)}
         >
-          <QueryStateBadge state={query.state} />
+          <QueryStateBadge state={query.state} adviceStatus={getQueryAdviceStatus(query)} />
         </CategoryLine>
         <Title selectable>{query.title}</Title>
         <Byline author={query.author} createdAt={query.createdAt} editedAt={query.editedAt} />

@@ -6,7 +6,9 @@ const BADGE_PROPS_BY_STATE = {
   resolved: { tone: 'success', icon: 'checkmark-circle' },
 };
 
-export function QueryStateBadge({ state }) {
+/** The badge is neutral unless `adviceStatus` is `current`. */
+export function QueryStateBadge({ state, adviceStatus = 'current' }) {
   const { t } = useTranslation();
-  return <Badge label={t(`enums.QueryState.${state}`)} {...BADGE_PROPS_BY_STATE[state]} />;
+  const badgeProps = adviceStatus === 'current' && BADGE_PROPS_BY_STATE[state];
+  return <Badge label={t(`enums.QueryState.${state}`)} {...badgeProps} />;
 }
