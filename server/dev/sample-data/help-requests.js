@@ -4,7 +4,7 @@ import {
   updateLastAskedTime,
 } from '../../src/modules/help-requests/category-subscriptions.repository.js';
 import { insertHelpRequests } from '../../src/modules/help-requests/help-requests.repository.js';
-import { insertSampleNotification } from './rows.js';
+import { insertRow, insertSampleNotification } from './rows.js';
 
 /** Subscribes `users` to their categories, then records each open query's first round. */
 export async function insertSampleHelpRequests({ db, userIds, categoryIds }, users) {
@@ -31,6 +31,29 @@ export async function insertSampleHelpRequests({ db, userIds, categoryIds }, use
         target_type: 'query',
         target_id: query.id,
         created_at: now,
+      });
+    }
+  }
+}
+
+export async function insertSampleAcceptReminders({ db }) {
+  const reminders = await selectRows(
+    db,
+    sql`SELECT q.id AS "queryId", q.author_id AS "authorId",
+          min(r.created_at) + interval '72 hours' AS "dueAt"
+        FROM queries q JOIN visible_replies r ON r.query_id = q.id AND r.author_id <> q.author_id
+        WHERE q.state = 'open' GROUP BY q.id`,
+  );
+  for (const { queryId, authorId, dueAt } of reminders) {
+    const isPending = new Date(dueAt) > new Date();
+    await insertRow(db, 'accept_reminders', { query_id: queryId, is_pending: isPending });
+    if (!isPending) {
+      await insertSampleNotification(db, {
+        user_id: authorId,
+        kind: 'accept_reminder',
+        target_type: 'query',
+        target_id: queryId,
+        created_at: new Date(dueAt),
       });
     }
   }
