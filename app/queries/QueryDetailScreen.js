@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -6,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useQueryDetail } from '../../api/queries';
 import { useReplyList } from '../../api/replies';
 import { BookmarkButton } from '../../components/bookmarks/BookmarkButton';
+import { ShareButton } from '../../components/content/ShareButton';
 import { BackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -13,26 +13,31 @@ import { QueryMenu } from '../../components/queries/QueryMenu';
 import { QueryThread } from '../../components/replies/QueryThread';
 import { ReplyComposer } from '../../components/replies/ReplyComposer';
 import { ThreadFallback } from '../../components/replies/ThreadFallback';
+import { useScrollToReply } from '../../components/replies/useScrollToReply';
 import { DisclaimerBanner } from '../../components/ui/DisclaimerBanner';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { buildAppLink } from '../../utils/appLinks';
 
-function QueryDetail({ queryId }) {
+export function QueryDetailScreen({ route }) {
+  const { queryId, linkedReply } = route.params;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const threadRef = useRef(null);
   const queryResult = useQueryDetail(queryId);
   const repliesResult = useReplyList(queryId);
   const query = queryResult.data;
   useRefetchOnFocus(queryResult);
+  const { scrollToReply, listProps } = useScrollToReply(repliesResult, linkedReply);
 
-  // The new reply's row renders after this frame.
-  function scrollToNewReply() {
-    requestAnimationFrame(() => threadRef.current?.scrollToEnd({ animated: true }));
+  function buildShareText() {
+    return t('queries.shareText', {
+      link: buildAppLink({ targetType: 'query', targetId: queryId }),
+    });
   }
 
   const header = (
     <BackHeader title={t('queries.detailTitle')}>
       {query && <BookmarkButton targetType="query" target={query} />}
+      {query && <ShareButton buildText={buildShareText} />}
       {query && <QueryMenu query={query} />}
     </BackHeader>
   );
@@ -46,10 +51,12 @@ function QueryDetail({ queryId }) {
       >
         {query ? (
           <QueryThread
-            ref={threadRef}
             query={query}
             queryResult={queryResult}
             repliesResult={repliesResult}
+            linkedReply={linkedReply}
+            onScrollToReply={scrollToReply}
+            {...listProps}
           />
         ) : (
           <ScrollContent isBelowBanner>
@@ -61,17 +68,15 @@ function QueryDetail({ queryId }) {
           </ScrollContent>
         )}
         {query !== undefined && (
-          <ReplyComposer queryId={queryId} query={query} onSent={scrollToNewReply} />
+          <ReplyComposer
+            queryId={queryId}
+            query={query}
+            onSent={(reply) => scrollToReply(({ id }) => id === reply.id)}
+          />
         )}
       </KeyboardAvoidingView>
     </Screen>
   );
-}
-
-/** A push or an app link can change `queryId` on the open screen, whose draft must not follow. */
-export function QueryDetailScreen({ route }) {
-  const { queryId } = route.params;
-  return <QueryDetail key={queryId} queryId={queryId} />;
 }
 
 const styles = StyleSheet.create({ content: { flex: 1 } });

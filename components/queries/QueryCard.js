@@ -1,20 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useClockTick } from '../../store/clockStore';
 import { formatAge, formatLongAge } from '../../utils/dates';
-import { joinDetails, joinLabel } from '../../utils/text';
+import { joinLabel, replaceLineBreaks } from '../../utils/text';
 import { CategoryLine } from '../content/CategoryLine';
+import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
-import { IconCaption } from '../ui/IconCaption';
+import { Row } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { QueryStateBadge } from './QueryStateBadge';
 
-export const QueryCard = memo(function QueryCard({ post: query, ...props }) {
+export const QueryCard = memo(function QueryCard({ post: query, style, ...props }) {
   const { t } = useTranslation();
   useClockTick();
   const navigation = useNavigation();
+  const isUnanswered = query.state === 'open' && query.replyCount === 0;
   const replyCountText = t('queries.replyCount', { count: query.replyCount });
+  const newCountText =
+    query.newReplies && t('queries.newReplies.count', { count: query.newReplies.count });
   const careSetting = t(`enums.CareSetting.${query.careSetting}`);
   const label = joinLabel(
     query.title,
@@ -22,22 +28,48 @@ export const QueryCard = memo(function QueryCard({ post: query, ...props }) {
     query.categoryName,
     careSetting,
     replyCountText,
+    newCountText,
     formatLongAge(query.createdAt),
   );
 
   return (
     <Card
       aria-label={label}
+      gap="xs"
+      style={[styles.card, style]}
       onPress={() => navigation.navigate('QueryDetail', { queryId: query.id })}
       {...props}
     >
-      <CategoryLine categoryName={query.categoryName}>
-        <QueryStateBadge state={query.state} />
+      <CategoryLine categoryName={query.categoryName} detail={careSetting}>
+        <Text variant="caption" color="textSecondary" style={styles.age}>
+          {formatAge(query.createdAt)}
+        </Text>
       </CategoryLine>
-      <Text variant="cardTitle">{query.title}</Text>
-      <IconCaption icon="chatbubble-outline">
-        {joinDetails(replyCountText, careSetting, formatAge(query.createdAt))}
-      </IconCaption>
+      <Text variant="cardTitle">{replaceLineBreaks(query.title)}</Text>
+      <Row isSpread>
+        <Row isFlexible isWrapping style={styles.replies}>
+          <Icon
+            name={isUnanswered ? 'help-circle' : 'chatbubble-outline'}
+            size={16}
+            color={isUnanswered ? 'primary' : 'textSecondary'}
+          />
+          <Text
+            variant="caption"
+            color={isUnanswered ? 'text' : 'textSecondary'}
+            isBold={isUnanswered}
+          >
+            {replyCountText}
+          </Text>
+          {newCountText && <Badge tone="primary" label={newCountText} />}
+        </Row>
+        <QueryStateBadge state={query.state} />
+      </Row>
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 11 },
+  age: { alignSelf: 'flex-start' },
+  replies: { columnGap: 6, rowGap: 0 },
 });

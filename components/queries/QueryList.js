@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { PaginatedList } from '../lists/PaginatedList';
 import { QueryCard } from './QueryCard';
 
@@ -5,6 +7,14 @@ function renderQuery({ item }) {
   return <QueryCard post={item} />;
 }
 
-export function QueryList(props) {
-  return <PaginatedList renderItem={renderQuery} {...props} />;
+function CompactSeparator() {
+  return <View style={styles.separator} />;
 }
+
+export function QueryList(props) {
+  return (
+    <PaginatedList renderItem={renderQuery} ItemSeparatorComponent={CompactSeparator} {...props} />
+  );
+}
+
+const styles = StyleSheet.create({ separator: { height: SPACING.sm } });

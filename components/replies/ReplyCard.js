@@ -9,11 +9,12 @@ import { Byline } from '../content/Byline';
 import { BodyText } from '../ui/BodyText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Row } from '../ui/Flex';
+import { Column, Row } from '../ui/Flex';
 import { IconCaption } from '../ui/IconCaption';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 import { AcceptSheet } from './AcceptSheet';
+import { AskerReply } from './AskerReply';
 import { EndorsementBar } from './EndorsementBar';
 import { ReplyFrame } from './ReplyFrame';
 import { ReplyMenu } from './ReplyMenu';
@@ -34,6 +35,8 @@ function CollapsedReply({ onExpand }) {
 
 export const ReplyCard = memo(function ReplyCard({
   reply,
+  isByAsker,
+  isHighlighted,
   isQueryOpen,
   isQueryAuthor,
   queryEditedAt,
@@ -48,33 +51,59 @@ export const ReplyCard = memo(function ReplyCard({
     return <CollapsedReply onExpand={() => setIsExpanded(true)} />;
   }
 
+  const isAcceptable = isQueryOpen && isQueryAuthor && !isAuthor;
+  const menu = <ReplyMenu reply={reply} isQueryOpen={isQueryOpen} />;
+  const endorsementBar = (
+    <EndorsementBar advice={reply} replyId={reply.id} authorId={reply.authorId} />
+  );
+  const body = (
+    <>
+      <BodyText text={reply.body} />
+      {isBeforeQueryEdit(reply, queryEditedAt) && (
+        <IconCaption icon="time-outline">{t('queries.reply.predatesEdit')}</IconCaption>
+      )}
+    </>
+  );
+
+  if (isByAsker) {
+    return (
+      <AskerReply reply={reply} isHighlighted={isHighlighted} menu={menu}>
+        {body}
+        {reply.endorsementCount > 0 && endorsementBar}
+      </AskerReply>
+    );
+  }
   return (
-    <ReplyFrame reply={reply} queryAdviceStatus={queryAdviceStatus}>
+    <ReplyFrame reply={reply} queryAdviceStatus={queryAdviceStatus} isHighlighted={isHighlighted}>
       <Byline
         author={reply.author}
         profession={reply.authorProfession}
         createdAt={reply.createdAt}
         editedAt={reply.editedAt}
       >
-        <ReplyMenu reply={reply} isQueryOpen={isQueryOpen} />
+        {menu}
       </Byline>
-      <BodyText text={reply.body} />
-      {isBeforeQueryEdit(reply, queryEditedAt) && (
-        <IconCaption icon="time-outline">{t('queries.reply.predatesEdit')}</IconCaption>
-      )}
-      <EndorsementBar advice={reply} replyId={reply.id} authorId={reply.authorId} />
-      {isQueryOpen && isQueryAuthor && !isAuthor && (
-        <Button
-          label={t('queries.accept.action')}
-          variant="success"
-          icon="checkmark-circle-outline"
-          isCompact
-          isWrite
-          onPress={() => openSheet(<AcceptSheet reply={reply} />)}
-        />
+      {body}
+      {isAcceptable ? (
+        <Row isSpread isWrapping>
+          <Column style={styles.endorsements}>{endorsementBar}</Column>
+          <Button
+            label={t('queries.accept.action')}
+            variant="success"
+            icon="checkmark-circle-outline"
+            isCompact
+            isWrite
+            onPress={() => openSheet(<AcceptSheet reply={reply} />)}
+          />
+        </Row>
+      ) : (
+        endorsementBar
       )}
     </ReplyFrame>
   );
 });
 
-const styles = StyleSheet.create({ collapsed: { paddingVertical: SPACING.xs } });
+const styles = StyleSheet.create({
+  collapsed: { paddingVertical: SPACING.xs },
+  endorsements: { flexGrow: 1, flexBasis: 180 },
+});

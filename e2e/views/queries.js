@@ -14,7 +14,7 @@ export const QUERY_VIEWS = [
   { name: 'queries', requestPath: /^\/queries$/, states: LIST_STATES },
   {
     name: 'queries-no-matches',
-    path: ['Resolved', 'Unanswered'],
+    path: ['Mine', 'Status', 'Unanswered'],
     prepare: (page) => waitForText(page, 'Clear filters'),
   },
   {

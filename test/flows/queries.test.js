@@ -58,7 +58,7 @@ describe('the Queries list', () => {
     await createEntry({ title: 'Warfarin, resolved', adviser: member });
     await launchAppAs(member);
 
-    await toggleCheckbox(filterName);
+    await (filterName === 'Mine' ? toggleCheckbox('Mine') : pickOption('Status', filterName));
 
     await expectRows(/^Warfarin/, expectedTitles);
   });
