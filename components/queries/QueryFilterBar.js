@@ -59,7 +59,7 @@ export function QueryFilterBar({ filters }) {
   const hasCategories = categoryOptions.length > 0;
 
   return (
-    <ChipBar>
+    <ChipBar isWrapping={filters.isFiltered}>
       <CategoriesRetryChip />
       {(hasCategories || filters.params.subscribedCategories) && (
         <SubscribedCategoriesChip {...filters.getToggleProps('subscribedCategories', true)} />

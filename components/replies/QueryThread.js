@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { useReadStatus } from '../../context/ReadStatusContext';
 import { useCurrentUserId } from '../../store/sessionStore';
 import { getQueryAdviceStatus } from '../../utils/advice';
@@ -53,7 +54,7 @@ export function QueryThread({
     const isHighlighted = reply.id === linkedReply?.id;
     const highlightProps = { role: 'group', 'aria-label': t('queries.reply.highlighted') };
     return (
-      <View {...(isHighlighted && highlightProps)}>
+      <View style={styles.row} {...(isHighlighted && highlightProps)}>
         {reply.id === firstNewReply?.id && <NewRepliesDivider />}
         <ReplyCard
           key={reply.id}
@@ -89,9 +90,13 @@ export function QueryThread({
         />
       }
       renderItem={renderReply}
+      ItemSeparatorComponent={null}
       emptyState={emptyState}
       onReload={reloadThread}
       {...props}
     />
   );
 }
+
+// Each row has its own gap, because scrollToIndex ignores the list's padding after the last row.
+const styles = StyleSheet.create({ row: { paddingBottom: SPACING.md } });

@@ -8,29 +8,39 @@ export function lockHelpRequests(client) {
   return executeStatement(client, sql`SELECT pg_advisory_xact_lock(hashtext('help_requests'))`);
 }
 
+// OFFSET 0 applies the conditions after the sort, so that LIMIT ends them early with any statistics.
+function buildRecipientIdsSql({ query, recipientCount, now }) {
+  return sql`
+    SELECT s.user_id
+    FROM (
+      SELECT user_id, last_asked_at FROM category_subscriptions
+      WHERE category_id = ${query.categoryId} AND user_id <> ${query.authorId}
+      ORDER BY last_asked_at NULLS FIRST, user_id OFFSET 0
+    ) s
+    WHERE (SELECT status FROM users WHERE id = s.user_id) = 'verified'
+      AND NOT ${buildIsBlockedSql({ blockerId: sql`s.user_id`, blockedId: query.authorId })}
+      AND NOT ${buildIsBlockedSql({ blockerId: query.authorId, blockedId: sql`s.user_id` })}
+      AND NOT EXISTS (
+        SELECT FROM help_requests WHERE query_id = ${query.id} AND user_id = s.user_id OFFSET 0
+      )
+      AND (
+        SELECT count(*) FROM help_requests
+        WHERE user_id = s.user_id AND created_at > ${now}::timestamptz - interval '24 hours'
+      ) < ${MAX_REQUESTS_PER_DAY}
+    ORDER BY s.last_asked_at NULLS FIRST, s.user_id
+    LIMIT ${recipientCount}`;
+}
+
 /** Records a request for the eligible users who were least recently asked. Returns their ids. */
 export async function insertHelpRequests(client, { query, recipientCount, now }) {
+  // FOR KEY SHARE skips a user whose account a concurrent transaction deletes.
   const rows = await selectRows(
     client,
     sql`INSERT INTO help_requests (query_id, user_id, created_at)
-        SELECT ${query.id}, u.id, ${now}
-        FROM category_subscriptions s JOIN users u ON u.id = s.user_id
-        WHERE s.category_id = ${query.categoryId}
-          AND u.status = 'verified' AND u.id <> ${query.authorId}
-          AND NOT ${buildIsBlockedSql({ blockerId: sql`s.user_id`, blockedId: query.authorId })}
-          AND NOT ${buildIsBlockedSql({ blockerId: query.authorId, blockedId: sql`s.user_id` })}
-          AND NOT EXISTS (
-            SELECT FROM help_requests WHERE query_id = ${query.id} AND user_id = s.user_id
-          )
-          AND (
-            SELECT count(*) FROM help_requests
-            WHERE user_id = s.user_id AND created_at > ${now}::timestamptz - interval '24 hours'
-          ) < ${MAX_REQUESTS_PER_DAY}
-        ORDER BY s.last_asked_at NULLS FIRST, s.user_id
-        LIMIT ${recipientCount}
-        FOR KEY SHARE OF u
+        SELECT ${query.id}, id, ${now} FROM users
+        WHERE id = ANY (ARRAY(${buildRecipientIdsSql({ query, recipientCount, now })}))
+        FOR KEY SHARE
         RETURNING user_id AS "userId"`,
-    { isPrepared: false },
   );
   return rows.map(({ userId }) => userId);
 }
