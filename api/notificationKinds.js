@@ -13,6 +13,8 @@ const NOTIFICATION_KINDS = {
   verification: { icon: 'shield-checkmark', tone: 'primary', staleKeys: [] },
   report_outcome: { icon: 'flag', tone: 'warning', staleKeys: Object.values(CACHE_KEYS) },
   advice_notice: { icon: 'alert-circle', tone: 'warning', staleKeys: [entryLists] },
+  help_request: { icon: 'help-circle', tone: 'primary', staleKeys: [queryLists] },
+  accept_reminder: { icon: 'checkmark-circle', tone: 'success', staleKeys: [] },
   moderation_alert: { icon: 'flag', tone: 'danger', staleKeys: [CACHE_KEYS.moderation] },
 };
 

@@ -1,4 +1,5 @@
 import { CACHE_KEYS, getDetailKey } from './cache/keys';
+import { useSubscribedCategoryIds } from './categorySubscriptions';
 import { usePostDetail } from './posts/postDetails';
 import { usePostList } from './posts/postLists';
 import { filterSavedPosts } from './posts/savedFilters';
@@ -15,12 +16,17 @@ export function getRepliesKey(queryId) {
 
 /** @param {import('./generated/schema').operations['listQueries']['parameters']['query']} params */
 export function useQueryList(params) {
+  const { data: subscribedIds = [] } = useSubscribedCategoryIds({ enabled: false });
+  const savedParams = {
+    ...params,
+    subscribedCategories: params.subscribedCategories && subscribedIds,
+  };
   return usePostList({
     targetType: 'query',
     queryKey: [...CACHE_KEYS.queryLists, params],
     path: '/queries',
     params,
-    selectSavedPosts: (posts) => filterSavedPosts(posts, params),
+    selectSavedPosts: (posts) => filterSavedPosts(posts, savedParams),
   });
 }
 

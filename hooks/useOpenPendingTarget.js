@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { ignoreRequestError } from '../api/http/RequestError';
-import { useMarkNotificationRead } from '../api/writes/notifications';
+import { useReadReceipts } from '../api/readReceipts';
 import { setPendingTarget, usePendingTargetStore } from '../store/pendingTargetStore';
 import { isSignedInAs, useCurrentUserId } from '../store/sessionStore';
 import { useOpenTarget } from './useOpenTarget';
@@ -15,7 +14,7 @@ export function useOpenPendingTarget() {
   const userId = useCurrentUserId();
   const pendingTarget = usePendingTargetStore((state) => state.pendingTarget);
   const openTarget = useOpenTarget();
-  const markNotificationRead = useMarkNotificationRead();
+  const { markNotificationRead } = useReadReceipts();
   const openedTargetRef = useRef(null);
 
   const handlePendingTarget = useEffectEvent(() => {
@@ -26,7 +25,7 @@ export function useOpenPendingTarget() {
     openTarget(pendingTarget);
     openedTargetRef.current = navigation.isFocused() ? null : { ...pendingTarget, userId };
     if (pendingTarget.notificationId) {
-      markNotificationRead(pendingTarget.notificationId).catch(ignoreRequestError);
+      markNotificationRead(pendingTarget.notificationId);
     }
   });
 

@@ -10,7 +10,9 @@ import enums from './en-GB/enums.json';
 import errors from './en-GB/errors.json';
 import forms from './en-GB/forms.json';
 import guard from './en-GB/guard.json';
+import helpRequests from './en-GB/helpRequests.json';
 import hub from './en-GB/hub.json';
+import members from './en-GB/members.json';
 import moderation from './en-GB/moderation.json';
 import notices from './en-GB/notices.json';
 import notifications from './en-GB/notifications.json';
@@ -28,7 +30,9 @@ const translation = {
   errors,
   forms,
   guard,
+  helpRequests,
   hub,
+  members,
   moderation,
   notices,
   notifications,

@@ -222,6 +222,7 @@ paths:
                   properties:
                     replies: { type: boolean }
                     accepted: { type: boolean }
+                    helpRequests: { type: boolean }
       responses:
         '200':
           description: OK
@@ -602,6 +603,10 @@ paths:
         - name: unanswered
           in: query
           schema: { type: boolean }
+        - name: subscribedCategories
+          in: query
+          description: Lists only the categories in which I offer help.
+          schema: { type: boolean }
         - { $ref: '#/components/parameters/Cursor' }
       responses:
         '200':
@@ -770,6 +775,36 @@ paths:
               schema: { $ref: '#/components/schemas/QueryDetail' }
         default: { $ref: '#/components/responses/Error' }
 
+  /queries/{id}/read:
+    post:
+      operationId: markQueryRead
+      tags: [queries]
+      summary: Mark a thread read
+      description: Marks my reply, help_request and accept_reminder notifications of the query read.
+      x-access: verified
+      x-cost: read
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [lastReplyId]
+              properties:
+                lastReplyId:
+                  $ref: '#/components/schemas/NullableId'
+                  description: The last reply that was shown. Later replies stay unread.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/QueryDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
   /queries/{id}/subscription:
     put:
       operationId: createSubscription
@@ -916,6 +951,78 @@ paths:
         - { $ref: '#/components/parameters/Id' }
       responses:
         '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /me/category-subscriptions:
+    get:
+      operationId: getCategorySubscriptions
+      tags: [help-requests]
+      summary: Get the categories in which I offer help
+      x-access: verified
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CategorySubscriptions' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: replaceCategorySubscriptions
+      tags: [help-requests]
+      summary: Replace the categories in which I offer help
+      x-access: verified
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CategorySubscriptions' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CategorySubscriptions' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /users/{id}:
+    get:
+      operationId: getMemberProfile
+      tags: [members]
+      summary: Get a verified member's profile
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MemberProfile' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /users/{id}/advice:
+    get:
+      operationId: listMemberAdvice
+      tags: [members]
+      summary: List a verified member's advice in the Data Bank, last accepted first
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/DataBankResult' }
+                  nextCursor: { type: [string, 'null'] }
         default: { $ref: '#/components/responses/Error' }
 
   /me/replies:
@@ -2054,7 +2161,17 @@ components:
       enum: [patient_details, unsafe_advice, outdated, abusive, advertising, other]
     NotificationKind:
       type: string
-      enum: [reply, accepted, verification, report_outcome, advice_notice, moderation_alert]
+      enum:
+        [
+          reply,
+          accepted,
+          verification,
+          report_outcome,
+          advice_notice,
+          moderation_alert,
+          help_request,
+          accept_reminder,
+        ]
     NoticeKind:
       type: string
       enum: [correction, superseded, withdrawn]
@@ -2279,10 +2396,11 @@ components:
         pushEnabled:
           type: object
           additionalProperties: false
-          required: [replies, accepted]
+          required: [replies, accepted, helpRequests]
           properties:
             replies: { type: boolean }
             accepted: { type: boolean }
+            helpRequests: { type: boolean }
         disclaimerAcceptedAt: { $ref: '#/components/schemas/Timestamp' }
         appliedAt: { $ref: '#/components/schemas/Timestamp' }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
@@ -2336,6 +2454,7 @@ components:
         - careSetting
         - state
         - replyCount
+        - newReplies
         - acceptedReplyId
         - editedAt
         - createdAt
@@ -2357,18 +2476,81 @@ components:
         careSetting: { $ref: '#/components/schemas/CareSetting' }
         state: { $ref: '#/components/schemas/QueryState' }
         replyCount: { type: integer }
+        newReplies:
+          type: [object, 'null']
+          additionalProperties: false
+          required: [count, since]
+          properties:
+            count: { type: integer }
+            since:
+              $ref: '#/components/schemas/Timestamp'
+              description: The createdAt of the first of them.
+          description: The replies whose notifications I have not read, or null for none.
         acceptedReplyId: { $ref: '#/components/schemas/NullableId' }
         editedAt:
           $ref: '#/components/schemas/NullableTimestamp'
           description: The last change to title or body.
         createdAt: { $ref: '#/components/schemas/Timestamp' }
         updatedAt: { $ref: '#/components/schemas/Timestamp' }
+    CategorySubscriptions:
+      type: object
+      additionalProperties: false
+      required: [categoryIds]
+      properties:
+        categoryIds:
+          type: array
+          maxItems: 500
+          items: { $ref: '#/components/schemas/Id' }
+
+    MemberProfile:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - name
+        - profession
+        - specialty
+        - careSetting
+        - regulator
+        - regulatorName
+        - registrationCheckedAt
+        - isNameBeingChecked
+        - replyCount
+        - acceptedCount
+        - isBlocked
+        - createdAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        profession: { $ref: '#/components/schemas/Profession' }
+        specialty: { type: string, description: The member's own description. }
+        careSetting: { $ref: '#/components/schemas/CareSetting' }
+        regulator: { $ref: '#/components/schemas/Regulator' }
+        regulatorName: { type: [string, 'null'] }
+        registrationCheckedAt: { $ref: '#/components/schemas/NullableTimestamp' }
+        isNameBeingChecked: { type: boolean }
+        replyCount: { type: integer, description: Counts visible replies. }
+        acceptedCount: { type: integer, description: Counts available Data Bank entries. }
+        isBlocked: { type: boolean, description: Whether I blocked this member. }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+
     QueryDetail:
       allOf:
         - { $ref: '#/components/schemas/Query' }
         - type: object
-          required: [adviceStatus, isAuthorBlocked, isBookmarked, isSubscribed, isEntryAvailable]
+          required:
+            [
+              adviceStatus,
+              askedCount,
+              isAuthorBlocked,
+              isBookmarked,
+              isSubscribed,
+              isEntryAvailable,
+            ]
           properties:
+            askedCount:
+              type: [integer, 'null']
+              description: How many members got a help request. Null unless I am the author.
             adviceStatus:
               description: Null while the query is open.
               anyOf:
@@ -2734,7 +2916,7 @@ components:
               description: Null once erased. Only its author gets a hidden or removed post's title.
             categoryName: { type: [string, 'null'] }
             postedAt: { $ref: '#/components/schemas/Timestamp' }
-          description: The query or hub item of an advice_notice or a report_outcome, in any state.
+          description: The query or hub item of an advice_notice, a report_outcome or a help_request, in any state.
         read: { type: boolean }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
     Report:

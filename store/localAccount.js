@@ -3,6 +3,7 @@ import { deleteUserDrafts } from './draftStore';
 import { setPreferences } from './preferenceStore';
 import { clearSession, isSignedInAs } from './sessionStore';
 import { hideToast, showToast } from './toastStore';
+import { deleteUserState } from './userStateStore';
 
 /** Unlike clearSession alone, which handles expiry, this also erases the drafts and the app lock. */
 export function eraseLocalAccount(userId) {
@@ -12,6 +13,7 @@ export function eraseLocalAccount(userId) {
     hideToast();
   }
   deleteUserDrafts(userId);
+  deleteUserState(userId);
 }
 
 export function handleAccountDeletion(userId) {

@@ -19,6 +19,10 @@ export function formatLongDate(timestamp) {
   return format(timestamp, 'd MMMM yyyy');
 }
 
+export function formatMonth(timestamp) {
+  return format(timestamp, 'MMMM yyyy');
+}
+
 /** Omits the date for a time today. */
 export function formatDateTime(timestamp) {
   return format(timestamp, isToday(timestamp) ? 'HH:mm' : 'd MMM yyyy, HH:mm');

@@ -1,8 +1,13 @@
+const LINE_BREAKS_PATTERN = /[\n\v\f\r\u0085\u2028\u2029]+/g;
 const HONORIFIC_PATTERN = /^\s*(dr|prof|professor|mr|mrs|ms|miss|mx)\.?\s+/i;
 
 /** Counts as the server does: Unicode code points, after trimming. */
 export function countCharacters(text) {
   return [...text.trim()].length;
+}
+
+export function replaceLineBreaks(text) {
+  return text.replace(LINE_BREAKS_PATTERN, ' ');
 }
 
 export function getInitials(name) {

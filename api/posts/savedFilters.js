@@ -3,6 +3,7 @@ const MATCHERS = {
   authorId: (post, authorId) => post.authorId === authorId,
   category: (post, categoryId) => post.categoryId === categoryId,
   state: (post, state) => post.state === state,
+  subscribedCategories: (post, categoryIds) => categoryIds.includes(post.categoryId),
   therapeuticArea: (post, therapeuticArea) => post.therapeuticArea === therapeuticArea,
   type: (post, type) => post.type === type,
   unanswered: (post) => post.state === 'open' && post.replyCount === 0,

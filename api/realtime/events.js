@@ -35,7 +35,12 @@ function applyFrame(cacheClient, { type, data }) {
     synchronizeChangedPost(cacheClient, data.postId);
   }
   if (type === 'categories.changed') {
-    invalidateKeys(cacheClient, CACHE_KEYS.categories, CACHE_KEYS.postChanges);
+    invalidateKeys(
+      cacheClient,
+      CACHE_KEYS.categories,
+      CACHE_KEYS.categorySubscriptions,
+      CACHE_KEYS.postChanges,
+    );
   }
   // A server without revisions sends no post.changed.
   if (type === 'reply.created' && !hasRevision(cacheClient, data.queryId)) {

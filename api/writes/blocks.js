@@ -10,6 +10,7 @@ export function useSetBlocked(userId) {
       updateAuthorPosts(cacheClient, userId, { isAuthorBlocked }),
     staleKeys: [
       CACHE_KEYS.blockedUsers,
+      CACHE_KEYS.memberProfiles,
       CACHE_KEYS.queryLists,
       CACHE_KEYS.hubLists,
       CACHE_KEYS.queryDetails,

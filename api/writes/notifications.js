@@ -4,17 +4,6 @@ import { setUnreadCount } from '../notifications';
 import { useWrite } from './useWrite';
 import { apiClient } from '../http/client';
 
-export function useMarkNotificationRead() {
-  return useWrite({
-    sendRequest: (notificationId) => apiClient.post(`/notifications/${notificationId}/read`),
-    updateCache: (cacheClient, _response, notificationId) =>
-      updateListItems(cacheClient, CACHE_KEYS.notifications, ({ id }) => id === notificationId, {
-        read: true,
-      }),
-    staleKeys: [CACHE_KEYS.notifications],
-  });
-}
-
 export function useMarkAllNotificationsRead() {
   return useWrite({
     sendRequest: () => apiClient.post('/notifications/read-all'),
@@ -22,6 +11,7 @@ export function useMarkAllNotificationsRead() {
       updateListItems(cacheClient, CACHE_KEYS.notifications, ({ read }) => !read, { read: true });
       setUnreadCount(cacheClient, 0);
     },
-    staleKeys: [CACHE_KEYS.notifications],
+    // A query's newReplies counts unread notifications.
+    staleKeys: [CACHE_KEYS.notifications, CACHE_KEYS.queryLists, CACHE_KEYS.bookmarks],
   });
 }

@@ -8,6 +8,7 @@ import { ModerationRow } from '../../components/account/ModerationRow';
 import { ProfileCard } from '../../components/account/ProfileCard';
 import { PushSettings } from '../../components/account/PushSettings';
 import { useRequestSignOut } from '../../components/account/useRequestSignOut';
+import { CategorySubscriptionsRow } from '../../components/helpRequests/CategorySubscriptionsRow';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabHeader } from '../../components/layout/TabHeader';
@@ -37,6 +38,7 @@ export function ProfileScreen() {
             icon="documents-outline"
             label={t('profile.myPosts.title')}
           />
+          <CategorySubscriptionsRow />
           {isModerator && <ModerationRow />}
         </Group>
         <PushSettings />

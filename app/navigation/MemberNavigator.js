@@ -6,9 +6,11 @@ import { MyPostsScreen } from '../account/MyPostsScreen';
 import { RegistrationScreen } from '../account/RegistrationScreen';
 import { SecurityScreen } from '../account/SecurityScreen';
 import { EntryDetailScreen } from '../databank/EntryDetailScreen';
+import { CategorySubscriptionsScreen } from '../helpRequests/CategorySubscriptionsScreen';
 import { EditHubItemScreen } from '../hub/EditHubItemScreen';
 import { HubItemDetailScreen } from '../hub/HubItemDetailScreen';
 import { NewHubItemScreen } from '../hub/NewHubItemScreen';
+import { MemberProfileScreen } from '../members/MemberProfileScreen';
 import { ApplicantsScreen } from '../moderation/ApplicantsScreen';
 import { AuditLogScreen } from '../moderation/AuditLogScreen';
 import { CategoriesScreen } from '../moderation/CategoriesScreen';
@@ -53,6 +55,7 @@ export function MemberNavigator() {
         <Stack.Screen name="QueryDetail" component={QueryDetailScreen} />
         <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
         <Stack.Screen name="HubItemDetail" component={HubItemDetailScreen} />
+        <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="Registration" component={RegistrationScreen} />
@@ -61,6 +64,7 @@ export function MemberNavigator() {
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
         <Stack.Group screenOptions={POST_FORM_OPTIONS}>
+          <Stack.Screen name="CategorySubscriptions" component={CategorySubscriptionsScreen} />
           <Stack.Screen name="NewQuery" component={NewQueryScreen} />
           <Stack.Screen name="EditQuery" component={EditQueryScreen} />
           <Stack.Screen name="EditReply" component={EditReplyScreen} />

@@ -5,6 +5,7 @@ import { useEntrySearch } from '../../api/databank';
 import { useHubItemList } from '../../api/hub';
 import { useOfflineBookmarks } from '../../api/offlineBookmarks';
 import { usePostSynchronization } from '../../api/posts/synchronization';
+import { useReadReceiptDelivery } from '../../api/readReceipts';
 import { EditDraftMonitor } from '../../components/form/EditDraftMonitor';
 import { useServices } from '../../context/ServicesContext';
 import { usePushRegistration } from '../../hooks/usePush';
@@ -16,6 +17,7 @@ export function MemberSync() {
   useCurrentUserRefresh();
   usePostSynchronization(recoveryOptions);
   useCategories(recoveryOptions);
+  useReadReceiptDelivery(recoveryOptions);
   useRealtimeEvents();
   useOfflineBookmarks();
   usePushRegistration();

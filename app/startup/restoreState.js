@@ -7,8 +7,9 @@ import {
   useSessionStore,
 } from '../../store/sessionStore';
 import { useSignedOutTokenStore } from '../../store/signedOutTokenStore';
+import { useUserStateStore } from '../../store/userStateStore';
 
-const PERSISTED_STORES = [useSessionStore, usePreferenceStore, useDraftStore];
+const PERSISTED_STORES = [useSessionStore, usePreferenceStore, useDraftStore, useUserStateStore];
 
 /** Reads the saved session, preferences and drafts. It sends no request. */
 export async function restoreState({ tokenStorage, crashReporter }) {

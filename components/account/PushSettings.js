@@ -17,7 +17,7 @@ function PushSwitch({ settingName, ...props }) {
 
   return (
     <SwitchRow
-      isOn={isPending ? pendingVariables : pushEnabled[settingName]}
+      isOn={isPending ? pendingVariables : (pushEnabled[settingName] ?? true)}
       isWrite
       onChange={changeSetting}
       {...props}
@@ -42,6 +42,12 @@ export function PushSettings() {
           settingName="accepted"
           icon="checkmark-circle-outline"
           label={t('profile.push.accepted')}
+        />
+        <PushSwitch
+          settingName="helpRequests"
+          icon="help-circle-outline"
+          label={t('helpRequests.push.settingLabel')}
+          description={t('helpRequests.push.settingHint')}
         />
         {canRequest && (
           <NavigationRow

@@ -13,9 +13,14 @@ export function CategoryLine({ categoryName, detail, children }) {
           {categoryName ?? t('content.uncategorised')}
         </Text>
         {detail && (
-          <Text variant="caption" color="textSecondary">
-            {detail}
-          </Text>
+          <Row gap="xs" style={styles.detail}>
+            <Text aria-hidden variant="caption" color="textSecondary">
+              ·
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {detail}
+            </Text>
+          </Row>
         )}
       </Row>
       {children}
@@ -23,4 +28,7 @@ export function CategoryLine({ categoryName, detail, children }) {
   );
 }
 
-const styles = StyleSheet.create({ labels: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  labels: { columnGap: 6, rowGap: 0 },
+  detail: { flexShrink: 1 },
+});

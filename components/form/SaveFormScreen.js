@@ -11,7 +11,7 @@ import { SubmitButton } from './SubmitButton';
  * A form without a draft. It stays open during its request, so that a failure keeps the input.
  * Leaving it with unsaved input asks first.
  */
-export function SaveFormScreen({ title, submission, submitLabel, children }) {
+export function SaveFormScreen({ title, isModal, submission, submitLabel, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
@@ -25,7 +25,7 @@ export function SaveFormScreen({ title, submission, submitLabel, children }) {
   });
 
   const header = (
-    <BackHeader title={title}>
+    <BackHeader title={title} isModal={isModal}>
       {isPending && <HeaderCaption>{t('forms.saving')}</HeaderCaption>}
     </BackHeader>
   );

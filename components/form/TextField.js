@@ -3,7 +3,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING, TYPOGRAPHY } from '../../constants/theme';
-import { countCharacters } from '../../utils/text';
+import { countCharacters, replaceLineBreaks } from '../../utils/text';
 import { validateText } from '../../utils/validation';
 import { Input } from '../ui/Input';
 import { Field } from './Field';
@@ -44,6 +44,8 @@ export function TextField({
     enterKeyHint: 'next',
     submitBehavior: 'submit',
     onSubmitEditing: () => setFocus(nextFieldName),
+    // A multiline input keeps pasted line breaks, although its Return key inserts none.
+    onChangeText: (text) => onChange(replaceLineBreaks(text)),
   };
 
   return (

@@ -55,6 +55,7 @@ export function PaginatedList({
   footer,
   filterKey,
   hasAddButton,
+  isFallbackCompact = Boolean(header),
   onReload = result.reloadList,
   ...props
 }) {
@@ -92,7 +93,7 @@ export function PaginatedList({
         </>
       }
       ListEmptyComponent={
-        <EmptyList result={result} emptyState={emptyState} isCompact={Boolean(header)} />
+        <EmptyList result={result} emptyState={emptyState} isCompact={isFallbackCompact} />
       }
       ListFooterComponent={result.hasNextPage ? <NextPageStatus result={result} /> : footer}
       contentContainerStyle={{

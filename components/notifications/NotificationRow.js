@@ -1,9 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ignoreRequestError } from '../../api/http/RequestError';
 import { getNotificationKind } from '../../api/notificationKinds';
-import { useMarkNotificationRead } from '../../api/writes/notifications';
+import { useReadReceipts } from '../../api/readReceipts';
 import { RADIUS } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
@@ -22,17 +21,22 @@ export const NotificationRow = memo(function NotificationRow({ notification }) {
   useClockTick();
   const { colors } = useAppearance();
   const openTarget = useOpenTarget();
-  const markNotificationRead = useMarkNotificationRead();
+  const { markNotificationRead } = useReadReceipts();
   const { text, target, outcome, read: isRead, createdAt } = notification;
   const { icon, tone } = getNotificationKind(notification.kind, outcome);
   const detail = formatNotificationDetail(notification);
 
   function handlePress() {
     if (!isRead) {
-      markNotificationRead(notification.id).catch(ignoreRequestError);
+      markNotificationRead(notification.id);
     }
     if (target) {
-      openTarget({ targetType: target.type, targetId: target.id });
+      openTarget({
+        targetType: target.type,
+        targetId: target.id,
+        replyId: notification.replyId,
+        isRead,
+      });
     } else {
       showToast(t('content.unavailable.title'));
     }

@@ -89,6 +89,9 @@ export function QueryForm({ initialValues, onSaved }) {
       submission={submission}
       submitLabel={isEdit ? t('common.saveChanges') : t('queries.form.post')}
     >
+      {!isEdit && (
+        <Notice tone="neutral" icon="time-outline" message={t('queries.form.notForEmergencies')} />
+      )}
       {!isEdit && initialValues.title !== '' && (
         <EarlierDraftNotice draft={draft} newTitle={initialValues.title} />
       )}

@@ -29,10 +29,10 @@ export function ReplyComposer({ queryId, query, onSent }) {
   const submission = useDraftSubmission(draft, sendReply, {
     successMessage: t('queries.reply.sent'),
     updatePost: useUpdateReply(queryId),
-    onSuccess() {
+    onSuccess(reply) {
       draft.discardDraft();
       Keyboard.dismiss();
-      onSent();
+      onSent(reply);
       requestPermission();
     },
   });
@@ -40,7 +40,7 @@ export function ReplyComposer({ queryId, query, onSent }) {
   if (query?.state === 'open') {
     return (
       <Form submission={submission}>
-        <ReplyInput submission={submission} />
+        <ReplyInput submission={submission} isQueryAuthor={isQueryAuthor} />
       </Form>
     );
   }

@@ -5,9 +5,9 @@ import { Column } from '../ui/Flex';
 import { AcceptedAdviceCard } from './AcceptedAdviceCard';
 
 /** The card around a reply in its thread. An accepted reply's notices precede it. */
-export function ReplyFrame({ reply, queryAdviceStatus, children }) {
+export function ReplyFrame({ reply, queryAdviceStatus, isHighlighted, children }) {
   if (!reply.accepted) {
-    return <Card>{children}</Card>;
+    return <Card border={isHighlighted ? 'primary' : 'border'}>{children}</Card>;
   }
 
   // The query and its replies are fetched separately, so either status can be the newer one.

@@ -77,7 +77,7 @@ function ComposerHint({ body }) {
   );
 }
 
-export function ReplyInput({ submission }) {
+export function ReplyInput({ submission, isQueryAuthor }) {
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
   const { value, onChange, errorMessage } = useFormField({
@@ -97,7 +97,9 @@ export function ReplyInput({ submission }) {
       <Row style={styles.inputRow}>
         <Input
           aria-label={t('queries.reply.label')}
-          placeholder={t('queries.reply.placeholder')}
+          placeholder={
+            isQueryAuthor ? t('queries.reply.placeholderForAuthor') : t('queries.reply.placeholder')
+          }
           value={value}
           onChangeText={onChange}
           isInvalid={Boolean(errorMessage)}

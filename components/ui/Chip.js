@@ -30,14 +30,15 @@ export function ToggleChip({ isSelected, ...props }) {
   return <Chip role="checkbox" aria-checked={isSelected} isSelected={isSelected} {...props} />;
 }
 
-export function ChipBar({ children }) {
+/** `isWrapping` shows every chip without scrolling. */
+export function ChipBar({ isWrapping, children }) {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.bar}
-      contentContainerStyle={styles.barContent}
+      contentContainerStyle={[styles.barContent, isWrapping && styles.wrappingContent]}
     >
       {children}
     </ScrollView>
@@ -55,5 +56,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.chip,
   },
   bar: { flexGrow: 0, flexShrink: 0 },
+  wrappingContent: { width: '100%', flexWrap: 'wrap', rowGap: 0, paddingRight: SPACING.xs },
   barContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

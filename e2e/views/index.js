@@ -1,4 +1,5 @@
 import { ACCOUNT_VIEWS } from './account';
+import { ANSWERING_VIEWS } from './answering';
 import { AUTH_VIEWS } from './auth';
 import { LIBRARY_VIEWS } from './library';
 import { MODERATION_VIEWS } from './moderation';
@@ -10,6 +11,7 @@ import { WRITE_VIEWS } from './writes';
 export const VIEWS = [
   ...AUTH_VIEWS,
   ...QUERY_VIEWS,
+  ...ANSWERING_VIEWS,
   ...WRITE_VIEWS,
   ...LIBRARY_VIEWS,
   ...NOTICE_VIEWS,

@@ -7,7 +7,9 @@ import { createConditionRoutes } from './modules/conditions/conditions.routes.js
 import { createDataBankRoutes } from './modules/databank/databank.routes.js';
 import { createNoticeRoutes } from './modules/databank/notices.routes.js';
 import { createHealthRoutes } from './modules/health/health.routes.js';
+import { createCategorySubscriptionRoutes } from './modules/help-requests/category-subscriptions.routes.js';
 import { createHubRoutes } from './modules/hub/hub.routes.js';
+import { createProfileRoutes } from './modules/members/profiles.routes.js';
 import { createApplicantRoutes } from './modules/moderation/applicants.routes.js';
 import { createCurationRoutes } from './modules/moderation/curation.routes.js';
 import { createMemberRoutes } from './modules/moderation/members.routes.js';
@@ -32,6 +34,7 @@ export function createRoutes(dependencies) {
     ...createBlockRoutes(dependencies),
     ...createBookmarkRoutes(dependencies),
     ...createCategoryRoutes(dependencies),
+    ...createCategorySubscriptionRoutes(dependencies),
     ...createConditionRoutes(),
     ...createCurationRoutes(dependencies),
     ...createDataBankRoutes(dependencies),
@@ -44,6 +47,7 @@ export function createRoutes(dependencies) {
     ...createNoticeRoutes(dependencies),
     ...createNotificationRoutes(dependencies),
     ...createPostRoutes(dependencies),
+    ...createProfileRoutes(dependencies),
     ...createQueryRoutes(dependencies),
     ...createReplyRoutes(dependencies),
     ...createReportRoutes(dependencies),

@@ -19,6 +19,7 @@ import { startSocketServer } from './realtime/socket-server.js';
  * @param {number} [options.requestTimeoutMs] The limit for receiving a request.
  * @param {number} [options.exportStallTimeoutMs] The limit for a client that stops reading an export.
  * @param {number} [options.rejectionDelayMs] The minimum delay before each 429.
+ * @param {() => Date} [options.getCurrentTime] The clock that times a new query's help requests.
  * @param {boolean} [options.validateResponses] Checks each response against openapi.yaml.
  */
 export async function startServer(options) {

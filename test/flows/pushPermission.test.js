@@ -80,7 +80,7 @@ describe('push permission and registration', () => {
 
     await waitForRequest(/^PATCH \/me/);
     const { pushEnabled } = await sendRequest(member, 'GET /me');
-    expect(pushEnabled).toEqual({ replies: true, accepted: false });
+    expect(pushEnabled).toEqual({ replies: true, accepted: false, helpRequests: true });
   });
 
   test('a slow read of the profile does not undo a toggle that was saved after it', async () => {

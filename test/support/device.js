@@ -13,6 +13,7 @@ import { setSession, useSessionStore } from '../../store/sessionStore';
 import { useSignedOutTokenStore } from '../../store/signedOutTokenStore';
 import { useTapGuardStore } from '../../store/tapGuardStore';
 import { useToastStore } from '../../store/toastStore';
+import { useUserStateStore } from '../../store/userStateStore';
 import { closeDatabase, deleteAllRows } from './database';
 import { createFakeServices } from './fakeServices';
 import { clearPendingWork, RenderProbe } from './pendingWork';
@@ -30,6 +31,7 @@ const STORES = [
   useSignedOutTokenStore,
   useTapGuardStore,
   useToastStore,
+  useUserStateStore,
 ];
 
 /** The current test's `network`, which is a proxy, and its fake device `services`. */

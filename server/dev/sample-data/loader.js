@@ -5,6 +5,7 @@ import { withTransaction } from '../../src/db/transaction.js';
 import { deleteUser } from '../../src/modules/users/users.repository.js';
 import { insertSampleCategories } from './categories.js';
 import { readSampleContent } from './content.js';
+import { insertSampleAcceptReminders, insertSampleHelpRequests } from './help-requests.js';
 import { insertSampleHubItem } from './hub-items.js';
 import { insertSampleQuery } from './queries.js';
 import { insertSampleBlocks, insertSampleUser } from './users.js';
@@ -28,6 +29,8 @@ async function insertSampleContent(db) {
   for (const query of queries) {
     await insertSampleQuery(context, query);
   }
+  await insertSampleHelpRequests(context, users);
+  await insertSampleAcceptReminders(context);
   for (const hubItem of hubItems) {
     await insertSampleHubItem(context, hubItem);
   }

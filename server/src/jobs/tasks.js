@@ -4,6 +4,8 @@ import { createJobLogger } from '../common/job-logger.js';
 import { createMailTasks } from '../modules/auth/mail.tasks.js';
 import { deleteExpiredOneTimeCodes } from '../modules/auth/one-time-codes.repository.js';
 import { deleteExpiredSessions } from '../modules/auth/sessions.repository.js';
+import { sendDueAcceptReminders } from '../modules/help-requests/accept-reminders.service.js';
+import { sendDueHelpRequests } from '../modules/help-requests/help-requests.service.js';
 import { sendDailySummaries } from '../modules/moderation/alerts.service.js';
 import { deliverNotificationBatch } from '../modules/notifications/fan-out.service.js';
 import { deliverPushes } from '../modules/notifications/push.service.js';
@@ -14,6 +16,8 @@ import { unlockAbandonedJobs } from './job-locks.js';
 export const CRONTAB = [
   // max=1 disables retries, because the next run does a failed run's work.
   '17 * * * * delete_expired_rows ?max=1',
+  '* * * * * send_help_requests ?max=1',
+  '*/10 * * * * send_accept_reminders ?max=1',
   // fill=12h starts a run that was due while no instance was running.
   '0 8 * * * send_moderation_summaries ?fill=12h',
 ].join('\n');
@@ -56,6 +60,14 @@ export function createTaskList({ pool, logger, mailer, pushSender }) {
 
     async deliver_notification_batch({ batchId }) {
       await limitBatches(() => deliverNotificationBatch(pool, batchId));
+    },
+
+    async send_help_requests() {
+      await sendDueHelpRequests(pool, new Date());
+    },
+
+    async send_accept_reminders() {
+      await sendDueAcceptReminders(pool, new Date());
     },
 
     async send_moderation_summaries() {

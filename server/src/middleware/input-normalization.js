@@ -4,6 +4,7 @@ import { createFieldError } from '../common/errors.js';
 // Spaces, dashes and the invisible formatting characters that pasted text can carry.
 const SEPARATOR_PATTERN = /[\s\p{Dash}\p{Cf}]/gu;
 const INVISIBLE_PATTERN = /[\p{Cc}\p{Cf}]/gu;
+const LINE_BREAKS_PATTERN = /[\n\v\f\r\u0085\u2028\u2029]+/g;
 
 export function normalizeEmail(text) {
   return text.replaceAll(INVISIBLE_PATTERN, '').trim().toLowerCase();
@@ -19,6 +20,8 @@ function normalizeField(name, text) {
     case 'registrationNumber':
     case 'oneTimeCode':
       return text.replaceAll(SEPARATOR_PATTERN, '').toUpperCase();
+    case 'title':
+      return text.replaceAll(LINE_BREAKS_PATTERN, ' ').trim();
     default:
       return text.trim();
   }

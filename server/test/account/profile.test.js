@@ -37,7 +37,11 @@ describe('PATCH /me', () => {
       .patch('/me')
       .send({ pushEnabled: { replies: false } });
 
-    expect(response.body.pushEnabled).toEqual({ replies: false, accepted: true });
+    expect(response.body.pushEnabled).toEqual({
+      replies: false,
+      accepted: true,
+      helpRequests: true,
+    });
   });
 
   it.each([

@@ -9,6 +9,7 @@
   registrationNumber: '9900101'
   careSetting: secondary
   specialty: Geriatric medicine
+  subscribedCategories: [Older people, Prescribing, Diabetes and endocrine]
   promotion: { delay: 10m }
   recheck: { moderator: amira, delay: 730d }
 
@@ -21,6 +22,7 @@
   registrationNumber: '9900102'
   careSetting: primary
   specialty: General practice
+  subscribedCategories: [Prescribing, Diabetes and endocrine, Renal]
   approval: { moderator: helen, delay: 5h }
   promotion: { delay: 30d }
   blocks: [{ user: marcus, age: 10d }]
@@ -35,6 +37,7 @@
   registrationNumber: '9900103'
   careSetting: both
   specialty: Anticoagulation
+  subscribedCategories: [Prescribing, Cardiology]
   approval: { moderator: helen, delay: 5h }
   blocks: [{ user: jo, age: 18h }]
   recheck: { moderator: helen, delay: 730d }
@@ -48,6 +51,7 @@
   registrationNumber: '9900104'
   careSetting: secondary
   specialty: Renal medicine
+  subscribedCategories: [Renal, Diabetes and endocrine]
   approval: { moderator: helen, delay: 5h }
   recheck: { moderator: amira, delay: 730d }
 
@@ -60,6 +64,7 @@
   registrationNumber: '99Z0105W'
   careSetting: primary
   specialty: Respiratory
+  subscribedCategories: [Respiratory]
   approval: { moderator: amira, delay: 1d }
   recheck: { moderator: helen, delay: 730d }
 
@@ -72,6 +77,7 @@
   registrationNumber: '9900106'
   careSetting: primary
   specialty: Medicines optimisation
+  subscribedCategories: [Prescribing, Renal, Diabetes and endocrine, Dermatology]
   approval: { moderator: amira, delay: 1d }
   recheck: { moderator: amira, delay: 730d }
 
@@ -84,6 +90,7 @@
   registrationNumber: '99Z0107S'
   careSetting: both
   specialty: Palliative care
+  subscribedCategories: [Palliative care]
   approval: { moderator: helen, delay: 5h }
 
 - key: marek
@@ -95,6 +102,7 @@
   registrationNumber: '9900108'
   careSetting: secondary
   specialty: Cardiology
+  subscribedCategories: [Cardiology]
   approval: { moderator: amira, delay: 1d }
 
 - key: grace
@@ -106,6 +114,7 @@
   registrationNumber: '99Z0109E'
   careSetting: primary
   specialty: Tissue viability
+  subscribedCategories: [Wound care, Dermatology]
   approval: { moderator: helen, delay: 5h }
 
 - key: callum
@@ -117,6 +126,7 @@
   registrationNumber: '99Z0110N'
   careSetting: both
   specialty: Mental health
+  subscribedCategories: [Mental health]
   approval: { moderator: amira, delay: 1d }
 
 - key: daniel
@@ -128,6 +138,7 @@
   registrationNumber: 'PH990111'
   careSetting: both
   specialty: Physiotherapy
+  subscribedCategories: [Musculoskeletal]
   approval: { moderator: amira, delay: 1d }
 
 - key: nia
@@ -140,6 +151,7 @@
   registrationNumber: 'DT990112'
   careSetting: secondary
   specialty: Dietetics
+  subscribedCategories: [Gastroenterology, Diabetes and endocrine]
   approval: { moderator: helen, delay: 5h }
 
 - key: yusuf

@@ -38,6 +38,16 @@ const EXPORT_SECTIONS = {
     ownerColumn: sql`user_id`,
     columns: sql`query_id AS "queryId"`,
   },
+  categorySubscriptions: {
+    table: sql`category_subscriptions JOIN categories ON id = category_id`,
+    ownerColumn: sql`user_id`,
+    columns: sql`category_id AS "categoryId", name AS "categoryName"`,
+  },
+  helpRequests: {
+    table: sql`help_requests`,
+    ownerColumn: sql`user_id`,
+    columns: sql`query_id AS "queryId"`,
+  },
   endorsements: {
     table: sql`endorsements`,
     ownerColumn: sql`user_id`,

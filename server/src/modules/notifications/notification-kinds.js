@@ -1,5 +1,6 @@
 import {
   formatAdviceNoticeText,
+  formatHelpRequestText,
   formatModerationAlertText,
   formatReplyText,
   formatReportOutcomeText,
@@ -13,6 +14,8 @@ import {
  * - `pushSwitchColumn` names the boolean column of `users` that enables its pushes, if any.
  * - `isPushedToApplicants` also sends its pushes while status is pending or rejected.
  * - `isPushSilent` omits the iOS sound, and `pushChannelId` replaces the Android channel default.
+ * - `pushText` replaces the headline in a push.
+ * - `isTargetRequired` cancels a queued push whose target has become unavailable.
  */
 export const NOTIFICATION_KINDS = {
   reply: { formatText: formatReplyText, pushSwitchColumn: 'push_replies' },
@@ -21,6 +24,19 @@ export const NOTIFICATION_KINDS = {
   report_outcome: { formatText: formatReportOutcomeText },
   advice_notice: { formatText: formatAdviceNoticeText },
   moderation_alert: { formatText: formatModerationAlertText },
+  help_request: {
+    formatText: formatHelpRequestText,
+    pushText: 'Can you help a colleague with a query?',
+    pushSwitchColumn: 'push_help_requests',
+    isPushSilent: true,
+    pushChannelId: 'help-requests',
+    isTargetRequired: true,
+  },
+  accept_reminder: {
+    formatText: () => 'Did a reply answer your query?',
+    pushSwitchColumn: 'push_replies',
+    isTargetRequired: true,
+  },
 };
 
 /** Returns a notification's headline. The default `actorName` identifies no user. */

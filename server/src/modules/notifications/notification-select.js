@@ -47,7 +47,7 @@ function buildSubjectJsonSql(categoryName) {
 
 const SUBJECT = sql`
   CASE
-    WHEN n.kind NOT IN ('advice_notice', 'report_outcome') THEN NULL
+    WHEN n.kind NOT IN ('advice_notice', 'report_outcome', 'help_request') THEN NULL
     WHEN n.target_type = 'hub' THEN (
       SELECT ${buildSubjectJsonSql(sql`NULL`)} FROM hub_items post WHERE post.id = n.target_id
     )

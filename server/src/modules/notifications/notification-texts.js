@@ -34,6 +34,12 @@ export function formatReplyText({ isOwnQuery }, actorName) {
   return `${actorName} replied to ${isOwnQuery ? 'your query' : 'a query you follow'}`;
 }
 
+export function formatHelpRequestText({ subject }) {
+  return subject?.categoryName
+    ? `Can you help with this ${subject.categoryName} query?`
+    : 'Can you help with this query?';
+}
+
 export function formatReportOutcomeText({ outcome, targetType, reason }) {
   const noun = CONTENT_NOUNS[targetType];
   const textsByOutcome = {

@@ -59,6 +59,23 @@ export async function markNotificationRead(db, { notificationId, userId }) {
   return rowCount === 1;
 }
 
+/** Marks the notifications that opening a thread answers, except for replies after `lastReplyId`. */
+export function markQueryNotificationsRead(db, { queryId, userId, lastReplyId }) {
+  return executeStatement(
+    db,
+    sql`UPDATE notifications n SET read = true
+        WHERE n.user_id = ${userId} AND n.target_id = ${queryId} AND NOT n.read
+          AND n.kind IN ('reply', 'help_request', 'accept_reminder')
+          AND NOT EXISTS (
+            SELECT FROM replies r
+            WHERE r.id = n.reply_id AND r.is_visible AND r.created_at > coalesce(
+              (SELECT created_at FROM replies WHERE id = ${lastReplyId} AND query_id = ${queryId}),
+              '-infinity'
+            )
+          )`,
+  );
+}
+
 export function markAllNotificationsRead(db, userId) {
   return executeStatement(
     db,

@@ -6,7 +6,7 @@ import { listEligibleDevices } from './push.repository.js';
 // A push passes through Apple or Google and shows on a locked screen, so it has no name or title.
 function buildPush({ token, platform, notification }) {
   const { id: notificationId, userId, kind, replyId, target } = notification;
-  const { isPushSilent = false, pushChannelId = 'default' } = NOTIFICATION_KINDS[kind];
+  const { pushText, isPushSilent = false, pushChannelId = 'default' } = NOTIFICATION_KINDS[kind];
   // Without a target, the notification list is the only screen that explains an advice_notice.
   const fallbackType = kind === 'advice_notice' ? 'notifications' : 'user';
   const { type: targetType, id: targetId } = target ?? { type: fallbackType, id: userId };
@@ -14,7 +14,7 @@ function buildPush({ token, platform, notification }) {
     token,
     platform,
     title: 'Conferwell',
-    message: formatNotificationText(notification),
+    message: pushText ?? formatNotificationText(notification),
     // The phone replaces an earlier push that has the same collapseId.
     collapseId: `${kind}:${notification.targetId}`,
     channelId: pushChannelId,
@@ -24,8 +24,11 @@ function buildPush({ token, platform, notification }) {
 }
 
 function isNotificationPushable(notification) {
-  const isReplyUnavailable = notification?.replyId && !notification.target;
-  return notification !== undefined && !isReplyUnavailable;
+  if (!notification) {
+    return false;
+  }
+  const { kind, replyId, target } = notification;
+  return target !== null || !(replyId || NOTIFICATION_KINDS[kind].isTargetRequired);
 }
 
 // Eligibility is checked again, because it can end while the job is queued.

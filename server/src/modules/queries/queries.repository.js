@@ -2,6 +2,7 @@ import {
   buildAuthorSql,
   buildIsBlockedSql,
   buildIsBookmarkedSql,
+  buildIsoTimestampSql,
   buildRevisionSql,
 } from '../../db/fragments.js';
 import { createIdKey, createTimestampKey } from '../../db/pagination.js';
@@ -28,6 +29,18 @@ const QUERY_COLUMNS = sql`
   (SELECT name FROM categories WHERE id = q.category_id) AS "categoryName",
   ${buildRevisionSql(sql`q.id`)} AS revision`;
 
+/** Builds the API's `newReplies` of query `q`. A reply is new while its notification is unread. */
+function buildNewRepliesSql(viewerId) {
+  return sql`(
+    SELECT json_build_object(
+      'count', count(*), 'since', ${buildIsoTimestampSql(sql`min(r.created_at)`)}
+    )
+    FROM notifications n JOIN replies r ON r.id = n.reply_id AND r.is_visible
+    WHERE n.user_id = ${viewerId} AND n.target_id = q.id AND NOT n.read AND n.kind = 'reply'
+    HAVING count(*) > 0
+  )`;
+}
+
 function buildDetailSelectSql(viewerId) {
   const bookmark = { userId: viewerId, targetType: 'query', targetIdColumn: sql`q.id` };
   return sql`
@@ -36,6 +49,10 @@ function buildDetailSelectSql(viewerId) {
       EXISTS (
         SELECT FROM subscriptions WHERE query_id = q.id AND user_id = ${viewerId}
       ) AS "isSubscribed",
+      ${buildNewRepliesSql(viewerId)} AS "newReplies",
+      CASE WHEN q.author_id = ${viewerId}
+        THEN (SELECT count(*) FROM help_requests WHERE query_id = q.id)
+      END AS "askedCount",
       EXISTS (SELECT FROM available_entries WHERE id = q.id) AS "isEntryAvailable",
       (SELECT status FROM accepted_advice WHERE entry_id = q.id) AS "adviceStatus"
     FROM visible_queries q`;
@@ -43,21 +60,26 @@ function buildDetailSelectSql(viewerId) {
 
 export function listQueries(
   db,
-  { viewerId, category, state, authorId, unanswered, tsquery, cursor },
+  { viewerId, category, categoryIds, state, authorId, unanswered, tsquery, cursor },
 ) {
-  return selectSearchPage(db, {
+  const page = {
     search: { targetType: 'query', idColumn: sql`q.id`, tsquery },
-    select: sql`SELECT ${QUERY_COLUMNS} FROM visible_queries q`,
+    select: sql`
+      SELECT ${QUERY_COLUMNS}, ${buildNewRepliesSql(viewerId)} AS "newReplies"
+      FROM visible_queries q`,
     conditions: [
       sql`NOT ${buildIsBlockedSql({ blockerId: viewerId, blockedId: sql`q.author_id` })}`,
       category && sql`q.category_id = ${category}`,
+      categoryIds && sql`q.category_id = ANY (${categoryIds})`,
       state && sql`q.state = ${state}`,
       authorId && sql`q.author_id = ${authorId}`,
       unanswered && sql`q.is_unanswered`,
     ],
     order: OPEN_THEN_NEWEST_FIRST,
     cursor,
-  });
+  };
+  // The best index depends on the share of queries that categoryIds covers.
+  return selectSearchPage(db, page, { isPrepared: !categoryIds });
 }
 
 /** Builds rankRelatedPosts' `eligiblePosts`. */

@@ -6,6 +6,8 @@ import { withTransaction } from '../../db/transaction.js';
 import { assertNoPatientIdentifiers } from '../../text/identifiers/guard.js';
 import { findConditionByCode } from '../../text/search/condition-list.js';
 import { assertValidCategoryId } from '../categories/categories.service.js';
+import { startHelpRequests } from '../help-requests/help-requests.service.js';
+import { markQueryNotificationsRead } from '../notifications/notifications.repository.js';
 import { indexPosts } from '../search/indexer.service.js';
 import { assertAuthor } from '../users/authorship.js';
 import {
@@ -52,7 +54,12 @@ export async function getQuery(db, { queryId, viewerId }) {
   return query;
 }
 
-export function createQuery(pool, { authorId, input }) {
+export async function markQueryRead(db, { queryId, userId, lastReplyId }) {
+  await markQueryNotificationsRead(db, { queryId, userId, lastReplyId });
+  return getQuery(db, { queryId, viewerId: userId });
+}
+
+export function createQuery(pool, { authorId, input, now }) {
   const { id = randomUUID(), title, body, careSetting } = input;
   const categoryId = input.categoryId?.toLowerCase() ?? null;
   assertNoPatientIdentifiers({ title, body }, input);
@@ -70,6 +77,7 @@ export function createQuery(pool, { authorId, input }) {
     if (isCreated) {
       await indexPosts(client, 'query', [id]);
       await insertSubscription(client, { queryId: id, userId: authorId });
+      await startHelpRequests(client, { query: fields, now });
     }
 
     const query = await findQueryDetail(client, { queryId: id, viewerId: authorId });

@@ -4,6 +4,7 @@ import { assertRepeatedCreate } from '../../common/idempotency.js';
 import { assertVersion, isRepeatedEdit } from '../../common/versions.js';
 import { withTransaction } from '../../db/transaction.js';
 import { assertNoPatientIdentifiers } from '../../text/identifiers/guard.js';
+import { insertAcceptReminder } from '../help-requests/accept-reminders.repository.js';
 import { createNotifications } from '../notifications/notifications.service.js';
 import { indexNewReply, indexPosts } from '../search/indexer.service.js';
 import { assertAuthor } from '../users/authorship.js';
@@ -82,6 +83,9 @@ export function createReply(pool, { queryId, authorId, input }) {
     assertVersion(query, input.queryVersion);
     await insertSubscription(client, { queryId, userId: authorId });
     await indexNewReply(client, reply);
+    if (authorId !== query.authorId) {
+      await insertAcceptReminder(client, queryId);
+    }
     await notifySubscribers(client, reply);
     return { reply, isCreated };
   });

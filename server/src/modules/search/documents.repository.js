@@ -35,9 +35,13 @@ export function getDocumentTable(targetType) {
 }
 
 /** Like selectPage, but keeps only the posts that match `search.tsquery`, if there is one. */
-export function selectSearchPage(db, { search: { targetType, idColumn, tsquery }, ...page }) {
+export function selectSearchPage(
+  db,
+  { search: { targetType, idColumn, tsquery }, ...page },
+  options,
+) {
   if (!tsquery) {
-    return selectPage(db, page);
+    return selectPage(db, page, options);
   }
   const isMatch = sql`${idColumn} IN (
     SELECT id FROM ${getDocumentTable(targetType)} WHERE terms @@ ${tsquery}::tsquery

@@ -10,7 +10,9 @@ export const USER_COLUMNS = sql`
   u.application_version AS "applicationVersion",
   u.registration_checked_at AS "registrationCheckedAt",
   u.is_name_being_checked AS "isNameBeingChecked",
-  json_build_object('replies', u.push_replies, 'accepted', u.push_accepted) AS "pushEnabled",
+  json_build_object(
+    'replies', u.push_replies, 'accepted', u.push_accepted, 'helpRequests', u.push_help_requests
+  ) AS "pushEnabled",
   u.disclaimer_accepted_at AS "disclaimerAcceptedAt", u.applied_at AS "appliedAt",
   u.created_at AS "createdAt"`;
 
@@ -78,6 +80,7 @@ export function updateProfileFields(db, userId, { name, specialty, careSetting, 
     sql`name = coalesce(${name}, name), specialty = coalesce(${specialty}, specialty),
         care_setting = coalesce(${careSetting}, care_setting),
         push_replies = coalesce(${pushEnabled?.replies}, push_replies),
+        push_help_requests = coalesce(${pushEnabled?.helpRequests}, push_help_requests),
         push_accepted = coalesce(${pushEnabled?.accepted}, push_accepted)`,
   );
 }
