@@ -17,7 +17,9 @@ export async function deleteAllRows() {
   await executeSql(`
     ALTER TABLE audit_events DISABLE TRIGGER USER;
     ALTER TABLE users DISABLE TRIGGER USER;
+    ALTER TABLE entry_documents DISABLE TRIGGER USER;
     WITH ${deletions.join(', ')} SELECT;
+    ALTER TABLE entry_documents ENABLE TRIGGER USER;
     ALTER TABLE users ENABLE TRIGGER USER;
     ALTER TABLE audit_events ENABLE TRIGGER USER;
   `);
