@@ -40,7 +40,7 @@ CREATE TABLE vocabulary (
   entry_count integer NOT NULL
 ) WITH (fillfactor = 60);
 CREATE INDEX vocabulary_trigram_idx ON vocabulary USING gin (term gin_trgm_ops)
-  WITH (fastupdate = off);
+  WITH (fastupdate = off) WHERE term ~ '^[a-z]+$';
 
 -- TG_ARGV[0] is 1 for inserted documents and -1 for deleted ones. ORDER BY gives concurrent
 -- transactions the same lock order.

@@ -23,18 +23,23 @@ function reindexBatch(pool, targetType, postIds) {
 }
 
 /** Each batch commits separately, so running servers keep serving, and an interrupted run resumes. */
-async function updateSearchIndex(pool, logger) {
-  let indexedCount = 0;
-  for (const targetType of INDEXED_TARGET_TYPES) {
-    const postIds = await listUnindexedPostIds(pool, targetType);
-    if (postIds.length > BATCH_SIZE) {
-      logger.info({ targetType, postCount: postIds.length }, 'indexing posts');
-    }
-    for (let offset = 0; offset < postIds.length; offset += BATCH_SIZE) {
-      await reindexBatch(pool, targetType, postIds.slice(offset, offset + BATCH_SIZE));
-    }
-    indexedCount += postIds.length;
+async function reindexPosts(pool, { targetType, logger }) {
+  const postIds = await listUnindexedPostIds(pool, targetType);
+  if (postIds.length > BATCH_SIZE) {
+    logger.info({ targetType, postCount: postIds.length }, 'indexing posts');
   }
+  for (let offset = 0; offset < postIds.length; offset += BATCH_SIZE) {
+    await reindexBatch(pool, targetType, postIds.slice(offset, offset + BATCH_SIZE));
+  }
+  return postIds.length;
+}
+
+async function updateSearchIndex(pool, logger) {
+  // In parallel, so that PostgreSQL writes one batch while this process tokenizes another.
+  const postCounts = await Promise.all(
+    INDEXED_TARGET_TYPES.map((targetType) => reindexPosts(pool, { targetType, logger })),
+  );
+  const indexedCount = postCounts.reduce((sum, postCount) => sum + postCount);
   if (indexedCount > BATCH_SIZE) {
     await analyzeSearchTables(pool);
   }

@@ -2,6 +2,8 @@ import { buildIsWithdrawnSql, buildRevisionSql } from '../../db/fragments.js';
 import { join, selectRows, selectValue, sql } from '../../db/statements.js';
 import { CUSTOM_PLAN } from '../search/documents.repository.js';
 
+// One statement sorts this many matches faster than a statement for each tier could read them.
+const MAX_SORTED_MATCH_COUNT = 40;
 const IS_WITHDRAWN = buildIsWithdrawnSql(sql`e.id`);
 
 function buildCategoryConditionSql(categoryId) {
@@ -12,33 +14,71 @@ function buildKeywordConditionSql(tsquery) {
   return tsquery ? sql`e.keywords @@ ${tsquery}::tsquery` : sql`true`;
 }
 
-/** Returns the conditions of the relevance tiers, best first. No entry meets two of them. */
-export function listTiers({ strictTsquery, prefixTsquery }) {
-  const inTitle = sql`e.title_keywords @@ ${strictTsquery}::tsquery`;
-  const inKeywords = buildKeywordConditionSql(strictTsquery);
-  const byPrefix = buildKeywordConditionSql(prefixTsquery);
+function buildConditions({ strictTsquery, prefixTsquery, categoryId }) {
+  return {
+    inTitle: sql`e.title_keywords @@ ${strictTsquery}::tsquery`,
+    inKeywords: buildKeywordConditionSql(strictTsquery),
+    byPrefix: buildKeywordConditionSql(prefixTsquery),
+    inCategory: buildCategoryConditionSql(categoryId),
+  };
+}
 
-  const currentTiers = prefixTsquery
+/** Returns every match in tier order, or null when there are more than MAX_SORTED_MATCH_COUNT. */
+async function sortAllMatches(db, search) {
+  const { inTitle, inKeywords, byPrefix, inCategory } = buildConditions(search);
+  const matches = await selectRows(
+    db,
+    sql`SELECT e.id, NOT ${inKeywords} AS "isPrefixOnly"
+        FROM (
+          SELECT * FROM available_entries e WHERE ${byPrefix} AND ${inCategory}
+          LIMIT ${MAX_SORTED_MATCH_COUNT + 1}
+        ) e
+        ORDER BY
+          CASE WHEN ${IS_WITHDRAWN} THEN 4 WHEN ${inTitle} THEN 1 WHEN ${inKeywords} THEN 2 ELSE 3 END,
+          e.accepted_at DESC, e.entry_number DESC`,
+    CUSTOM_PLAN,
+  );
+  return matches.length > MAX_SORTED_MATCH_COUNT ? null : matches;
+}
+
+/** Reads one tier at a time, until it has `limit` matches. No entry is in two tiers. */
+async function listMatchesByTier(db, { limit, ...search }) {
+  const { inTitle, inKeywords, byPrefix, inCategory } = buildConditions(search);
+  const currentTiers = search.prefixTsquery
     ? [inTitle, sql`${inKeywords} AND NOT ${inTitle}`]
     : [byPrefix];
-  if (prefixTsquery !== strictTsquery) {
+  if (search.prefixTsquery !== search.strictTsquery) {
     currentTiers.push(sql`${byPrefix} AND NOT ${inKeywords}`);
   }
-  return [
+  const tiers = [
     ...currentTiers.map((tier) => sql`${tier} AND NOT ${IS_WITHDRAWN}`),
     sql`${byPrefix} AND ${IS_WITHDRAWN}`,
   ];
+
+  let matches = [];
+  for (const tier of tiers) {
+    const tierMatches = await selectRows(
+      db,
+      sql`SELECT e.id, NOT ${inKeywords} AS "isPrefixOnly"
+          FROM available_entries e WHERE ${tier} AND ${inCategory}
+          ORDER BY e.accepted_at DESC, e.entry_number DESC LIMIT ${limit - matches.length}`,
+      CUSTOM_PLAN,
+    );
+    matches = matches.concat(tierMatches);
+    if (matches.length === limit) {
+      break;
+    }
+  }
+  return matches;
 }
 
-/** Returns the `id` and `isPrefixOnly` of the newest entries of `tier`. */
-export function listTierMatches(db, { tier, strictTsquery, categoryId, limit }) {
-  return selectRows(
-    db,
-    sql`SELECT e.id, NOT ${buildKeywordConditionSql(strictTsquery)} AS "isPrefixOnly"
-        FROM available_entries e WHERE ${tier} AND ${buildCategoryConditionSql(categoryId)}
-        ORDER BY e.accepted_at DESC, e.entry_number DESC LIMIT ${limit}`,
-    CUSTOM_PLAN,
-  );
+/**
+ * Returns the `id` and `isPrefixOnly` of the first `search.limit` matches. The tiers are title,
+ * keywords, prefix only and withdrawn, each newest first. Empty tsqueries match every entry.
+ */
+export async function listMatches(db, search) {
+  const allMatches = search.prefixTsquery ? await sortAllMatches(db, search) : null;
+  return allMatches?.slice(0, search.limit) ?? listMatchesByTier(db, search);
 }
 
 /** Returns the number of available entries that each tsquery matches, up to `maxCount`. */

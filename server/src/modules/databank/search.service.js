@@ -4,22 +4,8 @@ import { parseSearchWords } from '../../text/search/keywords.js';
 import { buildPrefixTsquery, buildStrictTsquery } from '../../text/search/tsquery.js';
 import { buildSearchResult } from './search-results.js';
 import { listResultRows } from './search-results.repository.js';
-import { listTierMatches, listTiers } from './search.repository.js';
+import { listMatches } from './search.repository.js';
 import { suggestSpellings } from './suggestions.service.js';
-
-/** Reads the tiers in order, until it has `limit` matches. */
-async function listMatches(db, { searchWords, categoryId, limit }) {
-  const strictTsquery = buildStrictTsquery(searchWords);
-  const tiers = listTiers({ strictTsquery, prefixTsquery: buildPrefixTsquery(searchWords) });
-  let matches = [];
-  for (const tier of tiers) {
-    if (matches.length < limit) {
-      const search = { tier, strictTsquery, categoryId, limit: limit - matches.length };
-      matches = matches.concat(await listTierMatches(db, search));
-    }
-  }
-  return matches;
-}
 
 async function buildResults(db, { matches, searchWords }) {
   const matchesById = new Map(matches.map((match) => [match.id, match]));
@@ -35,7 +21,12 @@ export async function searchEntries(db, { searchText = '', categoryId, page = 1 
   }
 
   const endIndex = page * PAGE_SIZE;
-  const matches = await listMatches(db, { searchWords, categoryId, limit: endIndex + 1 });
+  const matches = await listMatches(db, {
+    strictTsquery: buildStrictTsquery(searchWords),
+    prefixTsquery: buildPrefixTsquery(searchWords),
+    categoryId,
+    limit: endIndex + 1,
+  });
   const pageMatches = matches.slice(endIndex - PAGE_SIZE, endIndex);
   const hasNoResults = page === 1 && matches.length === 0;
   return {

@@ -1,6 +1,7 @@
 import { buildExcerpt } from '../../text/search/excerpt.js';
 import { parseSearchWords } from '../../text/search/keywords.js';
 import { isNumber } from '../../text/search/tokenizer.js';
+import { MAX_SHORT_WORD_LENGTH } from '../../text/search/tsquery.js';
 import { isKnownWord, listMedicineCompletions, listMedicineCorrections } from './dictionary.js';
 import { createMatchHighlighter } from './match-highlighter.js';
 import {
@@ -22,9 +23,13 @@ function addMedicineVariants(word) {
   );
 }
 
-/** A number or a listed name is complete: "AF" does not match "after", nor "5" match "50". */
+/** A number, an abbreviation and a medicine are complete: "AF" does not match "after". */
 function addPrefixClause(word) {
-  if (isNumber(word.text) || listNameClauses(word).length > 0) {
+  const isShort = word.text.length <= MAX_SHORT_WORD_LENGTH;
+  const isComplete = listNameClauses(word).some(
+    ({ group }) => isShort || group.kind === 'medicine',
+  );
+  if (isComplete || isNumber(word.text)) {
     return word;
   }
   const clause = { kind: 'word', terms: [word.text], isPrefix: true };

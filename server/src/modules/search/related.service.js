@@ -10,10 +10,11 @@ const BODY_BOOST = 0.5;
 // Favours a document that matches several words over one that matches one word by several names.
 const COVERAGE_EXPONENT = 0.3;
 // For a sentence, a document with this share of the best score is listed whatever its coverage.
-const MIN_SENTENCE_SCORE_SHARE = 0.5;
+const MIN_SENTENCE_SCORE_SHARE = 0.3;
 // These two bound the work of one search. The words and terms left out are those that weigh least.
-const MAX_CANDIDATE_COUNT = 1_500;
-const MAX_SCORED_TERM_COUNT = 40;
+// The counts are of entries, and a word is in more queries, which include every reply.
+const MAX_CANDIDATE_COUNTS = { databank: 1_000, query: 400 };
+const MAX_SCORED_TERM_COUNT = 30;
 
 async function parseWords(db, { searchText, bodyText = '' }) {
   const searchWords = await expandSearchWords(db, parseSearchText(searchText));
@@ -33,8 +34,8 @@ async function readStatistics(db, words) {
   };
 }
 
-/** Returns the clauses of the rarest words, then of their classes, within MAX_CANDIDATE_COUNT. */
-function selectCandidateClauses(words, statistics) {
+/** Returns the clauses of the rarest words, then of their classes, within `maxCount` entries. */
+function selectCandidateClauses(words, statistics, maxCount) {
   function listGroups(isIncluded) {
     return words
       .filter(({ isCommon }) => !isCommon)
@@ -53,7 +54,7 @@ function selectCandidateClauses(words, statistics) {
     ...listGroups(({ kind }) => kind !== 'class'),
     ...listGroups(({ kind }) => kind === 'class'),
   ]) {
-    if (candidateCount === 0 || candidateCount + entryCount <= MAX_CANDIDATE_COUNT) {
+    if (candidateCount === 0 || candidateCount + entryCount <= maxCount) {
       candidateClauses.push(...clauses);
       candidateCount += entryCount;
     }
@@ -81,12 +82,12 @@ function selectRelatedIds(documents, { searchWords, bodyWords, statistics }) {
   const evaluateAllWords = createMatchEvaluator([...searchWords, ...bodyWords], statistics);
   const evaluateSearchWords = createMatchEvaluator(searchWords, statistics);
   const matches = documents
-    .map(({ id, score, matchedTerms }) => {
-      const { coverage, isRelated } = evaluateAllWords(matchedTerms);
+    .map((document) => {
+      const { coverage, isRelated } = evaluateAllWords(document);
       return {
-        id,
-        score: score * coverage ** COVERAGE_EXPONENT,
-        isRelated: isRelated || evaluateSearchWords(matchedTerms).isRelated,
+        id: document.id,
+        score: document.score * coverage ** COVERAGE_EXPONENT,
+        isRelated: isRelated || evaluateSearchWords(document).isRelated,
       };
     })
     .sort((left, right) => right.score - left.score);
@@ -117,7 +118,11 @@ export async function rankRelatedPosts(db, { targetType, eligiblePosts, limit, .
   }));
   const highlighter = createMatchHighlighter(words);
 
-  const candidateClauses = selectCandidateClauses(words, statistics);
+  const candidateClauses = selectCandidateClauses(
+    words,
+    statistics,
+    MAX_CANDIDATE_COUNTS[targetType],
+  );
   if (candidateClauses.length === 0) {
     return { postIds: [], highlighter };
   }

@@ -1,4 +1,4 @@
-import { containsRange, findNames } from '../../text/search/names.js';
+import { findNames } from '../../text/search/names.js';
 import { isSpellable } from '../../text/search/spelling.js';
 import { stemToken } from '../../text/search/stemming.js';
 import { isNumber, tokenizeText } from '../../text/search/tokenizer.js';
@@ -99,6 +99,22 @@ function buildInitialsClauses(tokens) {
   );
 }
 
+/** Returns each of `tokens` with the clauses whose range contains it. */
+function assignClauses(tokens, clauses) {
+  const words = tokens.map(({ text, start, end }) => ({ text, start, end, clauses: [] }));
+  const indexesByStart = new Map(words.map(({ start }, index) => [start, index]));
+  for (const clause of clauses) {
+    for (
+      let index = indexesByStart.get(clause.start);
+      words[index]?.end <= clause.end;
+      index += 1
+    ) {
+      words[index].clauses.push(clause);
+    }
+  }
+  return words;
+}
+
 /** @returns {SearchWord[]} Omits a function word unless it is part of a name: "hepatitis A". */
 export function parseSearchText(searchText) {
   const words = tokenizeText(searchText);
@@ -114,12 +130,11 @@ export function parseSearchText(searchText) {
     ...buildInitialsClauses(tokens),
   ];
 
-  return tokens
-    .map(({ text, start, end }) => {
-      const clauses = allClauses.filter((clause) => containsRange(clause, { start, end }));
-      const isCommon = clauses.every((clause) => clause.isCommon || isInferred(clause));
-      return { text, start, end, clauses, isCommon };
-    })
+  return assignClauses(tokens, allClauses)
+    .map((word) => ({
+      ...word,
+      isCommon: word.clauses.every((clause) => clause.isCommon || isInferred(clause)),
+    }))
     .filter((word) => !FUNCTION_WORDS.has(word.text) || listNameClauses(word).length > 0);
 }
 

@@ -18,10 +18,10 @@ async function listCorrections(db, token) {
   ];
 }
 
-async function listVariants(db, { text, entryCount }) {
+async function listVariants(db, { text, entryCount, isLast }) {
   const isKnown = isKnownWord(text);
-  // "Gent" can be short for gentamicin, but "head" is not short for headache if entries use it.
-  if (isKnown && (entryCount > 0 || isMedicineWord(text))) {
+  // The last word, "metro", can be the start of metronidazole, unless entries use it as it is.
+  if (isKnown && (!isLast || entryCount > 0 || isMedicineWord(text))) {
     return [];
   }
   const completions = [...listMedicineCompletions(text), ...(await listCompletions(db, text))];
@@ -34,7 +34,11 @@ export async function expandSearchWords(db, words) {
   const texts = [...new Set(words.filter(canHaveVariants).map(({ text }) => text))];
   const entryCounts = await countEntriesByTerm(db, texts.map(stemToken));
   const rarestWords = texts
-    .map((text) => ({ text, entryCount: entryCounts.get(stemToken(text)) ?? 0 }))
+    .map((text) => ({
+      text,
+      entryCount: entryCounts.get(stemToken(text)) ?? 0,
+      isLast: text === texts.at(-1),
+    }))
     .sort((left, right) => left.entryCount - right.entryCount)
     .slice(0, MAX_LOOKUP_COUNT);
 

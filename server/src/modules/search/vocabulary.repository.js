@@ -36,7 +36,7 @@ export async function listSimilarWords(db, token) {
   const rows = await selectRows(
     db,
     sql`(
-          SELECT term FROM vocabulary WHERE term % ${token}
+          SELECT term FROM vocabulary WHERE term ~ '^[a-z]+$' AND term % ${token}
           ORDER BY term <-> ${token}, term LIMIT ${MAX_SIMILAR_WORD_COUNT}
         )
         UNION SELECT term FROM vocabulary WHERE term = ANY (${listSingleEdits(token)})

@@ -8,7 +8,7 @@ import { isInferred } from './search-words.js';
 
 // Added to totalEntryCount, so that counts in a small Data Bank have little effect on a weight.
 const PRIOR_ENTRY_COUNT = 100;
-const WEIGHTS = { word: 1, name: 0.7, member: 0.6, class: 0.2, variant: 0.5, initials: 0.8 };
+const WEIGHTS = { word: 1, name: 0.7, member: 0.7, class: 0.2, variant: 0.5, initials: 0.8 };
 // For a common word, or one that a name or a compound also scores.
 const SECONDARY_WORD_WEIGHT = 0.4;
 

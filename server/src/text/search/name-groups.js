@@ -16,14 +16,18 @@ import { listMedicineClasses, listMedicines } from './medicine-list.js';
 
 const ALIASES_FILE = new URL('../../../data/search-aliases.json', import.meta.url);
 
+const membersByClass = new Map(listMedicineClasses().map(({ name }) => [name, []]));
+for (const medicine of listMedicines()) {
+  medicine.classes.forEach((name) => membersByClass.get(name).push(medicine));
+}
+
 /** Returns the classes that hold every member of `className`, and other medicines too. */
 function listParentClasses(className) {
-  const listMembers = (name) => listMedicines().filter(({ classes }) => classes.includes(name));
-  const members = listMembers(className);
+  const members = membersByClass.get(className);
   return (members[0]?.classes ?? []).filter(
     (name) =>
-      members.every(({ classes }) => classes.includes(name)) &&
-      listMembers(name).length > members.length,
+      membersByClass.get(name).length > members.length &&
+      members.every(({ classes }) => classes.includes(name)),
   );
 }
 

@@ -33,6 +33,15 @@ export function findTermOccurrences(text) {
   return occurrences;
 }
 
+function addPosition(positionsByTerm, term, weight) {
+  const positions = positionsByTerm.get(term);
+  if (!positions) {
+    positionsByTerm.set(term, [`1${weight}`]);
+  } else if (positions.length < MAX_OCCURRENCE_COUNT) {
+    positions.push(`${positions.length + 1}${weight}`);
+  }
+}
+
 /**
  * Returns the search document of any post, as a tsvector literal. An occurrence in the title or a
  * tag has weight A, and any other has weight D. Positions only count the occurrences.
@@ -43,11 +52,8 @@ export function buildDocument({ title = '', conditionTags = [], bodies }) {
   const textsByWeight = { A: [title, ...conditionTags.map((tag) => tag.title)], D: bodies };
   const positionsByTerm = new Map();
   for (const [weight, texts] of Object.entries(textsByWeight)) {
-    for (const { term } of texts.flatMap(findTermOccurrences)) {
-      const positions = positionsByTerm.get(term) ?? [];
-      if (positions.length < MAX_OCCURRENCE_COUNT) {
-        positionsByTerm.set(term, [...positions, `${positions.length + 1}${weight}`]);
-      }
+    for (const text of texts) {
+      findTermOccurrences(text).forEach(({ term }) => addPosition(positionsByTerm, term, weight));
     }
   }
   return [...positionsByTerm]

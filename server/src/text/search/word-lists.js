@@ -24,8 +24,8 @@ export const COMMON_WORDS = parseWordList(`
   currently daily day different doctor dose drug dx effect experience explain female find first
   follow four general get give given go good got gp guidance guideline help high history hour hr hrs
   hx idea important increase information issue keep kg know known lady last less level like likely
-  long look low made make male man manage management mcg medical medication medicine meds men mg
-  mgmt ml month mx need new next normal nurse offer often ok okay old one opinion option patient
+  long look low made make male man manage management mane mcg medical medication medicine meds men mg
+  mgmt ml month mx need new next nocte normal nurse offer often ok okay old one opinion option patient
   people person plan possible practice practitioner prescribe present prn problem pt pts qds query
   question quick recent recently recommend recommendation reduce repeat require result review right
   risk rx safe safely safety say second see seem seen short soon start stop suggest suggestion
