@@ -61,6 +61,7 @@ const UNRELATED_CASES = [
   ['Hyperkalaemia on ramipril', 'hypokalaemia'],
   ['Packing a wound cavity', 'parking'],
   ['Head injury on warfarin', 'head lice combing'],
+  ['Choosing an antibiotic', 'lymecycline photosensitivity'],
   ['Reversal with vitamin K', 'vitamin A'],
   ['Warfarin and clarithromycin', 'insulin'],
 ];

@@ -66,6 +66,18 @@ function listMatchedNameKinds(words, documentTerms) {
     .map(({ group }) => group.kind);
 }
 
+function getMinCoverage(matchedWords, { matchedTerms, titleTerms }) {
+  const clauses = matchedWords.flatMap((word) => listMatchedClauses(word, matchedTerms));
+  // A class such as "antibiotic" is too broad to compensate for an unmatched word.
+  if (clauses.every(({ kind }) => kind === 'class')) {
+    return 1;
+  }
+  const hasTitleName = listMatchedNameKinds(matchedWords, titleTerms).some(
+    (kind) => kind !== 'alias',
+  );
+  return hasTitleName ? MIN_TITLE_NAME_COVERAGE : MIN_COVERAGE;
+}
+
 /**
  * Returns a function that compares `words` with a row of listTopDocuments. `coverage` in
  * its result is the matched share of the words' importance.
@@ -76,7 +88,8 @@ export function createMatchEvaluator(words, statistics) {
     .map((word) => ({ ...word, importance: computeImportance(word, statistics) }));
   const totalImportance = sumBy(weightedWords, (word) => word.importance);
 
-  return function evaluateMatch({ matchedTerms, titleTerms }) {
+  return function evaluateMatch(document) {
+    const { matchedTerms } = document;
     const matchedWords = weightedWords.filter(
       (word) => listMatchedClauses(word, matchedTerms).length > 0,
     );
@@ -84,10 +97,7 @@ export function createMatchEvaluator(words, statistics) {
     const coverage = importance > 0 ? importance / totalImportance : 0;
 
     const hasMedicine = listMatchedNameKinds(matchedWords, matchedTerms).includes('medicine');
-    const hasTitleName = listMatchedNameKinds(matchedWords, titleTerms).some(
-      (kind) => kind !== 'alias',
-    );
-    const hasCoverage = coverage >= (hasTitleName ? MIN_TITLE_NAME_COVERAGE : MIN_COVERAGE);
+    const hasCoverage = coverage >= getMinCoverage(matchedWords, document);
     const hasRareWords =
       words.length >= MIN_LONG_WORD_COUNT &&
       matchedWords.length > 1 &&

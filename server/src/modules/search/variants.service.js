@@ -20,11 +20,12 @@ async function listCorrections(db, token) {
 
 async function listVariants(db, { text, entryCount, isLast }) {
   const isKnown = isKnownWord(text);
-  // The last word, "metro", can be the start of metronidazole, unless entries use it as it is.
-  if (isKnown && (!isLast || entryCount > 0 || isMedicineWord(text))) {
+  if (isKnown && (entryCount > 0 || isMedicineWord(text))) {
     return [];
   }
-  const completions = [...listMedicineCompletions(text), ...(await listCompletions(db, text))];
+  // A known word can be short for a medicine ("gent"), or be incomplete if it is the last word.
+  const otherCompletions = isKnown && !isLast ? [] : await listCompletions(db, text);
+  const completions = [...listMedicineCompletions(text), ...otherCompletions];
   const isCorrect = isKnown || entryCount >= MIN_CORRECT_ENTRY_COUNT;
   return completions.length > 0 || isCorrect ? completions : listCorrections(db, text);
 }
