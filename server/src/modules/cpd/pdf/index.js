@@ -1,0 +1,26 @@
+// The renderer process of export.service.js. It reads JSON on stdin and writes the PDF to stdout.
+import { json } from 'node:stream/consumers';
+import { PDFDocument } from './pdf-lib.js';
+import { buildContentLines, buildFooterLines } from './content.js';
+import { embedFonts } from './embedded-fonts.js';
+import { addPages } from './pages.js';
+import { createTypesetter } from './typesetter.js';
+
+const cpdLog = await json(process.stdin);
+
+const document = await PDFDocument.create();
+document.setTitle(`CPD log: ${cpdLog.user.name}`, { showInWindowTitleBar: true });
+document.setAuthor(cpdLog.user.name);
+document.setCreator('Conferwell');
+document.setLanguage('en-GB');
+
+const fonts = await embedFonts(document);
+const typesetter = createTypesetter(fonts);
+addPages(
+  { document, fonts, typesetter },
+  {
+    lines: buildContentLines(typesetter, cpdLog),
+    buildFooter: (pagination) => buildFooterLines(typesetter, { ...cpdLog, ...pagination }),
+  },
+);
+process.stdout.write(await document.save({ useObjectStreams: false, objectsPerTick: Infinity }));

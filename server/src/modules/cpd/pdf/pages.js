@@ -1,0 +1,116 @@
+import { constants as zlibConstants, deflateSync } from 'node:zlib';
+import { fill, PageSizes, PDFName, rectangle, setFillingColor } from './pdf-lib.js';
+import { PAGE } from './theme.js';
+
+const [, PAGE_HEIGHT] = PageSizes.A4.map(Math.round);
+const BASELINE_RATIO = 0.75;
+const RULE_HEIGHT = 0.5;
+
+/**
+ * @typedef {object} Line A full-width strip of a page.
+ * @property {number} height
+ * @property {object[]} [cells] Each has a single-line `text`, and its column's other fields.
+ * @property {string} [background]
+ * @property {boolean} [isKeptWithNext] Prevents a page break after it.
+ */
+
+export function buildGap(height) {
+  return { height };
+}
+
+export function buildRule(background) {
+  return { height: RULE_HEIGHT, background };
+}
+
+/** Wraps `columns`, each `{ text, style, x, width, isRightAligned }`, side by side into Lines. */
+export function buildRow(typesetter, columns) {
+  const height = Math.max(...columns.map(({ style }) => style.lineHeight));
+  const lines = [];
+  for (const { text, style, x = 0, width = PAGE.width - x, isRightAligned } of columns) {
+    typesetter.wrapText(text, { style, width }).forEach((lineText, index) => {
+      lines[index] ??= { height, cells: [] };
+      lines[index].cells.push({ text: lineText, style, x, width, isRightAligned });
+    });
+  }
+  return lines;
+}
+
+function sumHeights(lines) {
+  return lines.reduce((height, line) => height + line.height, 0);
+}
+
+/** Prevents a page break in the first `maxHeight` points of `lines`. */
+export function keepTogether(lines, maxHeight) {
+  let height = 0;
+  for (const line of lines.slice(0, -1)) {
+    height += line.height;
+    line.isKeptWithNext = height < maxHeight;
+  }
+  return lines;
+}
+
+function paginateLines(lines) {
+  const pages = [[]];
+  let blockLines = [];
+  for (const line of lines) {
+    blockLines.push(line);
+    if (!line.isKeptWithNext) {
+      if (sumHeights(pages.at(-1)) + sumHeights(blockLines) > PAGE.bottom - PAGE.top) {
+        pages.push([]);
+      }
+      pages.at(-1).push(...blockLines);
+      blockLines = [];
+    }
+  }
+  return pages;
+}
+
+/** `top` is measured from the top of the page, and PDF's `y` from its bottom. */
+function buildLineOperators(typesetter, lines, top) {
+  const operators = [];
+  let y = PAGE_HEIGHT - top;
+  for (const [index, { height, background, cells = [] }] of lines.entries()) {
+    // One rectangle covers adjacent lines with the same background, because viewers show the joins.
+    if (background && background !== lines[index - 1]?.background) {
+      const endIndex = lines.findIndex(
+        (line, lineIndex) => lineIndex > index && line.background !== background,
+      );
+      const fillHeight = sumHeights(lines.slice(index, endIndex === -1 ? undefined : endIndex));
+      operators.push(
+        setFillingColor(background),
+        rectangle(PAGE.left, y - fillHeight, PAGE.width, fillHeight),
+        fill(),
+      );
+    }
+    for (const { text, style, x, width, isRightAligned } of cells) {
+      const indent = isRightAligned ? width - typesetter.measureText(text, style) : 0;
+      const position = { x: PAGE.left + x + indent, y: y - height * BASELINE_RATIO };
+      operators.push(...typesetter.buildTextOperators(text, style, position));
+    }
+    y -= height;
+  }
+  return operators;
+}
+
+// page.pushOperators would keep every page's operators in memory until the document is saved.
+function addCompressedPage({ document, fonts }, operators) {
+  const { node } = document.addPage(PageSizes.A4);
+  for (const [fontName, { ref }] of Object.entries(fonts)) {
+    node.setFontDictionary(PDFName.of(fontName), ref);
+  }
+  const content = deflateSync(operators.join('\n'), { level: zlibConstants.Z_BEST_SPEED });
+  const stream = document.context.stream(content, { Filter: 'FlateDecode' });
+  node.addContentStream(document.context.register(stream));
+}
+
+/** `buildFooter({ pageNumber, pageCount })` returns the Lines at the end of a page. */
+export function addPages({ document, fonts, typesetter }, { lines, buildFooter }) {
+  const pages = paginateLines(lines);
+  for (const [index, pageLines] of pages.entries()) {
+    const footerLines = buildFooter({ pageNumber: index + 1, pageCount: pages.length });
+    addCompressedPage({ document, fonts }, [
+      ...buildLineOperators(typesetter, pageLines, PAGE.top),
+      ...buildLineOperators(typesetter, footerLines, PAGE.footerTop),
+    ]);
+  }
+}
