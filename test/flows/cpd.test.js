@@ -195,7 +195,7 @@ describe('the log', () => {
     await createRecord({}, doctor);
     await launchLog(doctor);
 
-    await pressButton('Date range');
+    await pressButton(/^Date range/);
     await selectRadio('The last 3 years');
     await pressButton('Show records');
 
@@ -206,7 +206,7 @@ describe('the log', () => {
   test('opens offline with the chosen range after a restart', async () => {
     await createRecord({ activityDate: '2020-06-01' });
     await launchLog();
-    await pressButton('Date range');
+    await pressButton(/^Date range/);
     await selectRadio('All records');
     await pressButton('Show records');
     await waitUntilStored(TITLE);
