@@ -2,21 +2,14 @@ import { hashKey, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useIsOnline } from '../store/connectivityStore';
 import { useBookmarkList } from './bookmarks';
+import { useCompleteList } from './cache/lists';
 import { isListOutdated } from './posts/outdatedLists';
 import { createReplyListOptions } from './replies';
 
 const REPLY_REFRESH_INTERVAL_MS = 24 * 60 * 60_000;
 
 function useCompleteBookmarkList(targetType) {
-  const { items, hasNextPage, isFetching, isError, fetchNextPage } = useBookmarkList(targetType);
-
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) {
-      fetchNextPage();
-    }
-  }, [items, hasNextPage, isFetching, isError, fetchNextPage]);
-
-  return items;
+  return useCompleteList(useBookmarkList(targetType));
 }
 
 async function prefetchReplies(cacheClient, query) {

@@ -5,6 +5,7 @@ import auth from './en-GB/auth.json';
 import bookmarks from './en-GB/bookmarks.json';
 import common from './en-GB/common.json';
 import content from './en-GB/content.json';
+import cpd from './en-GB/cpd.json';
 import databank from './en-GB/databank.json';
 import enums from './en-GB/enums.json';
 import errors from './en-GB/errors.json';
@@ -25,6 +26,7 @@ const translation = {
   bookmarks,
   common,
   content,
+  cpd,
   databank,
   enums,
   errors,

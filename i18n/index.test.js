@@ -4,7 +4,13 @@ import { ENUMS } from '../api/generated/constraints';
 import { t } from '.';
 
 const SOURCE_DIRECTORIES = ['api', 'app', 'components', 'hooks', 'services', 'store', 'utils'];
-const UNDISPLAYED_ENUMS = ['DevicePlatform', 'NotificationKind', 'UserRole'];
+const UNDISPLAYED_ENUMS = [
+  'DevicePlatform',
+  'NotificationKind',
+  'NullableCodeTheme',
+  'NullablePostType',
+  'UserRole',
+];
 // i18next chooses between these by `count` or `context`.
 const VARIANT_SUFFIX = /_(zero|one|other)$|(?<=\.message)_\w+$/;
 

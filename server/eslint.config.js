@@ -13,7 +13,7 @@ const LAYERS = [
   ['realtime', 'jobs', 'adapters'],
   ['middleware'],
   ['modules/account', 'modules/moderation', 'modules/health'],
-  ['modules/bookmarks'],
+  ['modules/bookmarks', 'modules/cpd'],
   ['modules/posts'],
   ['modules/queries', 'modules/hub', 'modules/members'],
   ['modules/databank', 'modules/help-requests'],

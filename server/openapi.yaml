@@ -1521,6 +1521,187 @@ paths:
         '204': { description: No content }
         default: { $ref: '#/components/responses/Error' }
 
+  /cpd-records:
+    get:
+      operationId: listCpdRecords
+      tags: [cpd]
+      summary: List my CPD records, latest activityDate first
+      description: The totals cover the whole range.
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/FromDate' }
+        - { $ref: '#/components/parameters/ToDate' }
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor, recordCount, totalMinutes, participatoryMinutes]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/CpdRecord' }
+                  nextCursor: { type: [string, 'null'] }
+                  recordCount: { type: integer }
+                  totalMinutes: { type: integer }
+                  participatoryMinutes: { type: integer }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createCpdRecord
+      tags: [cpd]
+      summary: Add a record to my CPD log
+      description: |
+        activityDate must have begun in some time zone. codeTheme needs the regulator nmc.
+        targetType and targetId come together, and name an available post.
+      x-access: verified
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [title, activityDate, durationMinutes, isParticipatory, learning]
+              properties:
+                id: { $ref: '#/components/schemas/Id' }
+                targetType: { $ref: '#/components/schemas/NullablePostType' }
+                targetId: { $ref: '#/components/schemas/NullableId' }
+                title: { $ref: '#/components/schemas/CpdTitle' }
+                activityDate: { $ref: '#/components/schemas/CalendarDate' }
+                durationMinutes: { $ref: '#/components/schemas/CpdDurationMinutes' }
+                isParticipatory: { type: boolean }
+                learning: { $ref: '#/components/schemas/CpdLearning' }
+                benefit: { $ref: '#/components/schemas/CpdBenefit' }
+                codeTheme: { $ref: '#/components/schemas/NullableCodeTheme' }
+                identifiersReviewed: { $ref: '#/components/schemas/IdentifiersReviewed' }
+      responses:
+        '200':
+          description: Repeats an earlier request
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CpdRecord' }
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CpdRecord' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /cpd-records/suggestions:
+    get:
+      operationId: listCpdSuggestions
+      tags: [cpd]
+      summary: List my newest accepted advice and resolved queries that have no record
+      description: At most 3, from the last 90 days.
+      x-access: verified
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/CpdSuggestion' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /cpd-records/evidence/{targetType}/{targetId}:
+    get:
+      operationId: getCpdEvidence
+      tags: [cpd]
+      summary: List what I did in a post
+      x-access: verified
+      parameters:
+        - name: targetType
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/BookmarkTargetType' }
+        - name: targetId
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/Id' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [evidence]
+                properties:
+                  evidence: { $ref: '#/components/schemas/CpdEvidence' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /cpd-records/export:
+    get:
+      operationId: exportCpdLog
+      tags: [cpd]
+      summary: Export my CPD log as an A4 PDF
+      description: A range with more than 1,000 records is range_too_large.
+      x-access: signed_in
+      x-cost: export
+      parameters:
+        - { $ref: '#/components/parameters/FromDate' }
+        - { $ref: '#/components/parameters/ToDate' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/pdf: {}
+        default: { $ref: '#/components/responses/Error' }
+
+  /cpd-records/{id}:
+    patch:
+      operationId: updateCpdRecord
+      tags: [cpd]
+      summary: Edit my record
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              minProperties: 1
+              properties:
+                title: { $ref: '#/components/schemas/CpdTitle' }
+                activityDate: { $ref: '#/components/schemas/CalendarDate' }
+                durationMinutes: { $ref: '#/components/schemas/CpdDurationMinutes' }
+                isParticipatory: { type: boolean }
+                learning: { $ref: '#/components/schemas/CpdLearning' }
+                benefit: { $ref: '#/components/schemas/CpdBenefit' }
+                codeTheme: { $ref: '#/components/schemas/NullableCodeTheme' }
+                identifiersReviewed: { $ref: '#/components/schemas/IdentifiersReviewed' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CpdRecord' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteCpdRecord
+      tags: [cpd]
+      summary: Delete my record
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
   /notifications:
     get:
       operationId: listNotifications
@@ -2082,6 +2263,16 @@ components:
       in: path
       required: true
       schema: { $ref: '#/components/schemas/Id' }
+    FromDate:
+      name: from
+      in: query
+      description: The first date of the range, inclusive.
+      schema: { $ref: '#/components/schemas/CalendarDate' }
+    ToDate:
+      name: to
+      in: query
+      description: The last date of the range, inclusive.
+      schema: { $ref: '#/components/schemas/CalendarDate' }
     Cursor:
       name: cursor
       in: query
@@ -2226,6 +2417,7 @@ components:
       enum:
         - validation_failed
         - invalid_one_time_code
+        - range_too_large
         - invalid_credentials
         - invalid_token
         - not_verified
@@ -2833,6 +3025,84 @@ components:
         targetType: { $ref: '#/components/schemas/BookmarkTargetType' }
         targetId: { $ref: '#/components/schemas/Id' }
         target: { $ref: '#/components/schemas/NullablePost' }
+    CalendarDate: { type: string, pattern: '^[1-9][0-9]{3}-[0-9]{2}-[0-9]{2}$' }
+    CodeTheme:
+      type: string
+      enum:
+        [
+          prioritise_people,
+          practise_effectively,
+          preserve_safety,
+          promote_professionalism_and_trust,
+        ]
+    NullableCodeTheme:
+      type: [string, 'null']
+      enum:
+        [
+          prioritise_people,
+          practise_effectively,
+          preserve_safety,
+          promote_professionalism_and_trust,
+          null,
+        ]
+    NullablePostType: { type: [string, 'null'], enum: [query, databank, hub, null] }
+    CpdTitle: { type: string, minLength: 1, maxLength: 150 }
+    CpdDurationMinutes: { type: integer, minimum: 1, maximum: 1440 }
+    CpdLearning: { type: string, minLength: 1, maxLength: 2000 }
+    CpdBenefit: { type: [string, 'null'], maxLength: 2000 }
+    CpdEvidence:
+      type: array
+      description: What the user did in a post, oldest first.
+      items:
+        type: object
+        additionalProperties: false
+        required: [action, occurredAt]
+        properties:
+          action: { type: string, enum: [asked, replied, advice_accepted, resolved, shared] }
+          occurredAt: { $ref: '#/components/schemas/Timestamp' }
+    CpdRecord:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - title
+        - activityDate
+        - durationMinutes
+        - isParticipatory
+        - learning
+        - benefit
+        - codeTheme
+        - targetType
+        - targetId
+        - isTitleCopied
+        - evidence
+        - createdAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        title:
+          type: string
+          description: Empty after the erasure of the post that it was copied from.
+        activityDate: { $ref: '#/components/schemas/CalendarDate' }
+        durationMinutes: { $ref: '#/components/schemas/CpdDurationMinutes' }
+        isParticipatory: { type: boolean }
+        learning: { $ref: '#/components/schemas/CpdLearning' }
+        benefit: { $ref: '#/components/schemas/CpdBenefit' }
+        codeTheme: { $ref: '#/components/schemas/NullableCodeTheme' }
+        targetType: { $ref: '#/components/schemas/NullablePostType' }
+        targetId: { $ref: '#/components/schemas/NullableId' }
+        isTitleCopied: { type: boolean }
+        evidence: { $ref: '#/components/schemas/CpdEvidence' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    CpdSuggestion:
+      type: object
+      additionalProperties: false
+      required: [targetType, targetId, title, action, occurredAt]
+      properties:
+        targetType: { $ref: '#/components/schemas/BookmarkTargetType' }
+        targetId: { $ref: '#/components/schemas/Id' }
+        title: { type: string }
+        action: { type: string, enum: [advice_accepted, resolved] }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
     Bookmark:
       type: object
       additionalProperties: false

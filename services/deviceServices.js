@@ -1,3 +1,4 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
 import { Switch } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { DURATIONS } from '../constants/durations';
@@ -14,6 +15,7 @@ export function createDeviceServices(apiUrl) {
     networkMonitor: createNetworkMonitor(apiUrl),
     shareService,
     tokenStorage,
+    DateTimePicker,
     Switch,
     WebView,
   };

@@ -6,16 +6,19 @@ function getSharedDirectory() {
   return new Directory(Paths.cache, 'shared-files');
 }
 
+// The file stays until deleteSharedFiles, since the receiving app can read it after this returns.
+async function shareFile({ fileName, content }, fileType) {
+  const file = new File(getSharedDirectory(), fileName);
+  file.create({ intermediates: true, overwrite: true });
+  await file.write(content);
+  await shareAsync(file.uri, fileType);
+}
+
 export const shareService = {
   shareText: (message) => Share.share({ message }),
 
-  // The file stays until deleteSharedFiles, since the receiving app can read it after this returns.
-  async shareJsonFile({ fileName, content }) {
-    const file = new File(getSharedDirectory(), fileName);
-    file.create({ intermediates: true, overwrite: true });
-    await file.write(content);
-    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
-  },
+  shareJsonFile: (file) => shareFile(file, { mimeType: 'application/json', UTI: 'public.json' }),
+  sharePdfFile: (file) => shareFile(file, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }),
 
   deleteSharedFiles() {
     const directory = getSharedDirectory();

@@ -1,7 +1,12 @@
 import { createPersistedStore } from './persistence';
 import { useCurrentUserId } from './sessionStore';
 
-const DEFAULT_USER_STATE = { queryFilters: {}, isHelpPromptDismissed: false, readReceipts: [] };
+const DEFAULT_USER_STATE = {
+  queryFilters: {},
+  isHelpPromptDismissed: false,
+  readReceipts: [],
+  cpdSelection: null,
+};
 
 /** Holds each user's changes to DEFAULT_USER_STATE. Like drafts, they outlast an expired session. */
 export const useUserStateStore = createPersistedStore('userState', { stateByUserId: {} });

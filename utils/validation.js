@@ -11,7 +11,7 @@ export function normalizeCode(text) {
  * @param {object} rules
  * @param {object} rules.limits One of the generated LIMITS.
  * @param {boolean} [rules.isOptional]
- * @param {string} [rules.patternMessage] Required when `limits` has a pattern.
+ * @param {string} [rules.patternMessage] Required when `limits` has a pattern or a numeric range.
  * @param {(text: string) => string} [rules.normalizeText] As the server does before it validates.
  */
 export function validateText(
@@ -30,7 +30,8 @@ export function validateText(
   if (characterCount > limits.maxLength) {
     return t('forms.tooLong', { count: limits.maxLength });
   }
-  if (limits.pattern && !new RegExp(limits.pattern).test(text)) {
+  const isOutOfRange = Number(text) < limits.minimum || Number(text) > limits.maximum;
+  if (isOutOfRange || (limits.pattern && !new RegExp(limits.pattern).test(text))) {
     return patternMessage;
   }
   return undefined;

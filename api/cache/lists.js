@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { getIsOnline } from '../../store/connectivityStore';
 import { apiClient } from '../http/client';
 
@@ -87,4 +87,15 @@ export function usePaginatedList(options) {
   }
 
   return { ...result, items, reloadList };
+}
+
+/** Loads every page of a usePaginatedList `result`, and returns its `items`. */
+export function useCompleteList({ items, hasNextPage, isFetching, isError, fetchNextPage }) {
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) {
+      fetchNextPage();
+    }
+  }, [items, hasNextPage, isFetching, isError, fetchNextPage]);
+
+  return items;
 }

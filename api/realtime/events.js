@@ -1,6 +1,7 @@
 import { refreshCurrentUser } from '../account';
 import { invalidateKeys } from '../cache/cacheClient';
 import { CACHE_KEYS, hasKeyPrefix } from '../cache/keys';
+import { refreshCopiedTitles } from '../cpd';
 import { ignoreRequestError } from '../http/RequestError';
 import { getNotificationKind } from '../notificationKinds';
 import { setUnreadCount } from '../notifications';
@@ -19,6 +20,7 @@ const LIVE_KEYS = [
   CACHE_KEYS.notifications,
   CACHE_KEYS.categories,
   CACHE_KEYS.moderation,
+  CACHE_KEYS.cpdRecords,
   CACHE_KEYS.queryDetails,
   CACHE_KEYS.replies,
 ];
@@ -33,6 +35,7 @@ function applyFrame(cacheClient, { type, data }) {
   }
   if (type === 'post.changed') {
     synchronizeChangedPost(cacheClient, data.postId);
+    refreshCopiedTitles(cacheClient, data.postId);
   }
   if (type === 'categories.changed') {
     invalidateKeys(

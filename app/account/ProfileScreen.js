@@ -39,6 +39,7 @@ export function ProfileScreen() {
             label={t('profile.myPosts.title')}
           />
           <CategorySubscriptionsRow />
+          <ScreenLinkRow routeName="CpdLog" icon="ribbon-outline" label={t('cpd.title')} />
           {isModerator && <ModerationRow />}
         </Group>
         <PushSettings />

@@ -11,6 +11,7 @@ import { RegistrationDetails } from '../../components/account/RegistrationDetail
 import { SignOutOthersRow } from '../../components/account/SignOutOthersRow';
 import { StatusReasonNotice } from '../../components/account/StatusReasonNotice';
 import { useRequestSignOut } from '../../components/account/useRequestSignOut';
+import { ExportCpdRow } from '../../components/cpd/ExportCpdRow';
 import { Header, HeaderTextButton } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -91,6 +92,7 @@ export function VerificationStatusScreen({ navigation }) {
         <Group title={t('profile.account')}>
           <ChangeEmailRow />
           <SignOutOthersRow />
+          {status === 'suspended' && <ExportCpdRow />}
           <ExportDataRow />
           <DeleteAccountRow />
         </Group>

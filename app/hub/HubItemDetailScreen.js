@@ -4,11 +4,13 @@ import { BookmarkButton } from '../../components/bookmarks/BookmarkButton';
 import { Byline } from '../../components/content/Byline';
 import { DetailFallback } from '../../components/content/DetailFallback';
 import { ShareButton } from '../../components/content/ShareButton';
+import { useAddToCpdAction } from '../../components/cpd/useAddToCpdAction';
 import { HubItemLabels } from '../../components/hub/HubItemLabels';
 import { HubItemMenu } from '../../components/hub/HubItemMenu';
 import { BackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { NavigationRow } from '../../components/ui/ActionRow';
 import { BodyText } from '../../components/ui/BodyText';
 import { Card } from '../../components/ui/Card';
 import { Group } from '../../components/ui/Group';
@@ -21,6 +23,7 @@ import { getHostName } from '../../utils/urls';
 function HubItemContent({ hubItem }) {
   const { t } = useTranslation();
   const { url } = hubItem;
+  const addToCpdAction = useAddToCpdAction('hub', hubItem);
   return (
     <>
       <HubItemLabels hubItem={hubItem} />
@@ -29,8 +32,8 @@ function HubItemContent({ hubItem }) {
       <Card>
         <BodyText text={hubItem.summary} />
       </Card>
-      {url && (
-        <Group>
+      <Group>
+        {url && (
           <ScreenLinkRow
             routeName="Browser"
             params={{ url }}
@@ -38,8 +41,9 @@ function HubItemContent({ hubItem }) {
             label={t('hub.openLink')}
             description={getHostName(url)}
           />
-        </Group>
-      )}
+        )}
+        <NavigationRow {...addToCpdAction} />
+      </Group>
     </>
   );
 }

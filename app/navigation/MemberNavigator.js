@@ -5,6 +5,9 @@ import { EditProfileScreen } from '../account/EditProfileScreen';
 import { MyPostsScreen } from '../account/MyPostsScreen';
 import { RegistrationScreen } from '../account/RegistrationScreen';
 import { SecurityScreen } from '../account/SecurityScreen';
+import { CpdLogScreen } from '../cpd/CpdLogScreen';
+import { EditCpdRecordScreen } from '../cpd/EditCpdRecordScreen';
+import { NewCpdRecordScreen } from '../cpd/NewCpdRecordScreen';
 import { EntryDetailScreen } from '../databank/EntryDetailScreen';
 import { CategorySubscriptionsScreen } from '../helpRequests/CategorySubscriptionsScreen';
 import { EditHubItemScreen } from '../hub/EditHubItemScreen';
@@ -60,6 +63,7 @@ export function MemberNavigator() {
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="Registration" component={RegistrationScreen} />
         <Stack.Screen name="MyPosts" component={MyPostsScreen} />
+        <Stack.Screen name="CpdLog" component={CpdLogScreen} />
         <Stack.Screen name="Security" component={SecurityScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
@@ -71,6 +75,8 @@ export function MemberNavigator() {
           <Stack.Screen name="NewNotice" component={NewNoticeScreen} />
           <Stack.Screen name="NewHubItem" component={NewHubItemScreen} />
           <Stack.Screen name="EditHubItem" component={EditHubItemScreen} />
+          <Stack.Screen name="NewCpdRecord" component={NewCpdRecordScreen} />
+          <Stack.Screen name="EditCpdRecord" component={EditCpdRecordScreen} />
         </Stack.Group>
         {isModerator && MODERATOR_SCREENS}
         {EMAIL_SCREENS}

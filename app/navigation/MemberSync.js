@@ -1,11 +1,13 @@
 import { useCurrentUserRefresh } from '../../api/account';
 import { createRecoveryOptions } from '../../api/cache/cacheClient';
 import { useCategories } from '../../api/categories';
+import { useOfflineCpdLog } from '../../api/cpd';
 import { useEntrySearch } from '../../api/databank';
 import { useHubItemList } from '../../api/hub';
 import { useOfflineBookmarks } from '../../api/offlineBookmarks';
 import { usePostSynchronization } from '../../api/posts/synchronization';
 import { useReadReceiptDelivery } from '../../api/readReceipts';
+import { CpdDraftMonitor } from '../../components/cpd/CpdDraftMonitor';
 import { EditDraftMonitor } from '../../components/form/EditDraftMonitor';
 import { useServices } from '../../context/ServicesContext';
 import { usePushRegistration } from '../../hooks/usePush';
@@ -20,10 +22,16 @@ export function MemberSync() {
   useReadReceiptDelivery(recoveryOptions);
   useRealtimeEvents();
   useOfflineBookmarks();
+  useOfflineCpdLog(recoveryOptions);
   usePushRegistration();
 
   // These tabs mount on their first visit, which then needs no request and works offline.
   useEntrySearch({ searchText: '' });
   useHubItemList({});
-  return <EditDraftMonitor />;
+  return (
+    <>
+      <EditDraftMonitor />
+      <CpdDraftMonitor />
+    </>
+  );
 }

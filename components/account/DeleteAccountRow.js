@@ -5,6 +5,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useCloseSheet, useOpenSheet } from '../../context/SheetContext';
 import { useCurrentUser } from '../../store/sessionStore';
 import { ContactRow } from '../about/ContactRow';
+import { ExportCpdRow } from '../cpd/ExportCpdRow';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { ActionRow } from '../ui/ActionRow';
 import { Text } from '../ui/Text';
@@ -36,6 +37,7 @@ function DeleteAccountSheet() {
     >
       {AUTHOR_STATUSES.includes(status) && (
         <>
+          <ExportCpdRow isBeforeDeletion />
           <Text color="textSecondary">{t('profile.deletion.postErasure')}</Text>
           {contactEmail && <ContactRow />}
         </>

@@ -2,31 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { fetchAccountExport } from '../../api/account';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
-import { isSignedInAs, useSessionStore } from '../../store/sessionStore';
+import { isSignedInAs } from '../../store/sessionStore';
+import { waitUntilUnlocked } from '../../store/waitUntilUnlocked';
 import { WriteRow } from './WriteRow';
 
 const EXPORT_FILE_NAME = 'conferwell-data.json';
-
-function waitUntilUnlocked() {
-  return new Promise((resolve) => {
-    const unsubscribe = useSessionStore.subscribe(resolveIfUnlocked);
-    resolveIfUnlocked(useSessionStore.getState());
-
-    function resolveIfUnlocked({ isLocked }) {
-      if (!isLocked) {
-        unsubscribe();
-        resolve();
-      }
-    }
-  });
-}
 
 export function ExportDataRow() {
   const { t } = useTranslation();
   const { shareService } = useServices();
   const exportAction = useAction(async () => {
     const accountExport = await fetchAccountExport();
-    // The share sheet is a native modal, which AppLock cannot cover.
     await waitUntilUnlocked();
     if (isSignedInAs(accountExport.user.id)) {
       const content = JSON.stringify(accountExport, null, 2);

@@ -6,12 +6,13 @@ import { buildEntrySummary } from '../../utils/summaries';
 import { joinLabel } from '../../utils/text';
 import { Byline } from '../content/Byline';
 import { ConditionTags } from '../content/ConditionTags';
+import { useAddToCpdAction } from '../cpd/useAddToCpdAction';
 import { AskAgainButton } from '../notices/AskAgainButton';
 import { NoticeList } from '../notices/NoticeList';
 import { useAddNoticeAction } from '../notices/useAddNoticeAction';
 import { AcceptedAdviceCard } from '../replies/AcceptedAdviceCard';
 import { EndorsementBar } from '../replies/EndorsementBar';
-import { ActionRow } from '../ui/ActionRow';
+import { ActionRow, NavigationRow } from '../ui/ActionRow';
 import { BodyText } from '../ui/BodyText';
 import { Card } from '../ui/Card';
 import { Group } from '../ui/Group';
@@ -22,6 +23,7 @@ import { OldAdviceNotice } from './OldAdviceNotice';
 
 function EntryActions({ entry }) {
   const { t } = useTranslation();
+  const addToCpdAction = useAddToCpdAction('databank', entry);
   const addNoticeAction = useAddNoticeAction({
     entryId: entry.id,
     adviserId: entry.adviceAuthorId,
@@ -44,6 +46,7 @@ function EntryActions({ entry }) {
           </Text>
         }
       />
+      <NavigationRow {...addToCpdAction} />
       <ActionRow
         icon="copy-outline"
         label={t('databank.copySummary')}

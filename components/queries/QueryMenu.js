@@ -4,12 +4,14 @@ import { useDeleteQuery } from '../../api/writes/queries';
 import { useCurrentUserId } from '../../store/sessionStore';
 import { useBlockAction } from '../content/useBlockAction';
 import { useContentActions } from '../content/useContentActions';
+import { useAddToCpdAction } from '../cpd/useAddToCpdAction';
 import { MenuButton } from '../sheets/MenuButton';
 
 export function QueryMenu({ query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actions = useContentActions();
+  const addToCpdAction = useAddToCpdAction('query', query);
   const blockAction = useBlockAction(query);
   const deleteQuery = useDeleteQuery(query.id);
   const isAuthor = query.authorId === useCurrentUserId();
@@ -19,6 +21,7 @@ export function QueryMenu({ query }) {
     <MenuButton
       title={t('queries.menu')}
       actions={[
+        addToCpdAction,
         isEditable && actions.buildEditAction(t('queries.form.editTitle'), 'EditQuery', { query }),
         isEditable &&
           query.replyCount === 0 &&

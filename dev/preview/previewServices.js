@@ -1,12 +1,13 @@
+import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { PreviewSwitch } from './PreviewSwitch';
 import { PreviewWebView } from './PreviewWebView';
 
 const TOKEN_KEY = 'conferwell.preview-token';
 const SIGNED_OUT_TOKENS_KEY = 'conferwell.preview-signed-out-tokens';
 
-function downloadJsonFile({ fileName, content }) {
+function downloadFile({ fileName, content }, type) {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([content], { type: 'application/json' }));
+  link.href = URL.createObjectURL(new Blob([content], { type }));
   link.download = fileName;
   link.click();
   URL.revokeObjectURL(link.href);
@@ -15,6 +16,7 @@ function downloadJsonFile({ fileName, content }) {
 /** Stand-ins for the device services that a browser lacks. */
 export function createPreviewServices() {
   return {
+    DateTimePicker: PreviewDateTimePicker,
     Switch: PreviewSwitch,
     WebView: PreviewWebView,
     tokenStorage: {
@@ -28,7 +30,8 @@ export function createPreviewServices() {
     },
     shareService: {
       shareText: async (text) => window.alert(text),
-      shareJsonFile: async (file) => downloadJsonFile(file),
+      shareJsonFile: async (file) => downloadFile(file, 'application/json'),
+      sharePdfFile: async (file) => downloadFile(file, 'application/pdf'),
       deleteSharedFiles() {},
     },
     deviceLock: {

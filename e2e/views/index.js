@@ -1,6 +1,7 @@
 import { ACCOUNT_VIEWS } from './account';
 import { ANSWERING_VIEWS } from './answering';
 import { AUTH_VIEWS } from './auth';
+import { CPD_VIEWS } from './cpd';
 import { LIBRARY_VIEWS } from './library';
 import { MODERATION_VIEWS } from './moderation';
 import { NOTICE_VIEWS } from './notices';
@@ -15,6 +16,7 @@ export const VIEWS = [
   ...WRITE_VIEWS,
   ...LIBRARY_VIEWS,
   ...NOTICE_VIEWS,
+  ...CPD_VIEWS,
   ...ACCOUNT_VIEWS,
   ...MODERATION_VIEWS,
 ];

@@ -4,6 +4,7 @@ import { createAuthRoutes } from './modules/auth/auth.routes.js';
 import { createBookmarkRoutes } from './modules/bookmarks/bookmarks.routes.js';
 import { createCategoryRoutes } from './modules/categories/categories.routes.js';
 import { createConditionRoutes } from './modules/conditions/conditions.routes.js';
+import { createCpdRoutes } from './modules/cpd/cpd.routes.js';
 import { createDataBankRoutes } from './modules/databank/databank.routes.js';
 import { createNoticeRoutes } from './modules/databank/notices.routes.js';
 import { createHealthRoutes } from './modules/health/health.routes.js';
@@ -37,6 +38,7 @@ export function createRoutes(dependencies) {
     ...createCategorySubscriptionRoutes(dependencies),
     ...createConditionRoutes(),
     ...createCurationRoutes(dependencies),
+    ...createCpdRoutes(dependencies),
     ...createDataBankRoutes(dependencies),
     ...createDeviceRoutes(dependencies),
     ...createEndorsementRoutes(dependencies),

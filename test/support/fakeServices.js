@@ -87,8 +87,14 @@ export function createFakeServices(apiUrl) {
     },
     networkMonitor: createFakeNetworkMonitor(apiUrl),
     pushService: createFakePushService(),
-    shareService: { shareText: jest.fn(), shareJsonFile: jest.fn(), deleteSharedFiles: jest.fn() },
+    shareService: {
+      shareText: jest.fn(),
+      shareJsonFile: jest.fn(),
+      sharePdfFile: jest.fn(),
+      deleteSharedFiles: jest.fn(),
+    },
     tokenStorage: createFakeTokenStorage(),
+    DateTimePicker: (props) => <View aria-label="Date picker" {...props} />,
     Switch,
     WebView: createFakeWebView(),
   };

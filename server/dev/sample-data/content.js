@@ -17,5 +17,6 @@ export function readSampleContent() {
       .map((fileName) => readYamlFile(`queries/${fileName}`))
       .flatMap(({ category, queries }) => queries.map((query) => ({ ...query, category }))),
     hubItems: readYamlFile('hub-items.yaml'),
+    cpdRecords: readYamlFile('cpd-records.yaml'),
   };
 }

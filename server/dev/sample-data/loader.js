@@ -6,6 +6,7 @@ import { deleteUser } from '../../src/modules/users/users.repository.js';
 import { insertSampleCategories } from './categories.js';
 import { readSampleContent } from './content.js';
 import { insertSampleAcceptReminders, insertSampleHelpRequests } from './help-requests.js';
+import { insertSampleCpdRecord } from './cpd-records.js';
 import { insertSampleHubItem } from './hub-items.js';
 import { insertSampleQuery } from './queries.js';
 import { insertSampleBlocks, insertSampleUser } from './users.js';
@@ -15,7 +16,7 @@ function generateIds(keys) {
 }
 
 async function insertSampleContent(db) {
-  const { users, categories, queries, hubItems } = readSampleContent();
+  const { users, categories, queries, hubItems, cpdRecords } = readSampleContent();
   const userIds = generateIds(users.map(({ key }) => key));
   const context = { db, userIds, categoryIds: generateIds(categories.names) };
 
@@ -33,6 +34,9 @@ async function insertSampleContent(db) {
   await insertSampleAcceptReminders(context);
   for (const hubItem of hubItems) {
     await insertSampleHubItem(context, hubItem);
+  }
+  for (const cpdRecord of cpdRecords) {
+    await insertSampleCpdRecord(context, cpdRecord);
   }
   for (const user of users.filter(({ isDeleted }) => isDeleted)) {
     await deleteUser(db, userIds[user.key]);

@@ -4,6 +4,7 @@ export const SAMPLE_PASSWORD = 'conferwell-dev-login';
 export const SAMPLE_EMAILS = {
   moderator: 'moderator@example.org',
   member: 'member@example.org',
+  nurse: 'nurse@example.org',
   pending: 'pending@example.org',
   rejected: 'rejected@example.org',
   suspended: 'suspended@example.org',

@@ -1,6 +1,7 @@
 const STATUS_BY_CODE = {
   validation_failed: 400,
   invalid_one_time_code: 400,
+  range_too_large: 400,
   invalid_credentials: 401,
   invalid_token: 401,
   not_verified: 403,

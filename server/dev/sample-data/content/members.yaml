@@ -108,7 +108,7 @@
 - key: grace
   age: 420d
   name: Grace Adeyemi
-  email: grace.adeyemi@example.org
+  login: nurse
   profession: nurse
   regulator: nmc
   registrationNumber: '99Z0109E'

@@ -1,4 +1,5 @@
 import { executeStatement, raw, selectRows, sql } from '../../db/statements.js';
+import { CPD_RECORD_COLUMNS } from '../cpd/records.repository.js';
 
 export const EXPORT_BATCH_SIZE = 50;
 
@@ -33,6 +34,7 @@ const EXPORT_SECTIONS = {
       edited_at AS "editedAt"`,
   },
   bookmarks: { table: sql`bookmarks`, ownerColumn: sql`user_id`, columns: TARGET_COLUMNS },
+  cpdRecords: { table: sql`cpd_records`, ownerColumn: sql`user_id`, columns: CPD_RECORD_COLUMNS },
   subscriptions: {
     table: sql`subscriptions`,
     ownerColumn: sql`user_id`,

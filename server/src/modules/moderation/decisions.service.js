@@ -1,6 +1,7 @@
 import { ApiError, assertFound } from '../../common/errors.js';
 import { withTransaction } from '../../db/transaction.js';
 import { insertAuditEvent } from '../audit/audit.repository.js';
+import { eraseCopiedTitles } from '../cpd/records.repository.js';
 import { withAdviceNotifications } from '../databank/advice-notifications.service.js';
 import { eraseEntryText } from '../databank/entries.service.js';
 import { createNotifications } from '../notifications/notifications.service.js';
@@ -67,6 +68,7 @@ async function removeContent(client, reportCase, { moderatorId, reason }) {
 async function eraseContent(client, { target, content }) {
   await eraseTargetText(client, target);
   await eraseReportNotes(client, target);
+  await eraseCopiedTitles(client, target.targetId);
   if (content?.entryId) {
     await eraseEntryText(client, { entryId: content.entryId, targetType: target.targetType });
   }
