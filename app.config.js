@@ -1,28 +1,63 @@
-function readHttpsUrl(variableName, { isRequired }) {
-  const value = process.env[variableName]?.trim();
+const EMAIL_PATTERN = /^[^\s@:]+@[^\s@]+\.[^\s@]+$/;
+const MAX_ANDROID_VERSION_CODE = 2_100_000_000;
+
+const HTTPS_URL_FORMAT = {
+  description: 'an https URL, such as https://conferwell.example.org',
+  parseValue: (value) =>
+    URL.canParse(value) && new URL(value).protocol === 'https:' && new URL(value).href,
+};
+const EMAIL_FORMAT = {
+  description: 'an email address, such as support@example.org',
+  parseValue: (value) => EMAIL_PATTERN.test(value) && value,
+};
+const BUILD_NUMBER_FORMAT = {
+  description: `an integer from 1 to ${MAX_ANDROID_VERSION_CODE}`,
+  parseValue: (value) =>
+    /^\d+$/.test(value) && Number(value) <= MAX_ANDROID_VERSION_CODE && Number(value),
+};
+
+/** `format.parseValue` returns a falsy value for invalid input. An empty variable is unset. */
+function readVariable(variableName, format, { isRequired = false } = {}) {
+  const value = process.env[variableName]?.trim() ?? '';
   if (!value && !isRequired) {
     return undefined;
   }
-  if (!URL.canParse(value) || new URL(value).protocol !== 'https:') {
-    throw new Error(`${variableName} must be an https URL, such as https://conferwell.example.org`);
+  const parsedValue = format.parseValue(value);
+  if (!parsedValue) {
+    throw new Error(`${variableName} must be ${format.description}`);
   }
-  return new URL(value).href;
+  return parsedValue;
+}
+
+/** Sentry's plugin makes a release build upload its source maps, with SENTRY_AUTH_TOKEN. */
+function listSentryPlugins() {
+  const { SENTRY_ORG: organization, SENTRY_PROJECT: project, SENTRY_URL: url } = process.env;
+  return project
+    ? [['@sentry/react-native/expo', { organization, project, url: url || undefined }]]
+    : [];
 }
 
 module.exports = function createAppConfig({ config }) {
-  // A development build loads dev/ from Metro, which finds the API by itself.
-  const isProduction = process.env.APP_VARIANT !== 'development';
+  // A development build loads dev/index.js, which supplies its own apiUrl and operator.
+  const isRequired = process.env.APP_VARIANT !== 'development';
+  const buildNumber = readVariable('BUILD_NUMBER', BUILD_NUMBER_FORMAT) ?? 1;
 
   return {
     ...config,
-    android: { ...config.android, googleServicesFile: process.env.GOOGLE_SERVICES_FILE },
+    ios: { ...config.ios, buildNumber: String(buildNumber) },
+    android: {
+      ...config.android,
+      versionCode: buildNumber,
+      googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    },
+    plugins: [...config.plugins, ...listSentryPlugins()],
     extra: {
-      apiUrl: readHttpsUrl('API_URL', { isRequired: isProduction })?.replace(/\/$/, ''),
-      sentryDsn: readHttpsUrl('SENTRY_DSN', { isRequired: false }),
+      apiUrl: readVariable('API_URL', HTTPS_URL_FORMAT, { isRequired })?.replace(/\/$/, ''),
+      sentryDsn: readVariable('SENTRY_DSN', HTTPS_URL_FORMAT),
       operator: {
-        name: process.env.OPERATOR_NAME,
-        contactEmail: process.env.OPERATOR_CONTACT_EMAIL,
-        privacyNoticeUrl: readHttpsUrl('PRIVACY_NOTICE_URL', { isRequired: false }),
+        name: process.env.OPERATOR_NAME?.trim() || undefined,
+        contactEmail: readVariable('OPERATOR_CONTACT_EMAIL', EMAIL_FORMAT, { isRequired }),
+        privacyNoticeUrl: readVariable('PRIVACY_NOTICE_URL', HTTPS_URL_FORMAT, { isRequired }),
       },
     },
   };

@@ -1,6 +1,7 @@
 // Exports the production Hermes bundles to dist/, and checks their size and their sources.
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
+import { RELEASE_ENVIRONMENT, reportResult } from './releaseChecks.mjs';
 
 const OUTPUT_DIRECTORY = 'dist';
 const BYTES_PER_MB = 1_000_000;
@@ -16,19 +17,12 @@ function getSizeMb(fileName) {
   return statSync(`${OUTPUT_DIRECTORY}/${fileName}`).size / BYTES_PER_MB;
 }
 
-function reportResult(isPassing, message) {
-  console.log(`${isPassing ? 'ok  ' : 'FAIL'} ${message}`);
-  if (!isPassing) {
-    process.exitCode = 1;
-  }
-}
-
 function checkSize(label, sizeMb, maxSizeMb) {
   reportResult(sizeMb <= maxSizeMb, `${label}: ${sizeMb.toFixed(2)} MB, limit ${maxSizeMb} MB`);
 }
 
 execFileSync('npx', ['expo', 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
-  env: { API_URL: 'https://api.example.org', ...process.env },
+  env: { ...RELEASE_ENVIRONMENT, ...process.env },
   stdio: 'inherit',
 });
 

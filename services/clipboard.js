@@ -1,7 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { showToast } from '../store/toastStore';
 
-export async function copyText(text, successMessage) {
-  await setStringAsync(text);
-  showToast(successMessage);
-}
+export const clipboard = {
+  setText: (text) => setStringAsync(text),
+};

@@ -1,5 +1,14 @@
 import * as Sentry from '@sentry/react-native';
 
+// The native SDKs send these events without calling beforeSend.
+const NATIVE_EVENT_OPTIONS = {
+  enableNativeCrashHandling: false,
+  enableNdk: false,
+  enableAppHangTracking: false,
+  enableWatchdogTerminationTracking: false,
+  enableAutoSessionTracking: false,
+};
+
 function sanitizeFrame({ filename, function: functionName, lineno, colno, in_app }) {
   return { filename, function: functionName, lineno, colno, in_app };
 }
@@ -39,6 +48,12 @@ export function createCrashReporter(dsn) {
   }
 
   // Breadcrumbs would carry URLs with search text, and console output.
-  Sentry.init({ dsn, maxBreadcrumbs: 0, sendDefaultPii: false, beforeSend: sanitizeEvent });
+  Sentry.init({
+    dsn,
+    maxBreadcrumbs: 0,
+    sendDefaultPii: false,
+    beforeSend: sanitizeEvent,
+    ...NATIVE_EVENT_OPTIONS,
+  });
   return { captureError: (error) => Sentry.captureException(error) };
 }

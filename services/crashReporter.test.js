@@ -31,6 +31,11 @@ async function sendFailingPost({ queryText, replyText, searchText, token }) {
     .finally(() => server.close());
 }
 
+// Without its native module, the SDK sends events with fetch.
+beforeAll(() => {
+  globalThis.fetch = jest.fn(async () => new Response());
+});
+
 afterEach(() => Sentry.close());
 
 test('without a DSN, Sentry is not started', () => {
@@ -39,9 +44,18 @@ test('without a DSN, Sentry is not started', () => {
   expect(Sentry.getClient()).toBeUndefined();
 });
 
+test('the native event sources, which bypass beforeSend, are off', () => {
+  createCrashReporter('https://public@sentry.invalid/1');
+
+  expect(Sentry.getClient().getOptions()).toMatchObject({
+    enableNativeCrashHandling: false,
+    enableNdk: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
+  });
+});
+
 test('an event from a failed post has no query text, reply text, search text or token', async () => {
-  // Without its native module, the SDK sends events with fetch.
-  globalThis.fetch = jest.fn(async () => new Response());
   const crashReporter = createCrashReporter('https://public@sentry.invalid/1');
   const { queryText, replyText, searchText, token } = PRIVATE_TEXTS;
   Sentry.addBreadcrumb({ category: 'xhr', data: { url: `/databank?q=${searchText}` } });

@@ -23,8 +23,11 @@ export const deviceLock = {
         ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
         : ScreenCapture.disableAppSwitcherProtectionAsync();
     }
-    return isHidden
-      ? ScreenCapture.preventScreenCaptureAsync()
-      : ScreenCapture.allowScreenCaptureAsync();
+    // expo-screen-capture skips a repeated preventScreenCaptureAsync, but the window of a recreated
+    // activity has no FLAG_SECURE. allowScreenCaptureAsync resets the library's state.
+    return Promise.all([
+      ScreenCapture.allowScreenCaptureAsync(),
+      isHidden && ScreenCapture.preventScreenCaptureAsync(),
+    ]);
   },
 };

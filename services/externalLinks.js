@@ -1,15 +1,7 @@
-import { openURL } from 'expo-linking';
-import { Platform } from 'react-native';
-import { t } from '../i18n';
-import { showToast } from '../store/toastStore';
-import { isPdfUrl } from '../utils/urls';
+import { openSettings, openURL } from 'expo-linking';
 
-/** Android's WebView cannot show a PDF. */
-export function needsExternalViewer(url) {
-  return Platform.OS === 'android' && isPdfUrl(url);
-}
-
-/** openURL rejects on a phone whose browser is disabled. */
-export function openExternalUrl(url) {
-  openURL(url).catch(() => showToast(t('hub.browser.noBrowser')));
-}
+export const externalLinks = {
+  /** Rejects when no installed app handles `url`. */
+  openUrl: (url) => openURL(url),
+  openSettings: () => openSettings(),
+};

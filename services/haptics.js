@@ -1,5 +1,5 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
-export function playLightHaptic() {
-  impactAsync(ImpactFeedbackStyle.Light);
-}
+export const haptics = {
+  playLightImpact: () => impactAsync(ImpactFeedbackStyle.Light),
+};

@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { registerDevice, unregisterDevice } from '../api/writes/devices';
 import { t } from '../i18n';
+import { recordSystemDialog } from '../store/systemDialogStore';
 
 /**
  * @typedef {object} PushService
@@ -14,8 +15,6 @@ import { t } from '../i18n';
  * @property {(handler: (push: { data: object, isTapped: boolean }) => void) => () => void} onReceive
  */
 
-const ANDROID_CHANNEL_ID = 'default';
-
 const FOREGROUND_BEHAVIOR = {
   shouldShowBanner: true,
   shouldShowList: true,
@@ -23,17 +22,50 @@ const FOREGROUND_BEHAVIOR = {
   shouldSetBadge: false,
 };
 
+/** The ids match the server's `channelId` values. Android files any other under "Miscellaneous". */
+function createAndroidChannels() {
+  return Promise.all([
+    Notifications.setNotificationChannelAsync('default', {
+      name: t('notifications.channelName'),
+      importance: Notifications.AndroidImportance.DEFAULT,
+    }),
+    Notifications.setNotificationChannelAsync('help-requests', {
+      name: t('notifications.helpRequestChannelName'),
+      importance: Notifications.AndroidImportance.LOW,
+      sound: null,
+    }),
+  ]);
+}
+
+/** In the foreground, Android neither shows a data-only push nor calls handleNotification for it. */
+function presentPush({ identifier, content: { title, body, data }, trigger }) {
+  return Notifications.scheduleNotificationAsync({
+    identifier,
+    content: { title, body, data },
+    trigger: { channelId: trigger.remoteMessage.data.channelId },
+  });
+}
+
 function subscribeToPushes(handler) {
   function handleTap({ notification }) {
     Notifications.clearLastNotificationResponse();
     handler({ data: notification.request.content.data ?? {}, isTapped: true });
   }
 
+  function handleArrival({ request }) {
+    // The local copy from presentPush also arrives here, without a trigger type.
+    if (request.trigger?.type !== 'push') {
+      return;
+    }
+    if (Platform.OS === 'android') {
+      presentPush(request);
+    }
+    handler({ data: request.content.data ?? {}, isTapped: false });
+  }
+
   const subscriptions = [
     Notifications.addNotificationResponseReceivedListener(handleTap),
-    Notifications.addNotificationReceivedListener(({ request }) => {
-      handler({ data: request.content.data ?? {}, isTapped: false });
-    }),
+    Notifications.addNotificationReceivedListener(handleArrival),
   ];
 
   const launchResponse = Notifications.getLastNotificationResponse();
@@ -46,6 +78,8 @@ function subscribeToPushes(handler) {
 /** @returns {PushService} */
 export function createPushService() {
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
+  // Android 12 and earlier grant the permission without requestPermission.
+  const channelCreation = Platform.OS === 'android' ? createAndroidChannels() : Promise.resolve();
 
   return {
     async getPermissionStatus() {
@@ -54,17 +88,13 @@ export function createPushService() {
     },
 
     async requestPermission() {
-      // Android shows the permission prompt only once a channel exists.
-      if (Platform.OS === 'android') {
-        await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-          name: t('notifications.channelName'),
-          importance: Notifications.AndroidImportance.DEFAULT,
-        });
-      }
+      await channelCreation;
+      recordSystemDialog();
       await Notifications.requestPermissionsAsync();
     },
 
     async getDeviceToken() {
+      await channelCreation;
       const { data } = await Notifications.getDevicePushTokenAsync();
       return data;
     },

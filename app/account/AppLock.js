@@ -10,8 +10,9 @@ import { StatusMessage } from '../../components/ui/StatusMessage';
 import { TextButton } from '../../components/ui/TextButton';
 import { useServices } from '../../context/ServicesContext';
 import { useIsForeground } from '../../hooks/useIsForeground';
-import { usePreferenceStore } from '../../store/preferenceStore';
+import { setPreferences, usePreferenceStore } from '../../store/preferenceStore';
 import { setSessionLocked, useSessionStore } from '../../store/sessionStore';
+import { showToast } from '../../store/toastStore';
 
 function LockScreen() {
   const { t } = useTranslation();
@@ -23,6 +24,11 @@ function LockScreen() {
   async function unlockApp() {
     if (await deviceLock.authenticateOwner(t('auth.lock.prompt'))) {
       setSessionLocked(false);
+    } else if (!(await deviceLock.isAvailable())) {
+      // authenticateOwner always fails once the owner has removed the device passcode.
+      setPreferences({ isAppLockEnabled: false });
+      setSessionLocked(false);
+      showToast(t('auth.lock.turnedOff'));
     }
   }
 

@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExternalFileMessage } from '../../components/browser/ExternalFileMessage';
+import { needsExternalViewer, useOpenExternalUrl } from '../../components/browser/externalViewer';
 import { WebPage } from '../../components/browser/WebPage';
 import { BackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
@@ -7,12 +9,29 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { StatusMessage } from '../../components/ui/StatusMessage';
-import { needsExternalViewer, openExternalUrl } from '../../services/externalLinks';
 import { getHostName } from '../../utils/urls';
+
+function PageFailure({ onRetry }) {
+  const { t } = useTranslation();
+
+  return (
+    <ScrollContent>
+      <StatusMessage
+        icon="cloud-offline-outline"
+        tone="neutral"
+        title={t('hub.browser.failedTitle')}
+        message={t('hub.browser.failedMessage')}
+      >
+        <Button label={t('common.retry')} variant="secondary" icon="refresh" onPress={onRetry} />
+      </StatusMessage>
+    </ScrollContent>
+  );
+}
 
 /** `route.params.url` is https: the server checks hub links, and BodyText links to nothing else. */
 export function BrowserScreen({ route }) {
   const { t } = useTranslation();
+  const openExternalUrl = useOpenExternalUrl();
   const [url, setUrl] = useState(route.params.url);
   const [hasFailed, setHasFailed] = useState(false);
   const isExternal = needsExternalViewer(route.params.url);
@@ -21,35 +40,16 @@ export function BrowserScreen({ route }) {
     if (isExternal) {
       openExternalUrl(route.params.url);
     }
-  }, [isExternal, route.params.url]);
+  }, [isExternal, openExternalUrl, route.params.url]);
 
-  function renderStatusMessage() {
+  function renderContent() {
     if (isExternal) {
-      return (
-        <StatusMessage
-          icon="document-text-outline"
-          title={t('hub.browser.pdfTitle')}
-          message={t('hub.browser.pdfMessage')}
-        >
-          <Button label={t('hub.browser.openPdf')} onPress={() => openExternalUrl(url)} />
-        </StatusMessage>
-      );
+      return <ExternalFileMessage url={url} />;
     }
-    return (
-      <StatusMessage
-        icon="cloud-offline-outline"
-        tone="neutral"
-        title={t('hub.browser.failedTitle')}
-        message={t('hub.browser.failedMessage')}
-      >
-        <Button
-          label={t('common.retry')}
-          variant="secondary"
-          icon="refresh"
-          onPress={() => setHasFailed(false)}
-        />
-      </StatusMessage>
-    );
+    if (hasFailed) {
+      return <PageFailure onRetry={() => setHasFailed(false)} />;
+    }
+    return <WebPage initialUrl={url} onUrlChange={setUrl} onError={() => setHasFailed(true)} />;
   }
 
   const header = (
@@ -62,13 +62,5 @@ export function BrowserScreen({ route }) {
     </BackHeader>
   );
 
-  return (
-    <Screen header={header}>
-      {isExternal || hasFailed ? (
-        <ScrollContent>{renderStatusMessage()}</ScrollContent>
-      ) : (
-        <WebPage initialUrl={url} onUrlChange={setUrl} onError={() => setHasFailed(true)} />
-      )}
-    </Screen>
-  );
+  return <Screen header={header}>{renderContent()}</Screen>;
 }

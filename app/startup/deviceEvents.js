@@ -1,33 +1,19 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import * as Linking from 'expo-linking';
-import { AppState, Keyboard } from 'react-native';
 import { refreshCurrentUser } from '../../api/account';
 import { ignoreRequestError } from '../../api/http/RequestError';
 import { tickClock } from '../../store/clockStore';
 import { setIsOnline } from '../../store/connectivityStore';
 import { setPendingTarget } from '../../store/pendingTargetStore';
-import { usePreferenceStore } from '../../store/preferenceStore';
-import { setSessionLocked, useSessionStore } from '../../store/sessionStore';
+import { useSessionStore } from '../../store/sessionStore';
 import { parseAppLink } from '../../utils/appLinks';
+import { subscribeToAppState } from './appState';
 
 const CLOCK_TICK_INTERVAL_MS = 60_000;
 
 function handleConnectivityChange(isOnline) {
   setIsOnline(isOnline);
   onlineManager.setOnline(isOnline);
-}
-
-// iOS reports 'inactive' during a Face ID prompt or a share sheet, which is not leaving the app.
-function handleAppStateChange(appState) {
-  const isBackground = appState === 'background';
-  focusManager.setFocused(!isBackground);
-  tickClock();
-
-  const isSignedIn = useSessionStore.getState().user !== null;
-  if (isBackground && isSignedIn && usePreferenceStore.getState().isAppLockEnabled) {
-    Keyboard.dismiss();
-    setSessionLocked(true);
-  }
 }
 
 function handleAppLink(url) {
@@ -51,7 +37,7 @@ function handlePush({ data, isTapped }) {
 export function subscribeToDeviceEvents({ networkMonitor, pushService }) {
   const removeConnectivityListener = networkMonitor.addListener(handleConnectivityChange);
   const removePushListener = pushService.onReceive(handlePush);
-  const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
+  const removeAppStateListener = subscribeToAppState();
   const linkSubscription = Linking.addEventListener('url', ({ url }) => handleAppLink(url));
   const clockTimer = setInterval(tickClock, CLOCK_TICK_INTERVAL_MS);
   Linking.getInitialURL().then(handleAppLink);
@@ -59,7 +45,7 @@ export function subscribeToDeviceEvents({ networkMonitor, pushService }) {
   return () => {
     removeConnectivityListener();
     removePushListener();
-    appStateSubscription.remove();
+    removeAppStateListener();
     linkSubscription.remove();
     clearInterval(clockTimer);
   };

@@ -1,15 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
-import { needsExternalViewer, openExternalUrl } from '../../services/externalLinks';
 import { showToast } from '../../store/toastStore';
 import { isHttpsUrl } from '../../utils/urls';
 import { Column } from '../ui/Flex';
+import { ExternalFileMessage } from './ExternalFileMessage';
+import { needsExternalViewer, useOpenExternalUrl } from './externalViewer';
 
 // WebView opens a URL outside originWhitelist in another app, so shouldLoadUrl enforces https.
 const ANY_ORIGIN = ['*'];
@@ -44,12 +45,17 @@ function ProgressBar({ progress }) {
 export function WebPage({ initialUrl, onUrlChange, onError }) {
   const { t } = useTranslation();
   const { WebView } = useServices();
+  const { colors } = useAppearance();
+  const openExternalUrl = useOpenExternalUrl();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const webViewRef = useRef(null);
-  const [source, setSource] = useState({ uri: initialUrl });
+  const [source] = useState({ uri: initialUrl });
   const [progress, setProgress] = useState(0);
   const [canGoBack, setCanGoBack] = useState(false);
+  const [hasNavigated, setHasNavigated] = useState(false);
+  // Android passes a file to DownloadManager, so its load completes without a navigation event.
+  const isDownload = Platform.OS === 'android' && progress === 1 && !hasNavigated;
   useAndroidBackButton(() => webViewRef.current.goBack(), { isEnabled: canGoBack && isFocused });
 
   function shouldLoadUrl({ url, isTopFrame = true }) {
@@ -69,13 +75,15 @@ export function WebPage({ initialUrl, onUrlChange, onError }) {
 
   function handleOpenWindow({ nativeEvent: { targetUrl } }) {
     if (shouldLoadUrl({ url: targetUrl })) {
-      setSource({ uri: targetUrl });
+      // WebView ignores an unchanged source, so setting it would not reopen a link after goBack.
+      webViewRef.current.injectJavaScript(`location.assign(${JSON.stringify(targetUrl)}); true;`);
     }
   }
 
   function handleNavigationStateChange(navigationState) {
     setCanGoBack(navigationState.canGoBack);
     if (isHttpsUrl(navigationState.url)) {
+      setHasNavigated(true);
       onUrlChange(navigationState.url);
     }
   }
@@ -93,7 +101,14 @@ export function WebPage({ initialUrl, onUrlChange, onError }) {
         onNavigationStateChange={handleNavigationStateChange}
         onLoadProgress={({ nativeEvent }) => setProgress(nativeEvent.progress)}
         onError={onError}
+        onRenderProcessGone={onError}
+        onContentProcessDidTerminate={onError}
       />
+      {isDownload && (
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
+          <ExternalFileMessage url={source.uri} />
+        </View>
+      )}
     </Column>
   );
 }

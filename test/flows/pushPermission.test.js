@@ -1,4 +1,3 @@
-import { Linking } from 'react-native';
 import { createFakePushService } from '../../dev/fakePushService';
 import { executeSql } from '../support/database';
 import { device, launchAppAs } from '../support/device';
@@ -68,7 +67,7 @@ describe('push permission and registration', () => {
     await pressButtons('Allow notifications', 'Open Settings');
 
     await expectText('Notifications are off on this phone');
-    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+    expect(device.services.externalLinks.openSettings).toHaveBeenCalledTimes(1);
     await expectDeviceOwners([]);
   });
 
@@ -95,6 +94,18 @@ describe('push permission and registration', () => {
     await waitUntilIdle();
 
     await expectControl('switch', 'My advice is accepted', { checked: false });
+  });
+
+  test('a tapped push for another account opens nothing', async () => {
+    const recipient = await createPharmacist();
+    device.services.pushService = createFakePushService({
+      launchPush: { userId: recipient.id, targetType: 'query', targetId: query.id },
+    });
+
+    await launchAppAs(member);
+    await waitUntilIdle();
+
+    await expectControl('tab', 'Queries');
   });
 
   test('after an offline sign-out, the device token belongs only to the next account', async () => {
