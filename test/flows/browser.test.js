@@ -74,7 +74,7 @@ describe('the in-app browser', () => {
   test('only the https links in a member’s text open', async () => {
     await launchAndOpenHubItem(member, { summary: `See ${PAGE_URL}, not http://example.com/old.` });
 
-    await pressControl('link');
+    await pressControl('link', /^http/);
 
     expect(queryWebView()).toHaveProp('source', { uri: PAGE_URL });
   });
