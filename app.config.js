@@ -31,10 +31,12 @@ function readVariable(variableName, format, { isRequired = false } = {}) {
 
 /** Sentry's plugin makes a release build upload its source maps, with SENTRY_AUTH_TOKEN. */
 function listSentryPlugins() {
-  const { SENTRY_ORG: organization, SENTRY_PROJECT: project, SENTRY_URL: url } = process.env;
-  return project
-    ? [['@sentry/react-native/expo', { organization, project, url: url || undefined }]]
-    : [];
+  const options = {
+    organization: process.env.SENTRY_ORG,
+    project: process.env.SENTRY_PROJECT,
+    url: process.env.SENTRY_URL || undefined,
+  };
+  return options.project ? [['@sentry/react-native/expo', options]] : [];
 }
 
 module.exports = function createAppConfig({ config }) {
