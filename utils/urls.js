@@ -3,13 +3,15 @@ import { find as findLinks } from 'linkifyjs';
 const WWW_PATTERN = /^www\./i;
 const DOI_PATTERN = /\bdoi(?:\s?:\s?|\s)(10\.\d{4,9}\/\S+)/gi;
 const DOI_RESOLVER_URL = 'https://doi.org/';
+// NICE's PDF paths end in -pdf-ID, and those of many journals in /pdf.
+const PDF_PATH_PATTERN = /(?:[./]pdf|[-/]pdf-\d+)\/?$/i;
 
 export function isHttpsUrl(url) {
   return URL.canParse(url) && new URL(url).protocol === 'https:';
 }
 
 export function isPdfUrl(url) {
-  return /\.pdf$/i.test(new URL(url).pathname);
+  return PDF_PATH_PATTERN.test(new URL(url).pathname);
 }
 
 export function getHostName(url) {

@@ -11,9 +11,14 @@ test('an https scheme is recognized in any case', () => {
   expect(isHttpsUrl('HTTPS://example.org')).toBe(true);
 });
 
-test('a PDF is recognized by its path alone', () => {
-  expect(isPdfUrl('https://example.org/guide.PDF?version=2#page=3')).toBe(true);
-  expect(isPdfUrl('https://example.org/search?file=guide.pdf')).toBe(false);
+test.each([
+  ['/guide.PDF?version=2#page=3', true],
+  ['/guidance/ng136/resources/visual-summary-pdf-11067088285', true],
+  ['/articles/10.1000/example/pdf', true],
+  ['/search?file=guide.pdf', false],
+  ['/help/how-to-open-a-pdf', false],
+])('isPdfUrl for the path %s is %s', (urlPath, isPdf) => {
+  expect(isPdfUrl(`https://example.org${urlPath}`)).toBe(isPdf);
 });
 
 test.each([

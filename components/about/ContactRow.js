@@ -1,19 +1,20 @@
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
-import { copyText } from '../../services/clipboard';
+import { useCopyText } from '../../hooks/useCopyText';
 import { NavigationRow } from '../ui/ActionRow';
 
 /** Needs the operator's `contactEmail` in the app config. */
 export function ContactRow() {
   const { t } = useTranslation();
-  const { name, contactEmail } = useServices().config.operator;
+  const copyText = useCopyText();
+  const { config, externalLinks } = useServices();
+  const { name, contactEmail } = config.operator;
 
-  // openURL rejects on a phone without a mail app.
+  // openUrl rejects on a phone without a mail app.
   function composeEmail() {
-    openURL(`mailto:${contactEmail}`).catch(() =>
-      copyText(contactEmail, t('about.contact.copied')),
-    );
+    externalLinks
+      .openUrl(`mailto:${contactEmail}`)
+      .catch(() => copyText(contactEmail, t('about.contact.copied')));
   }
 
   return (

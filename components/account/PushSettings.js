@@ -1,6 +1,6 @@
-import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { useSetPushEnabled } from '../../api/writes/account';
+import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { usePushPermission } from '../../hooks/usePush';
 import { useCurrentUser } from '../../store/sessionStore';
@@ -27,6 +27,7 @@ function PushSwitch({ settingName, ...props }) {
 
 export function PushSettings() {
   const { t } = useTranslation();
+  const { externalLinks } = useServices();
   const { canRequest, isDenied, requestPermission } = usePushPermission();
 
   return (
@@ -70,7 +71,7 @@ export function PushSettings() {
             icon="settings-outline"
             color="warning"
             alignSelf="flex-start"
-            onPress={openSettings}
+            onPress={externalLinks.openSettings}
           />
         </Notice>
       )}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { copyText } from '../../services/clipboard';
+import { useCopyText } from '../../hooks/useCopyText';
 import { getAdviceStatus } from '../../utils/advice';
 import { isOldAdvice } from '../../utils/dates';
 import { buildEntrySummary } from '../../utils/summaries';
@@ -24,6 +24,7 @@ import { OldAdviceNotice } from './OldAdviceNotice';
 function EntryActions({ entry }) {
   const { t } = useTranslation();
   const addToCpdAction = useAddToCpdAction('databank', entry);
+  const copyText = useCopyText();
   const addNoticeAction = useAddNoticeAction({
     entryId: entry.id,
     adviserId: entry.adviceAuthorId,

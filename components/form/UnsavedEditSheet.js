@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useCloseSheet } from '../../context/SheetContext';
-import { copyText } from '../../services/clipboard';
+import { useCopyText } from '../../hooks/useCopyText';
 import { ChoiceSheet } from '../sheets/ChoiceSheet';
 import { Text } from '../ui/Text';
 import { joinPostText, QuotedText } from './QuotedText';
@@ -13,6 +13,7 @@ import { joinPostText, QuotedText } from './QuotedText';
  */
 export function UnsavedEditSheet({ draft, reason, onDeleteDraft }) {
   const { t } = useTranslation();
+  const copyText = useCopyText();
   const closeSheet = useCloseSheet();
 
   async function copyDraft() {

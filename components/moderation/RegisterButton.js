@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { copyText } from '../../services/clipboard';
+import { useCopyText } from '../../hooks/useCopyText';
 import { getRegulatorName } from '../../utils/labels';
 import { TextButton } from '../ui/TextButton';
 
 /** Opens the regulator's register, with the number ready to paste into its search. */
 export function RegisterButton({ user }) {
   const { t } = useTranslation();
+  const copyText = useCopyText();
   const navigation = useNavigation();
   const { registerUrl, registrationNumber } = user;
 

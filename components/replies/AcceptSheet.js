@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useQueryDetail } from '../../api/queries';
 import { useReplyList } from '../../api/replies';
 import { useAcceptReply } from '../../api/writes/queries';
-import { playLightHaptic } from '../../services/haptics';
+import { useServices } from '../../context/ServicesContext';
 import { startFullScreenTapGuard } from '../../store/tapGuardStore';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { Card } from '../ui/Card';
@@ -13,6 +13,7 @@ import { AcceptWarnings } from './AcceptWarnings';
 /** Quotes and accepts the latest version of `reply`, which is the version that opened the sheet. */
 export function AcceptSheet({ reply }) {
   const { t } = useTranslation();
+  const { haptics } = useServices();
   const acceptReply = useAcceptReply(reply.queryId);
   const { data: query } = useQueryDetail(reply.queryId);
   const { items: replies } = useReplyList(reply.queryId);
@@ -38,7 +39,7 @@ export function AcceptSheet({ reply }) {
       }
       successMessage={t('queries.accept.done')}
       onConfirm={() => acceptReply(latestReply)}
-      onSuccess={playLightHaptic}
+      onSuccess={haptics.playLightImpact}
     >
       <AcceptWarnings
         reply={latestReply}

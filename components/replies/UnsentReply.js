@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { MAX_BAR_FONT_SCALE } from '../../constants/theme';
 import { useOpenSheet } from '../../context/SheetContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { copyText } from '../../services/clipboard';
+import { useCopyText } from '../../hooks/useCopyText';
 import { BottomBar } from '../layout/BottomBar';
 import { DiscardSheet } from '../sheets/DiscardSheet';
 import { Button } from '../ui/Button';
@@ -16,6 +16,7 @@ const MAX_TEXT_HEIGHT = 96;
 /** Keeps a reply's `draft` readable after its query stopped taking replies. */
 export function UnsentReply({ draft, reason }) {
   const { t } = useTranslation();
+  const copyText = useCopyText();
   const openSheet = useOpenSheet();
   const body = draft.form.getValues('body');
   useAnnouncement(reason);

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { Dimensions, StyleSheet } from 'react-native';
 import { device, launchAppAs, restartApp } from '../support/device';
 import { openAppLink, setAppState } from '../support/deviceEvents';
@@ -143,7 +142,7 @@ test('the text of a reply that was not sent can be copied', async () => {
 
   await pressButton('Copy text');
 
-  expect(setStringAsync).toHaveBeenCalledWith(REPLY_BODY);
+  expect(device.services.clipboard.setText).toHaveBeenCalledWith(REPLY_BODY);
 });
 
 test('a reply to a query that was removed meanwhile says why it was not sent', async () => {

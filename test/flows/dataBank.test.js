@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { executeSql } from '../support/database';
 import { device, launchAppAs } from '../support/device';
 import {
@@ -162,7 +161,7 @@ describe('an entry', () => {
     await pressButtons('Share', 'Copy summary');
 
     const [summary] = device.services.shareService.shareText.mock.lastCall;
-    expect(setStringAsync).toHaveBeenCalledWith(summary);
+    expect(device.services.clipboard.setText).toHaveBeenCalledWith(summary);
     expect(summary.split('\n\n')).toEqual([
       entry.title,
       entry.adviceBody,

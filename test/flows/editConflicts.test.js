@@ -1,7 +1,6 @@
-import { setStringAsync } from 'expo-clipboard';
 import { saveDraft } from '../../store/draftStore';
 import { upgradeDraft } from '../../utils/drafts';
-import { launchAppAs, restartApp } from '../support/device';
+import { device, launchAppAs, restartApp } from '../support/device';
 import {
   acceptReply,
   createHubItem,
@@ -134,7 +133,9 @@ describe('a draft whose post can no longer be edited', () => {
 
     await pressButton('Copy text');
 
-    expect(setStringAsync).toHaveBeenCalledWith(expect.stringContaining(DRAFT_TEXT));
+    expect(device.services.clipboard.setText).toHaveBeenCalledWith(
+      expect.stringContaining(DRAFT_TEXT),
+    );
     await waitUntilErased(DRAFT_TEXT);
   });
 

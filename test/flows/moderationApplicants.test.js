@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { device } from '../support/device';
 import { createApplicant, createModerator, decideApplication } from '../support/factories';
 import { expectRows } from '../support/lists';
@@ -44,7 +43,7 @@ test('the card opens the regulator’s register and copies the number', async ()
   await pressButton('Check the GMC register');
 
   await expectControl('heading', 'gmc-uk.org');
-  expect(setStringAsync).toHaveBeenCalledWith(registrationNumber);
+  expect(device.services.clipboard.setText).toHaveBeenCalledWith(registrationNumber);
 });
 
 test('a number that a verified account holds is flagged', async () => {

@@ -121,6 +121,15 @@ describe('Security and privacy', () => {
       await expectControl('switch', 'App lock');
     });
 
+    test('it turns off when the device passcode has been removed', async () => {
+      await enableAppLock();
+      device.services.deviceLock.isAvailable.mockResolvedValue(false);
+
+      cycleAppState();
+
+      await expectControl('switch', 'App lock', { checked: false });
+    });
+
     test('it hides a toast until the unlock', async () => {
       await enableAppLock();
       device.network.rejectRequests(/export/);

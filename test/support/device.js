@@ -46,7 +46,6 @@ for (const nativeModule of [AppState, Linking]) {
     DeviceEventEmitter.addListener(eventName, listener),
   );
 }
-Linking.openURL.mockResolvedValue(true);
 
 /** Force-quits the app: its memory is lost, and its storage stays. */
 export async function quitApp() {

@@ -77,9 +77,12 @@ function createFakeWebView() {
 
 export function createFakeServices(apiUrl) {
   return {
+    clipboard: { setText: jest.fn() },
     config: { apiUrl, operator: SAMPLE_OPERATOR },
     crashReporter: { captureError: jest.fn((error) => console.error(error)) },
     durations: { ...TEST_DURATIONS },
+    externalLinks: { openUrl: jest.fn(async () => true), openSettings: jest.fn() },
+    haptics: { playLightImpact: jest.fn() },
     deviceLock: {
       isAvailable: jest.fn(async () => true),
       authenticateOwner: jest.fn(async () => true),
