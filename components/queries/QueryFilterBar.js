@@ -10,7 +10,11 @@ import { ChipBar, ToggleChip } from '../ui/Chip';
 function SubscribedCategoriesChip({ isSelected, onPress }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: categoryIds } = useSubscribedCategoryIds({ refetchOnMount: false });
+  const { data: categoryIds, error } = useSubscribedCategoryIds({ refetchOnMount: false });
+  // A version 1 server has neither the route nor the filter.
+  if (error?.code === 'not_found' && !isSelected) {
+    return null;
+  }
 
   function handlePress() {
     if (!isSelected && categoryIds?.length === 0) {

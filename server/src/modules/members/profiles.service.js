@@ -13,10 +13,10 @@ export async function getMemberProfile(db, { userId, viewerId }) {
 }
 
 export async function listMemberAdvice(db, { userId, cursor }) {
+  const { items, nextCursor } = await listEntriesByAdviser(db, { adviserId: userId, cursor });
   const user = await findUserById(db, userId);
   assertFound(user?.status === 'verified', 'userId', userId);
 
-  const { items, nextCursor } = await listEntriesByAdviser(db, { adviserId: userId, cursor });
   const entryIds = items.map(({ id }) => id);
   const rows = await listResultRows(db, entryIds);
   return { items: rows.map((row) => buildSearchResult(row, findNoRanges)), nextCursor };
