@@ -16,11 +16,12 @@ describe('empty URL parameters', () => {
     'are the same as absent ones for %s',
     async (_route, operation) => {
       const agent = requestAs(await createModerator());
-      const { query } = await createResolvedQuery();
+      const { query, adviser } = await createResolvedQuery();
+      const row = operation.path.includes('/users/') ? adviser : query;
       const params = Object.fromEntries(listUrlParameterNames(operation).map((name) => [name, '']));
-      const expectedResponse = await requestOperation(agent, operation, query).expect(200);
+      const expectedResponse = await requestOperation(agent, operation, row).expect(200);
 
-      const response = await requestOperation(agent, operation, query).query(params);
+      const response = await requestOperation(agent, operation, row).query(params);
 
       expect(response.body).toEqual(expectedResponse.body);
     },

@@ -30,7 +30,7 @@ const ROW_FACTORIES = [
   [/hub/, ({ caller }) => createHubItem({ author: caller })],
   [/applicants/, () => createUser()],
   [/reinstate/, () => createUser({ status: 'suspended' })],
-  [/moderation\/users/, () => createVerifiedUser()],
+  [/users/, () => createVerifiedUser()],
   [/./, ({ query }) => query],
 ];
 
