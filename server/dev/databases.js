@@ -48,7 +48,9 @@ export async function createDatabaseIfMissing(databaseUrl) {
 }
 
 export function dropDatabase(databaseUrl) {
-  return executeMaintenanceSql(`DROP DATABASE ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`);
+  return executeMaintenanceSql(
+    `DROP DATABASE IF EXISTS ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`,
+  );
 }
 
 export function buildScratchDatabaseUrl() {
@@ -65,9 +67,20 @@ export async function createScratchDatabase() {
 
 /** Returns the URL of a scratch copy of a database, which must have no open connection. */
 export async function copyDatabase(templateUrl) {
-  const databaseUrl = buildScratchDatabaseUrl();
+  // PostgreSQL truncates a name to 63 bytes.
+  const suffix = randomUUID().slice(0, 8);
+  const databaseUrl = buildDatabaseUrl(`${getDatabaseName(templateUrl)}_${suffix}`);
   await executeMaintenanceSql(
     `CREATE DATABASE ${quoteDatabaseName(databaseUrl)} TEMPLATE ${quoteDatabaseName(templateUrl)}`,
   );
   return databaseUrl;
+}
+
+/** Drops the database at `templateUrl`, and each remaining result of copyDatabase(templateUrl). */
+export async function dropDatabaseWithCopies(templateUrl) {
+  const { rows } = await executeMaintenanceSql(
+    'SELECT datname FROM pg_database WHERE starts_with(datname, $1)',
+    [getDatabaseName(templateUrl)],
+  );
+  await Promise.all(rows.map(({ datname }) => dropDatabase(buildDatabaseUrl(datname))));
 }

@@ -49,7 +49,9 @@ await runCommand(async () => {
   // Request logs would scroll Expo's QR code out of the terminal that `npm run dev` shares.
   const config = loadConfig({ LOG_LEVEL: 'warn', ...process.env, DATABASE_URL: DEV_DATABASE_URL });
   if (config.isProduction) {
-    throw new OperatorError('The dev entry point refuses NODE_ENV=production. Run `npm start`.');
+    throw new OperatorError(
+      'The dev entry point does not support NODE_ENV=production. Run `npm start`.',
+    );
   }
   const logger = createLogger(config);
   await prepareDatabase({ databaseUrl: config.databaseUrl, logger, ...parseOptions() });

@@ -19,12 +19,11 @@ function disableCaching(_request, response, next) {
   next();
 }
 
-function createApiRouter(dependencies) {
+function createApiRouter({ validator = createValidator(), ...dependencies }) {
   const router = express.Router({ caseSensitive: true });
   const handlers = createRoutes(dependencies);
   const rateLimit = createRateLimit(dependencies);
   const bodyParser = createBodyParser();
-  const validator = createValidator(dependencies);
   const limitConcurrency = createConcurrencyLimit(dependencies);
 
   for (const operation of operations) {

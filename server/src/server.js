@@ -17,10 +17,11 @@ import { startSocketServer } from './realtime/socket-server.js';
  * @param {import('express').RequestHandler[]} [options.middleware] Runs before the routes.
  * @param {typeof SERVER_TIMEOUTS} [options.databaseTimeouts]
  * @param {number} [options.requestTimeoutMs] The limit for receiving a request.
+ * @param {number} [options.exportSlotTimeoutMs] The time for which one export can delay another.
  * @param {number} [options.exportStallTimeoutMs] The limit for a client that stops reading an export.
  * @param {number} [options.rejectionDelayMs] The minimum delay before each 429.
  * @param {() => Date} [options.getCurrentTime] The clock that times a new query's help requests.
- * @param {boolean} [options.validateResponses] Checks each response against openapi.yaml.
+ * @param {import('express').RequestHandler[]} [options.validator] The result of createValidator.
  */
 export async function startServer(options) {
   const { config, logger, mailer, pushSender, databaseTimeouts = SERVER_TIMEOUTS } = options;

@@ -26,7 +26,7 @@ const STATUS_BY_CODE = {
   mail_not_configured: 503,
 };
 
-/** A refusal that is sent to the client. `message` must not quote members' text or secrets. */
+/** An error that is sent to the client. `message` must not quote members' text or secrets. */
 export class ApiError extends Error {
   name = 'ApiError';
 

@@ -7,14 +7,28 @@ export function createBodySizeError() {
   return new ApiError('payload_too_large', `request body exceeds ${MAX_BODY_BYTES} bytes`);
 }
 
-// express.json receives the whole of an oversized body before it reports the error.
-function checkContentLength({ headers }, _response, next) {
-  if (Number(headers['content-length']) > MAX_BODY_BYTES) {
-    throw createBodySizeError();
-  }
-  next();
-}
-
+/** Enforces MAX_BODY_BYTES itself, because express.json reports it only after the last byte. */
 export function createBodyParser() {
-  return [checkContentLength, express.json({ limit: MAX_BODY_BYTES })];
+  const parseJson = express.json({ limit: MAX_BODY_BYTES });
+
+  function readBody(request, response) {
+    return new Promise((resolve, reject) => {
+      parseJson(request, response, (error) => (error ? reject(error) : resolve()));
+      let receivedByteCount = 0;
+      request.on('data', (chunk) => {
+        receivedByteCount += chunk.length;
+        if (receivedByteCount > MAX_BODY_BYTES) {
+          reject(createBodySizeError());
+        }
+      });
+    });
+  }
+
+  return async function parseBody(request, response, next) {
+    if (Number(request.headers['content-length']) > MAX_BODY_BYTES) {
+      throw createBodySizeError();
+    }
+    await readBody(request, response);
+    next();
+  };
 }

@@ -5,7 +5,7 @@ import {
   enforceRateLimit,
 } from '../modules/rate-limits/rate-limits.service.js';
 
-export const READ_POINTS_BY_COST = { read: 1, search: 5, export: 20 };
+export const READ_POINTS_BY_COST = { read: 1, bulk_read: 1, search: 5, export: 20 };
 const REJECTION_DELAY_MS = 200;
 
 export function buildMinuteLimit(name, maxCount) {

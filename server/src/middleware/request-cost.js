@@ -1,4 +1,4 @@
-const COSTS = ['none', 'read', 'search', 'export', 'write', 'auth', 'sign_in'];
+const COSTS = ['none', 'read', 'bulk_read', 'search', 'export', 'write', 'auth', 'sign_in'];
 
 function getDefaultCost({ method, access }) {
   if (access === 'public') {

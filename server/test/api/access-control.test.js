@@ -5,7 +5,7 @@ import { API_OPERATIONS, listOperationCases, requestOperation } from '../support
 import { requestAnonymously, requestAs, setUpTestServer } from '../support/server.js';
 import { createUser, createVerifiedUser } from '../support/users.js';
 
-// These lists repeat openapi.yaml on purpose: opening a route to more callers takes two edits.
+// These lists duplicate openapi.yaml, so that a wider x-access fails until it is also listed here.
 const PUBLIC_ROUTES = [
   'GET /health',
   'POST /auth/register',
@@ -84,7 +84,7 @@ describe.each(['pending', 'rejected', 'suspended'])('a %s user', (status) => {
   let user;
 
   beforeAll(async () => {
-    // With this role, only the status can be the reason for a refusal.
+    // With role moderator, only status can cause a 403.
     user = await createUser({ status, role: 'moderator' });
   });
 

@@ -41,15 +41,15 @@ describe.each(listOperationCases(({ bodySchema }) => bodySchema))(
       ['JSON null', 'null', 'not a valid JSON object'],
       ['an array', '["text"]', 'must be object'],
       ['a deeply nested array', NESTED_ARRAY_JSON, 'must be object'],
-    ])('is refused when it is %s', async (_description, bodyText, expectedCause) => {
+    ])('is rejected when it is %s', async (_description, bodyText, expectedCause) => {
       expectValidationError(await sendBody(bodyText), expectedCause);
     });
 
-    it('is refused with another content type', async () => {
+    it('is rejected with another content type', async () => {
       expectValidationError(await sendBody('{}', 'text/plain'), 'application/json');
     });
 
-    it('is refused over 64 KiB', async () => {
+    it('is rejected over 64 KiB', async () => {
       const response = await sendBody(JSON.stringify({ body: 'x'.repeat(64 * 1024) }));
 
       expectError(response, 413, 'payload_too_large');
@@ -60,25 +60,28 @@ describe.each(listOperationCases(({ bodySchema }) => bodySchema))(
       ['a NUL character', '"text\\u0000"'],
       ['deeply nested arrays', `[${NESTED_ARRAY_JSON},${NESTED_ARRAY_JSON}]`],
       ['deeply nested objects', NESTED_OBJECT_JSON],
-    ])('is refused, naming the field, when any field holds %s', async (_description, valueJson) => {
-      for (const name of Object.keys(operation.bodySchema.properties)) {
-        const response = await sendBody(`{"${name}":${valueJson}}`);
+    ])(
+      'is rejected, naming the field, when any field holds %s',
+      async (_description, valueJson) => {
+        for (const name of Object.keys(operation.bodySchema.properties)) {
+          const response = await sendBody(`{"${name}":${valueJson}}`);
 
-        expect(response.body.fields).toContainEqual(
-          expect.objectContaining({
-            name: expect.stringContaining(name),
-            rule: expect.not.stringMatching('required'),
-          }),
-        );
-      }
-    });
+          expect(response.body.fields).toContainEqual(
+            expect.objectContaining({
+              name: expect.stringContaining(name),
+              rule: expect.not.stringMatching('required'),
+            }),
+          );
+        }
+      },
+    );
   },
 );
 
 describe.each(listParameterCases('path'))(
   'the path parameter %s of %s',
   (name, _route, operation) => {
-    it.each(['123', '\0'])('is refused when it is %j', async (value) => {
+    it.each(['123', '\0'])('is rejected when it is %j', async (value) => {
       const body = operation.bodySchema && {};
 
       const response = await requestOperation(agent, operation, { [name]: value }).send(body);
@@ -94,7 +97,7 @@ describe.each(listParameterCases('query'))(
     it.each([
       ['holds a NUL character', `${name}=a%00`],
       ['is repeated', `${name}=a&${name}=%00`],
-    ])('is refused when it %s', async (_description, queryString) => {
+    ])('is rejected when it %s', async (_description, queryString) => {
       expectValidationError(await requestOperation(agent, operation).query(queryString), name);
     });
   },
@@ -107,7 +110,7 @@ describe.each(listParameterCases('query').filter(([name]) => name === 'cursor'))
       'arbitrary text',
       '2027-02-30T00:00:00.000Z,00000000-0000-0000-0000-000000000000',
       '2027-01-01T00:00:00.000Z,123',
-    ])('is refused when it encodes "%s"', async (cursorText) => {
+    ])('is rejected when it encodes "%s"', async (cursorText) => {
       const cursor = Buffer.from(cursorText).toString('base64url');
 
       expectValidationError(await requestOperation(agent, operation).query({ cursor }), 'cursor');
@@ -116,11 +119,11 @@ describe.each(listParameterCases('query').filter(([name]) => name === 'cursor'))
 );
 
 describe('a malformed request', () => {
-  it('is refused when its path has invalid percent-encoding', async () => {
+  it('is rejected when its path has invalid percent-encoding', async () => {
     expectValidationError(await agent.get('/queries/%E0%A4%A'), 'invalid encoding');
   });
 
-  it('is refused when its body does not match its Content-Encoding', async () => {
+  it('is rejected when its body does not match its Content-Encoding', async () => {
     const response = await agent.post('/queries').set('Content-Encoding', 'gzip').send({});
 
     expectValidationError(response, 'invalid encoding');

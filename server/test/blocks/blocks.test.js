@@ -59,7 +59,7 @@ describe('/blocked-users', () => {
     expect(await listAllItems(blocker, '/blocked-users')).toEqual([]);
   });
 
-  it("refuses to block the caller's own account", async () => {
+  it("returns 403 for the caller's own account", async () => {
     expectError(await putBlock({ id: blocker.id.toUpperCase() }), 403, 'forbidden');
   });
 

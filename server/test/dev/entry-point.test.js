@@ -71,7 +71,7 @@ describe('dev entry point', () => {
     expect(await exitCode).toBe(0);
   });
 
-  it('refuses an unknown option', async () => {
+  it('rejects an unknown option', async () => {
     const { exitCode, stderr } = await runScript('dev', { scriptArguments: ['--no-samples'] });
 
     expect(exitCode).toBe(1);
@@ -82,11 +82,14 @@ describe('dev entry point', () => {
 describe('with NODE_ENV=production', () => {
   const environment = { NODE_ENV: 'production' };
 
-  it('the dev entry point refuses to run', async () => {
-    expectOneLineFailure(await runScript('dev', { environment }), 'refuses NODE_ENV=production');
+  it('the dev entry point exits with code 1', async () => {
+    expectOneLineFailure(
+      await runScript('dev', { environment }),
+      'does not support NODE_ENV=production',
+    );
   });
 
-  it('the production entry point refuses a database with sample data', async () => {
+  it('the production entry point rejects a database with sample data', async () => {
     expectOneLineFailure(await runScript('start', { environment }), 'holds sample data');
   });
 });

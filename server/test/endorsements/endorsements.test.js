@@ -1,6 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { sql } from '../../src/db/statements.js';
+import { countStatuses } from '../support/concurrency.js';
 import { expectError } from '../support/errors.js';
 import { createRows, getIds, getResource, listAllItems } from '../support/lists.js';
+import { holdLock, waitForBlockedStatements } from '../support/locks.js';
 import { createAnsweredQuery, createReply, requestAcceptance } from '../support/queries.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
 import { createVerifiedUser } from '../support/users.js';
@@ -82,5 +85,22 @@ describe('DELETE /replies/:id/endorsement', () => {
     await requestAs(author).delete(`/replies/${reply.id}/endorsement`).expect(204);
 
     expect(await listReplies()).toMatchObject([{ endorsementCount: 1, isEndorsed: false }]);
+  });
+
+  it('does not deadlock with an edit of the reply', async () => {
+    await putEndorsement(author);
+    const revisionLock = await holdLock(
+      sql`SELECT FROM post_revisions WHERE post_id = ${reply.queryId} FOR UPDATE`,
+    );
+    const edit = countStatuses([
+      requestAs(adviser).patch(`/replies/${reply.id}`).send({ body: 'Do not repeat them.' }),
+    ]);
+    await waitForBlockedStatements(1);
+    const deletion = countStatuses([requestAs(author).delete(`/replies/${reply.id}/endorsement`)]);
+    await waitForBlockedStatements(2);
+
+    await revisionLock.releaseLock();
+
+    expect([await edit, await deletion]).toEqual([{ 200: 1 }, { 204: 1 }]);
   });
 });

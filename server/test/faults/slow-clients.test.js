@@ -3,17 +3,18 @@ import { request as startHttpRequest } from 'node:http';
 import { Server } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { executeStatement, selectValue, sql } from '../../src/db/statements.js';
+import { executeStatement, sql } from '../../src/db/statements.js';
 import { bindPort } from '../../src/http-server.js';
-import { waitUntil } from '../support/polling.js';
-import { setUpTestServer, testServer } from '../support/server.js';
+import { MAX_RUNNING_EXPORT_COUNT } from '../../src/middleware/concurrency-limit.js';
+import { createRows } from '../support/lists.js';
+import { requestAs, setUpTestServer, startSecondInstance, testServer } from '../support/server.js';
 import { createVerifiedUser } from '../support/users.js';
 
 setUpTestServer({ requestTimeoutMs: 300, exportStallTimeoutMs: 500 });
 
 /** Sends the headers and `bodyPrefix` only. Returns the response without reading its body. */
-async function sendPartialRequest(path, { bodyPrefix = '', ...options }) {
-  const request = startHttpRequest(testServer.url + path, options);
+async function sendPartialRequest(path, { bodyPrefix = '', server = testServer, ...options }) {
+  const request = startHttpRequest(server.url + path, options);
   onTestFinished(() => request.destroy());
   request.write(bodyPrefix);
   const [response] = await once(request, 'response');
@@ -37,13 +38,10 @@ async function createUserWithLargeExport() {
   return user;
 }
 
-// An export's transaction holds a lock on users from its first statement.
-function isExportFinished() {
-  return selectValue(
-    testServer.pool,
-    sql`SELECT count(*) = 0 FROM pg_locks l JOIN pg_database d ON d.oid = l.database
-        WHERE d.datname = current_database() AND l.relation = 'users'::regclass`,
-  );
+async function startStalledExport(server) {
+  const user = await createUserWithLargeExport();
+  const headers = { Authorization: `Bearer ${user.token}` };
+  return { user, response: await sendPartialRequest('/me/export', { headers, server }) };
 }
 
 describe('an incomplete request body', () => {
@@ -57,17 +55,36 @@ describe('an incomplete request body', () => {
     expect(response.statusCode).toBe(413);
     expect(await readText(response)).toContain('payload_too_large');
   });
+
+  it('gets 413 once its chunks exceed 64 KiB', async () => {
+    const response = await sendPartialRequest('/auth/login', {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json', 'Transfer-Encoding': 'chunked' },
+      bodyPrefix: ' '.repeat(64 * 1024 + 1),
+      server: await startSecondInstance(),
+    });
+
+    expect(await readText(response)).toContain('payload_too_large');
+  });
 });
 
 describe('a client that stops reading an export', () => {
   it('is disconnected after exportStallTimeoutMs', async () => {
-    const { token } = await createUserWithLargeExport();
-    const headers = { Authorization: `Bearer ${token}` };
+    const { user, response } = await startStalledExport();
 
-    const response = await sendPartialRequest('/me/export', { headers });
-    await waitUntil(isExportFinished);
+    // A user's next export starts when the previous one has ended.
+    await sendPartialRequest('/me/export', { headers: { Authorization: `Bearer ${user.token}` } });
 
     await expect(readText(response)).rejects.toThrow('aborted');
+  });
+
+  it("does not block another user's export after exportSlotTimeoutMs", async () => {
+    const server = await startSecondInstance({ exportSlotTimeoutMs: 1, exportStallTimeoutMs: 0 });
+    await createRows(MAX_RUNNING_EXPORT_COUNT, () => startStalledExport(server));
+
+    const response = await requestAs(await createVerifiedUser(), server).get('/me/export');
+
+    expect(response.status).toBe(200);
   });
 });
 

@@ -7,6 +7,7 @@ import {
   submitConfirmationCode,
   submitResetCode,
 } from '../support/auth.js';
+import { countParallelStatuses } from '../support/concurrency.js';
 import { expectError } from '../support/errors.js';
 import { waitForEmptyJobQueue } from '../support/jobs.js';
 import { extractCode, fakeMailer, listMessages, waitForCode } from '../support/mail.js';
@@ -81,6 +82,19 @@ describe.each([
   it('can be requested again after five requests during an outage', async () => {
     const user = await createUserWithFailedRequests(requestCode, 5);
     await endOutage();
+
+    expect(await requestCode(user)).toHaveProperty('status', 202);
+  });
+
+  it('can be requested again after a 429 that preceded the failed delivery', async () => {
+    const user = await createUser({ emailConfirmed: true });
+    const requests = countParallelStatuses(12, () => requestCode(user));
+    sendMail.mockImplementationOnce(async () => {
+      await requests;
+      throw new Error('connection timeout');
+    });
+    expect(await requests).toEqual({ 202: 5, 429: 7 });
+    await waitForEmptyJobQueue();
 
     expect(await requestCode(user)).toHaveProperty('status', 202);
   });

@@ -182,6 +182,16 @@ describe('an advice_notice notification', () => {
     ]);
   });
 
+  it('mentions the notice when withdrawn advice is restored', async () => {
+    await requestEntryUpdate(query.id, { hidden: true });
+    await createNotice({ entryId: query.id, kind: 'withdrawn' });
+
+    await requestEntryUpdate(query.id, { hidden: false });
+
+    const [{ text }] = await listAdviceNotifications(asker);
+    expect(text).toBe('Advice you accepted is back in the Data Bank, with a notice');
+  });
+
   it('is not repeated when a hidden entry is hidden again', async () => {
     await createRows(2, () => requestEntryUpdate(query.id, { hidden: true }));
 

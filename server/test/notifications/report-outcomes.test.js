@@ -51,3 +51,15 @@ describe.each([
     ]);
   });
 });
+
+describe('dismissing a report on a reply whose query is removed', () => {
+  it('notifies the reporter with outcome removed', async () => {
+    const target = await createReportTarget('reply');
+    const reporter = await reportTarget(target);
+    await removeTarget({ targetType: 'query', targetId: target.content.queryId });
+
+    await decideReports(target, { decision: 'dismiss' });
+
+    expect(await listNotifications(reporter)).toMatchObject({ items: [{ outcome: 'removed' }] });
+  });
+});

@@ -1,35 +1,22 @@
 import { describe, expect, it } from 'vitest';
-import { selectValue, sql } from '../../src/db/statements.js';
+import { sql } from '../../src/db/statements.js';
 import { MAX_RUNNING_EXPORT_COUNT } from '../../src/middleware/concurrency-limit.js';
 import { countStatuses } from '../support/concurrency.js';
 import { expectError } from '../support/errors.js';
 import { createRows } from '../support/lists.js';
-import { holdLock } from '../support/locks.js';
-import { waitUntil } from '../support/polling.js';
-import { requestAs, setUpTestServer, testServer } from '../support/server.js';
+import { holdLock, waitForBlockedStatements } from '../support/locks.js';
+import { requestPostChanges } from '../support/posts.js';
+import { requestAs, setUpTestServer } from '../support/server.js';
 import { createVerifiedUser } from '../support/users.js';
 
 // An empty variable selects the default.
 setUpTestServer({
   environment: { MAX_CONCURRENT_REQUESTS_PER_USER: '', READ_RATE_LIMIT_PER_MINUTE: '' },
+  exportSlotTimeoutMs: 600_000,
 });
 
 function startRequests(user, path, requestCount) {
   return Array.from({ length: requestCount }, async () => requestAs(user).get(path));
-}
-
-function countBlockedStatements() {
-  return selectValue(
-    testServer.pool,
-    sql`SELECT count(*) FROM pg_stat_activity
-        WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-  );
-}
-
-/** Returns the count once it reaches `minCount`. */
-async function waitForBlockedStatements(minCount) {
-  await waitUntil(async () => (await countBlockedStatements()) >= minCount);
-  return countBlockedStatements();
 }
 
 describe.each([
@@ -79,6 +66,20 @@ describe('the default limits', () => {
 
     expect(runningCount).toBe(MAX_RUNNING_EXPORT_COUNT);
     expect(await countStatuses(requests)).toEqual({ 200: 10 });
+  });
+
+  it("queue one user's POST /posts/changes with their searches", async () => {
+    const user = await createVerifiedUser();
+    const targets = [{ targetType: 'hub', targetId: user.id, revision: 1 }];
+    const tableLock = await holdLock(sql`LOCK post_revisions`);
+
+    const requests = Array.from({ length: 33 }, async () => requestPostChanges(user, targets));
+    await Promise.race(requests);
+    const runningCount = await waitForBlockedStatements(1);
+    await tableLock.releaseLock();
+
+    expect(runningCount).toBe(1);
+    expect(await countStatuses(requests)).toEqual({ 200: 32, 429: 1 });
   });
 
   it('accept two launches and five typing pauses in parallel', async () => {

@@ -7,7 +7,7 @@ import { createUser } from '../support/users.js';
 
 setUpTestServer();
 
-// Uses a TCP socket, because HTTP clients correct or refuse a malformed URL.
+// Uses a TCP socket, because HTTP clients correct or reject a malformed URL.
 async function getUpgradeStatus(requestTarget) {
   const tcpSocket = createConnection(testServer.port, '127.0.0.1');
   const headerLines = [

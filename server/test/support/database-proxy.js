@@ -28,7 +28,7 @@ export async function startDatabaseProxy(databaseUrl) {
   const proxyUrl = new URL(databaseUrl);
   proxyUrl.host = `127.0.0.1:${server.address().port}`;
 
-  /** Closes the open connections, and refuses new ones until acceptConnections. */
+  /** Closes the open connections, and rejects new ones until acceptConnections. */
   function cutConnections() {
     isRefusing = true;
     sockets.forEach((socket) => socket.destroy());

@@ -26,3 +26,17 @@ export async function holdLock(lockStatement) {
 export function lockRow(tableName, id) {
   return holdLock(sql`SELECT FROM ${raw(tableName)} WHERE id = ${id} FOR UPDATE`);
 }
+
+function countBlockedStatements() {
+  return selectValue(
+    testServer.pool,
+    sql`SELECT count(*) FROM pg_stat_activity
+        WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+  );
+}
+
+/** Returns the count once it reaches `minCount`. */
+export async function waitForBlockedStatements(minCount) {
+  await waitUntil(async () => (await countBlockedStatements()) >= minCount);
+  return countBlockedStatements();
+}

@@ -3,6 +3,7 @@ import supertest from 'supertest';
 import { afterAll, beforeAll, inject, onTestFinished } from 'vitest';
 import { copyDatabase, dropDatabase } from '../../dev/databases.js';
 import { loadConfig } from '../../src/config.js';
+import { createValidator } from '../../src/middleware/validator.js';
 import { startServer } from '../../src/server.js';
 
 export const TEST_ENVIRONMENT = {
@@ -13,6 +14,9 @@ export const TEST_ENVIRONMENT = {
   WRITE_RATE_LIMIT_PER_MINUTE: '100000',
   AUTH_RATE_LIMIT_PER_MINUTE: '100000',
 };
+
+// Shared by all instances of a worker, because compiling openapi.yaml takes about a second.
+const validator = createValidator({ validateResponses: true });
 
 /** The test file's instance: `{ url, port, pool, databaseUrl }`. Set by setUpTestServer. */
 export const testServer = {};
@@ -27,7 +31,7 @@ async function startTestServer({ databaseUrl, environment, ...options }) {
       level: process.env.TEST_LOG_LEVEL ?? 'silent',
       serializers: { error: pino.stdSerializers.err },
     }),
-    validateResponses: true,
+    validator,
     rejectionDelayMs: 0,
     ...options,
   });
@@ -47,7 +51,8 @@ export function setUpTestServer({ createDatabase = copyTemplateDatabase, ...opti
 
   afterAll(async () => {
     await testServer.stopServer();
-    await dropDatabase(testServer.databaseUrl);
+    // Not awaited, because DROP DATABASE waits for a checkpoint. The global teardown completes it.
+    dropDatabase(testServer.databaseUrl);
   });
 }
 

@@ -1,8 +1,8 @@
-import { createScratchDatabase, dropDatabase } from '../../dev/databases.js';
+import { createScratchDatabase, dropDatabaseWithCopies } from '../../dev/databases.js';
 
 /** Migrates one database for the whole run. Each test file copies it. */
 export default async function setUpTemplateDatabase(project) {
   const templateUrl = await createScratchDatabase();
   project.provide('templateUrl', templateUrl);
-  return () => dropDatabase(templateUrl);
+  return () => dropDatabaseWithCopies(templateUrl);
 }

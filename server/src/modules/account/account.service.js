@@ -11,7 +11,8 @@ const RESUBMITTABLE_STATUSES = ['pending', 'rejected'];
 
 export async function updateProfile(pool, { userId, input }) {
   assertValidProfileText(input);
-  const user = await updateProfileFields(pool, userId, input);
+  // Triggers lock the revision of each of the user's posts, so withTransaction retries a deadlock.
+  const user = await withTransaction(pool, (client) => updateProfileFields(client, userId, input));
   assertFound(user, 'userId', userId);
   return user;
 }

@@ -1,4 +1,4 @@
-import { executeStatement, raw, selectRows, sql } from '../../db/statements.js';
+import { selectRows, selectValue, sql } from '../../db/statements.js';
 import { CPD_RECORD_COLUMNS } from '../cpd/records.repository.js';
 
 export const EXPORT_BATCH_SIZE = 50;
@@ -6,7 +6,8 @@ export const EXPORT_BATCH_SIZE = 50;
 const TARGET_COLUMNS = sql`target_type AS "targetType", target_id AS "targetId"`;
 
 // Columns are listed so that no secret and no text or detail of another member is exported.
-// `table` has a created_at column, and `ownerColumn` holds the user's id.
+// `table` has a created_at column, and `ownerColumn` holds the user's id. `keyColumn`, by default
+// id, is unique among one user's rows.
 const EXPORT_SECTIONS = {
   queries: {
     table: sql`queries`,
@@ -38,26 +39,31 @@ const EXPORT_SECTIONS = {
   subscriptions: {
     table: sql`subscriptions`,
     ownerColumn: sql`user_id`,
+    keyColumn: sql`query_id`,
     columns: sql`query_id AS "queryId"`,
   },
   categorySubscriptions: {
     table: sql`category_subscriptions JOIN categories ON id = category_id`,
     ownerColumn: sql`user_id`,
+    keyColumn: sql`category_id`,
     columns: sql`category_id AS "categoryId", name AS "categoryName"`,
   },
   helpRequests: {
     table: sql`help_requests`,
     ownerColumn: sql`user_id`,
+    keyColumn: sql`query_id`,
     columns: sql`query_id AS "queryId"`,
   },
   endorsements: {
     table: sql`endorsements`,
     ownerColumn: sql`user_id`,
+    keyColumn: sql`reply_id`,
     columns: sql`reply_id AS "replyId"`,
   },
   blocks: {
     table: sql`blocks`,
     ownerColumn: sql`blocker_id`,
+    keyColumn: sql`blocked_id`,
     columns: sql`blocked_id AS "blockedUserId"`,
   },
   reports: {
@@ -89,24 +95,25 @@ const EXPORT_SECTIONS = {
 
 export const EXPORT_SECTION_NAMES = Object.keys(EXPORT_SECTIONS);
 
-const FETCH_BATCH = sql`FETCH ${raw(String(EXPORT_BATCH_SIZE))} FROM section_rows`;
-
-/** Yields arrays of the user's rows, oldest first, including removed and hidden posts. */
-export async function* readSectionBatches(client, { sectionName, userId }) {
-  const { table, ownerColumn, columns } = EXPORT_SECTIONS[sectionName];
-  await executeStatement(
-    client,
-    sql`DECLARE section_rows NO SCROLL CURSOR FOR
-        SELECT ${columns}, created_at AS "createdAt" FROM ${table}
-        WHERE ${ownerColumn} = ${userId} ORDER BY created_at`,
+/**
+ * Yields arrays of the user's rows, oldest first, including removed and hidden posts. It selects
+ * each batch by key, because a cursor would hold a connection while the client reads.
+ */
+export async function* readSectionBatches(db, { sectionName, userId }) {
+  const { table, ownerColumn, keyColumn = sql`id`, columns } = EXPORT_SECTIONS[sectionName];
+  const userRows = sql`${table} WHERE ${ownerColumn} = ${userId}`;
+  const keys = await selectValue(
+    db,
+    sql`SELECT to_json(ARRAY(SELECT ${keyColumn} FROM ${userRows} ORDER BY created_at))`,
   );
-  while (true) {
-    // The result columns differ by section, which a prepared statement does not allow.
-    const rows = await selectRows(client, FETCH_BATCH, { isPrepared: false });
-    if (rows.length === 0) {
-      break;
-    }
-    yield rows;
+  for (let offset = 0; offset < keys.length; offset += EXPORT_BATCH_SIZE) {
+    const batchKeys = keys.slice(offset, offset + EXPORT_BATCH_SIZE);
+    yield await selectRows(
+      db,
+      sql`SELECT ${columns}, created_at AS "createdAt"
+          FROM ${userRows} AND ${keyColumn} = ANY (${batchKeys}) ORDER BY created_at`,
+      // The best index depends on the user's row count.
+      { isPrepared: false },
+    );
   }
-  await executeStatement(client, sql`CLOSE section_rows`);
 }

@@ -9,7 +9,7 @@ import { MAX_ATTEMPT_COUNT } from './one-time-codes.repository.js';
 const HOUR_SECONDS = 60 * 60;
 const DAY_SECONDS = 24 * HOUR_SECONDS;
 
-const REFUNDABLE_LIMITS = [
+const DELIVERY_LIMITS = [
   { name: 'hourly_code_requests', maxCount: 5, windowSeconds: HOUR_SECONDS },
   { name: 'daily_code_requests', maxCount: 10, windowSeconds: DAY_SECONDS },
 ];
@@ -34,17 +34,20 @@ function buildFailureKey({ email, purpose }) {
 
 export async function limitCodeRequests(pool, request) {
   for (const subject of listSubjects(request)) {
-    for (const limit of [...REFUNDABLE_LIMITS, TOTAL_LIMIT]) {
+    for (const limit of [...DELIVERY_LIMITS, TOTAL_LIMIT]) {
       await enforceRateLimit(pool, limit, request.purpose, subject);
     }
   }
 }
 
-/** Subtracts a request whose delivery failed from REFUNDABLE_LIMITS. */
-export async function refundCodeRequest(pool, request) {
+/**
+ * Call it after a failed delivery. Subtracting one point would not suffice: rejected requests, and
+ * those replaced before their job ran, are counted but never reach the mailer.
+ */
+export async function resetDeliveryLimits(pool, request) {
   for (const subject of listSubjects(request)) {
-    for (const limit of REFUNDABLE_LIMITS) {
-      await createLimiter(pool, limit).reward(buildRateLimitKey(request.purpose, subject));
+    for (const limit of DELIVERY_LIMITS) {
+      await createLimiter(pool, limit).delete(buildRateLimitKey(request.purpose, subject));
     }
   }
 }

@@ -1,4 +1,4 @@
-import { refundCodeRequest } from './code-limits.service.js';
+import { resetDeliveryLimits } from './code-limits.service.js';
 import { buildCodeMessage, EMAIL_CHANGE_MESSAGE } from './mail-templates.js';
 import { generateRequestedCode } from './one-time-codes.service.js';
 
@@ -15,7 +15,7 @@ export function createMailTasks({ pool, mailer, logger }) {
   }
 
   return {
-    async send_code_mail({ codeId }, { job }) {
+    async send_code_mail({ codeId }) {
       const code = await generateRequestedCode(pool, codeId);
       if (!code) {
         return;
@@ -23,9 +23,7 @@ export function createMailTasks({ pool, mailer, logger }) {
       try {
         await sendMessage(code.email, buildCodeMessage(code));
       } catch (error) {
-        if (job.attempts === 1) {
-          await refundCodeRequest(pool, code);
-        }
+        await resetDeliveryLimits(pool, code);
         throw error;
       }
     },

@@ -1,4 +1,4 @@
-import { buildAuthorSql, buildNoticesSql } from '../../db/fragments.js';
+import { buildAuthorSql, buildIsoTimestampSql, buildNoticesSql } from '../../db/fragments.js';
 import {
   createBooleanKey,
   createIdKey,
@@ -27,7 +27,7 @@ const OPEN_REPORTS_JSON = sql`(
     json_build_object(
       'id', r.id, 'reason', r.reason, 'note', r.note, 'reportedText', r.reported_text,
       'isTextChanged', r.reported_text IS DISTINCT FROM t.full_text,
-      'createdAt', to_char(r.created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+      'createdAt', ${buildIsoTimestampSql(sql`r.created_at`)}
     )
     ORDER BY r.is_urgent DESC, r.created_at, r.id
   )

@@ -16,6 +16,7 @@ export async function findContentForUpdate(client, { targetType, targetId }) {
     sql`SELECT id, entry_id AS "entryId", author_id AS "authorId", full_text AS "fullText",
           is_visible AS "isVisible", is_removed AS "isRemoved", body = '' AS "isErased",
           query_id AS "queryId",
+          (SELECT state = 'removed' FROM queries WHERE id = t.query_id) AS "isQueryRemoved",
           (
             SELECT c.name FROM queries q JOIN categories c ON c.id = q.category_id
             WHERE q.id = t.query_id

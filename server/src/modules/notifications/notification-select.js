@@ -1,5 +1,5 @@
 // A notifications row stores only ids. These fragments join what its recipient may see at read time.
-import { buildIsoTimestampSql } from '../../db/fragments.js';
+import { buildHasNoticeSql, buildIsoTimestampSql } from '../../db/fragments.js';
 import { sql } from '../../db/statements.js';
 
 function buildPostTargetSql({ type, view, targetId = sql`n.target_id` }) {
@@ -70,6 +70,7 @@ export const SELECT_NOTIFICATIONS = sql`
     n.kind = 'advice_notice' AND (
       SELECT author_id = n.user_id FROM replies WHERE query_id = n.target_id AND accepted
     ) AS "isOwnAdvice",
+    n.outcome = 'restored' AND ${buildHasNoticeSql(sql`n.target_id`)} AS "hasNotice",
     (SELECT body IS NULL FROM notices WHERE id = n.notice_id) AS "isNoticeErased"
   FROM notifications n
   LEFT JOIN LATERAL (

@@ -67,12 +67,14 @@ export function formatAdviceNoticeText(notification) {
   if (notification.outcome === 'edited') {
     return 'A reply you agreed with was edited, so your agreement was cleared';
   }
-  return `${describeAdvice(notification)} ${ADVICE_PREDICATES[notification.outcome]}`;
+  const { outcome, hasNotice } = notification;
+  const text = `${describeAdvice(notification)} ${ADVICE_PREDICATES[outcome]}`;
+  return outcome === 'restored' && hasNotice ? `${text}, with a notice` : text;
 }
 
 export function formatModerationAlertText({ outcome, reason }) {
   if (outcome === 'daily_summary') {
-    return 'Applicants or reports are waiting';
+    return 'Applicants, reports or registration checks are waiting';
   }
   return reason === 'patient_details'
     ? 'A post was reported for patient details'

@@ -24,7 +24,8 @@ export function createNotifications(client, notification) {
 
 /** Converts a repository row to the API's Notification. */
 export function serializeNotification(row) {
-  const { replyAuthorName, isOwnQuery, isOwnAdvice, isNoticeErased, ...notification } = row;
+  const { replyAuthorName, isOwnQuery, isOwnAdvice, hasNotice, isNoticeErased, ...notification } =
+    row;
   const actorName = row.target ? (replyAuthorName ?? 'A former member') : undefined;
   return { ...notification, text: formatNotificationText(row, actorName) };
 }

@@ -1,4 +1,5 @@
 import { ApiError } from '../../common/errors.js';
+import { assertVersion } from '../../common/versions.js';
 import { withTransaction } from '../../db/transaction.js';
 import { createEntry } from '../databank/entries.service.js';
 import { createNotifications } from '../notifications/notifications.service.js';
@@ -18,12 +19,7 @@ async function getAcceptableReply(client, { query, replyId, replyVersion }) {
       `replyId ${replyId} and queryId ${query.id} have the same author`,
     );
   }
-  if (reply.version !== replyVersion) {
-    throw new ApiError(
-      'version_conflict',
-      `replyId ${replyId} has version ${reply.version}, not replyVersion ${replyVersion}`,
-    );
-  }
+  assertVersion(reply, replyVersion);
   return reply;
 }
 

@@ -1,5 +1,4 @@
-import { deleteEndorsement } from './endorsements.repository.js';
-import { createEndorsement } from './endorsements.service.js';
+import { createEndorsement, removeEndorsement } from './endorsements.service.js';
 
 export function createEndorsementRoutes({ pool }) {
   return {
@@ -9,7 +8,7 @@ export function createEndorsementRoutes({ pool }) {
     },
 
     async deleteEndorsement({ params, user }, response) {
-      await deleteEndorsement(pool, { replyId: params.id, userId: user.id });
+      await removeEndorsement(pool, { replyId: params.id, userId: user.id });
       response.status(204).end();
     },
   };
