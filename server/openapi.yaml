@@ -6,9 +6,9 @@ info:
     The server mounts, authorises and validates every route from this file. x-access is public,
     signed_in (any status), verified or moderator.
 
-    x-cost selects an operation's rate and concurrency limits: read, search, export, write, auth, sign_in
-    or none. By default a GET is a read, or a search when it has q, and any other method is a write, or
-    auth when it is public. A request over a limit gets 429 with Retry-After.
+    x-cost selects an operation's rate and concurrency limits: read, bulk_read, search, export, write, auth,
+    sign_in or none. By default a GET is a read, or a search when it has q, and any other method is a write,
+    or auth when it is public. A request over a limit gets 429 with Retry-After.
 
     Strings other than passwords are trimmed before validation, and lengths count Unicode code points.
     A request body has at most 64 KiB. A page has 20 rows.
@@ -27,7 +27,7 @@ info:
     { type: 'ping' } is answered with { type: 'pong' }, for clients that cannot see protocol pings. An
     invalid frame is answered with error ({ code, message }).
 
-    The upgrade is refused with 401 or 403, as a route is. Close codes: 4401, the session ended; 4403, the
+    The upgrade is rejected with 401 or 403, as a route is. Close codes: 4401, the session ended; 4403, the
     user is no longer verified; 1001, the instance is stopping; 1012, events may have been lost, so reconnect
     and refetch; 1009, a frame over 4 KiB; 1008, over 100 frames in 10 seconds, or the oldest of a user's
     sockets when an instance holds more than 10.
@@ -1404,7 +1404,7 @@ paths:
       summary: List the targets that are unavailable or have another revision
       description: A read. POST carries more targets than a URL can.
       x-access: verified
-      x-cost: read
+      x-cost: bulk_read
       requestBody:
         required: true
         content:
@@ -2286,7 +2286,7 @@ components:
       schema: { $ref: '#/components/schemas/SearchText' }
   responses:
     Error:
-      description: The request was refused or failed
+      description: The request was rejected or failed
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Error' }
@@ -2450,7 +2450,7 @@ components:
       type: string
       minLength: 8
       maxLength: 128
-      description: Never trimmed. A common password is refused with the field rule commonPassword.
+      description: Never trimmed. A common password is rejected with the field rule commonPassword.
     CurrentPassword: { type: string, minLength: 1, maxLength: 128 }
     OneTimeCode:
       type: string
