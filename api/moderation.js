@@ -9,6 +9,11 @@ export function getModerationKey(resourcePath) {
   return [...CACHE_KEYS.moderation, resourcePath];
 }
 
+const POST_LIST_NAMES = ['reports', 'hidden-entries', 'audit-log', 'user-posts'];
+
+/** The lists that hold posts' text without revisions. They are cached only while mounted. */
+export const MODERATED_POST_KEYS = POST_LIST_NAMES.map(getModerationKey);
+
 function useModerationResource(resourcePath, options) {
   return useQuery({
     queryKey: getModerationKey(resourcePath),
@@ -18,14 +23,15 @@ function useModerationResource(resourcePath, options) {
   });
 }
 
-function useModerationList(resourcePath, params = {}) {
+function useModerationList(listName, { path = `/moderation/${listName}`, params } = {}) {
   return usePaginatedList({
     ...createListOptions({
-      queryKey: [...getModerationKey(resourcePath), params],
-      path: `/moderation/${resourcePath}`,
+      queryKey: [...getModerationKey(listName), { path, params }],
+      path,
       params,
     }),
     ...TRANSIENT_OPTIONS,
+    ...(POST_LIST_NAMES.includes(listName) && { gcTime: 0 }),
   });
 }
 
@@ -49,7 +55,7 @@ export function useForumStatistics() {
 }
 
 export function useApplicantList(regulator) {
-  return useModerationList('applicants', { regulator });
+  return useModerationList('applicants', { params: { regulator } });
 }
 
 export function useRegistrationCheckList() {
@@ -69,17 +75,11 @@ export function useAuditLog() {
 }
 
 export function useUserSearch(searchText) {
-  return useModerationList('users', { q: searchText || undefined });
+  return useModerationList('users', { params: { q: searchText || undefined } });
 }
 
 export function useUserPostList(userId) {
-  return usePaginatedList({
-    ...createListOptions({
-      queryKey: [...getModerationKey('user-posts'), userId],
-      path: `/moderation/users/${userId}/posts`,
-    }),
-    ...TRANSIENT_OPTIONS,
-  });
+  return useModerationList('user-posts', { path: `/moderation/users/${userId}/posts` });
 }
 
 export function useUserDetail(userId) {

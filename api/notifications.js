@@ -1,7 +1,10 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { invalidateKeys } from './cache/cacheClient';
 import { CACHE_KEYS } from './cache/keys';
 import {
   createListOptions,
+  findListItem,
+  listItems,
   updateListItems,
   updateListPages,
   usePaginatedList,
@@ -43,8 +46,18 @@ export function setUnreadCount(cacheClient, unreadCount) {
   updateListPages(cacheClient, CACHE_KEYS.notifications, () => ({ unreadCount }));
 }
 
-function listUnreadNotifications({ pages }) {
-  return pages.flatMap(({ items }) => items).filter(({ read }) => !read);
+/** Refetches the notifications when one has a `subject.title` that can belong to `postId`. */
+export function refreshSubjectTitles(cacheClient, postId) {
+  // A notification about a reply does not name its query's id.
+  const isMatch = ({ subject, targetType, targetId }) =>
+    subject?.title && (targetId === postId || targetType === 'reply');
+  if (findListItem(cacheClient, CACHE_KEYS.notifications, isMatch)) {
+    invalidateKeys(cacheClient, CACHE_KEYS.notifications);
+  }
+}
+
+function listUnreadNotifications(data) {
+  return listItems(data).filter(({ read }) => !read);
 }
 
 /** Returns the unread notifications of the cached pages. Sends no request. */
@@ -60,7 +73,7 @@ export function useUnreadNotifications() {
 export function markCachedNotificationsRead(cacheClient, notificationIds) {
   const data = cacheClient.getQueryData(CACHE_KEYS.notifications);
   const isMatch = ({ id }) => notificationIds.includes(id);
-  const matchCount = data ? listUnreadNotifications(data).filter(isMatch).length : 0;
+  const matchCount = listUnreadNotifications(data).filter(isMatch).length;
   if (matchCount > 0) {
     updateListItems(cacheClient, CACHE_KEYS.notifications, isMatch, { read: true });
     setUnreadCount(cacheClient, Math.max(data.pages[0].unreadCount - matchCount, 0));

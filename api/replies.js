@@ -28,6 +28,7 @@ function buildAcceptedReply(entry) {
     authorProfession: entry.adviceAuthorProfession,
     body: entry.adviceBody,
     accepted: true,
+    predatesQueryEdit: entry.predatesQueryEdit,
     endorsementCount,
     endorsements,
     isEndorsed,

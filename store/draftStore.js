@@ -1,11 +1,25 @@
 import { useShallow } from 'zustand/react/shallow';
-import { getUserDraftKey, isDraftPosted, isEditDraft, upgradeDraft } from '../utils/drafts';
+import {
+  getUserDraftKey,
+  isDraftPosted,
+  isEditDraft,
+  omitInvalidFields,
+  upgradeDraft,
+} from '../utils/drafts';
 import { createPersistedStore } from './persistence';
 
-function mapValues(object, mapEntry) {
+/** Maps the values of `object` that are objects, and omits the others. */
+function mapObjectValues(object, mapValue) {
   return Object.fromEntries(
-    Object.entries(object).map(([key, value]) => [key, mapEntry(key, value)]),
+    Object.entries(object ?? {})
+      .filter(([, value]) => value && typeof value === 'object')
+      .map(([key, value]) => [key, mapValue(value, key)]),
   );
+}
+
+function mapSavedDrafts(savedState, mapDraft) {
+  const mapUserDrafts = (drafts) => mapObjectValues(drafts, mapDraft);
+  return { draftsByUserId: mapObjectValues(savedState?.draftsByUserId, mapUserDrafts) };
 }
 
 /**
@@ -18,11 +32,9 @@ export const useDraftStore = createPersistedStore(
   {
     version: 2,
     partialize: ({ draftsByUserId }) => ({ draftsByUserId }),
-    migrate: ({ draftsByUserId }) => ({
-      draftsByUserId: mapValues(draftsByUserId, (_userId, drafts) =>
-        mapValues(drafts, upgradeDraft),
-      ),
-    }),
+    migrate: (savedState) =>
+      mapSavedDrafts(savedState, (draft, draftKey) => upgradeDraft(draftKey, draft)),
+    merge: (savedState, state) => ({ ...state, ...mapSavedDrafts(savedState, omitInvalidFields) }),
   },
 );
 

@@ -40,6 +40,10 @@ export function formatNoticeHeading(notice) {
     : t('notices.byModerator', { status });
 }
 
+/** A `reply` that is built from an entry has `predatesQueryEdit` instead of timestamps. */
 export function isBeforeQueryEdit(reply, queryEditedAt) {
+  if (!reply.createdAt) {
+    return Boolean(reply.predatesQueryEdit);
+  }
   return Boolean(queryEditedAt) && (reply.editedAt ?? reply.createdAt) < queryEditedAt;
 }

@@ -1,3 +1,5 @@
+import { isValid, parseISO } from 'date-fns';
+
 // A draft's key is `${kind}:${id}`. Only an edit's key has the same id as its values.
 
 export function parseDraftKey(draftKey) {
@@ -37,4 +39,27 @@ export function upgradeDraft(draftKey, draft) {
     return { ...draft, expectedVersion: null };
   }
   return parseDraftKey(draftKey).kind === 'newReply' ? { ...draft, queryVersion: null } : draft;
+}
+
+const isString = (value) => typeof value === 'string';
+
+/** The draft fields whose type the forms depend on. Any other field holds a primitive or null. */
+const VALIDATOR_BY_FIELD_NAME = {
+  id: isString,
+  title: isString,
+  body: isString,
+  summary: isString,
+  url: isString,
+  learning: isString,
+  benefit: isString,
+  activityDate: (date) => isString(date) && isValid(parseISO(date)),
+  conditionTags: (tags) =>
+    Array.isArray(tags) && tags.every((tag) => isString(tag?.code) && isString(tag.title)),
+};
+
+/** Returns the saved `draft` without the fields that would crash its form. */
+export function omitInvalidFields(draft) {
+  const isValidField = ([name, value]) =>
+    VALIDATOR_BY_FIELD_NAME[name]?.(value) ?? (value === null || typeof value !== 'object');
+  return Object.fromEntries(Object.entries(draft).filter(isValidField));
 }

@@ -35,7 +35,6 @@ export function createCacheClient({ readRetryDelayMs }) {
         retry: shouldRetryRead,
         retryDelay: readRetryDelayMs,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }

@@ -18,10 +18,14 @@ export function getItemKey(item) {
   return item.id ?? item.targetId;
 }
 
+/** Returns the items of every page of a list's cached `data`, which can be undefined. */
+export function listItems(data) {
+  return data?.pages.flatMap(({ items }) => items) ?? [];
+}
+
 // A row whose sort position changes between two page loads is in both pages.
-function flattenPages({ pages }) {
-  const items = pages.flatMap((page) => page.items);
-  return [...new Map(items.map((item) => [getItemKey(item), item])).values()];
+function flattenPages(data) {
+  return [...new Map(listItems(data).map((item) => [getItemKey(item), item])).values()];
 }
 
 export function limitPages({ pages, pageParams }, pageCount) {

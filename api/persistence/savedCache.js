@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeoutManager } from '@tanstack/react-query';
+import { focusManager, timeoutManager } from '@tanstack/react-query';
 import { shallow } from 'zustand/shallow';
 import { POST_TYPES } from '../../constants/postTypes';
 import { getPostStore, storeRecords } from '../posts/postStore';
@@ -109,6 +109,13 @@ export function saveCacheChanges(cacheClient, { memberId, throttleMs, onError })
     timer ??= timeoutManager.setTimeout(saveChanges, throttleMs);
   }
 
+  // The OS suspends timers in the background, and can then terminate the process.
+  const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
+    if (!isFocused && timer !== undefined) {
+      timeoutManager.clearTimeout(timer);
+      saveChanges();
+    }
+  });
   const unsubscribeFromPosts = getPostStore(cacheClient).subscribe(scheduleSave);
   const unsubscribeFromCache = cacheClient.getQueryCache().subscribe(({ type }) => {
     if (type === 'updated' || type === 'removed') {
@@ -117,6 +124,7 @@ export function saveCacheChanges(cacheClient, { memberId, throttleMs, onError })
   });
 
   return () => {
+    unsubscribeFromFocus();
     unsubscribeFromPosts();
     unsubscribeFromCache();
     timeoutManager.clearTimeout(timer);

@@ -1,8 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
 import { DURATIONS } from '../../constants/durations';
 import { createCacheClient, TRANSIENT_OPTIONS } from '../cache/cacheClient';
 import { CACHE_KEYS } from '../cache/keys';
-import { storeBookmarkPage, storePostPage, storeThreadPage } from '../posts/postPages';
+import {
+  storeBookmarkPage,
+  storeNotificationPage,
+  storePostPage,
+  storeThreadPage,
+} from '../posts/postPages';
 import { erasePost, getPost, getPostStore, startRead, storePost } from '../posts/postStore';
 import { restoreCache, saveCache, saveCacheChanges } from './savedCache';
 
@@ -244,4 +250,25 @@ describe('a version 1 cache', () => {
       LIST_RESPONSE.queryKey,
     ]);
   });
+});
+
+test('the subject.title of a notification without a target is not saved', async () => {
+  const notification = { target: null, subject: { title: 'Mrs Hargreaves on warfarin' } };
+  cacheList(CACHE_KEYS.notifications, [notification], storeNotificationPage);
+
+  const restoredClient = await saveAndRestoreCache();
+
+  expect(restoredClient.getQueryData(CACHE_KEYS.notifications).pages[0].items).toEqual([
+    { target: null, subject: { title: null } },
+  ]);
+});
+
+test('moving to the background saves a change without waiting for throttleMs', async () => {
+  const stopSaving = saveCacheChanges(cacheClient, { memberId: MEMBER_ID, throttleMs: DAY_MS });
+  storePost(cacheClient, 'query', { id: 1, body: '5 mg/kg' });
+
+  focusManager.setFocused(false);
+
+  stopSaving();
+  expect(getQuery(await createRestoredClient(), 1).body).toBe('5 mg/kg');
 });

@@ -74,13 +74,26 @@ function prioritizeLists(cacheClient) {
   return [...new Set([...bookmarkLists, ...activeLists, ...bookmarkedThreads, ...lists])];
 }
 
+// No PostRecord holds the subject.title of a notification without a target, so no erasure reaches it.
+function omitSubjectTitles({ pages, pageParams }) {
+  const omitTitle = (notification) => ({
+    ...notification,
+    subject: notification.subject && { ...notification.subject, title: null },
+  });
+  return {
+    pageParams,
+    pages: pages.map((page) => ({ ...page, items: page.items.map(omitTitle) })),
+  };
+}
+
 function buildSavedList(list) {
-  const { data, dataUpdatedAt: updatedAt } = list.state;
+  const isNotificationList = hasKeyPrefix(list.queryKey, CACHE_KEYS.notifications);
+  const data = isNotificationList ? omitSubjectTitles(list.state.data) : list.state.data;
   const isLimited =
     data.pages && !isBookmarkList(list) && !hasKeyPrefix(list.queryKey, CACHE_KEYS.replies);
   return {
     queryKey: list.queryKey,
-    updatedAt,
+    updatedAt: list.state.dataUpdatedAt,
     data: isLimited ? limitPages(data, MAX_PAGE_COUNT) : data,
   };
 }

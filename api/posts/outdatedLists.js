@@ -1,5 +1,5 @@
 import { notifyManager } from '@tanstack/react-query';
-import { getRevision, NO_REVISION } from './postRecords';
+import { getSharedRevision, NO_REVISION } from './postRecords';
 import { getPostRecords, getPostStore } from './postStore';
 
 /** Cached `data` has `pages`, is one page, or is not a list. */
@@ -12,7 +12,7 @@ export function isListOutdated(cacheClient, data) {
   const records = getPostRecords(cacheClient);
   return listPages(data).some(({ revisions = {} }) =>
     Object.entries(revisions).some(([postKey, pageRevision]) => {
-      const revision = getRevision(records, postKey);
+      const revision = getSharedRevision(records, postKey);
       return revision === NO_REVISION ? pageRevision !== NO_REVISION : revision > pageRevision;
     }),
   );

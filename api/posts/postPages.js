@@ -2,7 +2,7 @@
 // - A row refers to its post by `postKey`.
 // - A page with text of its own (replies, excerpts) lists the `revisions` that the text belongs to.
 import { POST_TYPES } from '../../constants/postTypes';
-import { getPostKey, getRevision } from './postRecords';
+import { getPostKey, getSharedRevision } from './postRecords';
 import { storePosts, storeTitles } from './postStore';
 
 // A response is at least as new as the revision that was stored when its request started.
@@ -10,7 +10,7 @@ function buildRevisions(targets, read) {
   return Object.fromEntries(
     targets.map(({ revision = 0, ...target }) => {
       const postKey = getPostKey(target);
-      return [postKey, Math.max(revision, getRevision(read.records, postKey))];
+      return [postKey, Math.max(revision, getSharedRevision(read.records, postKey))];
     }),
   );
 }
@@ -77,5 +77,5 @@ export function storeOwnReplyPage(cacheClient, { page, read }) {
 /** A thread's page holds no post, so only its `revisions` are added. */
 export function storeThreadPage(_cacheClient, { page, read, queryId }) {
   const postKey = getPostKey({ targetType: 'query', targetId: queryId });
-  return { ...page, revisions: { [postKey]: getRevision(read.records, postKey) } };
+  return { ...page, revisions: { [postKey]: getSharedRevision(read.records, postKey) } };
 }

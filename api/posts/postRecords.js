@@ -24,6 +24,19 @@ export function getRevision(records, postKey) {
   return records[postKey]?.revision ?? NO_REVISION;
 }
 
+/** Like getRevision, but returns the higher revision of a query and its entry, which share one. */
+export function getSharedRevision(records, postKey) {
+  const revision = getRevision(records, postKey);
+  if (revision === NO_REVISION) {
+    return revision;
+  }
+  const { targetId } = records[postKey];
+  const sharedRevisions = ['query', 'databank'].map((targetType) =>
+    getRevision(records, getPostKey({ targetType, targetId })),
+  );
+  return Math.max(revision, ...sharedRevisions);
+}
+
 /** False for a search result, which lacks the entry's text. */
 export function hasFullText({ targetType, post }) {
   return post?.[POST_TYPES[targetType].textField] !== undefined;
@@ -70,9 +83,15 @@ export function getCompleteRevision(record) {
   return hasFullText(record) ? (record.detailRevision ?? record.revision) : 0;
 }
 
+function isEntryErasedSince({ targetId, post: query }, records, previousRecords) {
+  const entryKey = getPostKey({ targetType: 'databank', targetId });
+  const isErased = records[entryKey]?.post === null && previousRecords[entryKey]?.post !== null;
+  return isErased && query.isEntryAvailable !== false;
+}
+
 /**
- * Returns the records that a revision stored since `previousRecords` shows to be outdated: the
- * entry of a newer query, the query of a newer entry, or the detail fields of a newer list row.
+ * Returns the records that a change since `previousRecords` shows to be outdated: the entry of a
+ * newer query, the query of a newer or erased entry, or the detail fields of a newer list row.
  */
 export function listSupersededRecords(records, previousRecords) {
   const newRevisionById = new Map(
@@ -82,6 +101,8 @@ export function listSupersededRecords(records, previousRecords) {
   );
   return Object.values(records).filter(
     (record) =>
-      hasFullText(record) && getCompleteRevision(record) < newRevisionById.get(record.targetId),
+      hasFullText(record) &&
+      (getCompleteRevision(record) < newRevisionById.get(record.targetId) ||
+        isEntryErasedSince(record, records, previousRecords)),
   );
 }

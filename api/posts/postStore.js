@@ -88,8 +88,12 @@ export function storePosts(cacheClient, changes, read = startRead(cacheClient)) 
   ]);
 }
 
+/** Stores the response to a write. It can predate an erasure, so it never restores an erased post. */
 export function storePost(cacheClient, targetType, post) {
-  storePosts(cacheClient, [{ targetType, targetId: post.id, target: post }]);
+  const target = { targetType, targetId: post.id };
+  if (getPost(cacheClient, target) !== null) {
+    storePosts(cacheClient, [{ ...target, target: post }]);
+  }
 }
 
 export function erasePost(cacheClient, { targetType, targetId }) {

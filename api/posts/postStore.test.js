@@ -1,6 +1,8 @@
 import { DURATIONS } from '../../constants/durations';
 import { createCacheClient } from '../cache/cacheClient';
-import { getCompleteRevision, getPostKey } from './postRecords';
+import { isListOutdated } from './outdatedLists';
+import { storeThreadPage } from './postPages';
+import { getCompleteRevision, getPostKey, listSupersededRecords } from './postRecords';
 import {
   erasePost,
   getPost,
@@ -106,4 +108,37 @@ test('a detail replaces older detail fields after a later list row with the same
   storeQuery({ revision: 2, isBookmarked: true, adviceStatus: 'withdrawn' }, read);
 
   expect(getPost(cacheClient, TARGET).adviceStatus).toBe('withdrawn');
+});
+
+test('the response to a write does not restore an erased post', () => {
+  erasePost(cacheClient, TARGET);
+
+  storePost(cacheClient, 'query', { id: TARGET.targetId, body: 'Text', revision: 2 });
+
+  expect(getPost(cacheClient, TARGET)).toBeNull();
+});
+
+test('erasing an entry supersedes its query', () => {
+  storeQuery({ revision: 1, isBookmarked: false, isEntryAvailable: true });
+  const previousRecords = getPostRecords(cacheClient);
+
+  erasePost(cacheClient, { ...TARGET, targetType: 'databank' });
+
+  expect(listSupersededRecords(getPostRecords(cacheClient), previousRecords)).toEqual([
+    getRecord(),
+  ]);
+});
+
+test('a newer entry outdates the replies of its query', () => {
+  storeQuery({ revision: 1 });
+  const read = startRead(cacheClient);
+  const page = storeThreadPage(cacheClient, {
+    page: { items: [] },
+    read,
+    queryId: TARGET.targetId,
+  });
+
+  storePost(cacheClient, 'databank', { id: TARGET.targetId, revision: 2 });
+
+  expect(isListOutdated(cacheClient, page)).toBe(true);
 });

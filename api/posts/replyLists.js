@@ -1,6 +1,6 @@
-// These show a write's result at once. The query's new revision then refreshes its lists.
+// These functions apply a write's response to the cache before the reply lists are refetched.
 import { CACHE_KEYS } from '../cache/keys';
-import { removeListItems, updateListItems, updateListPages } from '../cache/lists';
+import { listItems, removeListItems, updateListItems, updateListPages } from '../cache/lists';
 
 const REPLY_LIST_KEYS = [CACHE_KEYS.replies, CACHE_KEYS.ownReplies];
 
@@ -10,11 +10,10 @@ export function updateReply(cacheClient, replyId, changes) {
   }
 }
 
-/** A new `reply` belongs on its thread's last page. If that is not loaded, scrolling fetches it. */
+/** Updates `reply`, or appends it to the thread's last page if that page is loaded. */
 export function storeReply(cacheClient, reply) {
   const threadKey = [...CACHE_KEYS.replies, reply.queryId];
-  const pages = cacheClient.getQueryData(threadKey)?.pages ?? [];
-  if (pages.some(({ items }) => items.some(({ id }) => id === reply.id))) {
+  if (listItems(cacheClient.getQueryData(threadKey)).some(({ id }) => id === reply.id)) {
     updateReply(cacheClient, reply.id, reply);
     return;
   }

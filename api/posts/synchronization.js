@@ -80,7 +80,10 @@ async function synchronizeAllPosts({ client: cacheClient, signal }) {
 function watchSupersededRecords(cacheClient) {
   return getPostStore(cacheClient).subscribe(({ records }, previousState) => {
     const supersededRecords = listSupersededRecords(records, previousState.records);
-    synchronizePosts(cacheClient, supersededRecords).catch(ignoreRequestError);
+    synchronizePosts(cacheClient, supersededRecords).catch((error) => {
+      ignoreRequestError(error);
+      invalidateKeys(cacheClient, CACHE_KEYS.postChanges);
+    });
   });
 }
 

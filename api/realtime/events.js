@@ -3,8 +3,9 @@ import { invalidateKeys } from '../cache/cacheClient';
 import { CACHE_KEYS, hasKeyPrefix } from '../cache/keys';
 import { refreshCopiedTitles } from '../cpd';
 import { ignoreRequestError } from '../http/RequestError';
+import { MODERATED_POST_KEYS } from '../moderation';
 import { getNotificationKind } from '../notificationKinds';
-import { setUnreadCount } from '../notifications';
+import { refreshSubjectTitles, setUnreadCount } from '../notifications';
 import { getPost } from '../posts/postStore';
 import { synchronizeChangedPost } from '../posts/synchronization';
 import { getQueryDetailKey, getRepliesKey } from '../queries';
@@ -35,6 +36,8 @@ function applyFrame(cacheClient, { type, data }) {
   }
   if (type === 'post.changed') {
     synchronizeChangedPost(cacheClient, data.postId);
+    refreshSubjectTitles(cacheClient, data.postId);
+    invalidateKeys(cacheClient, ...MODERATED_POST_KEYS);
     refreshCopiedTitles(cacheClient, data.postId);
   }
   if (type === 'categories.changed') {

@@ -1,10 +1,18 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
+import { POST_TYPES } from '../../constants/postTypes';
+import { isSignedInAs, useCurrentUserId } from '../../store/sessionStore';
 import { getBookmarksKey } from '../bookmarks';
-import { invalidateKeys } from '../cache/cacheClient';
-import { CACHE_KEYS, getDetailKey } from '../cache/keys';
+import { CACHE_KEYS } from '../cache/keys';
 import { removeListItems, updateCachedData } from '../cache/lists';
 import { apiClient } from '../http/client';
 import { updatePost } from '../posts/postStore';
+import { enqueueRequest, hasQueuedRequests } from './requestQueue';
+import { useWrite } from './useWrite';
+
+const STALE_KEYS = [
+  CACHE_KEYS.bookmarks,
+  ...Object.values(POST_TYPES).map(({ detailKey }) => detailKey),
+];
 
 function sendBookmarkChange({ targetType, targetId, createdAt, isBookmarked }) {
   return isBookmarked
@@ -12,40 +20,33 @@ function sendBookmarkChange({ targetType, targetId, createdAt, isBookmarked }) {
     : apiClient.delete(`/bookmarks/${targetType}/${targetId}`);
 }
 
+function cacheBookmarkChange(cacheClient, { isBookmarked, ...target }) {
+  const bookmarksKey = getBookmarksKey(target.targetType);
+  cacheClient.cancelQueries({ queryKey: bookmarksKey });
+  const previousBookmarks = cacheClient.getQueryData(bookmarksKey);
+  updatePost(cacheClient, target, { isBookmarked });
+  removeListItems(cacheClient, bookmarksKey, ({ targetId }) => targetId === target.targetId);
+
+  return function rollBackChange() {
+    updatePost(cacheClient, target, { isBookmarked: !isBookmarked });
+    updateCachedData(cacheClient, bookmarksKey, () => previousBookmarks);
+  };
+}
+
 /**
- * Returns an async function of `{ targetType, targetId, isBookmarked, createdAt? }`. The change
- * shows at once, and rolls back on failure. `createdAt` restores a removed bookmark's position.
+ * Takes `{ targetType, targetId, isBookmarked, createdAt? }`, and sends successive calls in order.
+ * `createdAt` restores a removed bookmark's position.
  */
 export function useSetBookmark() {
   const cacheClient = useQueryClient();
+  const userId = useCurrentUserId();
 
-  const { mutateAsync } = useMutation({
-    mutationKey: CACHE_KEYS.bookmarks,
-    mutationFn: sendBookmarkChange,
-    // Sends quick successive toggles in order.
-    scope: { id: 'bookmarks' },
-
-    async onMutate({ isBookmarked, ...target }) {
-      const bookmarksKey = getBookmarksKey(target.targetType);
-      await cacheClient.cancelQueries({ queryKey: bookmarksKey });
-
-      const previousBookmarks = cacheClient.getQueryData(bookmarksKey);
-      updatePost(cacheClient, target, { isBookmarked });
-      removeListItems(cacheClient, bookmarksKey, ({ targetId }) => targetId === target.targetId);
-      return { previousBookmarks };
-    },
-
-    onError(_error, { isBookmarked, ...target }, { previousBookmarks }) {
-      updatePost(cacheClient, target, { isBookmarked: !isBookmarked });
-      updateCachedData(cacheClient, getBookmarksKey(target.targetType), () => previousBookmarks);
-    },
-
-    onSettled(_response, _error, target) {
-      // A refetch before the last queued toggle is sent would briefly undo that toggle.
-      if (cacheClient.isMutating({ mutationKey: CACHE_KEYS.bookmarks }) === 1) {
-        invalidateKeys(cacheClient, CACHE_KEYS.bookmarks, getDetailKey(target));
-      }
-    },
+  return useWrite({
+    // A queued request must not be sent with the next account's token.
+    sendRequest: (change) =>
+      enqueueRequest(cacheClient, () => isSignedInAs(userId) && sendBookmarkChange(change)),
+    updateCacheOptimistically: cacheBookmarkChange,
+    // A refetch would revert the optimistic update of a queued request.
+    staleKeys: () => (hasQueuedRequests(cacheClient) ? [] : STALE_KEYS),
   });
-  return mutateAsync;
 }

@@ -13,6 +13,8 @@ const POST_LIST_KEYS = [
   CACHE_KEYS.postChanges,
 ];
 
+const ERASED_POST_FIELDS = { visibility: 'erased', title: '', body: '', url: null, notices: [] };
+
 /** Returns 'dismissed' or 'actioned' when `error` says that the submitted reports are closed. */
 function getClosedReportState({ fields }) {
   return fields?.find(({ rule }) => ['dismissed', 'actioned'].includes(rule))?.rule;
@@ -126,9 +128,13 @@ export function useRemovePost(target) {
     sendRequest: (fields) => sendPostDecision(target, 'remove', fields),
     findEarlierResult: (error) => getClosedReportState(error) === 'actioned',
     updateCache(cacheClient, _response, { eraseText }) {
-      updateListItems(cacheClient, getModerationKey('user-posts'), ({ id }) => id === targetId, {
-        visibility: eraseText ? 'erased' : 'removed',
-      });
+      const changes = eraseText ? ERASED_POST_FIELDS : { visibility: 'removed' };
+      updateListItems(
+        cacheClient,
+        getModerationKey('user-posts'),
+        ({ id }) => id === targetId,
+        changes,
+      );
       removeReportedTarget(cacheClient, target);
       if (targetType === 'reply') {
         eraseReply(cacheClient, targetId);

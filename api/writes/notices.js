@@ -1,4 +1,5 @@
 import { CACHE_KEYS, getDetailKey } from '../cache/keys';
+import { listItems } from '../cache/lists';
 import { apiClient } from '../http/client';
 import { getPost, updatePost } from '../posts/postStore';
 import { updateReply } from '../posts/replyLists';
@@ -15,8 +16,8 @@ function updateNotices(cacheClient, entryId, changeNotices) {
   const entry = getPost(cacheClient, entryTarget);
   updatePost(cacheClient, entryTarget, { notices: changeNotices(entry?.notices ?? []) });
 
-  const replyPages = cacheClient.getQueryData(getRepliesKey(entryId))?.pages ?? [];
-  const reply = replyPages.flatMap(({ items }) => items).find(({ accepted }) => accepted);
+  const replies = listItems(cacheClient.getQueryData(getRepliesKey(entryId)));
+  const reply = replies.find(({ accepted }) => accepted);
   if (reply) {
     updateReply(cacheClient, reply.id, { notices: changeNotices(reply.notices ?? []) });
   }
@@ -27,7 +28,12 @@ function omitNotice(notices, noticeId) {
 }
 
 function listAdviceKeys(entryId) {
-  return [getDetailKey(getEntryTarget(entryId)), getQueryDetailKey(entryId), CACHE_KEYS.moderation];
+  return [
+    getDetailKey(getEntryTarget(entryId)),
+    getQueryDetailKey(entryId),
+    getRepliesKey(entryId),
+    CACHE_KEYS.moderation,
+  ];
 }
 
 export function useCreateNotice(entryId) {

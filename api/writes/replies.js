@@ -1,6 +1,7 @@
 import { CACHE_KEYS, getDetailKey } from '../cache/keys';
 import { fetchOwnReply } from '../ownReply';
-import { getPost, updatePost } from '../posts/postStore';
+import { getPostKey, getRevision } from '../posts/postRecords';
+import { getPost, getPostRecords, updatePost } from '../posts/postStore';
 import { eraseReply, storeReply, updateReply } from '../posts/replyLists';
 import { isAlreadyDeleted, useWrite } from './useWrite';
 import { apiClient } from '../http/client';
@@ -18,6 +19,14 @@ function listReplyDependentKeys(queryId) {
   ];
 }
 
+// After a revision change, `reply` can predate its own edit or removal. staleKeys refetches it.
+function cacheReply(cacheClient, reply, _fields, read) {
+  const postKey = getPostKey({ targetType: 'query', targetId: reply.queryId });
+  if (getRevision(getPostRecords(cacheClient), postKey) === getRevision(read.records, postKey)) {
+    storeReply(cacheClient, reply);
+  }
+}
+
 export function useCreateReply(queryId) {
   return useWrite({
     sendRequest: (fields) =>
@@ -27,7 +36,7 @@ export function useCreateReply(queryId) {
         sendRequest: (body) => apiClient.post(`/queries/${queryId}/replies`, body),
         fetchLatestPost: () => apiClient.get(`/queries/${queryId}`),
       }),
-    updateCache: storeReply,
+    updateCache: cacheReply,
     staleKeys: listReplyDependentKeys(queryId),
   });
 }
@@ -40,7 +49,7 @@ export function useUpdateReply(queryId) {
         sendRequest: (fields) => apiClient.patch(`/replies/${id}`, fields),
         fetchLatestPost: () => fetchOwnReply(id),
       }),
-    updateCache: storeReply,
+    updateCache: cacheReply,
     staleKeys: listReplyDependentKeys(queryId),
   });
 }

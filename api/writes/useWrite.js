@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { invalidateKeys } from '../cache/cacheClient';
 import { RequestError } from '../http/RequestError';
+import { startRead } from '../posts/postStore';
 
 /** The `findEarlierResult` of a deletion. */
 export function isAlreadyDeleted(error) {
@@ -16,11 +17,19 @@ export function isAlreadyDeleted(error) {
  * @param {(error: RequestError, variables: any, earlierAttempts: any[]) => any} [write.findEarlierResult]
  *   Runs when a 4xx follows attempts whose outcome is unknown; `earlierAttempts` holds their
  *   `variables`. A truthy result means that one succeeded, and replaces the response.
- * @param {(cacheClient: object, response: any, variables: any) => void} [write.updateCache] Runs on
- *   success, so that the screen changes without waiting for the refetch.
- * @param {string[][]} [write.staleKeys] Refetched after a failure too, which often indicates stale data.
+ * @param {(cacheClient: object, variables: any) => () => void} [write.updateCacheOptimistically] Runs
+ *   before the request, and returns the rollback for a failure.
+ * @param {(cacheClient: object, response: any, variables: any, read: object) => void} [write.updateCache]
+ *   Runs on success, before the refetch. `read` is the startRead result from before the request.
+ * @param {string[][] | (() => string[][])} [write.staleKeys] Refetched after a failure too.
  */
-export function useWrite({ sendRequest, findEarlierResult, updateCache, staleKeys = [] }) {
+export function useWrite({
+  sendRequest,
+  findEarlierResult,
+  updateCacheOptimistically,
+  updateCache,
+  staleKeys = [],
+}) {
   const cacheClient = useQueryClient();
   const earlierAttemptsRef = useRef([]);
 
@@ -39,15 +48,20 @@ export function useWrite({ sendRequest, findEarlierResult, updateCache, staleKey
   }
 
   return async function sendWrite(variables) {
+    const read = startRead(cacheClient);
+    const rollBackCache = updateCacheOptimistically?.(cacheClient, variables);
     try {
       const response = await sendRequest(variables).catch((error) =>
         recoverResponse(error, variables),
       );
       earlierAttemptsRef.current = [];
-      updateCache?.(cacheClient, response, variables);
+      updateCache?.(cacheClient, response, variables, read);
       return response;
+    } catch (error) {
+      rollBackCache?.();
+      throw error;
     } finally {
-      invalidateKeys(cacheClient, ...staleKeys);
+      invalidateKeys(cacheClient, ...(typeof staleKeys === 'function' ? staleKeys() : staleKeys));
     }
   };
 }

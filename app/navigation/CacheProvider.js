@@ -48,9 +48,6 @@ export function CacheProvider({ memberId, children }) {
     [cacheClient, isRestoring],
   );
 
-  // A write that is queued behind another would otherwise be sent with the next account's token.
-  useEffect(() => () => cacheClient.getMutationCache().clear(), [cacheClient]);
-
   return (
     <QueryClientProvider client={cacheClient}>
       <IsRestoringProvider value={isRestoring}>{children}</IsRestoringProvider>

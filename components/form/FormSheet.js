@@ -1,6 +1,7 @@
+import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCloseSheet, useOpenSheet } from '../../context/SheetContext';
+import { useCloseSheet, useOpenSheet, useSheetInput } from '../../context/SheetContext';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { DiscardSheet } from '../sheets/DiscardSheet';
 import { Sheet } from '../sheets/Sheet';
@@ -8,6 +9,21 @@ import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { Form } from './Form';
 import { SubmitButton } from './SubmitButton';
+
+/** Restores the values of `form` from `sheetInput`, and copies them there while the text is unsaved. */
+function useRetainedValues({ form, textFieldName, sheetInput }) {
+  useEffect(() => {
+    const initialText = form.formState.defaultValues[textFieldName];
+    if (sheetInput.getValues()) {
+      form.reset(sheetInput.getValues(), { keepDefaultValues: true });
+    }
+    return form.subscribe({
+      formState: { values: true },
+      callback: ({ values }) =>
+        sheetInput.setValues(values[textFieldName] === initialText ? null : { ...values }),
+    });
+  }, [form, textFieldName, sheetInput]);
+}
 
 /** A short form in a sheet. Dismissing it asks first when `textFieldName` has unsaved text. */
 export function FormSheet({
@@ -26,7 +42,17 @@ export function FormSheet({
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
   const { dirtyFields } = useFormState({ control: form.control });
-  const submission = useFormSubmission(form, onSubmit, {
+  const sheetInput = useSheetInput();
+  useRetainedValues({ form, textFieldName, sheetInput });
+
+  // Unlike onSuccess, this also runs while the sheet is suspended.
+  async function sendValues(values) {
+    const response = await onSubmit(values);
+    sheetInput.setValues(null);
+    return response;
+  }
+
+  const submission = useFormSubmission(form, sendValues, {
     successMessage,
     onSuccess(response) {
       closeSheet();

@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTextChangeGuard } from '../../hooks/useTextChangeGuard';
 import { useClockTick } from '../../store/clockStore';
 import { formatDate, formatLongAge } from '../../utils/dates';
 import { Card } from '../ui/Card';
@@ -15,12 +15,12 @@ export function ApplicantCard({ applicant }) {
   const { t } = useTranslation();
   useClockTick();
   const { emailConfirmed, applicationVersion, previouslyRejectedAt } = applicant;
-  const [initialVersion] = useState(applicationVersion);
+  const hasChanged = useTextChangeGuard(applicationVersion);
 
   return (
     <Card role="group" aria-label={applicant.name}>
       <UserHeading user={applicant} />
-      {applicationVersion !== initialVersion && (
+      {hasChanged && (
         <Notice tone="warning" icon="create" message={t('moderation.applicants.changed')} />
       )}
       <RegistrationNumberRow user={applicant} />

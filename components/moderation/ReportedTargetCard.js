@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { useTextChangeGuard } from '../../hooks/useTextChangeGuard';
 import { Byline } from '../content/Byline';
 import { NoticeList } from '../notices/NoticeList';
 import { Badge } from '../ui/Badge';
@@ -8,6 +9,7 @@ import { BodyText } from '../ui/BodyText';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Flex';
 import { IconCaption } from '../ui/IconCaption';
+import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { ReportButtons } from './ReportButtons';
 import { ReportedTargetMenu } from './ReportedTargetMenu';
@@ -50,6 +52,7 @@ export function ReportedTargetCard({ reportedTarget }) {
   const { t } = useTranslation();
   const { targetType, visibility, title, reports, isUrgent, entry } = reportedTarget;
   const typeLabel = t(`enums.ReportTargetType.${targetType}`);
+  const hasChanged = useTextChangeGuard(reportedTarget.caseDigest);
 
   return (
     <Card gap="md" role="group" aria-label={title || typeLabel}>
@@ -67,6 +70,9 @@ export function ReportedTargetCard({ reportedTarget }) {
       <NoticeList notices={reportedTarget.notices} />
       <ReportedContent reportedTarget={reportedTarget} />
       <ReportSummary reports={reports} />
+      {hasChanged && (
+        <Notice tone="warning" icon="create" message={t('moderation.reports.changed')} />
+      )}
       <ReportButtons reportedTarget={reportedTarget} />
     </Card>
   );

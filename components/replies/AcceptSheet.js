@@ -1,31 +1,21 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useQueryDetail } from '../../api/queries';
 import { useReplyList } from '../../api/replies';
 import { useAcceptReply } from '../../api/writes/queries';
 import { useServices } from '../../context/ServicesContext';
-import { startFullScreenTapGuard } from '../../store/tapGuardStore';
+import { useTextChangeGuard } from '../../hooks/useTextChangeGuard';
+import { ChoiceSheet } from '../sheets/ChoiceSheet';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { Card } from '../ui/Card';
+import { LoadFallback } from '../ui/LoadFallback';
 import { Text } from '../ui/Text';
 import { AcceptWarnings } from './AcceptWarnings';
 
-/** Quotes and accepts the latest version of `reply`, which is the version that opened the sheet. */
-export function AcceptSheet({ reply }) {
+function AcceptConfirmation({ reply, isEditedWhileOpen }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const acceptReply = useAcceptReply(reply.queryId);
   const { data: query } = useQueryDetail(reply.queryId);
-  const { items: replies } = useReplyList(reply.queryId);
-  const latestReply = replies.find(({ id }) => id === reply.id) ?? reply;
-  const isEditedWhileOpen = latestReply.version !== reply.version;
-
-  // Ignores a tap that was intended for the previous version.
-  useEffect(() => {
-    if (isEditedWhileOpen) {
-      startFullScreenTapGuard();
-    }
-  }, [isEditedWhileOpen, latestReply.version]);
 
   return (
     <ConfirmSheet
@@ -38,20 +28,50 @@ export function AcceptSheet({ reply }) {
         isEditedWhileOpen ? t('notices.acceptance.confirmEdited') : t('queries.accept.confirm')
       }
       successMessage={t('queries.accept.done')}
-      onConfirm={() => acceptReply(latestReply)}
       onSuccess={haptics.playLightImpact}
+      onConfirm={() => acceptReply(reply)}
     >
       <AcceptWarnings
-        reply={latestReply}
+        reply={reply}
         queryEditedAt={query?.editedAt}
         isEditedWhileOpen={isEditedWhileOpen}
       />
       <Card background="background">
-        <Text>{latestReply.body}</Text>
+        <Text>{reply.body}</Text>
       </Card>
       <Text variant="bodySmall" color="textSecondary">
         {t('queries.accept.message')}
       </Text>
     </ConfirmSheet>
+  );
+}
+
+/** Quotes and accepts the thread's latest version of `reply`. */
+export function AcceptSheet({ reply }) {
+  const { t } = useTranslation();
+  const repliesResult = useReplyList(reply.queryId);
+  const replies = repliesResult.isSavedSubset ? undefined : repliesResult.items;
+  const latestReply = replies?.find(({ id }) => id === reply.id);
+  useTextChangeGuard(latestReply?.version);
+
+  if (latestReply) {
+    return (
+      <AcceptConfirmation
+        reply={latestReply}
+        isEditedWhileOpen={latestReply.version !== reply.version}
+      />
+    );
+  }
+  return (
+    <ChoiceSheet
+      title={replies ? t('content.unavailable.title') : t('queries.accept.anonymousTitle')}
+      choices={[{ label: t('common.cancel'), variant: 'secondary' }]}
+    >
+      {replies ? (
+        <Text color="textSecondary">{t('content.unavailable.message')}</Text>
+      ) : (
+        <LoadFallback result={repliesResult} cardCount={1} isCompact />
+      )}
+    </ChoiceSheet>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSetEndorsement } from '../../api/writes/replies';
 import { useAction } from '../../hooks/useAction';
+import { useTextChangeGuard } from '../../hooks/useTextChangeGuard';
 import { useCurrentUserId } from '../../store/sessionStore';
 import { getAdviceStatus } from '../../utils/advice';
 import { describeEndorsements } from '../../utils/labels';
@@ -17,6 +18,7 @@ export function EndorsementBar({ advice, replyId, authorId }) {
   const { runAction: changeEndorsement, isPending, pendingVariables } = useAction(setEndorsement);
   const isSelected = isPending ? pendingVariables.isEndorsed : isEndorsed;
   const replyVersion = advice.replyVersion ?? advice.version;
+  useTextChangeGuard(isAuthor ? undefined : replyVersion);
 
   if (getAdviceStatus(advice) !== 'current' || (isAuthor && endorsementCount === 0)) {
     return null;

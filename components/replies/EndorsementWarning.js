@@ -6,7 +6,7 @@ import { Notice } from '../ui/Notice';
 export function EndorsementWarning({ reply }) {
   const { t } = useTranslation();
   const { items: replies } = useReplyList(reply.queryId);
-  const { endorsementCount } = replies.find(({ id }) => id === reply.id) ?? reply;
+  const { endorsementCount } = replies?.find(({ id }) => id === reply.id) ?? reply;
   if (endorsementCount === 0) {
     return null;
   }

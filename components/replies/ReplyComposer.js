@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useCreateReply, useUpdateReply } from '../../api/writes/replies';
@@ -9,8 +10,8 @@ import { Form } from '../form/Form';
 import { ReplyInput } from './ReplyInput';
 import { UnsentReply } from './UnsentReply';
 
-/** `query` is null when it is no longer available. */
-export function ReplyComposer({ queryId, query, onSent }) {
+/** `query` is null when it is unavailable. `isQueryRefreshed` is false while it is the saved copy. */
+export function ReplyComposer({ queryId, query, isQueryRefreshed, onSent }) {
   const { t } = useTranslation();
   const { requestPermission } = usePushPermission();
   const createReply = useCreateReply(queryId);
@@ -21,6 +22,17 @@ export function ReplyComposer({ queryId, query, onSent }) {
     initialValues: { body: '', queryVersion: query?.version ?? null },
     textFieldNames: ['body'],
   });
+
+  const updateBlankDraftVersion = useEffectEvent(() => {
+    if (!draft.hasDraft) {
+      draft.form.setValue('queryVersion', query?.version ?? null);
+    }
+  });
+  useEffect(() => {
+    if (isQueryRefreshed) {
+      updateBlankDraftVersion();
+    }
+  }, [isQueryRefreshed]);
 
   function sendReply(values) {
     return createReply(isQueryAuthor ? { ...values, queryVersion: query.version } : values);

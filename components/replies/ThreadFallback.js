@@ -17,7 +17,7 @@ function SavedSourceQuery({ entry, repliesResult }) {
       <Byline author={entry.queryAuthor} />
       <BodyText text={entry.queryBody} />
       <ConditionTags conditions={entry.conditionTags} />
-      <ReplyCard reply={repliesResult.items[0]} queryEditedAt={null} />
+      <ReplyCard reply={repliesResult.items[0]} />
     </>
   );
 }

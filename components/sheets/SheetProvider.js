@@ -1,13 +1,31 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { CloseSheetContext, OpenSheetContext } from '../../context/SheetContext';
+import { CloseSheetContext, OpenSheetContext, SheetInputContext } from '../../context/SheetContext';
 import { startTapGuard } from '../../store/tapGuardStore';
 
 // A push or an app link can change a route's params and keep its key.
-function getRouteSignature(navigation) {
-  const route = navigation?.getCurrentRoute();
+function getRouteSignature(route) {
   return JSON.stringify([route?.key, route?.params]);
+}
+
+function createSheetInput() {
+  let values = null;
+  return {
+    getValues: () => values,
+    setValues(newValues) {
+      values = newValues;
+    },
+  };
+}
+
+/** Closes the sheets of other routes than `route`, but suspends those with unsaved input. */
+function applyRouteChange(sheets, route) {
+  const isUnaffected = (sheet) =>
+    !sheet.isSuspended && getRouteSignature(sheet.route) === getRouteSignature(route);
+  return sheets
+    .filter((sheet) => isUnaffected(sheet) || sheet.input.getValues())
+    .map((sheet) => ({ ...sheet, isSuspended: sheet.route?.key !== route?.key }));
 }
 
 /**
@@ -23,8 +41,8 @@ export function SheetProvider({ children }) {
   const openSheet = useCallback(
     (element) => {
       const id = nextSheetId.current++;
-      const routeSignature = getRouteSignature(navigation);
-
+      const route = navigation?.getCurrentRoute();
+      const input = createSheetInput();
       function closeSheet() {
         startTapGuard();
         setSheets((openSheets) => openSheets.filter((sheet) => sheet.id !== id));
@@ -32,7 +50,7 @@ export function SheetProvider({ children }) {
 
       Keyboard.dismiss();
       startTapGuard();
-      setSheets((openSheets) => [...openSheets, { id, element, routeSignature, closeSheet }]);
+      setSheets((openSheets) => [...openSheets, { id, element, route, input, closeSheet }]);
       return closeSheet;
     },
     [navigation],
@@ -41,22 +59,28 @@ export function SheetProvider({ children }) {
   useEffect(
     () =>
       navigation?.addListener('state', () => {
-        const routeSignature = getRouteSignature(navigation);
-        setSheets((openSheets) =>
-          openSheets.filter((sheet) => sheet.routeSignature === routeSignature),
-        );
+        const route = navigation.getCurrentRoute();
+        setSheets((openSheets) => applyRouteChange(openSheets, route));
       }),
     [navigation],
   );
 
+  const visibleSheets = sheets.filter(({ isSuspended }) => !isSuspended);
+
   return (
     <OpenSheetContext value={openSheet}>
-      <View collapsable={false} style={styles.content} aria-hidden={sheets.length > 0}>
+      <View collapsable={false} style={styles.content} aria-hidden={visibleSheets.length > 0}>
         {children}
       </View>
-      {sheets.map(({ id, element, closeSheet }, index) => (
-        <View key={id} style={StyleSheet.absoluteFill} aria-hidden={index < sheets.length - 1}>
-          <CloseSheetContext value={closeSheet}>{element}</CloseSheetContext>
+      {visibleSheets.map(({ id, element, input, closeSheet }, index) => (
+        <View
+          key={id}
+          style={StyleSheet.absoluteFill}
+          aria-hidden={index < visibleSheets.length - 1}
+        >
+          <CloseSheetContext value={closeSheet}>
+            <SheetInputContext value={input}>{element}</SheetInputContext>
+          </CloseSheetContext>
         </View>
       ))}
     </OpenSheetContext>

@@ -4,16 +4,19 @@ import {
   createPharmacist,
   createQuery,
   createReply,
+  removeContent,
   suspendUser,
 } from '../support/factories';
 import { waitForSocket, waitUntilIdle } from '../support/network';
 import {
   expectControl,
   expectNoControl,
+  expectNoText,
   expectText,
   pressButton,
   pressButtons,
 } from '../support/screen';
+import { tapButton } from '../support/taps';
 import { sendRequest } from '../support/workerServer';
 
 const WEEKLY_BODY = 'Give 7.5 mg once WEEKLY.';
@@ -81,16 +84,46 @@ test('an edit that the phone has not received is shown and not accepted', async 
   expect(await sendRequest(author, `GET /queries/${query.id}`)).toMatchObject({ state: 'open' });
 });
 
-test('an edit that arrives while the sheet is open is accepted under another label', async () => {
-  await openAcceptSheet();
-  await waitForSocket();
-  await waitUntilIdle();
-  await editReply();
+describe('while the sheet is open', () => {
+  beforeEach(async () => {
+    await openAcceptSheet();
+    await waitForSocket();
+    await waitUntilIdle();
+  });
 
-  await pressButtons('Accept the edited advice', 'Open in the Data Bank');
+  test('an edit is accepted under another label', async () => {
+    await editReply();
 
-  await expectControl('button', 'Open source query');
-  await expectText(DAILY_BODY);
+    await pressButtons('Accept the edited advice', 'Open in the Data Bank');
+
+    await expectControl('button', 'Open source query');
+    await expectText(DAILY_BODY);
+  });
+
+  test('a tap that immediately follows an edit accepts nothing', async () => {
+    await editReply();
+
+    await tapButton('Accept the edited advice');
+
+    await waitUntilIdle();
+    expect(device.network.listRequests(/accept/)).toEqual([]);
+  });
+
+  test('a removed reply is no longer quoted', async () => {
+    await removeContent({ targetType: 'reply', targetId: reply.id });
+
+    await expectText('No longer available');
+    await expectNoText(WEEKLY_BODY);
+  });
+
+  test('an edit that fails to load replaces the quotation with an error', async () => {
+    device.network.rejectRequests(/replies/);
+
+    await editReply();
+
+    await expectText('This didn’t load');
+    await expectNoText(WEEKLY_BODY);
+  });
 });
 
 test('the sheet and the entry say that the reply predates the query’s last edit', async () => {

@@ -15,6 +15,7 @@ import {
   openTab,
   pressButton,
   typeText,
+  waitUntil,
 } from '../support/screen';
 import { sendRequest } from '../support/workerServer';
 
@@ -152,5 +153,20 @@ describe('Back during a save that fails', () => {
       await expectText("Can't reach the server");
       await expectInputValue(...input);
     },
+  );
+});
+
+test('a programming error during a password reset reaches the crash reporter', async () => {
+  const error = new TypeError('setToken failed');
+  device.services.crashReporter.captureError.mockImplementation();
+  device.services.tokenStorage.setToken = () => {
+    throw error;
+  };
+  await launchAndFillPasswordReset(await createMember());
+
+  await pressButton('Save and sign in');
+
+  await waitUntil(() =>
+    expect(device.services.crashReporter.captureError).toHaveBeenCalledWith(error),
   );
 });

@@ -2,8 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { device, launchApp, launchAppAs, quitApp } from '../support/device';
 import { createMember, createQuery, QUERY_TEXT } from '../support/factories';
 import { fillNewQuery, launchAndOpenHubItem } from '../support/flows';
-import { waitUntilIdle } from '../support/network';
-import { expectControl, expectInputValue, expectText, pressButton } from '../support/screen';
+import { setAirplaneMode, waitUntilIdle } from '../support/network';
+import {
+  expectControl,
+  expectInputValue,
+  expectText,
+  openTab,
+  pressButton,
+} from '../support/screen';
 import { waitUntilStored } from '../support/storage';
 
 const PAGE_URL = 'https://www.example.org/guidance/ng196';
@@ -16,6 +22,7 @@ beforeEach(async () => {
 
 describe('the error boundary', () => {
   const error = new Error('the WebView failed to render');
+  let hubItem;
 
   beforeEach(async () => {
     // React logs each error that a boundary catches.
@@ -23,7 +30,8 @@ describe('the error boundary', () => {
     device.services.WebView = () => {
       throw error;
     };
-    await launchAndOpenHubItem(member, { url: PAGE_URL });
+    hubItem = await launchAndOpenHubItem(member, { url: PAGE_URL });
+    await waitUntilStored(hubItem.title);
     await pressButton('Open link');
     await expectText('Something went wrong');
     consoleError.mockRestore();
@@ -37,6 +45,15 @@ describe('the error boundary', () => {
     await pressButton('Restart');
 
     await expectControl('tab', 'Queries');
+  });
+
+  test('Restart keeps the saved posts while offline', async () => {
+    await setAirplaneMode(true);
+
+    await pressButton('Restart');
+
+    await openTab('Learning Hub');
+    await expectText(hubItem.title);
   });
 });
 

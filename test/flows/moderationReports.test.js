@@ -15,7 +15,7 @@ import {
 } from '../support/factories';
 import { openEntry, openModeration } from '../support/flows';
 import { disconnectSocket, launchModeration, retryAfterLostResponse } from '../support/moderation';
-import { waitUntilIdle } from '../support/network';
+import { waitForSocket, waitUntilIdle } from '../support/network';
 import {
   expectControl,
   expectNoControl,
@@ -218,4 +218,20 @@ describe('a report on accepted advice', () => {
       'not_found',
     );
   });
+});
+
+test('a tap that immediately follows a live change of a card dismisses nothing', async () => {
+  const author = await createPharmacist();
+  const hubItem = await createHubItem({ author });
+  await createReport({ targetType: 'hub', targetId: hubItem.id });
+  await launchReports();
+  await waitForSocket();
+  await waitUntilIdle();
+  await sendRequest(author, `PATCH /hub/${hubItem.id}`, { summary: 'An unread summary.' });
+  await expectText(/^The post or its reports have just changed/);
+
+  await tapButton('Dismiss');
+
+  await waitUntilIdle();
+  expect(device.network.listRequests(/dismiss/)).toEqual([]);
 });

@@ -5,13 +5,17 @@ import { createMember, createQuery } from '../support/factories';
 import { openQuery } from '../support/flows';
 import { waitUntilIdle } from '../support/network';
 import {
+  expectControl,
+  expectInputValue,
   expectNoControl,
   expectNoText,
   expectText,
   pressButton,
+  selectRadio,
   typeText,
 } from '../support/screen';
 import { tapButton } from '../support/taps';
+import { pressWithHeldResponse } from '../support/writes';
 
 let member;
 
@@ -92,4 +96,38 @@ test('Cancel asks before it closes a form sheet with typed text', async () => {
   await pressButton('Cancel');
 
   await expectText('Discard what you’ve typed?');
+});
+
+describe('a form sheet with typed text, when a push opens another screen', () => {
+  async function tapPush() {
+    device.services.pushService.emitPush({ data: { targetType: 'notifications' }, isTapped: true });
+    await expectControl('heading', 'Notifications');
+  }
+
+  beforeEach(async () => {
+    await openQueryMenu();
+    await pressButton('Report query');
+    await selectRadio('Unsafe advice');
+    await typeText('Note (optional)', 'The dose is wrong');
+  });
+
+  test('it reopens with its text after Back', async () => {
+    await tapPush();
+
+    await pressButton('Back');
+
+    await expectInputValue('Note (optional)', 'The dose is wrong');
+  });
+
+  test('it stays closed when its request has succeeded', async () => {
+    const releaseResponse = await pressWithHeldResponse('Send report', /^POST \/reports/);
+    await tapPush();
+    releaseResponse();
+    await waitUntilIdle();
+
+    await pressButton('Back');
+
+    await waitUntilIdle();
+    await expectControl('button', 'Query options');
+  });
 });

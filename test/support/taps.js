@@ -5,7 +5,8 @@ import { expectControl } from './screen';
 const DEFAULT_POSITION = { pageX: 200, pageY: 400 };
 
 function containsPosition(view, { pageX, pageY }) {
-  const { left, top, width, height } = StyleSheet.flatten(view.props.style);
+  // A full-screen guard has no width or height.
+  const { left, top, width = Infinity, height = Infinity } = StyleSheet.flatten(view.props.style);
   return pageX >= left && pageX < left + width && pageY >= top && pageY < top + height;
 }
 
