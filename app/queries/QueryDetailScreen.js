@@ -71,6 +71,7 @@ export function QueryDetailScreen({ route }) {
           <ReplyComposer
             queryId={queryId}
             query={query}
+            isQueryRefreshed={queryResult.isFetchedAfterMount && queryResult.isSuccess}
             onSent={(reply) => scrollToReply(({ id }) => id === reply.id)}
           />
         )}

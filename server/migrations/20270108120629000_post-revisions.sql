@@ -24,10 +24,10 @@ BEGIN
   );
 END $$;
 
--- NEW is null on delete, so IS DISTINCT FROM also broadcasts a deletion.
+-- Broadcasts a removal, a restoration, an erasure after a removal, and a deletion (NEW is null).
 CREATE FUNCTION record_query_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM record_post_change(OLD.id, OLD.is_visible IS DISTINCT FROM NEW.is_visible);
+  PERFORM record_post_change(OLD.id, (OLD.is_visible AND NEW.is_visible) IS NOT TRUE);
   RETURN NULL;
 END $$;
 
@@ -45,7 +45,7 @@ CREATE TRIGGER queries_record_delete AFTER DELETE ON queries
 
 CREATE FUNCTION record_reply_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM record_post_change(OLD.query_id, OLD.is_visible IS DISTINCT FROM NEW.is_visible);
+  PERFORM record_post_change(OLD.query_id, (OLD.is_visible AND NEW.is_visible) IS NOT TRUE);
   RETURN NULL;
 END $$;
 
