@@ -8,7 +8,6 @@ import { Chip } from '../ui/Chip';
 import { Row } from '../ui/Flex';
 import { RangeSheet } from './RangeSheet';
 
-/** Disabled offline, because the phone saves only the selected range. */
 export function RangeChip({ range }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
@@ -29,7 +28,6 @@ export function RangeChip({ range }) {
         label={label}
         aria-label={joinLabel(t('cpd.range.title'), label)}
         trailingIcon="chevron-down"
-        isWrite
         onPress={() => openSheet(rangeSheet)}
       />
     </Row>

@@ -1,35 +1,28 @@
-import { PDFHexString } from './pdf-lib.js';
 import * as fontkit from 'fontkit';
 import { FONTS } from './fonts.js';
+import { memoizeFunction } from './memoize.js';
+import { PDFHexString } from './pdf-lib.js';
 
 // An ASCII character, or a sequence of other characters with any spaces between them.
 const SEGMENT_PATTERN = /[ -~]|[^ -~]+(?: [^ -~]+)*/g;
 
+function listSegments(text) {
+  return text.match(SEGMENT_PATTERN) ?? [];
+}
+
 /** Shapes each distinct segment once, because shaping every word takes most of an export's time. */
 async function embedFont(document, content) {
   const font = await document.embedFont(content, { subset: true });
-  const glyphsBySegment = new Map();
-
-  function shapeSegment(segment) {
-    if (!glyphsBySegment.has(segment)) {
-      const codes = font.encodeText(segment).asString();
-      glyphsBySegment.set(segment, { codes, width: font.widthOfTextAtSize(segment, 1) });
-    }
-    return glyphsBySegment.get(segment);
-  }
-
-  const shapeText = (text) => (text.match(SEGMENT_PATTERN) ?? []).map(shapeSegment);
+  const measureSegment = memoizeFunction((segment) => font.widthOfTextAtSize(segment, 1));
+  const encodeSegment = memoizeFunction((segment) => font.encodeText(segment).asString());
 
   return {
     ref: font.ref,
     /** Returns the width at size 1. */
-    measureText: (text) => shapeText(text).reduce((sum, { width }) => sum + width, 0),
-    encodeText: (text) =>
-      PDFHexString.of(
-        shapeText(text)
-          .map(({ codes }) => codes)
-          .join(''),
-      ),
+    measureText: memoizeFunction((text) =>
+      listSegments(text).reduce((width, segment) => width + measureSegment(segment), 0),
+    ),
+    encodeText: (text) => PDFHexString.of(listSegments(text).map(encodeSegment).join('')),
   };
 }
 

@@ -8,7 +8,8 @@ import { createTypesetter } from './typesetter.js';
 
 const cpdLog = await json(process.stdin);
 
-const document = await PDFDocument.create();
+// Without timestamps in the metadata, the same records give the same bytes throughout a day.
+const document = await PDFDocument.create({ updateMetadata: false });
 document.setTitle(`CPD log: ${cpdLog.user.name}`, { showInWindowTitleBar: true });
 document.setAuthor(cpdLog.user.name);
 document.setCreator('Conferwell');

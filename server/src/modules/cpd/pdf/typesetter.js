@@ -8,9 +8,12 @@ import {
   showText,
 } from './pdf-lib.js';
 import { listClusters, replaceUnprintableText, splitFontRuns } from './fonts.js';
+import { memoizeFunction } from './memoize.js';
 
 const LINE_BREAK_PATTERN = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 const WORD_PATTERN = /[^ ]* |[^ ]+/g;
+
+const getColorOperator = memoizeFunction((color) => String(setFillingColor(color)));
 
 /** Returns functions that measure, wrap and draw text in one of STYLES. `fonts` is from embedFonts. */
 export function createTypesetter(fonts) {
@@ -60,7 +63,7 @@ export function createTypesetter(fonts) {
       setFontAndSize(run.fontName, style.size),
       showText(fonts[run.fontName].encodeText(run.text)),
     ]);
-    return [beginText(), setFillingColor(style.color), moveText(x, y), ...runOperators, endText()];
+    return [beginText(), getColorOperator(style.color), moveText(x, y), ...runOperators, endText()];
   }
 
   return { measureText, wrapText, buildTextOperators };
