@@ -268,6 +268,9 @@ describe('changing a query', () => {
 
     await expectText('Accepted advice');
     await expectNoControl('button', /^(Accept|Send reply)$/);
+    await pressButton('Query options');
+    await expectControl('button', 'Add to CPD log');
+    await expectNoControl('button', /^(Edit|Delete) query$/);
   });
 });
 
