@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: Conferwell API
-  version: 1.0.0
+  version: 2.0.0
   description: |
     The server mounts, authorises and validates every route from this file. x-access is public,
     signed_in (any status), verified or moderator.
