@@ -25,6 +25,7 @@ const SIGNED_IN_ROUTES = [
   'PUT /me/email',
   'DELETE /me/pending-email',
   'GET /me/export',
+  'GET /cpd-records/export',
   'POST /devices',
   'DELETE /devices',
 ];
@@ -33,6 +34,7 @@ const OTHER_MODERATOR_ROUTES = [
   'PATCH /categories/{id}',
   'DELETE /categories/{id}',
   'PATCH /databank/{id}',
+  'DELETE /notices/{id}',
 ];
 
 setUpTestServer();

@@ -3,8 +3,10 @@ import { describe, expect, it } from 'vitest';
 import { buildInvalidObjectArbitrary, buildSchemaArbitrary } from '../support/arbitraries.js';
 import { createHubItem } from '../support/hub.js';
 import { fakeMailer } from '../support/mail.js';
+import { createNotice } from '../support/notices.js';
 import { listOperationCases, requestOperation } from '../support/operations.js';
 import {
+  createAnsweredQuery,
   createCategory,
   createQuery,
   createReply,
@@ -19,41 +21,56 @@ import {
   TEST_PASSWORD,
 } from '../support/users.js';
 
-const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 15 };
+const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 15, ignoreEqualValues: true };
+
+const CONSTANT_VALUES = {
+  targetType: 'hub',
+  activityDate: '2020-01-01',
+  conditionCodes: [],
+  currentPassword: TEST_PASSWORD,
+  cursor: undefined,
+};
 
 // Creates the row to which {id} refers. The first pattern that matches the route applies.
 const ROW_FACTORIES = [
   [/categories/, () => createCategory()],
-  [/endorsement/, ({ reply }) => reply],
-  [/ \/replies/, ({ caller, query }) => createReply({ query, author: caller })],
+  [/endorsement/, async ({ caller }) => (await createAnsweredQuery(caller)).reply],
+  [/ \/replies/, async ({ caller }) => createReply({ query: await createQuery(), author: caller })],
   [/databank/, async () => (await createResolvedQuery()).query],
   [/hub/, ({ caller }) => createHubItem({ author: caller })],
   [/applicants/, () => createUser()],
   [/reinstate/, () => createUser({ status: 'suspended' })],
+  [/ \/notices/, async () => createNotice({ entryId: (await createResolvedQuery()).query.id })],
   [/users/, () => createVerifiedUser()],
-  [/./, ({ query }) => query],
+  [/./, ({ caller }) => createQuery({ author: caller })],
 ];
 
 setUpTestServer({ mailer: fakeMailer });
 
+async function createReportedHubItem() {
+  const hubItem = await createHubItem();
+  await reportTarget({ targetType: 'hub', targetId: hubItem.id });
+  return hubItem;
+}
+
 /** Returns, by parameter or field name, values with which the operation can succeed. */
-async function createKnownValues({ route }, caller) {
-  const query = await createQuery({ author: caller });
-  const reply = await createReply({ query });
-  const target = { targetType: 'hub', targetId: (await createHubItem()).id };
-  await reportTarget(target);
-  const [, createRow] = ROW_FACTORIES.find(([routePattern]) => routePattern.test(route));
-  const row = await createRow({ caller, query, reply });
-  return {
-    ...target,
-    id: row.id,
-    userId: reply.authorId,
-    replyId: reply.id,
-    categoryId: (await createCategory()).id,
-    conditionCodes: [],
-    currentPassword: TEST_PASSWORD,
-    cursor: undefined,
+async function createKnownValues({ route, schemas, caller }) {
+  const knownValues = { ...CONSTANT_VALUES };
+  const [, createPathRow] = ROW_FACTORIES.find(([routePattern]) => routePattern.test(route));
+  const rowFactoriesByName = {
+    id: () => createPathRow({ caller }),
+    userId: createVerifiedUser,
+    replyId: () => createReply({ query: { id: knownValues.id } }),
+    categoryId: createCategory,
+    targetId: createReportedHubItem,
   };
+  const inputNames = Object.values(schemas).flatMap(({ properties }) => Object.keys(properties));
+  for (const [name, createRow] of Object.entries(rowFactoriesByName)) {
+    if (inputNames.includes(name)) {
+      knownValues[name] = (await createRow()).id;
+    }
+  }
+  return knownValues;
 }
 
 function buildParameterSchema({ parameters }, location) {
@@ -91,14 +108,14 @@ function buildInvalidInput(schemas, knownValues) {
     .map(([input, invalidPart]) => ({ ...input, ...invalidPart }));
 }
 
-describe.each(listOperationCases())('%s', (_route, operation) => {
+describe.each(listOperationCases())('%s', (route, operation) => {
   it.each([
     ['schema-valid', buildValidInput],
     ['invalid', buildInvalidInput],
   ])('never returns a 5xx for generated %s input', async (_description, buildInput) => {
     const caller = await createModerator();
-    const knownValues = await createKnownValues(operation, caller);
-    const input = buildInput(getInputSchemas(operation), knownValues);
+    const schemas = getInputSchemas(operation);
+    const input = buildInput(schemas, await createKnownValues({ route, schemas, caller }));
 
     const property = fc.asyncProperty(input, async ({ pathParams, params, body }) => {
       const response = await requestOperation(requestAs(caller), operation, pathParams)

@@ -115,6 +115,12 @@ describe('moderation', () => {
     expect(targets.filter(({ isUrgent, entry }) => isUrgent && entry)).not.toEqual([]);
   });
 
+  it('has an alert for an urgent report', async () => {
+    const notifications = await listItemsAs('moderator', '/notifications');
+
+    expect(collectValues(notifications, 'kind')).toContain('moderation_alert');
+  });
+
   it('has a name change and an annual registration check', async () => {
     const users = await listItemsAs('moderator', '/moderation/registration-checks');
 

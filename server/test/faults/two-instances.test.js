@@ -23,6 +23,7 @@ describe('a socket on another instance', () => {
 
     await client.waitForFrames('reply.created');
     expect(client.frames.slice(1)).toMatchObject([
+      { type: 'post.changed', data: { postId: reply.queryId } },
       { type: 'notification.created', data: { replyId: reply.id } },
       { type: 'unread.count', data: { count: 1 } },
       { type: 'reply.created', data: { replyId: reply.id } },

@@ -30,6 +30,7 @@ describe('PATCH /hub/:id', () => {
         ...hubItem,
         ...fields,
         version: 2,
+        revision: 2,
         editedAt: expect.any(String),
       });
     },

@@ -66,11 +66,12 @@ async function expectEntry(model) {
 async function expectBookmarkAndNotifications(model) {
   const [bookmark] = await listAllItems(model.moderator, '/bookmarks');
   const notifications = await listAllItems(model.moderator, '/notifications');
+  const replyNotifications = notifications.filter(({ kind }) => kind === 'reply').toReversed();
 
   expect(bookmark.target !== null).toBe(isVisible(model, model.query));
-  expect(
-    notifications.toReversed().map(({ replyId, target }) => [replyId, target !== null]),
-  ).toEqual(model.replies.map((reply) => [reply.targetId, isVisible(model, reply)]));
+  expect(replyNotifications.map(({ replyId, target }) => [replyId, target !== null])).toEqual(
+    model.replies.map((reply) => [reply.targetId, isVisible(model, reply)]),
+  );
 }
 
 async function expectReportQueue(model) {

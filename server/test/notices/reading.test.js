@@ -70,10 +70,13 @@ describe('accepted advice', () => {
     ['correction', () => createNotice({ entryId })],
     ['hidden', () => requestEntryUpdate(entryId, { hidden: true })],
     ['removed', () => removeTarget({ targetType: 'reply', targetId: reply.id })],
-  ])('gives its query adviceStatus %s', async (adviceStatus, changeAdvice) => {
+  ])('gives its query adviceStatus %s, in lists too', async (adviceStatus, changeAdvice) => {
     await changeAdvice();
 
     expect(await getQuery()).toMatchObject({ adviceStatus });
+    expect(await listAllItems(asker, '/queries', { authorId: asker.id })).toMatchObject([
+      { adviceStatus },
+    ]);
   });
 
   it('keeps adviceStatus withdrawn after a later correction', async () => {

@@ -27,6 +27,9 @@ const STORED_COLUMNS = sql`
 const QUERY_COLUMNS = sql`
   ${STORED_COLUMNS}, ${buildAuthorSql(sql`q.author_id`)} AS author,
   (SELECT name FROM categories WHERE id = q.category_id) AS "categoryName",
+  CASE WHEN q.state = 'resolved'
+    THEN (SELECT status FROM accepted_advice WHERE entry_id = q.id)
+  END AS "adviceStatus",
   ${buildRevisionSql(sql`q.id`)} AS revision`;
 
 /** Builds the API's `newReplies` of query `q`. A reply is new while its notification is unread. */
@@ -53,8 +56,7 @@ function buildDetailSelectSql(viewerId) {
       CASE WHEN q.author_id = ${viewerId}
         THEN (SELECT count(*) FROM help_requests WHERE query_id = q.id)
       END AS "askedCount",
-      EXISTS (SELECT FROM available_entries WHERE id = q.id) AS "isEntryAvailable",
-      (SELECT status FROM accepted_advice WHERE entry_id = q.id) AS "adviceStatus"
+      EXISTS (SELECT FROM available_entries WHERE id = q.id) AS "isEntryAvailable"
     FROM visible_queries q`;
 }
 
