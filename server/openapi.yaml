@@ -2647,6 +2647,7 @@ components:
         - state
         - replyCount
         - newReplies
+        - adviceStatus
         - acceptedReplyId
         - editedAt
         - createdAt
@@ -2678,6 +2679,11 @@ components:
               $ref: '#/components/schemas/Timestamp'
               description: The createdAt of the first of them.
           description: The replies whose notifications I have not read, or null for none.
+        adviceStatus:
+          description: Null while the query is open.
+          anyOf:
+            - { $ref: '#/components/schemas/AdviceStatus' }
+            - { type: 'null' }
         acceptedReplyId: { $ref: '#/components/schemas/NullableId' }
         editedAt:
           $ref: '#/components/schemas/NullableTimestamp'
@@ -2730,24 +2736,11 @@ components:
       allOf:
         - { $ref: '#/components/schemas/Query' }
         - type: object
-          required:
-            [
-              adviceStatus,
-              askedCount,
-              isAuthorBlocked,
-              isBookmarked,
-              isSubscribed,
-              isEntryAvailable,
-            ]
+          required: [askedCount, isAuthorBlocked, isBookmarked, isSubscribed, isEntryAvailable]
           properties:
             askedCount:
               type: [integer, 'null']
               description: How many members got a help request. Null unless I am the author.
-            adviceStatus:
-              description: Null while the query is open.
-              anyOf:
-                - { $ref: '#/components/schemas/AdviceStatus' }
-                - { type: 'null' }
             isBookmarked: { type: boolean }
             isAuthorBlocked: { type: boolean }
             isSubscribed: { type: boolean }
