@@ -6,13 +6,14 @@ import { filterSavedPosts } from './posts/savedFilters';
 /** @typedef {import('./generated/schema').components['schemas']['HubItemDetail']} HubItemDetail */
 
 /** @param {import('./generated/schema').operations['listHubItems']['parameters']['query']} params */
-export function useHubItemList(params) {
+export function useHubItemList(params, options) {
   return usePostList({
     targetType: 'hub',
     queryKey: [...CACHE_KEYS.hubLists, params],
     path: '/hub',
     params,
     selectSavedPosts: (posts) => filterSavedPosts(posts, params),
+    ...options,
   });
 }
 

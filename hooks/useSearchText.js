@@ -1,9 +1,9 @@
 import { useDebounce } from 'use-debounce';
+import { useServices } from '../context/ServicesContext';
 
-const SEARCH_DEBOUNCE_MS = 250;
-
-/** Returns the trimmed `inputText` once typing pauses. */
-export function useSearchText(inputText) {
-  const [searchText] = useDebounce(inputText.trim(), SEARCH_DEBOUNCE_MS);
+/** Returns the trimmed `inputText` once typing pauses. `durationName` is a key of DURATIONS. */
+export function useSearchText(inputText, durationName = 'searchDebounceMs') {
+  const { durations } = useServices();
+  const [searchText] = useDebounce(inputText.trim(), durations[durationName]);
   return searchText;
 }

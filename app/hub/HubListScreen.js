@@ -1,33 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { ENUMS } from '../../api/generated/constraints';
 import { useHubItemList } from '../../api/hub';
+import { HubFilterBar } from '../../components/hub/HubFilterBar';
 import { HubItemList } from '../../components/hub/HubItemList';
 import { NoHubItems } from '../../components/hub/NoHubItems';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
-import { FilterChip } from '../../components/lists/FilterChip';
 import { NoFilterMatches } from '../../components/lists/NoFilterMatches';
+import { SearchButton } from '../../components/search/SearchButton';
 import { AddButton } from '../../components/ui/AddButton';
-import { ChipBar, ToggleChip } from '../../components/ui/Chip';
 import { useFilters } from '../../hooks/useFilters';
-import { buildOptions } from '../../utils/labels';
-
-function HubFilterBar({ filters }) {
-  const { t } = useTranslation();
-  return (
-    <ChipBar>
-      <FilterChip
-        label={t('hub.area')}
-        allLabel={t('hub.allAreas')}
-        options={buildOptions(ENUMS.TherapeuticArea, 'TherapeuticArea')}
-        {...filters.getPickerProps('therapeuticArea')}
-      />
-      {buildOptions(ENUMS.HubItemType, 'HubItemType').map(({ value, label }) => (
-        <ToggleChip key={value} label={label} {...filters.getToggleProps('type', value)} />
-      ))}
-    </ChipBar>
-  );
-}
 
 export function HubListScreen({ navigation }) {
   const { t } = useTranslation();
@@ -38,9 +19,14 @@ export function HubListScreen({ navigation }) {
   ) : (
     <NoHubItems title={t('hub.empty')} />
   );
+  const header = (
+    <TabHeader title={t('hub.title')}>
+      <SearchButton label={t('search.hub.field')} routeName="HubSearch" />
+    </TabHeader>
+  );
 
   return (
-    <Screen header={<TabHeader title={t('hub.title')} />}>
+    <Screen header={header}>
       <HubFilterBar filters={filters} />
       <HubItemList
         result={hubItemsResult}

@@ -5,10 +5,11 @@ import { describeLeadingNotice, getAdviceStatus } from '../../utils/advice';
 import { formatDate } from '../../utils/dates';
 import { joinDetails, joinLabel } from '../../utils/text';
 import { CategoryLine } from '../content/CategoryLine';
+import { MatchExcerpt } from '../content/MatchExcerpt';
 import { AdviceStatusBadge } from '../notices/AdviceStatusBadge';
 import { Card } from '../ui/Card';
+import { HighlightedText } from '../ui/HighlightedText';
 import { IconCaption } from '../ui/IconCaption';
-import { HighlightedText } from './HighlightedText';
 
 /** `entry` is a search result, or a full entry, which has no excerpt and no highlights. */
 export const EntryCard = memo(function EntryCard({ post: entry, ...props }) {
@@ -44,14 +45,7 @@ export const EntryCard = memo(function EntryCard({ post: entry, ...props }) {
         <AdviceStatusBadge status={status} />
       </CategoryLine>
       <HighlightedText variant="cardTitle" text={title} ranges={highlightRanges?.title} />
-      {Boolean(excerpt) && (
-        <HighlightedText
-          variant="bodySmall"
-          color="textSecondary"
-          text={excerpt}
-          ranges={noticeText ? [] : highlightRanges?.excerpt}
-        />
-      )}
+      <MatchExcerpt post={noticeText ? { excerpt: noticeText } : entry} />
       <IconCaption icon="checkmark-circle" iconColor={isCurrent ? 'success' : 'textSecondary'}>
         {joinDetails(profession, endorsementText, date)}
       </IconCaption>

@@ -1,31 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme';
-import { Column } from '../ui/Flex';
-import { Text } from '../ui/Text';
+import { isUnsupportedRequest } from '../../api/http/unsupportedFields';
+import { useIsOnline } from '../../store/connectivityStore';
+import { SectionHeading } from '../ui/SectionHeading';
+import { TextButton } from '../ui/TextButton';
 import { EntryCard } from './EntryCard';
 
-export function RelatedEntries({ entries }) {
+/** Lists the `result` of useEntryRelatedAdvice under its entry. */
+export function RelatedEntries({ result: { items: entries = [], error, refetch } }) {
   const { t } = useTranslation();
-  if (entries.length === 0) {
-    return null;
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+
+  // navigate() would replace the open entry. isFocused() is false for the second of two taps.
+  function openEntry(entryId) {
+    if (navigation.isFocused()) {
+      navigation.push('EntryDetail', { entryId });
+    }
   }
 
+  if (entries.length === 0) {
+    const canRetry = isOnline && error && !isUnsupportedRequest(error);
+    return canRetry ? (
+      <TextButton label={t('search.reloadRelated')} icon="refresh" onPress={refetch} />
+    ) : null;
+  }
   return (
-    <Column gap="md" style={styles.section}>
-      <Column>
-        <Text role="heading" variant="heading">
-          {t('databank.related')}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {t('databank.relatedHint')}
-        </Text>
-      </Column>
+    <>
+      <SectionHeading title={t('search.related')} />
       {entries.map((entry) => (
-        <EntryCard key={entry.id} post={entry} />
+        <EntryCard key={entry.id} post={entry} onPress={() => openEntry(entry.id)} />
       ))}
-    </Column>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ section: { paddingTop: SPACING.xl } });

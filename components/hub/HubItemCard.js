@@ -1,28 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../utils/dates';
+import { getHubItemLabels } from '../../utils/hubLabels';
 import { getAuthorName } from '../../utils/labels';
 import { joinDetails, joinLabel } from '../../utils/text';
 import { getHostName } from '../../utils/urls';
+import { MatchExcerpt } from '../content/MatchExcerpt';
 import { Card } from '../ui/Card';
+import { HighlightedText } from '../ui/HighlightedText';
 import { Text } from '../ui/Text';
 import { HubItemLabels } from './HubItemLabels';
 
 export const HubItemCard = memo(function HubItemCard({ post: hubItem, ...props }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const details = [
     getAuthorName(hubItem.author),
     formatDate(hubItem.createdAt),
     hubItem.url && getHostName(hubItem.url),
   ];
-  const label = joinLabel(
-    hubItem.title,
-    t(`enums.HubItemType.${hubItem.type}`),
-    t(`enums.TherapeuticArea.${hubItem.therapeuticArea}`),
-    ...details,
-  );
+  const { type, area } = getHubItemLabels(hubItem);
+  const label = joinLabel(hubItem.title, type, area, ...details);
 
   return (
     <Card
@@ -31,7 +28,12 @@ export const HubItemCard = memo(function HubItemCard({ post: hubItem, ...props }
       {...props}
     >
       <HubItemLabels hubItem={hubItem} />
-      <Text variant="cardTitle">{hubItem.title}</Text>
+      <HighlightedText
+        variant="cardTitle"
+        text={hubItem.title}
+        ranges={hubItem.highlightRanges?.title}
+      />
+      <MatchExcerpt post={hubItem} />
       <Text variant="caption" color="textSecondary">
         {joinDetails(...details)}
       </Text>

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { getHubItemLabels } from '../../utils/hubLabels';
 import { Badge } from '../ui/Badge';
 import { Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
@@ -11,16 +11,15 @@ const BADGE_PROPS_BY_TYPE = {
 };
 
 export function HubItemLabels({ hubItem }) {
-  const { t } = useTranslation();
+  const { type, area } = getHubItemLabels(hubItem);
   return (
     <Row isWrapping>
-      <Badge
-        label={t(`enums.HubItemType.${hubItem.type}`)}
-        {...BADGE_PROPS_BY_TYPE[hubItem.type]}
-      />
-      <Text variant="caption" color="textSecondary">
-        {t(`enums.TherapeuticArea.${hubItem.therapeuticArea}`)}
-      </Text>
+      <Badge label={type} {...BADGE_PROPS_BY_TYPE[hubItem.type]} />
+      {area && (
+        <Text variant="caption" color="textSecondary">
+          {area}
+        </Text>
+      )}
     </Row>
   );
 }

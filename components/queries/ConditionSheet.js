@@ -13,7 +13,7 @@ import { Spinner } from '../ui/Spinner';
 import { StatusMessage } from '../ui/StatusMessage';
 import { Text } from '../ui/Text';
 
-function ConditionResults({ searchText, excludedCodes, onSelect }) {
+function ConditionResults({ searchText, selectedCodes, onSelect }) {
   const { t } = useTranslation();
   const result = useConditionSearch(searchText);
 
@@ -24,11 +24,11 @@ function ConditionResults({ searchText, excludedCodes, onSelect }) {
       </Text>
     );
   }
-  if (!result.data) {
+  const conditions = result.data;
+  // Placeholder data belongs to the previous searchText, so it cannot show that nothing matches.
+  if (!conditions || (result.isPlaceholderData && conditions.length === 0)) {
     return result.isError ? <LoadFailure result={result} isCompact /> : <Spinner />;
   }
-
-  const conditions = result.data.filter(({ code }) => !excludedCodes.includes(code));
   if (conditions.length === 0) {
     return (
       <StatusMessage icon="search-outline" title={t('queries.conditions.noMatches')} isCompact />
@@ -37,7 +37,12 @@ function ConditionResults({ searchText, excludedCodes, onSelect }) {
   return (
     <Column>
       {conditions.map((condition) => (
-        <ActionRow key={condition.code} label={condition.title} onPress={() => onSelect(condition)}>
+        <ActionRow
+          key={condition.code}
+          label={condition.title}
+          description={selectedCodes.includes(condition.code) && t('search.conditionAdded')}
+          onPress={() => onSelect(condition)}
+        >
           <Badge label={condition.code} />
         </ActionRow>
       ))}
@@ -45,7 +50,7 @@ function ConditionResults({ searchText, excludedCodes, onSelect }) {
   );
 }
 
-export function ConditionSheet({ excludedCodes, onSelect }) {
+export function ConditionSheet({ selectedCodes, onSelect }) {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
   const [inputText, setInputText] = useState('');
@@ -53,7 +58,9 @@ export function ConditionSheet({ excludedCodes, onSelect }) {
 
   function handleSelect(condition) {
     closeSheet();
-    onSelect(condition);
+    if (!selectedCodes.includes(condition.code)) {
+      onSelect(condition);
+    }
   }
 
   return (
@@ -66,7 +73,7 @@ export function ConditionSheet({ excludedCodes, onSelect }) {
       />
       <ConditionResults
         searchText={searchText}
-        excludedCodes={excludedCodes}
+        selectedCodes={selectedCodes}
         onSelect={handleSelect}
       />
     </Sheet>

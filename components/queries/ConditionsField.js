@@ -18,7 +18,7 @@ export function ConditionsField() {
   function openConditionSheet() {
     openSheet(
       <ConditionSheet
-        excludedCodes={conditions.map(({ code }) => code)}
+        selectedCodes={conditions.map(({ code }) => code)}
         onSelect={(condition) => onChange([...conditions, condition])}
       />,
     );

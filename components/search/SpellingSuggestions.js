@@ -1,4 +1,6 @@
 import { Trans, useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { NavigationRow } from '../ui/ActionRow';
 import { Group } from '../ui/Group';
 import { Text } from '../ui/Text';
@@ -27,5 +29,14 @@ export function SpellingSuggestions({ suggestions, onSelect }) {
     );
   }
 
-  return <Group>{suggestions.map(renderSuggestion)}</Group>;
+  if (suggestions.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.suggestions}>
+      <Group>{suggestions.map(renderSuggestion)}</Group>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ suggestions: { paddingBottom: SPACING.md } });

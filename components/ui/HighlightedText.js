@@ -1,6 +1,6 @@
 import { useAppearance } from '../../context/AppearanceContext';
 import { splitByRanges } from '../../utils/text';
-import { Text } from '../ui/Text';
+import { Text } from './Text';
 
 export function HighlightedText({ text, ranges = [], variant, color }) {
   const { colors } = useAppearance();
