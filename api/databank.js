@@ -1,4 +1,3 @@
-import { TRANSIENT_OPTIONS } from './cache/cacheClient';
 import { CACHE_KEYS } from './cache/keys';
 import { apiClient } from './http/client';
 import { usePostDetail } from './posts/postDetails';
@@ -13,11 +12,11 @@ export function useEntrySearch({ searchText, categoryId }) {
   const result = usePostList({
     targetType: 'databank',
     queryKey: [...CACHE_KEYS.entryLists, params],
+    params,
     queryFn: ({ pageParam, signal }) =>
       apiClient.get('/databank', { params: { ...params, page: pageParam }, signal }),
     initialPageParam: 1,
     getNextPageParam: (page) => page.nextPage,
-    ...(searchText && TRANSIENT_OPTIONS),
   });
   return { ...result, suggestions: result.data?.pages[0].suggestions ?? [] };
 }

@@ -31,6 +31,56 @@ export const LIBRARY_VIEWS = [
       searchDataBank(page, { searchText: 'coumadin', expectedText: 'Related advice' }),
   },
   {
+    name: 'data-bank-other-posts',
+    path: ['Data Bank'],
+    async prepare(page) {
+      await searchDataBank(page, { searchText: 'heart failure', expectedText: 'See all' });
+      await page.getByRole('button', { name: 'Ask a query' }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'data-bank-no-matches',
+    path: ['Data Bank'],
+    prepare: (page) =>
+      searchDataBank(page, { searchText: 'kuru', expectedText: 'No advice matches' }),
+  },
+  {
+    name: 'data-bank-incomplete-search',
+    path: ['Data Bank'],
+    async prepare(page) {
+      await page.route(`${API_URL}/databank/related`, ROUTE_HANDLER_BY_STATE.error);
+      await searchDataBank(page, { searchText: 'warfarin', expectedText: 'Part of this search' });
+    },
+  },
+  {
+    name: 'data-bank-saved-search',
+    path: ['Data Bank'],
+    async prepare(page) {
+      await page.waitForFunction(() =>
+        localStorage.getItem('conferwell.cache.lists')?.includes('"newest"'),
+      );
+      await page.context().setOffline(true);
+      await searchDataBank(page, { searchText: 'warfarin', expectedText: /^\d+ of \d+ entries$/ });
+    },
+  },
+  { name: 'query-search-blank', path: ['Search queries'] },
+  {
+    name: 'query-search',
+    path: ['Search queries'],
+    async prepare(page) {
+      await fillFields(page, { 'Search queries': 'coumadin' });
+      await waitForText(page, /^warfarin$/i);
+    },
+  },
+  {
+    name: 'hub-search',
+    path: ['Learning Hub', 'Search the Learning Hub'],
+    async prepare(page) {
+      await fillFields(page, { 'Search the Learning Hub': 'heart' });
+      await waitForText(page, /^heart$/i);
+    },
+  },
+  {
     name: 'entry-bookmarked',
     path: ENTRY_PATH,
     requestPath: /^\/databank\/./,
