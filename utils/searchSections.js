@@ -9,7 +9,7 @@ function excludeEntries(entries, excludedEntries) {
 
 /**
  * Splits a search's keyword `matches` and `relatedEntries` into three sections, in display order.
- * Each entry is in one section, and no withdrawn entry precedes another kind.
+ * Each entry is in one section, and withdrawn entries come last.
  */
 export function buildSearchSections(matches, relatedEntries = []) {
   const wholeMatches = matches.filter((entry) => !entry.isPrefixOnly && !isWithdrawn(entry));

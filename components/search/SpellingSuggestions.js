@@ -11,7 +11,7 @@ export function SpellingSuggestions({ suggestions, onSelect }) {
   function renderSuggestion(suggestion) {
     const label = (
       <Trans
-        i18nKey="databank.suggestion"
+        i18nKey="search.suggestion"
         values={{ suggestion }}
         components={{ emphasis: <Text color="primary" isBold /> }}
         tOptions={{ interpolation: { escapeValue: true } }}
@@ -23,7 +23,7 @@ export function SpellingSuggestions({ suggestions, onSelect }) {
         key={suggestion}
         icon="search"
         label={label}
-        aria-label={t('databank.suggestionLabel', { suggestion })}
+        aria-label={t('search.suggestionLabel', { suggestion })}
         onPress={() => onSelect(suggestion)}
       />
     );

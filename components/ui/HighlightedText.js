@@ -1,5 +1,5 @@
 import { useAppearance } from '../../context/AppearanceContext';
-import { splitByRanges } from '../../utils/text';
+import { replaceLineBreaks, splitByRanges } from '../../utils/text';
 import { Text } from './Text';
 
 export function HighlightedText({ text, ranges = [], variant, color }) {
@@ -7,7 +7,7 @@ export function HighlightedText({ text, ranges = [], variant, color }) {
 
   function renderSegment({ text: segmentText, range }) {
     if (!range) {
-      return segmentText;
+      return replaceLineBreaks(segmentText);
     }
     return (
       <Text

@@ -72,7 +72,7 @@ describe('an entry', () => {
   });
 
   test('a condition tag searches for the condition', async () => {
-    entry = await createEntry({ title: 'Choosing a rate control drug', conditionTags: ['I48'] });
+    entry = await createEntry({ title: 'Choosing a rate control drug', conditionCodes: ['I48'] });
     const [{ title }] = entry.conditionTags;
     await launchAndOpenEntry();
 
