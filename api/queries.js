@@ -15,7 +15,7 @@ export function getRepliesKey(queryId) {
 }
 
 /** @param {import('./generated/schema').operations['listQueries']['parameters']['query']} params */
-export function useQueryList(params) {
+export function useQueryList(params, options) {
   const { data: subscribedIds = [] } = useSubscribedCategoryIds({ enabled: false });
   const savedParams = {
     ...params,
@@ -27,6 +27,7 @@ export function useQueryList(params) {
     path: '/queries',
     params,
     selectSavedPosts: (posts) => filterSavedPosts(posts, savedParams),
+    ...options,
   });
 }
 

@@ -5,6 +5,8 @@ export const DURATIONS = {
   minReconnectDelayMs: 1_000,
   statusPollIntervalMs: 15_000,
   cacheSaveThrottleMs: 1_000,
+  searchDebounceMs: 250,
+  draftSearchDebounceMs: 700,
   tapGuardMs: 500,
   toastMs: 4_000,
   actionToastMs: 8_000,

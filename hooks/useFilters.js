@@ -26,8 +26,8 @@ function buildFilters([params, setParams]) {
 }
 
 /** Holds a list's URL params. An undefined value does not filter. */
-export function useFilters() {
-  return buildFilters(useState({}));
+export function useFilters(initialParams = {}) {
+  return buildFilters(useState(initialParams));
 }
 
 /** A useFilters whose params are saved in the user state field `name`. */

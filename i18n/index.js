@@ -19,6 +19,7 @@ import notices from './en-GB/notices.json';
 import notifications from './en-GB/notifications.json';
 import profile from './en-GB/profile.json';
 import queries from './en-GB/queries.json';
+import search from './en-GB/search.json';
 
 const translation = {
   about,
@@ -40,6 +41,7 @@ const translation = {
   notifications,
   profile,
   queries,
+  search,
 };
 
 // A newer server can send an enum value that has no label: `clinical_audit` becomes "Clinical audit".

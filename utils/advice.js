@@ -15,6 +15,10 @@ export function getAdviceStatus({ notices = [], isEntryHidden, hidden }) {
   return getMostSevereStatus(notices.map(getNoticeKind));
 }
 
+export function isWithdrawn(entry) {
+  return getAdviceStatus(entry) === 'withdrawn';
+}
+
 /** A kind that ADVICE_STATUSES lacks, from a newer server, counts as `correction`. */
 export function getNoticeKind({ kind }) {
   return kind in ADVICE_STATUSES ? kind : 'correction';

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useIsOnline } from '../../store/connectivityStore';
+import { TRANSIENT_OPTIONS } from '../cache/cacheClient';
 import { createListOptions, usePaginatedList } from '../cache/lists';
 import { storePostPage } from './postPages';
 import { startRead, usePostStore, useStoredPosts } from './postStore';
@@ -59,7 +60,11 @@ export function useSavedSubset(result, savedItems) {
  *   stored posts while the list is unavailable. `isSavedSubset` is then true.
  */
 export function usePostList({ targetType, path, params, selectSavedPosts, ...options }) {
-  const listOptions = { ...createListOptions({ path, params }), ...options };
+  const listOptions = {
+    ...createListOptions({ path, params }),
+    ...(params?.q && TRANSIENT_OPTIONS),
+    ...options,
+  };
   const result = usePaginatedList(withPostStorage(listOptions, storePostPage, { targetType }));
   const items = usePostRows(result.items);
 

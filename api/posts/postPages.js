@@ -20,12 +20,12 @@ export function storePostPage(cacheClient, { page, read, targetType }) {
   const changes = [];
   const excerptTargets = [];
   const items = [];
-  for (const { excerpt, highlightRanges, ...post } of page.items) {
+  for (const { excerpt, highlightRanges, isPrefixOnly, searchMatch, ...post } of page.items) {
     const target = { targetType, targetId: post.id };
     const row = { id: post.id, postKey: getPostKey(target) };
     changes.push({ ...target, target: post });
-    if (highlightRanges) {
-      row.match = { excerpt, highlightRanges };
+    if (highlightRanges || searchMatch) {
+      row.match = searchMatch ?? { excerpt, highlightRanges, isPrefixOnly };
       excerptTargets.push({ ...target, revision: post.revision });
     }
     items.push(row);

@@ -1,7 +1,10 @@
+import { matchesSearchText } from '../../utils/savedSearch';
+
 /** The list parameters that the phone can apply, by their names in the API. */
 const MATCHERS = {
   authorId: (post, authorId) => post.authorId === authorId,
   category: (post, categoryId) => post.categoryId === categoryId,
+  q: matchesSearchText,
   state: (post, state) => post.state === state,
   subscribedCategories: (post, categoryIds) => categoryIds.includes(post.categoryId),
   therapeuticArea: (post, therapeuticArea) => post.therapeuticArea === therapeuticArea,

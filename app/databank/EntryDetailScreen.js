@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useEntryDetail, useEntryPreview } from '../../api/databank';
+import { useEntryRelatedAdvice } from '../../api/related';
 import { BookmarkButton } from '../../components/bookmarks/BookmarkButton';
 import { CategoryLine } from '../../components/content/CategoryLine';
 import { DetailFallback } from '../../components/content/DetailFallback';
 import { ShareButton } from '../../components/content/ShareButton';
 import { EntryContent } from '../../components/databank/EntryContent';
 import { EntryMenu } from '../../components/databank/EntryMenu';
+import { RelatedEntries } from '../../components/databank/RelatedEntries';
 import { BackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -37,6 +39,7 @@ export function EntryDetailScreen({ route }) {
   const entry = entryResult.data;
   const entryPreview = useEntryPreview(entryId);
   const headingEntry = entry ?? entryPreview;
+  const relatedResult = useEntryRelatedAdvice(entryId);
   useRefetchOnFocus(entryResult);
 
   const header = (
@@ -60,6 +63,7 @@ export function EntryDetailScreen({ route }) {
         ) : (
           <DetailFallback result={entryResult} targetType="databank" targetId={entryId} />
         )}
+        {entry && <RelatedEntries result={relatedResult} />}
       </ScrollContent>
     </Screen>
   );

@@ -29,6 +29,9 @@ import { EditQueryScreen } from '../queries/EditQueryScreen';
 import { NewQueryScreen } from '../queries/NewQueryScreen';
 import { QueryDetailScreen } from '../queries/QueryDetailScreen';
 import { EditReplyScreen } from '../replies/EditReplyScreen';
+import { EntrySearchScreen } from '../search/EntrySearchScreen';
+import { HubSearchScreen } from '../search/HubSearchScreen';
+import { QuerySearchScreen } from '../search/QuerySearchScreen';
 import { HomeTabs } from './HomeTabs';
 import { MemberSync } from './MemberSync';
 import { EMAIL_SCREENS, PUBLIC_SCREENS } from './sharedScreens';
@@ -59,6 +62,9 @@ export function MemberNavigator() {
         <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
         <Stack.Screen name="HubItemDetail" component={HubItemDetailScreen} />
         <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
+        <Stack.Screen name="EntrySearch" component={EntrySearchScreen} />
+        <Stack.Screen name="HubSearch" component={HubSearchScreen} />
+        <Stack.Screen name="QuerySearch" component={QuerySearchScreen} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="Registration" component={RegistrationScreen} />

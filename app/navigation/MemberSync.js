@@ -2,9 +2,9 @@ import { useCurrentUserRefresh } from '../../api/account';
 import { createRecoveryOptions } from '../../api/cache/cacheClient';
 import { useCategories } from '../../api/categories';
 import { useOfflineCpdLog } from '../../api/cpd';
-import { useEntrySearch } from '../../api/databank';
 import { useHubItemList } from '../../api/hub';
 import { useOfflineBookmarks } from '../../api/offlineBookmarks';
+import { useOfflineEntries } from '../../api/offlineEntries';
 import { usePostSynchronization } from '../../api/posts/synchronization';
 import { useReadReceiptDelivery } from '../../api/readReceipts';
 import { CpdDraftMonitor } from '../../components/cpd/CpdDraftMonitor';
@@ -26,7 +26,7 @@ export function MemberSync() {
   usePushRegistration();
 
   // These tabs mount on their first visit, which then needs no request and works offline.
-  useEntrySearch({ searchText: '' });
+  useOfflineEntries(recoveryOptions);
   useHubItemList({});
   return (
     <>

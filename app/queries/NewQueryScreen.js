@@ -5,7 +5,6 @@ import { useCurrentUser } from '../../store/sessionStore';
 export function NewQueryScreen({ navigation, route }) {
   const { careSetting } = useCurrentUser();
   const { requestPermission } = usePushPermission();
-  const title = route.params?.title ?? '';
 
   function handleSaved(query) {
     navigation.replace('QueryDetail', { queryId: query.id });
@@ -15,7 +14,7 @@ export function NewQueryScreen({ navigation, route }) {
   return (
     <QueryForm
       initialValues={{
-        title,
+        title: '',
         body: '',
         categoryId: null,
         conditionTags: [],

@@ -8,6 +8,7 @@ import { NoQueries } from '../../components/queries/NoQueries';
 import { QueryDraftRow } from '../../components/queries/QueryDraftRow';
 import { QueryFilterBar } from '../../components/queries/QueryFilterBar';
 import { QueryList } from '../../components/queries/QueryList';
+import { SearchButton } from '../../components/search/SearchButton';
 import { AddButton } from '../../components/ui/AddButton';
 import { useSavedFilters } from '../../hooks/useFilters';
 
@@ -22,9 +23,14 @@ export function QueryListScreen({ navigation }) {
   const { t } = useTranslation();
   const filters = useSavedFilters('queryFilters');
   const queriesResult = useQueryList(filters.params);
+  const header = (
+    <TabHeader title={t('queries.title')}>
+      <SearchButton label={t('search.queries.field')} routeName="QuerySearch" />
+    </TabHeader>
+  );
 
   return (
-    <Screen header={<TabHeader title={t('queries.title')} />}>
+    <Screen header={header}>
       <ConfirmEmailPrompt isBanner />
       <QueryFilterBar filters={filters} />
       <QueryList

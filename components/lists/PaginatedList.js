@@ -53,6 +53,7 @@ export function PaginatedList({
   emptyState,
   header,
   footer,
+  savedHeading = <SavedSubsetNotice />,
   filterKey,
   hasAddButton,
   isFallbackCompact = Boolean(header),
@@ -89,7 +90,7 @@ export function PaginatedList({
       ListHeaderComponent={
         <>
           {header}
-          {result.isSavedSubset && <SavedSubsetNotice />}
+          {result.isSavedSubset && savedHeading}
         </>
       }
       ListEmptyComponent={

@@ -2,10 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
 
-export function AskQueryButton({ title }) {
+export function AskQueryButton({ variant }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Button label={t('queries.ask')} onPress={() => navigation.navigate('NewQuery', { title })} />
+    <Button
+      label={t('queries.ask')}
+      variant={variant}
+      onPress={() => navigation.navigate('NewQuery')}
+    />
   );
 }

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useClockTick } from '../../store/clockStore';
 import { formatAge, formatLongAge } from '../../utils/dates';
-import { joinLabel, replaceLineBreaks } from '../../utils/text';
+import { joinLabel } from '../../utils/text';
 import { CategoryLine } from '../content/CategoryLine';
+import { MatchExcerpt } from '../content/MatchExcerpt';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Flex';
+import { HighlightedText } from '../ui/HighlightedText';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { QueryStateBadge } from './QueryStateBadge';
@@ -45,7 +47,12 @@ export const QueryCard = memo(function QueryCard({ post: query, style, ...props 
           {formatAge(query.createdAt)}
         </Text>
       </CategoryLine>
-      <Text variant="cardTitle">{replaceLineBreaks(query.title)}</Text>
+      <HighlightedText
+        variant="cardTitle"
+        text={query.title}
+        ranges={query.highlightRanges?.title}
+      />
+      <MatchExcerpt post={query} />
       <Row isSpread>
         <Row isFlexible isWrapping style={styles.replies}>
           <Icon

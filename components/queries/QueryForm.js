@@ -7,7 +7,6 @@ import { useOpenSheet } from '../../context/SheetContext';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useDraftSubmission } from '../../hooks/useDraftSubmission';
 import { buildCategoryOptions } from '../../utils/labels';
-import { RelatedAdvicePanel } from '../databank/RelatedAdvicePanel';
 import { CareSettingField } from '../form/CareSettingField';
 import { DraftFormScreen } from '../form/DraftFormScreen';
 import { SelectField } from '../form/SelectField';
@@ -17,6 +16,7 @@ import { DiscardSheet } from '../sheets/DiscardSheet';
 import { Notice } from '../ui/Notice';
 import { TextButton } from '../ui/TextButton';
 import { ConditionsField } from './ConditionsField';
+import { RelatedPostsPanel } from './RelatedPostsPanel';
 
 const TEXT_FIELD_NAMES = ['title', 'body'];
 
@@ -31,7 +31,7 @@ function CategoryField({ categories }) {
   );
 }
 
-/** Offers to replace a saved draft with a new query, whose title came from a search. */
+/** Offers to replace a saved draft with the form's initialValues. */
 function EarlierDraftNotice({ draft, newTitle }) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
@@ -105,7 +105,6 @@ export function QueryForm({ initialValues, onSaved }) {
         minLineCount={1}
         nextFieldName="body"
       />
-      {!isEdit && <RelatedAdvicePanel />}
       <TextField
         name="body"
         label={t('queries.form.body')}
@@ -114,6 +113,8 @@ export function QueryForm({ initialValues, onSaved }) {
         hasCounter
         multiline
       />
+      {/* Above the body, a change in its height would move the cursor. */}
+      {!isEdit && <RelatedPostsPanel />}
       {needsCategory && <CategoryField categories={categories} />}
       <CategoriesRetryChip />
       <ConditionsField />

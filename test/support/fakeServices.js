@@ -14,6 +14,8 @@ const TEST_DURATIONS = {
   minReconnectDelayMs: 20,
   statusPollIntervalMs: HOUR_MS,
   cacheSaveThrottleMs: 0,
+  searchDebounceMs: 0,
+  draftSearchDebounceMs: 0,
   tapGuardMs: HOUR_MS,
   toastMs: HOUR_MS,
   actionToastMs: HOUR_MS,
