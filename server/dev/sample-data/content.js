@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { parse } from 'yaml';
+import { load } from 'js-yaml';
 
 const CONTENT_DIRECTORY = new URL('./content/', import.meta.url);
 
 function readYamlFile(path) {
-  return parse(readFileSync(new URL(path, CONTENT_DIRECTORY), 'utf8'));
+  return load(readFileSync(new URL(path, CONTENT_DIRECTORY), 'utf8'));
 }
 
 export function readSampleContent() {

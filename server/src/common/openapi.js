@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { parse } from 'yaml';
+import { load } from 'js-yaml';
 
-export const apiSpec = parse(readFileSync(new URL('../../openapi.yaml', import.meta.url), 'utf8'));
+export const apiSpec = load(readFileSync(new URL('../../openapi.yaml', import.meta.url), 'utf8'));
 
 /** Every operation in openapi.yaml, with its `method`, `path` and `access` level. */
 export const operations = Object.entries(apiSpec.paths).flatMap(([path, pathItem]) =>

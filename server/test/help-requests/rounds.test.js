@@ -3,6 +3,7 @@ import { sendDueHelpRequests } from '../../src/modules/help-requests/help-reques
 import { createSubscribers, HOUR_MS, listRecipientIds } from '../support/help-requests.js';
 import { runJob } from '../support/jobs.js';
 import { getResource } from '../support/lists.js';
+import { suspendUser } from '../support/members.js';
 import {
   createCategory,
   createQuery,
@@ -88,6 +89,7 @@ it.each([
   ['is deleted', () => requestAs(author).delete(`/queries/${query.id}`).expect(204)],
   ['is hidden', () => hideTarget({ targetType: 'query', targetId: query.id })],
   ['is removed', () => removeTarget({ targetType: 'query', targetId: query.id })],
+  ['has a suspended author', () => suspendUser(author)],
   ['loses its author', () => deleteAccount(author)],
 ])('stops when the query %s', async (_description, changeQuery) => {
   await changeQuery();

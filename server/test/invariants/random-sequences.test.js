@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { getIds, getResource, listAllItems } from '../support/lists.js';
@@ -22,6 +23,13 @@ function getAuthorId({ author }) {
   return author.isDeleted ? null : author.id;
 }
 
+function expectHigherRevisionOnChange(model, thread) {
+  if (model.previousThread && !isDeepStrictEqual(thread, model.previousThread)) {
+    expect(thread.query.revision).toBeGreaterThan(model.previousThread.query.revision);
+  }
+  model.previousThread = thread;
+}
+
 async function expectQueryAndReplies(model) {
   const { moderator, query, acceptedReply } = model;
   const path = `/queries/${query.targetId}`;
@@ -32,14 +40,19 @@ async function expectQueryAndReplies(model) {
   }
 
   const visibleReplies = model.replies.filter((reply) => isVisible(model, reply));
-  expect(await getResource(moderator, path)).toMatchObject({
+  const thread = {
+    query: await getResource(moderator, path),
+    replies: await listAllItems(moderator, `${path}/replies`),
+  };
+  expectHigherRevisionOnChange(model, thread);
+  expect(thread.query).toMatchObject({
     authorId: getAuthorId(query),
     state: acceptedReply ? 'resolved' : 'open',
     acceptedReplyId: acceptedReply?.targetId ?? null,
     replyCount: visibleReplies.length,
     isEntryAvailable: isEntryAvailable(model),
   });
-  expect(await listAllItems(moderator, `${path}/replies`)).toMatchObject(
+  expect(thread.replies).toMatchObject(
     visibleReplies.map((reply) => ({
       id: reply.targetId,
       authorId: getAuthorId(reply),
@@ -97,6 +110,7 @@ describe('random sequences of reply, edit, delete, accept, report, moderate and 
       }
     });
 
-    await fc.assert(property, { seed: 1, numRuns: 25, unbiased: true });
+    // endOnFailure, because shrinking outlasts testTimeout, whose error omits the counterexample.
+    await fc.assert(property, { seed: 1, numRuns: 25, unbiased: true, endOnFailure: true });
   });
 });

@@ -92,6 +92,21 @@ describe('createNotifications', () => {
 });
 
 describe('each member of a large audience', () => {
+  it('gets a notification with the time of the event, not of the job', async () => {
+    let commitTime;
+    const targetId = await notifyUsers(audienceIds, async (client) => {
+      commitTime = await selectValue(client, sql`SELECT clock_timestamp()::timestamptz(3)`);
+    });
+    await waitForEmptyJobQueue();
+
+    const createdAt = await selectValue(
+      testServer.pool,
+      sql`SELECT max(created_at) FROM notifications WHERE target_id = ${targetId}`,
+    );
+
+    expect(Date.parse(createdAt)).toBeLessThanOrEqual(Date.parse(commitTime));
+  });
+
   it('is notified once when recipientIds repeats an id', async () => {
     const targetId = await notifyUsers([...audienceIds, audienceIds[0]]);
 

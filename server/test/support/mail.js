@@ -12,7 +12,7 @@ export function listMessages({ email }) {
   return messages.filter(({ to }) => to === email);
 }
 
-export function waitForMessage(recipient, messageIndex = 0) {
+function waitForMessage(recipient, messageIndex = 0) {
   return waitUntil(() => listMessages(recipient)[messageIndex]);
 }
 

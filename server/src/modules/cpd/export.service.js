@@ -39,9 +39,7 @@ async function renderPdf(cpdLog) {
   return content;
 }
 
-/** Returns a Buffer with the PDF of the user's records between `from` and `to`, oldest first. */
-export async function exportCpdLog(db, { userId, from, to }) {
-  assertDateRange({ from, to });
+async function renderCpdLog(db, { userId, from, to }) {
   const limit = MAX_EXPORT_RECORD_COUNT + 1;
   const records = await listOldestRecords(db, { userId, from, to, limit });
   if (records.length > MAX_EXPORT_RECORD_COUNT) {
@@ -52,5 +50,12 @@ export async function exportCpdLog(db, { userId, from, to }) {
   }
 
   const user = await getUser(db, userId);
-  return limitRenderers(() => renderPdf({ user, from, to, records, exportedAt: new Date() }));
+  return renderPdf({ user, from, to, records, exportedAt: new Date() });
+}
+
+/** Returns a Buffer with the PDF of the user's records between `from` and `to`, oldest first. */
+export function exportCpdLog(db, { userId, from, to }) {
+  assertDateRange({ from, to });
+  // The limit covers reading too, so that a waiting export holds no records in memory.
+  return limitRenderers(() => renderCpdLog(db, { userId, from, to }));
 }

@@ -67,13 +67,14 @@ export function deleteDueRound(client, now) {
   );
 }
 
-/** Finds a visible, open query that has an author, and no visible reply by another member. */
+/** Finds a visible, open query with a verified author, and no visible reply by another member. */
 export function findUnansweredQuery(db, queryId) {
   return selectRow(
     db,
     sql`SELECT q.id, q.author_id AS "authorId", q.category_id AS "categoryId"
         FROM visible_queries q
-        WHERE q.id = ${queryId} AND q.state = 'open' AND q.author_id IS NOT NULL
+        WHERE q.id = ${queryId} AND q.state = 'open'
+          AND (SELECT status FROM users WHERE id = q.author_id) = 'verified'
           AND NOT EXISTS (
             SELECT FROM replies
             WHERE query_id = q.id AND is_visible AND author_id IS DISTINCT FROM q.author_id

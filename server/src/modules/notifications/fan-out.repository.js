@@ -5,7 +5,10 @@ const BATCH_SIZE = 500;
 /** graphile-worker runs the lowest number first, so a large audience delays no other push. */
 export const JOB_PRIORITIES = { directPush: 0, notificationBatch: 1, batchPush: 2 };
 
-/** Splits `recipientIds` into rows of BATCH_SIZE, and queues one job for each row. */
+/**
+ * Splits `recipientIds` into rows of BATCH_SIZE, and queues one job for each row. createdAt keeps
+ * notifications in the order of their events when jobs run out of order.
+ */
 export function insertNotificationBatches(client, { recipientIds, ...notification }) {
   // UUIDs need no escaping, which takes pg 3 ms for 5,000 while the caller holds its locks.
   const idArrayLiteral = `{${recipientIds.join()}}`;
@@ -13,7 +16,9 @@ export function insertNotificationBatches(client, { recipientIds, ...notificatio
     client,
     sql`WITH batch AS (
           INSERT INTO notification_batches (notification, recipient_ids)
-          SELECT ${JSON.stringify(notification)}, ids[start_index : start_index + ${BATCH_SIZE} - 1]
+          SELECT
+            jsonb_build_object('createdAt', clock_timestamp()) || ${JSON.stringify(notification)},
+            ids[start_index : start_index + ${BATCH_SIZE} - 1]
           FROM (SELECT ${idArrayLiteral}::uuid[] AS ids) recipients,
             generate_series(1, cardinality(ids), ${BATCH_SIZE}) start_index
           RETURNING id

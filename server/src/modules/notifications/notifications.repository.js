@@ -7,16 +7,16 @@ const SORT_KEYS = [createTimestampKey('n.created_at'), createIdKey('n.id')];
 
 /** Returns the new notifications' ids. */
 export async function insertNotifications(db, notification) {
-  const { recipientIds, actorId = null, kind, targetType, targetId } = notification;
+  const { recipientIds, actorId = null, kind, targetType, targetId, createdAt } = notification;
   const { outcome = null, reason = null, replyId = null, noticeId = null } = notification;
   // FOR KEY SHARE skips a recipient whose account a concurrent transaction deletes.
   const rows = await selectRows(
     db,
     sql`INSERT INTO notifications (
-          user_id, kind, outcome, reason, target_type, target_id, reply_id, notice_id
+          user_id, kind, outcome, reason, target_type, target_id, reply_id, notice_id, created_at
         )
         SELECT u.id, ${kind}, ${outcome}, ${reason}, ${targetType}, ${targetId}, ${replyId},
-          ${noticeId}
+          ${noticeId}, coalesce(${createdAt}, clock_timestamp())
         FROM users u
         WHERE u.id = ANY(${recipientIds})
           AND u.id IS DISTINCT FROM ${actorId}
