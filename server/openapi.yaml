@@ -1882,7 +1882,7 @@ paths:
           application/json:
             schema:
               type: object
-              additionalProperties: false
+              description: Other properties are ignored, as they were before this route had a body.
               properties:
                 reportIds: { $ref: '#/components/schemas/ReportIds' }
                 caseDigest: { $ref: '#/components/schemas/CaseDigest' }

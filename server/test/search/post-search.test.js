@@ -1,10 +1,11 @@
 import { beforeAll, describe, expect, it } from 'vitest';
+import { listPostTexts } from '../../src/modules/search/documents.repository.js';
 import { listItemIds } from '../support/databank.js';
 import { createHubItem } from '../support/hub.js';
 import { createRows, getIds, getResource, listAllItems } from '../support/lists.js';
 import { createQuery, createReply, createResolvedQuery } from '../support/queries.js';
 import { decideReports, hideTarget, reportTarget } from '../support/reports.js';
-import { requestAs, setUpTestServer } from '../support/server.js';
+import { requestAs, setUpTestServer, testServer } from '../support/server.js';
 import { listTablesContaining } from '../support/stored-text.js';
 import { createVerifiedUser } from '../support/users.js';
 
@@ -134,6 +135,19 @@ describe('the replies of a query', () => {
     const reply = await createReply({ query, author: member, body });
     return { queryId: query.id, targetType: 'reply', targetId: reply.id };
   }
+
+  it('are reindexed up to a total of 100,000 characters', async () => {
+    const query = await createQuery();
+    await testServer.pool.query(
+      `INSERT INTO replies (id, query_id, author_profession, body)
+       SELECT gen_random_uuid(), $1, 'doctor', repeat('x', 2500) FROM generate_series(1, 41)`,
+      [query.id],
+    );
+
+    const [{ bodies }] = await listPostTexts(testServer.pool, 'query', [query.id]);
+
+    expect(bodies.slice(1).join('')).toHaveLength(100_000);
+  });
 
   it('match together with its title', async () => {
     const { queryId } = await createReplyTarget('Try permethrin first.');

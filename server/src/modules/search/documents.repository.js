@@ -6,6 +6,9 @@ import { INDEX_VERSION } from './index-version.js';
 // The best plan depends on the terms: the GIN index for rare ones, a date index for common ones.
 export const CUSTOM_PLAN = { isPrepared: false };
 
+// An edit tokenizes the thread on the event loop, so its replies' total length is limited.
+const MAX_REINDEXED_REPLY_LENGTH = 100_000;
+
 /** `columns` selects buildDocument's argument from `posts`, whose alias is p. */
 const SOURCES = {
   databank: {
@@ -18,7 +21,10 @@ const SOURCES = {
     documents: sql`query_documents`,
     posts: sql`queries`,
     columns: sql`p.title, p.condition_tags AS "conditionTags", p.body || ARRAY(
-      SELECT body FROM replies WHERE query_id = p.id AND is_visible ORDER BY created_at
+      SELECT body FROM (
+        SELECT body, sum(length(body)) OVER (ORDER BY created_at, id) AS total_length
+        FROM replies WHERE query_id = p.id AND is_visible
+      ) thread WHERE total_length <= ${MAX_REINDEXED_REPLY_LENGTH} ORDER BY total_length
     ) AS bodies`,
   },
   hub: {
