@@ -12,7 +12,7 @@ const UNDISPLAYED_ENUMS = [
   'UserRole',
 ];
 // i18next chooses between these by `count` or `context`.
-const VARIANT_SUFFIX = /_(zero|one|other)$|(?<=\.message)_\w+$/;
+const VARIANT_SUFFIX = /_(zero|one|other)$|(?<=\.(message|title))_\w+$/;
 
 function listFiles(directory, extension) {
   const directoryPath = path.join(__dirname, '..', directory);

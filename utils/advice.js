@@ -25,7 +25,8 @@ export function getNoticeKind({ kind }) {
 }
 
 export function getQueryAdviceStatus({ adviceStatus, state, isEntryAvailable }) {
-  const isHidden = state === 'resolved' && isEntryAvailable === false;
+  // A list row updates state but not isEntryAvailable, so that is only a fallback for version 1.
+  const isHidden = adviceStatus === undefined && state === 'resolved' && isEntryAvailable === false;
   return getMostSevereStatus([adviceStatus, isHidden && 'hidden']);
 }
 

@@ -25,3 +25,9 @@ test('describeLeadingNotice quotes the newest notice of the most severe kind', (
 
   expect(describeLeadingNotice({ notices })).toBe('Withdrawn: Second');
 });
+
+test('getQueryAdviceStatus ignores the isEntryAvailable of an earlier, open revision', () => {
+  const query = { state: 'resolved', adviceStatus: 'current', isEntryAvailable: false };
+
+  expect(getQueryAdviceStatus(query)).toBe('current');
+});

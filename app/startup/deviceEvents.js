@@ -4,7 +4,7 @@ import { refreshCurrentUser } from '../../api/account';
 import { ignoreRequestError } from '../../api/http/RequestError';
 import { tickClock } from '../../store/clockStore';
 import { setIsOnline } from '../../store/connectivityStore';
-import { setPendingTarget } from '../../store/pendingTargetStore';
+import { setPendingTarget, usePendingTargetStore } from '../../store/pendingTargetStore';
 import { useSessionStore } from '../../store/sessionStore';
 import { parseAppLink } from '../../utils/appLinks';
 import { subscribeToAppState } from './appState';
@@ -20,6 +20,14 @@ function handleAppLink(url) {
   const target = url && parseAppLink(url);
   if (target) {
     setPendingTarget(target);
+  }
+}
+
+// Android remounts the app in the same runtime when it recreates the activity, with the same URL.
+function handleLaunchUrl(url) {
+  if (url !== usePendingTargetStore.getState().handledLaunchUrl) {
+    usePendingTargetStore.setState({ handledLaunchUrl: url });
+    handleAppLink(url);
   }
 }
 
@@ -40,7 +48,7 @@ export function subscribeToDeviceEvents({ networkMonitor, pushService }) {
   const removeAppStateListener = subscribeToAppState();
   const linkSubscription = Linking.addEventListener('url', ({ url }) => handleAppLink(url));
   const clockTimer = setInterval(tickClock, CLOCK_TICK_INTERVAL_MS);
-  Linking.getInitialURL().then(handleAppLink);
+  Linking.getInitialURL().then(handleLaunchUrl);
 
   return () => {
     removeConnectivityListener();

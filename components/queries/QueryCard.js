@@ -3,10 +3,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useClockTick } from '../../store/clockStore';
+import { getQueryAdviceStatus } from '../../utils/advice';
 import { formatAge, formatLongAge } from '../../utils/dates';
 import { joinLabel } from '../../utils/text';
 import { CategoryLine } from '../content/CategoryLine';
 import { MatchExcerpt } from '../content/MatchExcerpt';
+import { AdviceStatusBadge } from '../notices/AdviceStatusBadge';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Flex';
@@ -24,9 +26,11 @@ export const QueryCard = memo(function QueryCard({ post: query, style, ...props 
   const newCountText =
     query.newReplies && t('queries.newReplies.count', { count: query.newReplies.count });
   const careSetting = t(`enums.CareSetting.${query.careSetting}`);
+  const adviceStatus = getQueryAdviceStatus(query);
   const label = joinLabel(
     query.title,
     t(`enums.QueryState.${query.state}`),
+    adviceStatus !== 'current' && t(`enums.AdviceStatus.${adviceStatus}`),
     query.categoryName,
     careSetting,
     replyCountText,
@@ -68,8 +72,9 @@ export const QueryCard = memo(function QueryCard({ post: query, style, ...props 
             {replyCountText}
           </Text>
           {newCountText && <Badge tone="primary" label={newCountText} />}
+          <AdviceStatusBadge status={adviceStatus} />
         </Row>
-        <QueryStateBadge state={query.state} />
+        <QueryStateBadge state={query.state} adviceStatus={adviceStatus} />
       </Row>
     </Card>
   );

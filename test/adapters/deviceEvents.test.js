@@ -24,7 +24,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   setSession({ token: 'token', user: { id: 'user-id' } });
   setPreferences({ isAppLockEnabled: true });
-  setPendingTarget(null);
+  usePendingTargetStore.setState(usePendingTargetStore.getInitialState());
   unsubscribe = subscribeToDeviceEvents(services);
 });
 
@@ -49,14 +49,28 @@ test('a link that arrives while the app runs becomes the pending target', () => 
   expect(usePendingTargetStore.getState().pendingTarget).toEqual(TARGET);
 });
 
-test('the link that launched the app becomes the pending target', async () => {
-  unsubscribe();
-  linkingModule.getInitialURL.mockResolvedValueOnce(APP_LINK);
+describe('the link that launched the app', () => {
+  async function resubscribeWithLaunchUrl() {
+    unsubscribe();
+    linkingModule.getInitialURL.mockResolvedValueOnce(APP_LINK);
+    unsubscribe = subscribeToDeviceEvents(services);
+    await jest.advanceTimersByTimeAsync(0);
+  }
 
-  unsubscribe = subscribeToDeviceEvents(services);
-  await jest.advanceTimersByTimeAsync(0);
+  test('it becomes the pending target', async () => {
+    await resubscribeWithLaunchUrl();
 
-  expect(usePendingTargetStore.getState().pendingTarget).toEqual(TARGET);
+    expect(usePendingTargetStore.getState().pendingTarget).toEqual(TARGET);
+  });
+
+  test('it is not opened again after a remount', async () => {
+    await resubscribeWithLaunchUrl();
+    setPendingTarget(null);
+
+    await resubscribeWithLaunchUrl();
+
+    expect(usePendingTargetStore.getState().pendingTarget).toBeNull();
+  });
 });
 
 describe('the app lock', () => {

@@ -2,7 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { device, launchAppAs } from '../support/device';
 import {
   createBookmark,
+  createEntry,
   createMember,
+  createPharmacist,
   createQuery,
   createSequence,
   removeContent,
@@ -175,4 +177,17 @@ describe('a list of several bookmarks', () => {
 
     expect(await countBookmarks()).toBe(2);
   });
+});
+
+test('the card of a query whose advice is withdrawn says so', async () => {
+  const adviser = await createPharmacist();
+  const entry = await createEntry({ adviser });
+  const notice = { kind: 'withdrawn', body: 'The dose is wrong.' };
+  await sendRequest(adviser, `POST /databank/${entry.id}/notices`, notice);
+  await createBookmark({ user: member, targetType: 'query', target: entry });
+  await launchAppAs(member);
+
+  await openTab('Bookmarks');
+
+  await expectControl('button', /^Warfarin.*, Resolved, Withdrawn,/);
 });
