@@ -1,4 +1,4 @@
-// The session store owns the current user, so the cache holds none of these responses.
+// The session store holds the current user, so no /me response is cached.
 import { useQuery } from '@tanstack/react-query';
 import { setCurrentUser } from '../store/sessionStore';
 import { TRANSIENT_OPTIONS } from './cache/cacheClient';

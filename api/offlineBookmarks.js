@@ -2,7 +2,7 @@ import { hashKey, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useIsOnline } from '../store/connectivityStore';
 import { useBookmarkList } from './bookmarks';
-import { useCompleteList } from './cache/lists';
+import { listItems, useCompleteList } from './cache/lists';
 import { isListOutdated } from './posts/outdatedLists';
 import { createReplyListOptions } from './replies';
 
@@ -18,8 +18,8 @@ async function prefetchReplies(cacheClient, query) {
   await Promise.allSettled([cacheClient.getQueryCache().get(hashKey(options.queryKey))?.promise]);
 
   const data = cacheClient.getQueryData(options.queryKey);
-  const replyCount = data?.pages.flatMap(({ items }) => items).length;
-  const isCurrent = replyCount === query.replyCount && !isListOutdated(cacheClient, data);
+  const isCurrent =
+    listItems(data).length === query.replyCount && !isListOutdated(cacheClient, data);
   return cacheClient.prefetchInfiniteQuery({
     ...options,
     pages: Infinity,
@@ -27,7 +27,7 @@ async function prefetchReplies(cacheClient, query) {
   });
 }
 
-/** Loads every bookmark, and the replies to bookmarked queries, so that they read offline. */
+/** Loads every bookmark, and the replies to bookmarked queries, for offline use. */
 export function useOfflineBookmarks() {
   const cacheClient = useQueryClient();
   const isOnline = useIsOnline();

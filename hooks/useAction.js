@@ -100,7 +100,7 @@ export function useAction(sendRequest, options = {}) {
   }
 
   async function runAction(variables) {
-    // A toast's Retry can outlive the session of userId.
+    // retryAction can run after the session of userId has ended.
     if ((isRequestPending(requestKey) && !isRepeatable) || !isSignedInAs(userId)) {
       return;
     }

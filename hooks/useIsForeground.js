@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-/** Startup feeds focusManager from AppState. */
+/** The startup code sets focusManager from AppState. */
 export function useIsForeground() {
   return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 }

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 const MIN_REFETCH_INTERVAL_MS = 15_000;
 
-/** A screen stays mounted behind others, so returning to it does not refetch by itself. */
+/** Refetches `result` on focus. An unfocused screen stays mounted, so refetchOnMount does not apply. */
 export function useRefetchOnFocus(result) {
   const isFocused = useIsFocused();
 

@@ -3,7 +3,7 @@ import { eraseLocalAccount } from '../store/localAccount';
 import { useSessionStore } from '../store/sessionStore';
 import { addSignedOutToken } from '../store/signedOutTokenStore';
 
-/** Returns a function that signs out at once, online or not. useSessionRevocation sends the request. */
+/** Returns a function that clears the local session. useSessionRevocation revokes its token. */
 export function useSignOut() {
   const { pushService } = useServices();
 

@@ -45,3 +45,7 @@ export function useIsVerified() {
 export function useIsModerator() {
   return useSessionStore((state) => state.user?.role === 'moderator');
 }
+
+export function useIsSessionLocked() {
+  return useSessionStore((state) => state.isLocked);
+}

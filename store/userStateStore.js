@@ -8,7 +8,7 @@ const DEFAULT_USER_STATE = {
   cpdSelection: null,
 };
 
-/** Holds each user's changes to DEFAULT_USER_STATE. Like drafts, they outlast an expired session. */
+/** Holds each user's changes to DEFAULT_USER_STATE. clearSession does not delete them. */
 export const useUserStateStore = createPersistedStore('userState', { stateByUserId: {} });
 
 export function getUserState(userId) {

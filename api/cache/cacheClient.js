@@ -3,7 +3,7 @@ import { getIsOnline } from '../../store/connectivityStore';
 
 const TRANSIENT_LIFETIME_MS = 5 * 60_000;
 
-/** Options for data that is never saved on the phone: search text, and moderators' data. */
+/** Options for data that is not persisted, such as search results and moderation lists. */
 export const TRANSIENT_OPTIONS = { gcTime: TRANSIENT_LIFETIME_MS, meta: { isTransient: true } };
 
 /** Returns the options that repeat a failed background read until it succeeds. */
@@ -11,7 +11,7 @@ export function createRecoveryOptions({ statusPollIntervalMs }) {
   return { refetchInterval: ({ state }) => state.status === 'error' && statusPollIntervalMs };
 }
 
-/** Refetches every read in use that has failed, so that one Retry restores the whole screen. */
+/** Refetches every active read whose status is `error`. */
 export function retryFailedReads(cacheClient) {
   return cacheClient.refetchQueries(
     { type: 'active', predicate: ({ state }) => state.status === 'error' },

@@ -93,13 +93,20 @@ export function usePaginatedList(options) {
   return { ...result, items, reloadList };
 }
 
-/** Loads every page of a usePaginatedList `result`, and returns its `items`. */
-export function useCompleteList({ items, hasNextPage, isFetching, isError, fetchNextPage }) {
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) {
-      fetchNextPage();
-    }
-  }, [items, hasNextPage, isFetching, isError, fetchNextPage]);
+/** While `isDue`, fetches the next page of `result` whenever it is idle and has no error. */
+export function useNextPageFetch(result, isDue) {
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = result;
+  const shouldFetch = isDue && hasNextPage && !isFetching && !isError;
 
-  return items;
+  useEffect(() => {
+    if (shouldFetch) {
+      fetchNextPage({ cancelRefetch: false });
+    }
+  }, [shouldFetch, data, fetchNextPage]);
+}
+
+/** Loads every page of a usePaginatedList `result`, and returns its `items`. */
+export function useCompleteList(result) {
+  useNextPageFetch(result, true);
+  return result.items;
 }

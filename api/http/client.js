@@ -38,7 +38,7 @@ function updateSessionFromError(error, onAccessDenied) {
   }
 }
 
-// A Wi-Fi sign-in page answers any request with a 2xx status and its own body.
+// A captive portal responds to any request with a 2xx status and a non-JSON body.
 function isApiResponse({ status, headers, data }) {
   const hasBody = status === 200 || status === 201;
   return (

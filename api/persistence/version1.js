@@ -31,7 +31,7 @@ function convertPage(cacheClient, [prefix, id], { page, read }) {
   }
 }
 
-// Version 1 also saved the HTML of a Wi-Fi sign-in page as a response.
+// In version 1, `data` can be the HTML response of a captive portal.
 function isValidList(data) {
   return (data?.pages ?? [data]).every((page) => Array.isArray(page?.items));
 }

@@ -2,7 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { POST_TYPES } from '../../constants/postTypes';
 
 /**
- * @typedef {object} PostRecord The phone's only copy of a query, an entry or a hub item.
+ * @typedef {object} PostRecord The only stored copy of a query, an entry or a hub item.
  * @property {string} targetType
  * @property {string} targetId
  * @property {object | null} [post] null when unavailable; undefined when only `title` is known.
@@ -66,7 +66,7 @@ export function mergeRecords(storedRecord, record) {
   if (!older.post || newer.post === null) {
     return newer;
   }
-  // A newer title must not head an older body.
+  // A title-only record does not replace a post, so that title and body share a revision.
   if (!newer.post) {
     return older;
   }

@@ -61,7 +61,7 @@ export async function synchronizeChangedPost(cacheClient, postId) {
     await synchronizeRecords(cacheClient, ({ targetId }) => targetId === postId);
   } catch (error) {
     ignoreRequestError(error);
-    // An open detail then refreshes, or shows that it failed to.
+    // An active detail then refetches, and reports a failure through useReadStatus.
     const detailKeys = Object.keys(POST_TYPES).map((targetType) =>
       getDetailKey({ targetType, targetId: postId }),
     );

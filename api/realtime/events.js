@@ -15,7 +15,7 @@ const SESSION_ENDED_CLOSE_CODE = 4401;
 const NOT_VERIFIED_CLOSE_CODE = 4403;
 const MAX_WATCHED_QUERY_COUNT = 20;
 
-/** What events keep current. The server does not replay those sent while the socket was down. */
+/** Invalidated when the socket opens, because the server does not replay missed events. */
 const LIVE_KEYS = [
   CACHE_KEYS.postChanges,
   CACHE_KEYS.notifications,
@@ -86,7 +86,7 @@ export function subscribeToEvents(cacheClient, { apiUrl, token, minReconnectDela
     },
   });
 
-  // The server then sends reply.created only for the queries that are open on this phone.
+  // queries.watch limits the thread events of this socket to queryIds.
   function watchOpenQueries() {
     sendFrame({ type: 'queries.watch', data: { queryIds: listOpenQueryIds(cacheClient) } });
   }

@@ -44,7 +44,7 @@ export function openSocket({ url, minReconnectDelayMs, onOpen, onFrame, onClose 
     failureCount += 1;
   }
 
-  // A connection that a network change broke stays open, but stops answering pings.
+  // After a network change, readyState can stay OPEN although no frame arrives.
   function checkHeartbeat() {
     if (!hasReceivedFrame) {
       scheduleReconnect();

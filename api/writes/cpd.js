@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { isInRange } from '../../utils/cpd';
 import { CACHE_KEYS } from '../cache/keys';
-import { removeListItems, updateCachedData } from '../cache/lists';
+import { listItems, removeListItems, updateCachedData } from '../cache/lists';
 import { apiClient } from '../http/client';
 import { ignoreErrorCode, ignoreNotFound } from '../http/RequestError';
 import { synchronizeChangedPost } from '../posts/synchronization';
@@ -34,7 +34,7 @@ function adjustTotals(page, record, sign) {
 function replaceRecord(cacheClient, recordId, record) {
   updateCachedData(cacheClient, CACHE_KEYS.cpdRecords, (data) => {
     const [firstPage, ...laterPages] = data.pages;
-    const oldItems = data.pages.flatMap((page) => page.items);
+    const oldItems = listItems(data);
     const oldRecord = oldItems.find(({ id }) => id === recordId);
     const newRecord = record && isInRange(record.activityDate, firstPage.range) && record;
     const items = [newRecord, ...oldItems.filter(({ id }) => id !== recordId)]

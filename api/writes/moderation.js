@@ -35,7 +35,7 @@ function convertConflictToOutcome(error) {
 
 /**
  * A useWrite that resolves to 'applied', 'alreadyDecided', 'changed' or 'deleted'. A conflict is an
- * outcome, not an error, so that the decision's sheet closes and uncovers the refetched case.
+ * outcome, not an error, so that the decision's sheet closes while its queue is refetched.
  */
 function useDecision({ staleKeys = [], ...write }) {
   const sendDecision = useWrite({ ...write, staleKeys: [CACHE_KEYS.moderation, ...staleKeys] });

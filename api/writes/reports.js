@@ -5,7 +5,7 @@ import { apiClient } from '../http/client';
 export function useCreateReport({ targetType, targetId }) {
   return useWrite({
     sendRequest: (fields) => apiClient.post('/reports', { targetType, targetId, ...fields }),
-    // This report may be the third, which hides the target.
+    // The third open report hides targetId.
     staleKeys: [
       CACHE_KEYS.queryDetails,
       CACHE_KEYS.replies,

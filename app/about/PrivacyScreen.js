@@ -19,7 +19,7 @@ const ICON_BY_POINT = {
 
 export function PrivacyScreen() {
   const { t } = useTranslation();
-  const { contactEmail, privacyNoticeUrl } = useServices().config.operator;
+  const { privacyNoticeUrl } = useServices().config.operator;
 
   return (
     <Screen header={<BackHeader title={t('about.privacy.title')} />}>
@@ -27,16 +27,14 @@ export function PrivacyScreen() {
         <Title>{t('about.privacy.heading')}</Title>
         <PointList textKey="about.privacy.points" iconByPoint={ICON_BY_POINT} tone="info" />
         <Group>
-          {privacyNoticeUrl && (
-            <ScreenLinkRow
-              routeName="Browser"
-              params={{ url: privacyNoticeUrl }}
-              icon="document-text-outline"
-              label={t('about.privacy.notice')}
-              description={getHostName(privacyNoticeUrl)}
-            />
-          )}
-          {contactEmail && <ContactRow />}
+          <ScreenLinkRow
+            routeName="Browser"
+            params={{ url: privacyNoticeUrl }}
+            icon="document-text-outline"
+            label={t('about.privacy.notice')}
+            description={getHostName(privacyNoticeUrl)}
+          />
+          <ContactRow />
         </Group>
       </ScrollContent>
     </Screen>

@@ -11,7 +11,7 @@ import { TextButton } from '../../components/ui/TextButton';
 import { useServices } from '../../context/ServicesContext';
 import { useIsForeground } from '../../hooks/useIsForeground';
 import { setPreferences, usePreferenceStore } from '../../store/preferenceStore';
-import { setSessionLocked, useSessionStore } from '../../store/sessionStore';
+import { setSessionLocked, useIsSessionLocked } from '../../store/sessionStore';
 import { showToast } from '../../store/toastStore';
 
 function LockScreen() {
@@ -63,7 +63,7 @@ function LockScreen() {
 
 /** Covers `children` while the session is locked. They stay mounted, so that no input is lost. */
 export function AppLock({ children }) {
-  const isLocked = useSessionStore((state) => state.isLocked);
+  const isLocked = useIsSessionLocked();
   const isAppLockEnabled = usePreferenceStore((state) => state.isAppLockEnabled);
   const { deviceLock } = useServices();
 

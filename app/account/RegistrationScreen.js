@@ -7,13 +7,11 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { DetailRow } from '../../components/ui/DetailRow';
 import { Group } from '../../components/ui/Group';
 import { Notice } from '../../components/ui/Notice';
-import { useServices } from '../../context/ServicesContext';
 import { useCurrentUser } from '../../store/sessionStore';
 import { formatDate } from '../../utils/dates';
 
 export function RegistrationScreen() {
   const { t } = useTranslation();
-  const { contactEmail } = useServices().config.operator;
   const user = useCurrentUser();
   const { isNameBeingChecked, verifiedName, registrationCheckedAt } = user;
 
@@ -39,7 +37,9 @@ export function RegistrationScreen() {
           )}
         </RegistrationDetails>
         <Notice tone="info" icon="shield-checkmark" message={t('profile.registration.help')} />
-        <Group>{contactEmail && <ContactRow />}</Group>
+        <Group>
+          <ContactRow />
+        </Group>
       </ScrollContent>
     </Screen>
   );

@@ -51,7 +51,6 @@ function VerificationHeader() {
 
 export function VerificationStatusScreen({ navigation }) {
   const { t } = useTranslation();
-  const { contactEmail } = useServices().config.operator;
   const user = useCurrentUser();
   const { status } = user;
   const pushPermission = usePushPermission();
@@ -86,7 +85,7 @@ export function VerificationStatusScreen({ navigation }) {
               onPress={pushPermission.requestPermission}
             />
           )}
-          {status !== 'pending' && contactEmail && <ContactRow />}
+          {status !== 'pending' && <ContactRow />}
         </Group>
         <AboutGroup />
         <Group title={t('profile.account')}>

@@ -10,12 +10,10 @@ import { NavigationRow } from '../../components/ui/ActionRow';
 import { Group } from '../../components/ui/Group';
 import { Text } from '../../components/ui/Text';
 import { Title } from '../../components/ui/Title';
-import { useServices } from '../../context/ServicesContext';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 
 export function ForgotPasswordScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { contactEmail } = useServices().config.operator;
   const form = useForm({ defaultValues: { email: route.params.email } });
 
   function openCodeEntry({ email, isCodeRequested }) {
@@ -41,7 +39,7 @@ export function ForgotPasswordScreen({ navigation, route }) {
           label={t('auth.forgotPassword.hasCode')}
           onPress={form.handleSubmit(openCodeEntry)}
         />
-        {contactEmail && <ContactRow />}
+        <ContactRow />
       </Group>
     </FormScreen>
   );

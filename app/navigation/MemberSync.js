@@ -25,7 +25,7 @@ export function MemberSync() {
   useOfflineCpdLog(recoveryOptions);
   usePushRegistration();
 
-  // These tabs mount on their first visit, which then needs no request and works offline.
+  // Prefetches the lists of the tabs that mount lazily.
   useOfflineEntries(recoveryOptions);
   useHubItemList({});
   return (

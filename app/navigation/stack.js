@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 export const Stack = createNativeStackNavigator();
 
-/** Each screen draws its own Header. */
+/** Each screen renders its own Header. */
 export const STACK_OPTIONS = { headerShown: false };
 
 /** Not a native modal, which would cover sheets, toasts and the app lock. */

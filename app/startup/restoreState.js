@@ -25,7 +25,7 @@ export async function restoreState({ tokenStorage, crashReporter }) {
     ...PERSISTED_STORES.map((store) => store.persist.rehydrate()),
   ]);
 
-  // On iOS the token survives a reinstall and the user does not.
+  // iOS keeps SecureStore across a reinstall but clears AsyncStorage, so token can exist without user.
   const { user } = useSessionStore.getState();
   if (token && user) {
     setSession({ token, user });

@@ -3,7 +3,6 @@ import { useServices } from '../../context/ServicesContext';
 import { useCopyText } from '../../hooks/useCopyText';
 import { NavigationRow } from '../ui/ActionRow';
 
-/** Needs the operator's `contactEmail` in the app config. */
 export function ContactRow() {
   const { t } = useTranslation();
   const copyText = useCopyText();

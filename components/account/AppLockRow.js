@@ -10,7 +10,7 @@ export function AppLockRow() {
   const { deviceLock } = useServices();
   const isAppLockEnabled = usePreferenceStore((state) => state.isAppLockEnabled);
 
-  // Authenticating first shows that the user will be able to unlock the app.
+  // authenticateOwner must succeed first, so that isAppLockEnabled cannot lock the user out.
   async function handleChange(shouldEnable) {
     if (!(await deviceLock.isAvailable())) {
       showToast(t('profile.security.lockUnavailable'));

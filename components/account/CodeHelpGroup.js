@@ -1,6 +1,5 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { ContactRow } from '../about/ContactRow';
 import { Group } from '../ui/Group';
@@ -9,7 +8,6 @@ import { WriteRow } from './WriteRow';
 /** Belongs in a form with a OneTimeCodeField. `children` are further rows. */
 export function CodeHelpGroup({ hasCode, requestCode, help, children }) {
   const { t } = useTranslation();
-  const { contactEmail } = useServices().config.operator;
   const { resetField } = useFormContext();
   const codeRequest = useAction(requestCode, {
     successMessage: t('auth.codeHelp.requested'),
@@ -24,7 +22,7 @@ export function CodeHelpGroup({ hasCode, requestCode, help, children }) {
         action={codeRequest}
       />
       {children}
-      {contactEmail && <ContactRow />}
+      <ContactRow />
     </Group>
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDeleteAccount } from '../../api/writes/account';
-import { useServices } from '../../context/ServicesContext';
 import { useCloseSheet, useOpenSheet } from '../../context/SheetContext';
 import { useCurrentUser } from '../../store/sessionStore';
 import { ContactRow } from '../about/ContactRow';
@@ -18,7 +17,6 @@ function DeleteAccountSheet() {
   const navigation = useNavigation();
   const closeSheet = useCloseSheet();
   const deleteAccount = useDeleteAccount();
-  const { contactEmail } = useServices().config.operator;
   const { status } = useCurrentUser();
 
   function openMyPosts() {
@@ -39,7 +37,7 @@ function DeleteAccountSheet() {
         <>
           <ExportCpdRow isBeforeDeletion />
           <Text color="textSecondary">{t('profile.deletion.postErasure')}</Text>
-          {contactEmail && <ContactRow />}
+          <ContactRow />
         </>
       )}
       {status === 'verified' && (

@@ -5,7 +5,7 @@ import { countUserDrafts } from '../../store/draftStore';
 import { useCurrentUserId } from '../../store/sessionStore';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 
-/** Returns a function that signs out, after a warning if that would erase drafts. */
+/** Returns a function that signs out, after a confirmation when draftCount is positive. */
 export function useRequestSignOut() {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();

@@ -19,7 +19,7 @@ export function DisclaimerField() {
     name: 'disclaimerAccepted',
     validate: (isAccepted) => (isAccepted ? undefined : t('auth.fields.disclaimerRequired')),
   });
-  const untickedColor = errorMessage ? 'danger' : 'textSecondary';
+  const uncheckedColor = errorMessage ? 'danger' : 'textSecondary';
 
   return (
     <Field ref={containerRef} errorMessage={errorMessage}>
@@ -37,7 +37,7 @@ export function DisclaimerField() {
           <Icon
             name={isChecked ? 'checkbox' : 'square-outline'}
             size={28}
-            color={isChecked ? 'primary' : untickedColor}
+            color={isChecked ? 'primary' : uncheckedColor}
           />
           <Text variant="bodySmall">{t('auth.fields.disclaimer')}</Text>
         </Row>

@@ -52,7 +52,7 @@ function ReplyMonitor({ draftKey, id }) {
 
 const MONITOR_BY_DRAFT_KIND = { query: QueryMonitor, hubItem: HubItemMonitor, reply: ReplyMonitor };
 
-/** Follows the post of each edit draft, and offers the draft once when that cannot be edited. */
+/** Opens an UnsavedEditSheet for each edit draft whose post is resolved or unavailable. */
 export function EditDraftMonitor() {
   const draftKeys = useClosedEditDraftKeys(useCurrentUserId());
 

@@ -25,7 +25,7 @@ function useRetainedValues({ form, textFieldName, sheetInput }) {
   }, [form, textFieldName, sheetInput]);
 }
 
-/** A short form in a sheet. Dismissing it asks first when `textFieldName` has unsaved text. */
+/** A short form in a sheet. Dismissal needs a confirmation while `textFieldName` is dirty. */
 export function FormSheet({
   title,
   message,

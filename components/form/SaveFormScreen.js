@@ -8,8 +8,8 @@ import { FormScreen } from './FormScreen';
 import { SubmitButton } from './SubmitButton';
 
 /**
- * A form without a draft. It stays open during its request, so that a failure keeps the input.
- * Leaving it with unsaved input asks first.
+ * A form without a draft. It blocks navigation while `submission.isPending`, and requires a
+ * confirmation while the form is dirty.
  */
 export function SaveFormScreen({ title, isModal, submission, submitLabel, children }) {
   const { t } = useTranslation();

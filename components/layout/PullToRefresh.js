@@ -4,7 +4,7 @@ import { RefreshControl } from 'react-native';
 import { retryFailedReads } from '../../api/cache/cacheClient';
 import { useAppearance } from '../../context/AppearanceContext';
 
-/** Spins only for a pull, not for a background refetch. Android passes the list in `props`. */
+/** `refreshing` is false during a background refetch. Android passes the list in `props`. */
 export function PullToRefresh({ onRefresh, ...props }) {
   const { colors } = useAppearance();
   const cacheClient = useQueryClient();

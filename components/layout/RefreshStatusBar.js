@@ -66,7 +66,7 @@ function getOldestUpdateTime(readStatuses) {
   return readStatuses.length > 0 ? Math.min(...readStatuses.map(({ updatedAt }) => updatedAt)) : 0;
 }
 
-/** Says that the app is offline, or that one of the screen's `readStatuses` failed to refresh. */
+/** Renders while offline, or while one of `readStatuses` has `hasFailed`. */
 export function RefreshStatusBar({ readStatuses, hasMargin }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

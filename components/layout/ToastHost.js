@@ -7,14 +7,14 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useSessionStore } from '../../store/sessionStore';
+import { useIsSessionLocked } from '../../store/sessionStore';
 import { recordTap, startTapGuard } from '../../store/tapGuardStore';
 import { hideToast, setToastHeight, useToastStore } from '../../store/toastStore';
 import { joinLabel } from '../../utils/text';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 
-// Clears the tab bar and the reply composer.
+// Exceeds the height of the tab bar and of the reply composer.
 const BOTTOM_OFFSET = 84;
 
 /** A tap dismisses the toast, and never reaches a control behind it. */
@@ -23,7 +23,7 @@ export function ToastHost() {
   const { toastMs, actionToastMs } = useServices().durations;
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const isLocked = useSessionStore((state) => state.isLocked);
+  const isLocked = useIsSessionLocked();
   // AppLock does not cover this component, so a toast and its timer wait until the unlock.
   const toast = useToastStore((state) => (isLocked ? null : state.toast));
   const isSheetOpen = useToastStore((state) => state.openSheetCount > 0);

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useCategories } from '../../api/categories';
 import { Chip } from '../ui/Chip';
 
-/** Takes the position of the category chips when the categories failed to load. */
+/** Renders while useCategories has failed and has no data. */
 export function CategoriesRetryChip() {
   const { t } = useTranslation();
   const { data, errorUpdateCount, isFetching, refetch } = useCategories({ retryOnMount: false });

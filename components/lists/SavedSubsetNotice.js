@@ -4,7 +4,7 @@ import { SPACING } from '../../constants/theme';
 import { Column } from '../ui/Flex';
 import { Text } from '../ui/Text';
 
-/** Heads content that comes from the phone's own posts, because the server is unavailable. */
+/** The heading of a result whose `isSavedSubset` is true. */
 export function SavedSubsetNotice() {
   const { t } = useTranslation();
   return (

@@ -4,7 +4,7 @@ import { useCopyText } from '../../hooks/useCopyText';
 import { getRegulatorName } from '../../utils/labels';
 import { TextButton } from '../ui/TextButton';
 
-/** Opens the regulator's register, with the number ready to paste into its search. */
+/** Copies `registrationNumber` to the clipboard, and opens `registerUrl` if it is set. */
 export function RegisterButton({ user }) {
   const { t } = useTranslation();
   const copyText = useCopyText();

@@ -4,7 +4,7 @@ import { describeRegistration } from '../../utils/labels';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 
 /**
- * Asks by name before verifying `user`. `textKey` names the strings `title`, `message`, `submit`
+ * Confirms the verification of `user`. `textKey` names the strings `title`, `message`, `submit`
  * and `done`.
  */
 export function VerificationSheet({ textKey, user, onConfirm }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../ui/Badge';
 
-/** Says why members cannot see a post. Renders nothing when `visibility` is visible. */
+/** Renders nothing when `visibility` is `visible`. */
 export function VisibilityBadge({ visibility }) {
   const { t } = useTranslation();
   if (visibility === 'visible') {

@@ -5,7 +5,7 @@ import { Button } from '../ui/Button';
 
 const UNUSABLE_STATUSES = ['withdrawn', 'hidden', 'removed'];
 
-/** Offers `askerId` a new query with `initialValues` when `status` leaves no advice to follow. */
+/** Opens NewQuery with `initialValues`. Renders for `askerId` when `status` is in UNUSABLE_STATUSES. */
 export function AskAgainButton({ status, askerId, initialValues }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

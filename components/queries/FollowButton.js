@@ -5,7 +5,7 @@ import { TextButton } from '../ui/TextButton';
 
 export function FollowButton({ query }) {
   const { t } = useTranslation();
-  const { runAction: setSubscription } = useAction(useSetSubscription(query.id), {
+  const { runAction: setSubscription, isPending } = useAction(useSetSubscription(query.id), {
     successMessage: (_response, isSubscribed) =>
       isSubscribed ? t('queries.follow.started') : t('queries.follow.stopped'),
   });
@@ -16,6 +16,8 @@ export function FollowButton({ query }) {
       icon={query.isSubscribed ? 'notifications' : 'notifications-outline'}
       role="switch"
       aria-checked={query.isSubscribed}
+      aria-busy={isPending}
+      isDisabled={isPending}
       isWrite
       onPress={() => setSubscription(!query.isSubscribed)}
     />

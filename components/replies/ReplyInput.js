@@ -18,7 +18,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const CONTROL_SIZE = 48;
-// Past this share of the window the input scrolls, so that it and Send fit above the keyboard.
+// Fractions of windowHeight, so that the input and SendButton fit above the keyboard.
 const MAX_HEIGHT_RATIO = 0.18;
 const MAX_ERROR_HEIGHT_RATIO = 0.16;
 

@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 
 const MAX_TEXT_HEIGHT = 96;
 
-/** Keeps a reply's `draft` readable after its query stopped taking replies. */
+/** Shows the `draft` of a reply whose query is resolved or unavailable. */
 export function UnsentReply({ draft, reason }) {
   const { t } = useTranslation();
   const copyText = useCopyText();

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useUnreadNotifications } from '../../api/notifications';
 import { useReadReceipts } from '../../api/readReceipts';
 import { useIsForeground } from '../../hooks/useIsForeground';
-import { useSessionStore } from '../../store/sessionStore';
+import { useIsSessionLocked } from '../../store/sessionStore';
 
 const QUERY_NOTIFICATION_KINDS = ['help_request', 'accept_reminder'];
 
@@ -18,7 +18,7 @@ export function useMarkThreadRead(query, replies = []) {
   const { markThreadRead } = useReadReceipts();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
-  const isLocked = useSessionStore((state) => state.isLocked);
+  const isLocked = useIsSessionLocked();
   const isVisible = isFocused && isForeground && !isLocked;
   // A refetch can show an id as unread until its receipt arrives, which must not add a receipt.
   const markedIdsRef = useRef(new Set());

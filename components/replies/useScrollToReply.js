@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { useNextPageFetch } from '../../api/cache/lists';
 
 // Keeps the end of the previous row visible.
 const TOP_CLEARANCE = 48;
@@ -8,7 +9,7 @@ const TOP_CLEARANCE = 48;
  * it. A `linkedReply` (`{ id }`) does the same. `listProps` go to the thread's PaginatedList.
  */
 export function useScrollToReply(repliesResult, linkedReply) {
-  const { items: replies = [], hasNextPage, isFetching, isError, fetchNextPage } = repliesResult;
+  const { items: replies = [] } = repliesResult;
   const listRef = useRef(null);
   const [isListDrawn, setIsListDrawn] = useState(false);
   const [request, setRequest] = useState(null);
@@ -20,13 +21,7 @@ export function useScrollToReply(repliesResult, linkedReply) {
   }
 
   const targetIndex = request ? replies.findIndex(request.isTarget) : -1;
-  const isPageDue = Boolean(request) && targetIndex === -1 && hasNextPage;
-
-  useEffect(() => {
-    if (isPageDue && !isFetching && !isError) {
-      fetchNextPage({ cancelRefetch: false });
-    }
-  }, [isPageDue, isFetching, isError, fetchNextPage, replies.length]);
+  useNextPageFetch(repliesResult, Boolean(request) && targetIndex === -1);
 
   useEffect(() => {
     if (isListDrawn && targetIndex !== -1) {

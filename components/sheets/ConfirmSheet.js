@@ -9,8 +9,8 @@ import { Text } from '../ui/Text';
 import { Sheet } from './Sheet';
 
 /**
- * Asks before `onConfirm`. It is locked while that runs, and shows its failure. `successMessage` and
- * `onSuccess` are useAction's.
+ * Runs `onConfirm` on confirmation, is locked while it is pending, and shows its error.
+ * `successMessage` and `onSuccess` go to useAction.
  *
  * @param {object} props
  * @param {string} [props.message] Names the consequence, unless `children` do.

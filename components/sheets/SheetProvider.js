@@ -29,7 +29,7 @@ function applyRouteChange(sheets, route) {
 }
 
 /**
- * Draws sheets above `children`, until they close or the route changes. They are views rather than
+ * Renders sheets above `children`, until they close or the route changes. They are views rather than
  * native modals, so that one can open another or the share sheet, and the app lock covers them.
  */
 export function SheetProvider({ children }) {

@@ -1,4 +1,4 @@
-// Importing this module gives each test an empty database and a phone with a new installation.
+// Importing this module resets the database, AsyncStorage and the fake services before each test.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { cleanupAsync, render, screen } from '@testing-library/react-native';
@@ -47,7 +47,7 @@ for (const nativeModule of [AppState, Linking]) {
   );
 }
 
-/** Force-quits the app: its memory is lost, and its storage stays. */
+/** Simulates process termination: unmounts the app, resets STORES, and keeps AsyncStorage. */
 export async function quitApp() {
   const storageEntries = await readStorageEntries();
   if (!screen.isDetached) {
@@ -78,7 +78,7 @@ export async function restartApp() {
   await launchApp();
 }
 
-/** Saves a session on the phone, as an earlier sign-in would have. */
+/** Persists `user` and `token` without a sign-in request. */
 export async function saveSession({ token, ...user }) {
   setSession({ token, user });
   await device.services.tokenStorage.setToken(token);

@@ -24,7 +24,7 @@ export async function signOut() {
   await expectControl('button', 'Sign in');
 }
 
-/** Leaves the disclaimer unticked. */
+/** Leaves disclaimerAccepted false. */
 export async function fillRegistrationForm(registration) {
   await pressButton('Create account');
   await typeText('Full name', registration.name);

@@ -29,7 +29,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// Node 20 has no WebSocket. Unlike the phone's, this one throws an error that has no listener.
+// Node 20 has no WebSocket. Unlike React Native's, ws throws on an error event without a listener.
 globalThis.WebSocket = class extends NodeWebSocket {
   constructor(url) {
     super(url);

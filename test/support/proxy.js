@@ -78,7 +78,7 @@ export async function startProxy(upstreamUrl) {
     return () => faults.delete(fault);
   }
 
-  // Any failure reaches the app as a closed connection, as it does on a phone.
+  // Any failure closes the connection, which the app reports as network_error.
   const server = createServer((request, response) => {
     handleRequest(request, response).catch(() => response.destroy());
   });
@@ -93,7 +93,7 @@ export async function startProxy(upstreamUrl) {
 
     countOpenSockets: () => [...webSockets].filter(({ bytesWritten }) => bytesWritten > 0).length,
 
-    /** The server handles the requests, but the app waits until the returned function is called. */
+    /** Forwards each request, and delays its response until the returned function is called. */
     holdResponses(pattern) {
       const { promise, resolvePromise } = createDeferred();
       const removeFault = addFault(pattern, async (forwardRequest) => {
@@ -106,14 +106,14 @@ export async function startProxy(upstreamUrl) {
       };
     },
 
-    /** The server handles the requests, but the app gets no response. */
+    /** Forwards each request, then closes the connection without a response. */
     dropResponses: (pattern) =>
       addFault(pattern, async (forwardRequest) => {
         await forwardRequest();
         throw new Error(`the response to ${pattern} was dropped`);
       }),
 
-    /** Answers with an API error. The server does not get the requests. */
+    /** Responds with `status` and `code`, without forwarding the request. */
     rejectRequests: (pattern, { status = 503, code = 'database_unavailable', headers } = {}) =>
       addFault(pattern, () => ({
         status,
@@ -121,7 +121,7 @@ export async function startProxy(upstreamUrl) {
         body: JSON.stringify({ code, message: `the proxy rejected ${pattern}` }),
       })),
 
-    /** Answers as a Wi-Fi sign-in page does. The server does not get the requests. */
+    /** Responds with a captive portal's HTML, without forwarding the request. */
     respondWithHtml: (pattern) =>
       addFault(pattern, () => ({
         status: 200,

@@ -53,7 +53,7 @@ export function expectText(text) {
   });
 }
 
-/** Passes at once on a screen that is still loading, so first wait for something that it shows. */
+/** Also passes while the screen is loading, so call it after a positive assertion. */
 export function expectNoText(text) {
   return waitUntil(() => expect(listTexts(text)).toEqual([]));
 }
@@ -78,7 +78,7 @@ export function pressControl(role, name) {
   });
 }
 
-/** Gives the input each of `values` in turn, with no pause between them. */
+/** Fires changeText with each of `values` in the same tick. */
 export function typeText(label, ...values) {
   return waitUntil(() => {
     const input = getInput(label);

@@ -5,7 +5,7 @@ export const workerServer = JSON.parse(process.env.WORKER_SERVERS)[process.env.J
 
 const httpClient = create({ baseURL: workerServer.apiUrl, validateStatus: null });
 
-/** Calls the API as another phone would, without the proxy. `route` is like 'POST /queries'. */
+/** Calls the API as `user`, bypassing the proxy. `route` is like 'POST /queries'. */
 export async function sendRequest(user, route, body) {
   const [method, url] = route.split(' ');
   const headers = user ? { Authorization: `Bearer ${user.token}` } : {};
