@@ -1,4 +1,5 @@
 import { Text } from '../../components/ui/Text';
+import { insertQueries, insertReplies } from '../support/bulkRows';
 import { device, launchApp, launchAppAs, quitApp } from '../support/device';
 import {
   createEntry,
@@ -6,8 +7,6 @@ import {
   createMember,
   createModerator,
   createQuery,
-  createReply,
-  createSequence,
 } from '../support/factories';
 import { openNotifications, openQuery } from '../support/flows';
 import { scrollToRow } from '../support/lists';
@@ -161,16 +160,17 @@ describe('search', () => {
 });
 
 describe('rendering', () => {
+  // Each save serializes every loaded page, and these tests read no storage.
+  beforeEach(() => {
+    device.services.durations.cacheSaveThrottleMs = 3_600_000;
+  });
+
   const createNumberedQueries = (rowCount) =>
-    createSequence(rowCount, (rowNumber) =>
-      createQuery({ author: member, title: `Row number ${rowNumber}` }),
-    );
+    insertQueries({ author: member, rowCount, textPrefix: 'Row number' });
 
   async function openNumberedThread(replyCount) {
     const query = await createQuery();
-    await createSequence(replyCount, (rowNumber) =>
-      createReply({ query, author: member, body: `Row number ${rowNumber}` }),
-    );
+    await insertReplies({ query, author: member, rowCount: replyCount, textPrefix: 'Row number' });
     await launchAppAs(member);
     await openQuery(query);
     await expectText('Row number 1');

@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { executeSql } from '../support/database';
+import { insertReplies } from '../support/bulkRows';
 import { device, launchAppAs, restartApp } from '../support/device';
 import {
   createMember,
@@ -29,15 +29,9 @@ beforeEach(async () => {
   query = await createQuery({ author: member });
 });
 
-/** Inserts replies without notifications. */
 async function insertReadReplies(replyCount) {
-  await executeSql(
-    `INSERT INTO replies (id, query_id, author_id, author_profession, body, created_at)
-     SELECT gen_random_uuid(), $1, $2, 'pharmacist', 'Advice ' || number,
-       now() - make_interval(secs => 100 - number)
-     FROM generate_series(1, $3::integer) number`,
-    [query.id, (await createPharmacist()).id, replyCount],
-  );
+  const author = await createPharmacist();
+  await insertReplies({ query, author, rowCount: replyCount, textPrefix: 'Advice' });
 }
 
 function expectServerUnreadCount(expectedCount) {

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { showToast } from '../../store/toastStore';
 import { device, launchAppAs } from '../support/device';
-import { createMember, createQuery } from '../support/factories';
+import { pressAndroidBackButton } from '../support/deviceEvents';
+import { createMember, createQuery, QUERY_TEXT } from '../support/factories';
 import { openQuery } from '../support/flows';
 import { waitUntilIdle } from '../support/network';
 import {
@@ -131,3 +133,44 @@ describe('a form sheet with typed text, when a push opens another screen', () =>
     await expectControl('button', 'Query options');
   });
 });
+
+if (Platform.OS === 'android') {
+  describe('Android’s back button', () => {
+    beforeEach(() => openQueryMenu());
+
+    test('it closes a sheet and stays on the screen', async () => {
+      pressAndroidBackButton();
+
+      await expectText(QUERY_TEXT.body);
+    });
+
+    test('it leaves the screen when no sheet is open', async () => {
+      pressAndroidBackButton();
+      await expectNoControl('button', 'Report query');
+
+      pressAndroidBackButton();
+
+      await expectControl('tab', 'Queries');
+    });
+
+    test('it asks before it closes a sheet with typed text', async () => {
+      await pressButton('Report query');
+      await typeText('Note (optional)', 'The dose is wrong');
+
+      pressAndroidBackButton();
+
+      await expectText('Discard what you’ve typed?');
+    });
+
+    test('it cancels the discard confirmation and keeps the typed text', async () => {
+      await pressButton('Report query');
+      await typeText('Note (optional)', 'The dose is wrong');
+      pressAndroidBackButton();
+      await expectText('Discard what you’ve typed?');
+
+      pressAndroidBackButton();
+
+      await expectInputValue('Note (optional)', 'The dose is wrong');
+    });
+  });
+}
