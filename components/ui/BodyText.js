@@ -5,7 +5,7 @@ import { splitByRanges } from '../../utils/text';
 import { findHttpsLinks } from '../../utils/urls';
 import { Text } from './Text';
 
-/** A member's text, exactly as typed. It is selectable, and its links open. */
+/** Renders `text` verbatim and selectable. Its links open in BrowserScreen. */
 export function BodyText({ text, variant }) {
   const navigation = useNavigation();
   const segments = useMemo(() => splitByRanges(text, findHttpsLinks(text)), [text]);

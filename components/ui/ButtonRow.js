@@ -2,7 +2,7 @@ import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from './Flex';
 
-/** Shares the width between buttons, and stacks them when large text does not fit. */
+/** Divides its width between `children`, and wraps them when they overflow. */
 export function ButtonRow({ children }) {
   return (
     <Row isWrapping>

@@ -4,7 +4,7 @@ import { getErrorMessage } from '../../utils/errorMessages';
 import { Notice } from './Notice';
 import { TextButton } from './TextButton';
 
-/** Explains a failed request, and offers Retry when repeating it can succeed. */
+/** Shows the message of `error`, with Retry when `error.isRetryable`. */
 export function ErrorNotice({ error, onRetry }) {
   const { t } = useTranslation();
   const message = getErrorMessage(error);

@@ -4,7 +4,7 @@ import { Circle } from './Circle';
 import { Column } from './Flex';
 import { Text } from './Text';
 
-// The usual height of the bars and the message together. Half of the rest goes above the message.
+// The typical height of the bars plus the message. paddingTop is half of the remaining windowHeight.
 const OCCUPIED_HEIGHT = 600;
 
 /** An empty, failed or waiting state. `children` hold the next action. */

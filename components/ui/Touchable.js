@@ -7,7 +7,7 @@ import { recordTap } from '../../store/tapGuardStore';
 import { showToast } from '../../store/toastStore';
 
 /**
- * The base of every control. It is disabled inside a locked form or sheet, unless it is the busy one.
+ * The base of every control. It is disabled while LockContext is true, unless it has `aria-busy`.
  *
  * @param {object} props
  * @param {boolean} [props.isWrite] Disables it while offline, when a press shows the reason.
