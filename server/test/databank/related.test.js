@@ -47,6 +47,7 @@ const RELATED_CASES = [
   ['Oral morphine to a syringe driver', 'opioid conversion'],
   ['Apixaban before a dental extraction', 'eliqis'],
   ['Apixaban before a dental extraction', 'eliq'],
+  ['Tick bite with a spreading rash', 'A hiker has a circular rash where he pulled off a tick'],
 ];
 
 // An entry's title, and a searchText that must not find it.
@@ -55,15 +56,18 @@ const UNRELATED_CASES = [
   ['Prednisolone for gout', 'prednisone'],
   ['Duloxetine and sweating', 'fluoxetine'],
   ['Sertraline and sweating', 'citalopram'],
+  ['Is sertraline the best SSRI?', 'citalopram'],
   ['Titrating insulin glargine', 'Levemir'],
   ['Nimodipine by feeding tube', 'nisoldipine'],
   ['Dysphagia after a stroke', 'dysphasia'],
   ['Hyperkalaemia on ramipril', 'hypokalaemia'],
+  ['Oral morphine to a syringe driver', 'chest pain'],
   ['Packing a wound cavity', 'parking'],
   ['Head injury on warfarin', 'head lice combing'],
   ['Choosing an antibiotic', 'lymecycline photosensitivity'],
   ['Reversal with vitamin K', 'vitamin A'],
   ['Warfarin and clarithromycin', 'insulin'],
+  ['Oxygen for TTN after delivery', 'Does a baby with tongue tie need it snipped?'],
 ];
 
 async function listRelatedIds(searchText) {
@@ -96,6 +100,14 @@ describe('POST /databank/related', () => {
       items: [{ id }],
       otherNames: [name],
     });
+  });
+
+  it('joins a word that is hyphenated over a line in otherNames', async () => {
+    await createEntryId({ adviceBody: 'The combination risks agranulo-\ncytosis.' });
+
+    const { otherNames } = await findRelatedAdvice({ searchText: 'agranulocyt' });
+
+    expect(otherNames).toEqual(['agranulocytosis']);
   });
 
   it('omits a form of a typed word from otherNames', async () => {

@@ -121,6 +121,20 @@ describe('GET /queries with q', () => {
     expect(await listMatchIds('/queries', 'gliclazide', { state: 'resolved' })).toEqual([query.id]);
   });
 
+  it('does not relax q because a filter excludes its matches', async () => {
+    await createResolvedQuery({ title: 'Starting omeprazole' });
+    await createQuery({ title: 'Stopping a PPI slowly' });
+
+    expect(await listMatchIds('/queries', 'Losec', { state: 'open' })).toEqual([]);
+  });
+
+  it('finds the class of a medicine that no query names, but not a sibling', async () => {
+    const { id } = await createQuery({ title: 'Stopping a statin at 90' });
+    await createQuery({ title: 'Is simvastatin the right statin?' });
+
+    expect(await listMatchIds('/queries', 'pravastatin')).toEqual([id]);
+  });
+
   it('requires a common word when a query holds every word', async () => {
     await createQuery({ title: 'Starting bisoprolol' });
     const { id } = await createQuery({ title: 'Stopping bisoprolol' });

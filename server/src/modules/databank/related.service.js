@@ -4,14 +4,15 @@ import { rankRelatedPosts } from '../search/related.service.js';
 import { getEntry } from './entries.service.js';
 import { buildSearchResult } from './search-results.js';
 import { listResultRows } from './search-results.repository.js';
-import { buildRelatableEntriesSql } from './search.repository.js';
+import { buildCategoryEntryIdsSql, buildRelatableEntriesSql } from './search.repository.js';
 
 const MAX_RELATED_COUNT = 5;
 
-async function rankEntries(db, { searchText, bodyText, ...filters }) {
+async function rankEntries(db, { searchText, bodyText, categoryId, ...filters }) {
   const { postIds, highlighter } = await rankRelatedPosts(db, {
     targetType: 'databank',
     eligiblePosts: buildRelatableEntriesSql(filters),
+    scopeIds: categoryId && buildCategoryEntryIdsSql(categoryId),
     limit: MAX_RELATED_COUNT,
     searchText,
     bodyText,

@@ -95,11 +95,14 @@ export function countMatches(db, { tsqueries, categoryId, maxCount }) {
   return selectValue(db, sql`SELECT ARRAY[${join(counts)}]::integer[]`, CUSTOM_PLAN);
 }
 
+export function buildCategoryEntryIdsSql(categoryId) {
+  return sql`SELECT id FROM data_bank_entries WHERE category_id = ${categoryId}`;
+}
+
 /** Builds rankRelatedPosts' `eligiblePosts`. */
-export function buildRelatableEntriesSql({ categoryId, excludedEntryId, excludedTsquery }) {
+export function buildRelatableEntriesSql({ excludedEntryId, excludedTsquery }) {
   const conditions = [
     sql`NOT ${IS_WITHDRAWN}`,
-    buildCategoryConditionSql(categoryId),
     excludedEntryId && sql`e.id <> ${excludedEntryId}`,
     excludedTsquery && sql`NOT ${buildKeywordConditionSql(excludedTsquery)}`,
   ];

@@ -67,31 +67,43 @@ export function buildSearchMatch({ title, body }, findRanges) {
   };
 }
 
+/** Uses the first tsquery that any post matches without `filters`, so that a filter adds no post. */
+async function listMatchingPage({ tsqueries, filters, listPage }) {
+  const [tsquery, ...relaxedTsqueries] = tsqueries;
+  const page = await listPage({ ...filters, tsquery });
+  if (page.items.length > 0 || relaxedTsqueries.length === 0) {
+    return page;
+  }
+  const unfilteredPage = await listPage({ viewerId: filters.viewerId, tsquery });
+  return unfilteredPage.items.length > 0
+    ? page
+    : listMatchingPage({ tsqueries: relaxedTsqueries, filters, listPage });
+}
+
 /**
  * Returns a page of a list, filtered by `searchText` unless it is blank.
  *
  * @param {object} search
- * @param {(tsquery?: string) => Promise<{ items: object[] }>} search.listPage
+ * @param {{ viewerId: string }} search.filters
+ * @param {(filters: object) => Promise<{ items: object[] }>} search.listPage Also takes `tsquery`.
  * @param {string} search.bodyField The field of an item from which to take its excerpt.
  */
-export async function searchList({ searchText = '', listPage, bodyField }) {
+export async function searchList({ searchText = '', filters, listPage, bodyField }) {
   if (searchText.trim() === '') {
-    return listPage();
+    return listPage(filters);
+  }
+  const words = parseListSearch(searchText);
+  if (words.length === 0) {
+    return { items: [], nextCursor: null };
   }
 
-  const words = parseListSearch(searchText);
+  const page = await listMatchingPage({ tsqueries: buildTsqueries(words), filters, listPage });
   const { findRanges } = createMatchHighlighter(
     words.map((word) => ({ ...word, isCommon: false })),
   );
-  for (const tsquery of buildTsqueries(words)) {
-    const page = await listPage(tsquery);
-    if (page.items.length > 0) {
-      const items = page.items.map((item) => ({
-        ...item,
-        searchMatch: buildSearchMatch({ title: item.title, body: item[bodyField] }, findRanges),
-      }));
-      return { ...page, items };
-    }
-  }
-  return { items: [], nextCursor: null };
+  const items = page.items.map((item) => ({
+    ...item,
+    searchMatch: buildSearchMatch({ title: item.title, body: item[bodyField] }, findRanges),
+  }));
+  return { ...page, items };
 }

@@ -7,7 +7,7 @@ const MAX_OTHER_NAME_COUNT = 5;
 
 /** Returns `phrase` on one line, in lower case unless it holds an abbreviation. */
 function formatName(phrase) {
-  const name = phrase.replaceAll(/\u00ad\s*|-\s*\n\s*/g, '').replaceAll(/\s+/g, ' ');
+  const name = phrase.replaceAll(/\u00ad\s*|-\s+/g, '').replaceAll(/\s+/g, ' ');
   return /.\p{Lu}/u.test(name) ? name : name.toLowerCase();
 }
 

@@ -1,19 +1,18 @@
+import { buildCandidateTsqueries } from './candidates.js';
 import { createMatchHighlighter } from './match-highlighter.js';
-import { createMatchEvaluator, isSentenceInVocabulary } from './relatedness.js';
+import { createMatchEvaluator, isSentence } from './relatedness.js';
 import { listTopDocuments } from './scores.repository.js';
-import { formatClauses, isInferred, parseSearchText } from './search-words.js';
+import { isInferred, parseSearchText } from './search-words.js';
 import { expandSearchWords } from './variants.service.js';
 import { countEntriesByTerm, estimateEntryCount } from './vocabulary.repository.js';
-import { computeClauseWeight, countClauseEntries, sumBy } from './weights.js';
+import { computeClauseWeight, countClauseEntries } from './weights.js';
 
 const BODY_BOOST = 0.5;
-// Favours a document that matches several words over one that matches one word by several names.
-const COVERAGE_EXPONENT = 0.3;
-// For a sentence, a document with this share of the best score is listed whatever its coverage.
+// When a sentence has a related document, those with this share of the best score are also listed.
 const MIN_SENTENCE_SCORE_SHARE = 0.3;
-// These two bound the work of one search. The words and terms left out are those that weigh least.
-// The counts are of entries, and a word is in more queries, which include every reply.
-const MAX_CANDIDATE_COUNTS = { databank: 1_000, query: 400 };
+// These two bound the work of one search. A query costs more to score, since it includes every
+// reply. The terms left out are those that weigh least.
+const MAX_CANDIDATE_COUNTS = { databank: 400, query: 150 };
 const MAX_SCORED_TERM_COUNT = 30;
 
 async function parseWords(db, { searchText, bodyText = '' }) {
@@ -32,34 +31,6 @@ async function readStatistics(db, words) {
     entryCounts: await countEntriesByTerm(db, [...new Set(allTerms)]),
     totalEntryCount: await estimateEntryCount(db),
   };
-}
-
-/** Returns the clauses of the rarest words, then of their classes, within `maxCount` entries. */
-function selectCandidateClauses(words, statistics, maxCount) {
-  function listGroups(isIncluded) {
-    return words
-      .filter(({ isCommon }) => !isCommon)
-      .map((word) => word.scoredClauses.filter((clause) => !clause.isCommon && isIncluded(clause)))
-      .filter((clauses) => clauses.length > 0)
-      .map((clauses) => ({
-        clauses,
-        entryCount: sumBy(clauses, (clause) => countClauseEntries(clause, statistics)),
-      }))
-      .sort((left, right) => left.entryCount - right.entryCount);
-  }
-
-  const candidateClauses = [];
-  let candidateCount = 0;
-  for (const { clauses, entryCount } of [
-    ...listGroups(({ kind }) => kind !== 'class'),
-    ...listGroups(({ kind }) => kind === 'class'),
-  ]) {
-    if (candidateCount === 0 || candidateCount + entryCount <= maxCount) {
-      candidateClauses.push(...clauses);
-      candidateCount += entryCount;
-    }
-  }
-  return candidateClauses;
 }
 
 function selectScoredTerms(words, statistics) {
@@ -83,19 +54,20 @@ function selectRelatedIds(documents, { searchWords, bodyWords, statistics }) {
   const evaluateSearchWords = createMatchEvaluator(searchWords, statistics);
   const matches = documents
     .map((document) => {
-      const { coverage, isRelated } = evaluateAllWords(document);
+      const { score, isRelated } = evaluateAllWords(document);
       return {
         id: document.id,
-        score: document.score * coverage ** COVERAGE_EXPONENT,
+        score,
         isRelated: isRelated || evaluateSearchWords(document).isRelated,
       };
     })
     .sort((left, right) => right.score - left.score);
 
-  const isSentence = bodyWords.length === 0 && isSentenceInVocabulary(searchWords, statistics);
+  const includesNearBest =
+    bodyWords.length === 0 && isSentence(searchWords) && matches.some(({ isRelated }) => isRelated);
   const isNearBest = ({ score }) => score > MIN_SENTENCE_SCORE_SHARE * matches[0].score;
   return matches
-    .filter((match) => match.isRelated || (isSentence && isNearBest(match)))
+    .filter((match) => match.isRelated || (includesNearBest && isNearBest(match)))
     .map(({ id }) => id);
 }
 
@@ -103,33 +75,35 @@ function selectRelatedIds(documents, { searchWords, bodyWords, statistics }) {
  * Ranks the posts of one type by their relation to `searchText`, and less so to `bodyText`.
  *
  * @param search.eligiblePosts As for listTopDocuments.
+ * @param [search.scopeIds] A SELECT of ids, for a filter that would discard most candidates.
  * @returns {Promise<{ postIds: string[], highlighter: object }>} `postIds` is best first.
  */
-export async function rankRelatedPosts(db, { targetType, eligiblePosts, limit, ...texts }) {
-  const { searchWords, bodyWords } = await parseWords(db, texts);
+export async function rankRelatedPosts(db, search) {
+  const { targetType, eligiblePosts, scopeIds, limit } = search;
+  const { searchWords, bodyWords } = await parseWords(db, search);
   const statistics = await readStatistics(db, [...searchWords, ...bodyWords]);
   // Only entries are counted, so a term without a count can still be in another type of post.
   const canMatch = (clause) =>
     countClauseEntries(clause, statistics) > 0 ||
     (targetType !== 'databank' && !isInferred(clause));
-  const words = [...searchWords, ...bodyWords].map((word) => ({
-    ...word,
-    scoredClauses: word.clauses.filter(canMatch),
-  }));
+  const addScoredClauses = (word) => ({ ...word, scoredClauses: word.clauses.filter(canMatch) });
+  const words = [...searchWords, ...bodyWords].map(addScoredClauses);
   const highlighter = createMatchHighlighter(words);
 
-  const candidateClauses = selectCandidateClauses(
-    words,
+  const maxCount = MAX_CANDIDATE_COUNTS[targetType];
+  const tsqueries = buildCandidateTsqueries({
+    searchWords: searchWords.map(addScoredClauses),
+    bodyWords: bodyWords.map(addScoredClauses),
     statistics,
-    MAX_CANDIDATE_COUNTS[targetType],
-  );
-  if (candidateClauses.length === 0) {
+    maxEntryCount: maxCount,
+  });
+  if (tsqueries.text.length === 0) {
     return { postIds: [], highlighter };
   }
   const documents = await listTopDocuments(db, {
     targetType,
     eligiblePosts,
-    candidateTsquery: formatClauses(candidateClauses),
+    candidates: { tsqueries, scopeIds, maxCount },
     scoredTerms: selectScoredTerms(words, statistics),
   });
 

@@ -11,11 +11,14 @@ const UNRECOGNIZED_WORD_FACTOR = 0.5;
 const MIN_COVERAGE = 0.65;
 // Applies when the document's title or tags hold a condition or a class that the search names.
 const MIN_TITLE_NAME_COVERAGE = 0.4;
-// In a search of MIN_LONG_WORD_COUNT words, this matched importance suffices: two rare words.
-const SUFFICIENT_IMPORTANCE = 1.3;
-const MIN_LONG_WORD_COUNT = 4;
-const MIN_SENTENCE_WORD_COUNT = 5;
-const MAX_UNKNOWN_SHARE = 0.45;
+// Favours a document that matches several words over one that matches one word by several names.
+const COVERAGE_EXPONENT = 0.3;
+// A document can answer a sentence with few of its words, so MIN_SENTENCE_SCORE also suffices.
+// That is about two rare words in a title.
+const MIN_SENTENCE_WORD_COUNT = 4;
+const MIN_SENTENCE_SCORE = 0.38;
+// The share of that score which a sentence loses when no entry holds any of its words.
+const ABSENT_WORD_PENALTY = 0.5;
 
 /** A clinical term is a medicine's or a condition's name, or a non-English word of some entry. */
 function isClinicalTerm(word, entryCount) {
@@ -36,72 +39,61 @@ function computeImportance(word, statistics) {
   return isRecognized ? importance : UNRECOGNIZED_WORD_FACTOR * importance;
 }
 
-function sumImportance(words, statistics) {
-  return sumBy(words, (word) => (word.isCommon ? 0 : computeImportance(word, statistics)));
+function sumImportance(words) {
+  return sumBy(words, (word) => word.importance);
 }
 
-/**
- * Returns whether `words` are a sentence in the Data Bank's vocabulary. An entry that answers a
- * sentence can share few of its words, so the best matches are listed whatever their coverage.
- */
-export function isSentenceInVocabulary(words, statistics) {
-  const unknownWords = words.filter((word) => countWordEntries(word, statistics) === 0);
-  return (
-    words.length >= MIN_SENTENCE_WORD_COUNT &&
-    sumImportance(unknownWords, statistics) < MAX_UNKNOWN_SHARE * sumImportance(words, statistics)
-  );
+export function isSentence(words) {
+  return words.length >= MIN_SENTENCE_WORD_COUNT;
 }
 
-function listMatchedClauses(word, documentTerms) {
-  return word.clauses.filter(
+function listMatchedClauses(clauses, documentTerms) {
+  return clauses.filter(
     ({ terms, isCommon }) => !isCommon && terms.every((term) => documentTerms.includes(term)),
   );
 }
 
-/** Returns the kinds of the name groups that match, other than by their class. */
-function listMatchedNameKinds(words, documentTerms) {
-  return words
-    .flatMap((word) => listMatchedClauses(word, documentTerms))
+/** Returns the kinds of the name groups that `clauses` match, other than by their class. */
+function listNameKinds(clauses) {
+  return clauses
     .filter(({ kind }) => kind === 'name' || kind === 'member')
     .map(({ group }) => group.kind);
 }
 
-function getMinCoverage(matchedWords, { matchedTerms, titleTerms }) {
-  const clauses = matchedWords.flatMap((word) => listMatchedClauses(word, matchedTerms));
+function getMinCoverage(clauses, titleTerms) {
   // A class such as "antibiotic" is too broad to compensate for an unmatched word.
   if (clauses.every(({ kind }) => kind === 'class')) {
     return 1;
   }
-  const hasTitleName = listMatchedNameKinds(matchedWords, titleTerms).some(
-    (kind) => kind !== 'alias',
-  );
+  const titleNameKinds = listNameKinds(listMatchedClauses(clauses, titleTerms));
+  const hasTitleName = titleNameKinds.some((kind) => kind !== 'alias');
   return hasTitleName ? MIN_TITLE_NAME_COVERAGE : MIN_COVERAGE;
 }
 
-/**
- * Returns a function that compares `words` with a row of listTopDocuments. `coverage` in
- * its result is the matched share of the words' importance.
- */
+/** Returns a function that gives the final `score` and `isRelated` of a row of listTopDocuments. */
 export function createMatchEvaluator(words, statistics) {
   const weightedWords = words
     .filter(({ isCommon }) => !isCommon)
     .map((word) => ({ ...word, importance: computeImportance(word, statistics) }));
-  const totalImportance = sumBy(weightedWords, (word) => word.importance);
+  const totalImportance = sumImportance(weightedWords);
+  const absentWords = weightedWords.filter((word) => countWordEntries(word, statistics) === 0);
+  const penalty = (ABSENT_WORD_PENALTY * sumImportance(absentWords)) / totalImportance;
 
   return function evaluateMatch(document) {
-    const { matchedTerms } = document;
-    const matchedWords = weightedWords.filter(
-      (word) => listMatchedClauses(word, matchedTerms).length > 0,
-    );
-    const importance = sumBy(matchedWords, (word) => word.importance);
-    const coverage = importance > 0 ? importance / totalImportance : 0;
+    const listClauses = (word) => listMatchedClauses(word.clauses, document.matchedTerms);
+    const matchedWords = weightedWords.filter((word) => listClauses(word).length > 0);
+    const clauses = matchedWords.flatMap(listClauses);
+    const coverage = clauses.length > 0 ? sumImportance(matchedWords) / totalImportance : 0;
+    const score = document.score * coverage ** COVERAGE_EXPONENT;
+    // Initials can equal an abbreviation by chance, so they need another match.
+    if (clauses.every(({ kind }) => kind === 'initials')) {
+      return { score, isRelated: false };
+    }
 
-    const hasMedicine = listMatchedNameKinds(matchedWords, matchedTerms).includes('medicine');
-    const hasCoverage = coverage >= getMinCoverage(matchedWords, document);
-    const hasRareWords =
-      words.length >= MIN_LONG_WORD_COUNT &&
-      matchedWords.length > 1 &&
-      importance >= SUFFICIENT_IMPORTANCE;
-    return { coverage, isRelated: hasMedicine || hasCoverage || hasRareWords };
+    const hasMedicine = listNameKinds(clauses).includes('medicine');
+    const hasCoverage = coverage >= getMinCoverage(clauses, document.titleTerms);
+    const hasSentenceScore =
+      isSentence(words) && matchedWords.length > 1 && score * (1 - penalty) >= MIN_SENTENCE_SCORE;
+    return { score, isRelated: hasMedicine || hasCoverage || hasSentenceScore };
   };
 }

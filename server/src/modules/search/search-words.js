@@ -11,6 +11,7 @@ import { COMMON_WORDS, FUNCTION_WORDS, SYNONYMS } from '../../text/search/word-l
  * @property {string[]} terms A matching document holds all of them.
  * @property {boolean} [isCommon] A common clause adds to a score, but is never a match by itself.
  * @property {boolean} [isPrefix]
+ * @property {string} [memberTerm] Of a class clause: the term that each member of the class has.
  * @property {import('../../text/search/name-groups.js').NameGroup} [group]
  * @property {number} start
  * @property {number} end
@@ -63,7 +64,7 @@ function buildNameClauses({ group, start, end }) {
     { kind: 'name', terms: [group.term] },
     { kind: 'member', terms: group.hasMembers ? [group.memberTerm] : [] },
     { kind: 'member', terms: group.components.map(({ term }) => term) },
-    ...group.classes.map(({ term }) => ({ kind: 'class', terms: [term] })),
+    ...group.classes.map(({ term, memberTerm }) => ({ kind: 'class', terms: [term], memberTerm })),
   ];
   return clauses
     .filter(({ terms }) => terms.length > 0)
@@ -160,10 +161,14 @@ export function addVariants(word, variants) {
   };
 }
 
+function formatClause({ terms, isPrefix, memberTerm }) {
+  const tsquery = terms.map((term) => formatLexeme(term, { isPrefix })).join(' & ');
+  // A document with a member in its title is about a sibling, even if it also names the class.
+  return memberTerm ? `${tsquery} & !${formatLexeme(memberTerm)}:A` : tsquery;
+}
+
 /** Returns a tsquery that matches any of `clauses`. */
 export function formatClauses(clauses) {
-  const alternatives = clauses.map(({ terms, isPrefix }) =>
-    terms.map((term) => formatLexeme(term, { isPrefix })).join(' & '),
-  );
+  const alternatives = clauses.map(formatClause);
   return `(${[...new Set(alternatives)].join(' | ')})`;
 }

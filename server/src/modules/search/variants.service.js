@@ -1,4 +1,4 @@
-import { isMedicineWord } from '../../text/search/names.js';
+import { isListedWord, isMedicineWord } from '../../text/search/names.js';
 import { isMisspelling } from '../../text/search/spelling.js';
 import { stemToken } from '../../text/search/stemming.js';
 import { isKnownWord, listMedicineCompletions, listMedicineCorrections } from './dictionary.js';
@@ -23,9 +23,11 @@ async function listVariants(db, { text, entryCount, isLast }) {
   if (isKnown && (entryCount > 0 || isMedicineWord(text))) {
     return [];
   }
-  // A known word can be short for a medicine ("gent"), or be incomplete if it is the last word.
+  // An English word can be short for a medicine ("gent"), unless it is in a listed name ("pain").
+  const medicineCompletions = isListedWord(text) ? [] : listMedicineCompletions(text);
+  // A known word can be incomplete if it is the last word.
   const otherCompletions = isKnown && !isLast ? [] : await listCompletions(db, text);
-  const completions = [...listMedicineCompletions(text), ...otherCompletions];
+  const completions = [...medicineCompletions, ...otherCompletions];
   const isCorrect = isKnown || entryCount >= MIN_CORRECT_ENTRY_COUNT;
   return completions.length > 0 || isCorrect ? completions : listCorrections(db, text);
 }
