@@ -39,7 +39,8 @@ export function searchHubItems(db, { q: searchText, ...filters }) {
   return searchList({
     searchText,
     bodyField: 'summary',
-    listPage: (tsquery) => listHubItems(db, { ...filters, tsquery }),
+    filters,
+    listPage: (pageFilters) => listHubItems(db, pageFilters),
   });
 }
 

@@ -84,6 +84,8 @@ export function listQueries(
   return selectSearchPage(db, page, { isPrepared: !categoryIds });
 }
 
+export const OPEN_QUERY_IDS_SELECT = sql`SELECT id FROM queries WHERE state = 'open'`;
+
 /** Builds rankRelatedPosts' `eligiblePosts`. */
 export function buildOpenQueriesSql(viewerId) {
   const isBlocked = buildIsBlockedSql({ blockerId: viewerId, blockedId: sql`q.author_id` });

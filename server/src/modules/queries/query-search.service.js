@@ -1,6 +1,11 @@
 import { buildSearchMatch, searchList } from '../search/list-search.service.js';
 import { rankRelatedPosts } from '../search/related.service.js';
-import { buildOpenQueriesSql, listQueries, listQueriesByIds } from './queries.repository.js';
+import {
+  buildOpenQueriesSql,
+  listQueries,
+  listQueriesByIds,
+  OPEN_QUERY_IDS_SELECT,
+} from './queries.repository.js';
 
 const MAX_RELATED_COUNT = 3;
 
@@ -8,7 +13,8 @@ export function searchQueries(db, { q: searchText, ...filters }) {
   return searchList({
     searchText,
     bodyField: 'body',
-    listPage: (tsquery) => listQueries(db, { ...filters, tsquery }),
+    filters,
+    listPage: (pageFilters) => listQueries(db, pageFilters),
   });
 }
 
@@ -16,6 +22,7 @@ export async function findRelatedQueries(db, { searchText, bodyText, viewerId })
   const { postIds: queryIds, highlighter } = await rankRelatedPosts(db, {
     targetType: 'query',
     eligiblePosts: buildOpenQueriesSql(viewerId),
+    scopeIds: OPEN_QUERY_IDS_SELECT,
     limit: MAX_RELATED_COUNT,
     searchText,
     bodyText,
