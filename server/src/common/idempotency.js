@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from './errors.js';
 
 /**
- * Throws unless a create whose `id` is taken repeats the request that took it.
+ * Throws id_conflict unless `existingRow`, which has the same `id`, equals `submittedFields`.
  *
  * @param {object | undefined} existingRow Undefined when the row is removed or hidden.
  * @param {object} submittedFields The request's `id`, `authorId` and content.

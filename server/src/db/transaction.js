@@ -16,8 +16,8 @@ async function rollBackTransaction(client, error) {
 }
 
 /**
- * Runs `callback(client)` in one transaction. A deadlock, which deleting an account can cause
- * because it touches every table, runs it again, so `callback` must have no other side effect.
+ * Runs `callback(client)` in one transaction. After a deadlock it retries, up to
+ * MAX_ATTEMPT_COUNT attempts, so `callback` must have no side effect outside the transaction.
  */
 export async function withTransaction(pool, callback, attemptNumber = 1) {
   const client = await pool.connect();

@@ -19,7 +19,7 @@ function createExportLimit(slotTimeoutMs) {
   };
 }
 
-/** By default (64), a user runs 4 requests, 1 search and 1 export on a pool of 8 connections. */
+/** By default (64), a user runs 4 requests, 1 search or bulk read and 1 export on a pool of 8 connections. */
 function createUserQueues(maxCount) {
   const halfMaxCount = Math.ceil(maxCount / 2);
   return {

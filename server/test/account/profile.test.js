@@ -19,16 +19,17 @@ describe('GET /me', () => {
 });
 
 describe('PATCH /me', () => {
-  it.each([{ name: 'Siân O’Neill' }, { specialty: 'Renal <adult>' }, { careSetting: 'both' }])(
-    'changes %o and no other field',
-    async (changes) => {
-      const { token, ...user } = await createVerifiedUser();
+  it.each([
+    [{ name: 'Siân O’Neill' }, true],
+    [{ specialty: 'Renal <adult>' }, false],
+    [{ careSetting: 'both' }, false],
+  ])('changes only %o, with isNameBeingChecked %s', async (changes, isNameBeingChecked) => {
+    const { token, ...user } = await createVerifiedUser();
 
-      const response = await requestAs({ token }).patch('/me').send(changes);
+    const response = await requestAs({ token }).patch('/me').send(changes);
 
-      expect(response.body).toEqual({ ...user, ...changes });
-    },
-  );
+    expect(response.body).toEqual({ ...user, ...changes, isNameBeingChecked });
+  });
 
   it('changes one push toggle and keeps the other', async () => {
     const user = await createVerifiedUser();

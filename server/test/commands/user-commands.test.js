@@ -14,11 +14,11 @@ function runUserCommand(scriptName, email) {
 
 describe('promote-moderator', () => {
   it.each(['pending', 'rejected', 'verified'])(
-    'makes a %s user a verified moderator',
+    'makes a %s user a verified moderator, ignoring the email’s case and invisible characters',
     async (status) => {
       const user = await createUser({ status });
 
-      await runUserCommand('promote-moderator', user.email.toUpperCase());
+      await runUserCommand('promote-moderator', `\u202a${user.email.toUpperCase()}\u202c`);
 
       expect(await getResource(user, '/me')).toMatchObject({
         status: 'verified',
@@ -27,14 +27,6 @@ describe('promote-moderator', () => {
       });
     },
   );
-
-  it('finds a pasted email that has invisible characters', async () => {
-    const user = await createUser();
-
-    await runUserCommand('promote-moderator', `\u202a${user.email}\u202c`);
-
-    expect(await getResource(user, '/me')).toMatchObject({ role: 'moderator' });
-  });
 
   it('fails for a suspended user', async () => {
     const { email } = await createUser({ status: 'suspended' });
@@ -78,20 +70,13 @@ describe('a repeated role command', () => {
 });
 
 describe('issue-reset-code', () => {
-  it('prints a code that works without a mailer or a confirmed address', async () => {
+  it('prints and audits a code that works without a mailer or a confirmed address', async () => {
     const user = await createUser({ emailConfirmed: false });
 
     const { stdout } = await runUserCommand('issue-reset-code', user.email);
 
     const [oneTimeCode] = stdout.match(/\b\d{6}\b/);
     expect(await submitResetCode(user, oneTimeCode)).toHaveProperty('status', 204);
-  });
-
-  it('writes an audit event', async () => {
-    const user = await createUser();
-
-    await runUserCommand('issue-reset-code', user.email);
-
     expect(await listTargetAuditEvents({ targetId: user.id })).toMatchObject([
       { action: 'reset_code_issued', moderatorId: null },
     ]);

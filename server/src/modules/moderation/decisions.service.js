@@ -56,7 +56,7 @@ export function dismissReports(pool, { target, moderatorId, input }) {
 }
 
 function isContentRemoved({ content, reports }) {
-  // Content that its author deleted has no row, so only its reports show the decision.
+  // content is undefined after its author deletes it, so only report.state records the decision.
   return content ? content.isRemoved : reports.some(({ state }) => state === 'actioned');
 }
 

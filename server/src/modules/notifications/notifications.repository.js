@@ -59,7 +59,7 @@ export async function markNotificationRead(db, { notificationId, userId }) {
   return rowCount === 1;
 }
 
-/** Marks the notifications that opening a thread answers, except for replies after `lastReplyId`. */
+/** Marks the thread notifications of `queryId` read, except those of replies after `lastReplyId`. */
 export function markQueryNotificationsRead(db, { queryId, userId, lastReplyId }) {
   return executeStatement(
     db,
