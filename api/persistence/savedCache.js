@@ -1,9 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, timeoutManager } from '@tanstack/react-query';
 import { shallow } from 'zustand/shallow';
-import { POST_TYPES } from '../../constants/postTypes';
 import { getPostStore, storeRecords } from '../posts/postStore';
-import { MAX_BYTES_BY_SECTION, selectSections } from './selection';
+import { POST_SECTIONS, selectSections } from './selection';
 import { restoreVersion1List } from './version1';
 
 const SCHEMA_VERSION = 2;
@@ -61,7 +60,7 @@ export async function restoreCache(cacheClient, memberId) {
   const [version1Cache, listSection, ...postSections] = await Promise.all([
     readJson(VERSION_1_STORAGE_KEY),
     readSection('lists', memberId),
-    ...Object.keys(POST_TYPES).map((targetType) => readSection(targetType, memberId)),
+    ...Object.keys(POST_SECTIONS).map((sectionName) => readSection(sectionName, memberId)),
   ]);
   if (version1Cache) {
     await migrateVersion1Cache(cacheClient, memberId, version1Cache);
@@ -86,7 +85,8 @@ export async function restoreCache(cacheClient, memberId) {
 export function eraseSavedCache() {
   return AsyncStorage.multiRemove([
     VERSION_1_STORAGE_KEY,
-    ...Object.keys(MAX_BYTES_BY_SECTION).map(getStorageKey),
+    getStorageKey('lists'),
+    ...Object.keys(POST_SECTIONS).map(getStorageKey),
   ]);
 }
 

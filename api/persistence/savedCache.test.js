@@ -3,13 +3,21 @@ import { focusManager } from '@tanstack/react-query';
 import { DURATIONS } from '../../constants/durations';
 import { createCacheClient, TRANSIENT_OPTIONS } from '../cache/cacheClient';
 import { CACHE_KEYS } from '../cache/keys';
+import { LIMITS } from '../generated/constraints';
 import {
   storeBookmarkPage,
   storeNotificationPage,
   storePostPage,
   storeThreadPage,
 } from '../posts/postPages';
-import { erasePost, getPost, getPostStore, startRead, storePost } from '../posts/postStore';
+import {
+  erasePost,
+  getPost,
+  getPostRecords,
+  getPostStore,
+  startRead,
+  storePost,
+} from '../posts/postStore';
 import { restoreCache, saveCache, saveCacheChanges } from './savedCache';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -122,6 +130,21 @@ describe('a full cache', () => {
 
     expect(restoredClient.getQueryData(BOOKMARKS_KEY).pages).toHaveLength(11);
   });
+});
+
+test('200 entries with the longest texts and their keywords are all saved', async () => {
+  for (const id of listIndexes(200)) {
+    storePost(cacheClient, 'databank', {
+      id,
+      queryBody: 'x'.repeat(LIMITS.QueryBody.maxLength),
+      adviceBody: 'x'.repeat(LIMITS.ReplyBody.maxLength),
+      keywords: Array(500).fill('keyword'),
+    });
+  }
+
+  const restoredClient = await saveAndRestoreCache();
+
+  expect(Object.keys(getPostRecords(restoredClient))).toHaveLength(200);
 });
 
 test('a list keeps its first 10 pages', async () => {

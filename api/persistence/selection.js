@@ -1,4 +1,3 @@
-import { POST_TYPES } from '../../constants/postTypes';
 import { CACHE_KEYS, hasKeyPrefix } from '../cache/keys';
 import { limitPages } from '../cache/lists';
 import { isListOutdated, listPages } from '../posts/outdatedLists';
@@ -6,12 +5,13 @@ import { getPostKey, hasFullText } from '../posts/postRecords';
 import { getPostRecords } from '../posts/postStore';
 
 /** Android cannot read an AsyncStorage value over about 2 MB, and stores 6 MB in all. */
-export const MAX_BYTES_BY_SECTION = {
-  query: 1_200_000,
-  databank: 1_800_000,
-  hub: 600_000,
-  lists: 1_200_000,
+export const POST_SECTIONS = {
+  query: { targetType: 'query', maxBytes: 1_200_000 },
+  databank: { targetType: 'databank', maxBytes: 1_400_000 },
+  databankOverflow: { targetType: 'databank', maxBytes: 1_400_000 },
+  hub: { targetType: 'hub', maxBytes: 400_000 },
 };
+const MAX_LIST_SECTION_BYTES = 1_000_000;
 const MAX_PAGE_COUNT = 10;
 
 // Cached values are immutable, so each is measured once.
@@ -121,25 +121,24 @@ function limitToSavedPosts(list, savedKeys) {
   return pageIndex === 0 ? [] : [{ ...list, data: limitPages(list.data, pageIndex) }];
 }
 
-/** Returns the PostRecords or the lists to save, for each key of MAX_BYTES_BY_SECTION. */
+/** Returns the PostRecords to save for each key of POST_SECTIONS, and the `lists` to save. */
 export function selectSections(cacheClient) {
   const lists = prioritizeLists(cacheClient).map(buildSavedList);
   const records = prioritizeRecords(getPostRecords(cacheClient), lists);
 
   const sections = {};
-  for (const targetType of Object.keys(POST_TYPES)) {
-    const typeRecords = records.filter((record) => record.targetType === targetType);
-    sections[targetType] = selectWithinBytes(
-      typeRecords,
-      MAX_BYTES_BY_SECTION[targetType],
-      countBytes,
+  const savedKeys = new Set();
+  for (const [sectionName, { targetType, maxBytes }] of Object.entries(POST_SECTIONS)) {
+    const unsavedRecords = records.filter(
+      (record) => record.targetType === targetType && !savedKeys.has(getPostKey(record)),
     );
+    sections[sectionName] = selectWithinBytes(unsavedRecords, maxBytes, countBytes);
+    sections[sectionName].forEach((record) => savedKeys.add(getPostKey(record)));
   }
 
-  const savedKeys = new Set(Object.values(sections).flat().map(getPostKey));
   const completeLists = lists.flatMap((list) => limitToSavedPosts(list, savedKeys));
   return {
     ...sections,
-    lists: selectWithinBytes(completeLists, MAX_BYTES_BY_SECTION.lists, countListBytes),
+    lists: selectWithinBytes(completeLists, MAX_LIST_SECTION_BYTES, countListBytes),
   };
 }
