@@ -9,7 +9,7 @@ import { useResolvedRows, withPostStorage } from './posts/postLists';
 import { getPostKey } from './posts/postRecords';
 import { storeTitles } from './posts/postStore';
 
-/** The key holds `selection` and not its dates, so that a rolling period still opens offline tomorrow. */
+/** The key holds `selection` and not its dates, so that a rolling period's key is constant. */
 function createLogOptions(selection) {
   const queryKey = [...CACHE_KEYS.cpdRecords, selection];
 
@@ -35,7 +35,7 @@ export function useCpdLog(options) {
   return { ...result, totals, range: totals?.range ?? resolveRange(selection) };
 }
 
-/** Keeps the log complete and current on a phone that has opened it. */
+/** Loads and refreshes every page of the log, once any page is cached. */
 export function useOfflineCpdLog(options) {
   const cacheClient = useQueryClient();
   const isLogCached = () =>

@@ -8,7 +8,7 @@ import { usePostRows, withPostStorage } from './posts/postLists';
 import { storePostPage } from './posts/postPages';
 import { hasFullText } from './posts/postRecords';
 
-/** Adds `items`, best first, to TanStack's result. Offline, it omits the posts that cannot open. */
+/** Adds `items`, best first, to TanStack's result. Offline, it omits posts without full text. */
 function useRelatedPosts(targetType, options) {
   const isOnline = useIsOnline();
   const result = useQuery(
@@ -39,8 +39,8 @@ function truncateText(text, { maxLength }) {
 }
 
 /**
- * Returns the `entries` and open `queries` that resemble a draft query. They are a hint, so a
- * request in flight keeps the previous posts, and a failed one gives none.
+ * Returns the `entries` and open `queries` that resemble a draft query. Each keeps its previous
+ * value while its request is in flight, and is empty after a failure.
  */
 export function useDraftRelatedPosts({ title, body }) {
   // A draft can exceed the limits until it is submitted.

@@ -18,7 +18,7 @@ function getCombinedStatus(results) {
   return hasFailed ? 'failed' : 'complete';
 }
 
-/** Returns undefined while the server can answer, and when the phone has no entry. */
+/** Returns undefined while `matchesResult` is available online, and when no entry is stored. */
 function useSavedEntrySearch({ searchText, categoryId }, matchesResult, relatedResult) {
   const isOnline = useIsOnline();
   const isUnavailable = useIsListUnavailable(matchesResult);

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -20,6 +21,7 @@ import { useCurrentUserId } from '../store/sessionStore';
  * @param {string[]} options.textFieldNames A draft exists while any of these has text.
  */
 export function useDraftForm({ draftKey, initialValues, textFieldNames }) {
+  const navigation = useNavigation();
   const userId = useCurrentUserId();
   const createBlankValues = () => ({ id: randomUUID(), ...initialValues });
   const [defaultValues] = useState(() => ({
@@ -44,6 +46,15 @@ export function useDraftForm({ draftKey, initialValues, textFieldNames }) {
   );
 
   useEffect(() => registerOpenDraft(draftKey), [draftKey]);
+
+  // A second form with draftKey, higher in the stack, can have changed the draft.
+  const loadSavedDraft = useEffectEvent(() => {
+    const savedValues = getDraft(userId, draftKey);
+    if (savedValues && JSON.stringify(savedValues) !== JSON.stringify(form.getValues())) {
+      form.reset({ ...form.getValues(), ...savedValues });
+    }
+  });
+  useEffect(() => navigation.addListener('focus', () => loadSavedDraft()), [navigation]);
 
   function discardDraft() {
     form.reset(createBlankValues());

@@ -97,12 +97,14 @@ export function countUserDrafts(userId) {
   return Object.keys(getUserDrafts(userId)).length;
 }
 
-/** Lists `draftKey` in `openDraftKeys` until the returned function is called. */
+/** Adds one occurrence of `draftKey` to `openDraftKeys` until the returned function is called. */
 export function registerOpenDraft(draftKey) {
   useDraftStore.setState(({ openDraftKeys }) => ({ openDraftKeys: [...openDraftKeys, draftKey] }));
   return () => {
     useDraftStore.setState(({ openDraftKeys }) => ({
-      openDraftKeys: openDraftKeys.filter((key) => key !== draftKey),
+      openDraftKeys: openDraftKeys.filter(
+        (_key, index) => index !== openDraftKeys.indexOf(draftKey),
+      ),
     }));
   };
 }

@@ -1,4 +1,9 @@
-import { describeLeadingNotice, getAdviceStatus, getQueryAdviceStatus } from './advice';
+import {
+  describeLeadingNotice,
+  getAdviceStatus,
+  getQueryAdviceStatus,
+  isBeforeQueryEdit,
+} from './advice';
 
 test.each([
   ['current', 'a version 1 copy without notices', {}],
@@ -30,4 +35,8 @@ test('getQueryAdviceStatus ignores the isEntryAvailable of an earlier, open revi
   const query = { state: 'resolved', adviceStatus: 'current', isEntryAvailable: false };
 
   expect(getQueryAdviceStatus(query)).toBe('current');
+});
+
+test('isBeforeQueryEdit reads predatesQueryEdit from a reply that is built from an entry', () => {
+  expect(isBeforeQueryEdit({ predatesQueryEdit: true })).toBe(true);
 });

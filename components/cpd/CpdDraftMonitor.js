@@ -16,7 +16,7 @@ function PostMonitor({ userId, draftKey, draft: { targetType, targetId } }) {
   return null;
 }
 
-/** Follows the post of each closed CPD draft, and unlinks the draft when that post is unavailable. */
+/** Calls unlinkCpdDraft for each closed CPD draft whose post is unavailable. */
 export function CpdDraftMonitor() {
   const userId = useCurrentUserId();
   return useLinkedCpdDraftKeys(userId).map((draftKey) => (

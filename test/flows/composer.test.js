@@ -20,6 +20,7 @@ import {
   expectText,
   getInput,
   pressButton,
+  pressButtons,
   typeText,
 } from '../support/screen';
 import { waitUntilErased, waitUntilStored } from '../support/storage';
@@ -232,4 +233,16 @@ test('fifteen lines on a small phone scroll inside the input, beside Send', asyn
     (smallWindow.height - keyboardHeight) / 2,
   );
   await expectControl('button', 'Send reply', { disabled: false });
+});
+
+test('a composer takes the draft that was typed in a later copy of its screen', async () => {
+  await openComposer();
+  device.services.pushService.emitPush({ data: { targetType: 'notifications' }, isTapped: true });
+  await expectControl('heading', 'Notifications');
+  openAppLink(`conferwell://queries/${query.id}`);
+  await typeText('Your reply', REPLY_BODY);
+
+  await pressButtons('Back', 'Back');
+
+  await expectInputValue('Your reply', REPLY_BODY);
 });
