@@ -44,9 +44,9 @@ test('a request is sent again without a field that a version 1 server rejects', 
 });
 
 test('a request with any other unknown field fails', async () => {
-  rejectUnknownField('bodyText');
+  rejectUnknownField('unknownField');
 
-  await expect(apiClient.patch('/replies/id', { bodyText: 'Text' })).rejects.toHaveProperty(
+  await expect(apiClient.patch('/replies/id', { unknownField: 'Text' })).rejects.toHaveProperty(
     'code',
     'validation_failed',
   );
