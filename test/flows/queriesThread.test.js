@@ -115,7 +115,7 @@ describe('new replies', () => {
     await expectServerUnreadCount(0);
   });
 
-  test('a notification tapped offline is read, and the server is told after a restart', async () => {
+  async function openNotificationOffline() {
     await createReply({ query });
     await launchAppAs(member);
     await expectUnreadCount(1);
@@ -128,7 +128,17 @@ describe('new replies', () => {
     await pressButton('Back');
     await expectText('Today');
     await pressButton('Back');
+  }
+
+  test('a notification tapped offline is read', async () => {
+    await openNotificationOffline();
+
     await expectUnreadCount(0);
+  });
+
+  test('a receipt from offline reaches the server after a restart', async () => {
+    await openNotificationOffline();
+
     await restartApp();
     await setAirplaneMode(false);
 
