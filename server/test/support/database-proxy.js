@@ -6,7 +6,7 @@ import { onTestFinished } from 'vitest';
 export async function startDatabaseProxy(databaseUrl) {
   const { hostname, port } = new URL(databaseUrl);
   const sockets = new Set();
-  let isRefusing = false;
+  let isRejecting = false;
 
   function forwardData(source, destination) {
     sockets.add(source);
@@ -16,7 +16,7 @@ export async function startDatabaseProxy(databaseUrl) {
   }
 
   const server = createServer({ noDelay: true }, (clientSocket) => {
-    if (isRefusing) {
+    if (isRejecting) {
       clientSocket.destroy();
       return;
     }
@@ -30,12 +30,12 @@ export async function startDatabaseProxy(databaseUrl) {
 
   /** Closes the open connections, and rejects new ones until acceptConnections. */
   function cutConnections() {
-    isRefusing = true;
+    isRejecting = true;
     sockets.forEach((socket) => socket.destroy());
   }
 
   function acceptConnections() {
-    isRefusing = false;
+    isRejecting = false;
   }
 
   /** Stops forwarding on the open connections without closing them, as a failover can. */
