@@ -5,6 +5,7 @@ export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.js',
   fullyParallel: true,
+  workers: '100%',
   reporter: 'dot',
   timeout: 180_000,
   expect: { timeout: 30_000 },
@@ -20,6 +21,7 @@ export default defineConfig({
     },
     hasTouch: true,
     locale: 'en-GB',
+    reducedMotion: 'reduce',
     actionTimeout: 30_000,
   },
   projects: [
@@ -28,11 +30,10 @@ export default defineConfig({
     { name: 'bench', testMatch: 'bench.spec.js' },
   ],
   webServer: {
-    command: `npx expo start --no-dev --port ${new URL(PREVIEW_URL).port}`,
+    // Metro's server would serialise the bundle again for every page load.
+    command: `npx expo export --platform web && npx expo serve --port ${new URL(PREVIEW_URL).port}`,
     cwd: 'dev',
-    // CI stops Metro from watching files and reading keys.
-    env: { CI: '1' },
     url: PREVIEW_URL,
-    timeout: 180_000,
+    timeout: 600_000,
   },
 });

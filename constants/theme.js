@@ -64,6 +64,9 @@ export const MIN_TOUCH_SIZE = 44;
 /** Limits the font scale of text in a bar, which cannot scroll or grow far. */
 export const MAX_BAR_FONT_SCALE = 1.4;
 
+/** The serif variants stop growing at 30 to 50 points, so that a medicine's name fits on one line. */
+export const MAX_FONT_SCALE_BY_VARIANT = { brand: 1.4, display: 1.4, title: 1.5, cardTitle: 1.7 };
+
 export const FONTS = {
   serif: 'SourceSerif4_600SemiBold',
   regular: 'IBMPlexSans_400Regular',

@@ -9,11 +9,16 @@ async function listViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .include('#root')
     .exclude('iframe')
+    .options({ resultTypes: ['violations'] })
+    // The default mode opens a second page to merge the results of cross-origin frames.
+    .setLegacyMode()
     .analyze();
   return violations
     .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
+
+test.use({ reuseContext: true });
 
 for (const view of VIEWS) {
   test(`${view.name} has no serious or critical axe violation`, async ({ page }) => {

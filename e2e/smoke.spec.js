@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { fillFields, pressControls, signInAs, waitForText } from './support/actions';
+import { fillFields, pressControls, waitForText } from './support/actions';
 import { openView } from './support/openView';
 import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './support/settings';
 
@@ -27,8 +27,7 @@ test('a new member’s query gets advice that a Data Bank search then finds', as
   });
 
   await test.step('a moderator approves them', async () => {
-    await moderatorPage.goto('/');
-    await signInAs(moderatorPage, 'moderator');
+    await openView(moderatorPage, {});
     await moderatorPage.setViewportSize({ ...PHONE_VIEWPORT, height: 2400 });
     await pressControls(moderatorPage, 'Profile', /^Moderation/, /^Pending applicants/);
     await pressControls(moderatorPage.getByRole('group', { name: 'Nia Pritchard' }), 'Approve');

@@ -1,13 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MAX_BAR_FONT_SCALE, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
+import { useMaxFontScale } from '../ui/fontScale';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 
+// At fontScale 1, the widest title and its actions need this width.
+const MIN_HEADER_WIDTH = 290;
+
 /** The bar at the top of a screen. `children` are its actions. */
 export function Header({ title, leading, isLarge, children }) {
+  const maxFontScale = useMaxFontScale(MIN_HEADER_WIDTH);
   return (
     <View style={styles.header}>
       {leading}
@@ -15,7 +20,7 @@ export function Header({ title, leading, isLarge, children }) {
         role="heading"
         variant={isLarge ? 'display' : 'heading'}
         color={isLarge ? 'primary' : 'text'}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         style={[styles.title, !leading && styles.inset]}
       >
         {title}
@@ -42,19 +47,21 @@ export function BackHeader({ isModal, ...props }) {
 }
 
 export function HeaderTextButton(props) {
+  const maxFontScale = useMaxFontScale(MIN_HEADER_WIDTH);
   return (
     <View style={styles.inset}>
-      <TextButton maxFontScale={MAX_BAR_FONT_SCALE} {...props} />
+      <TextButton maxFontScale={maxFontScale} {...props} />
     </View>
   );
 }
 
 export function HeaderCaption({ children }) {
+  const maxFontScale = useMaxFontScale(MIN_HEADER_WIDTH);
   return (
     <Text
       variant="caption"
       color="textSecondary"
-      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={styles.inset}
     >
       {children}

@@ -2,13 +2,16 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 import { CountBadge } from '../ui/CountBadge';
+import { useMaxFontScale } from '../ui/fontScale';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-const MAX_LABEL_FONT_SCALE = 1.2;
+// At fontScale 1, five one-line labels need this width.
+const MIN_BAR_WIDTH = 312;
 
 function TabButton({ title, icon, badgeCount, badgeLabel, isSelected, onPress }) {
+  const maxFontScale = useMaxFontScale(MIN_BAR_WIDTH);
   const color = isSelected ? 'primary' : 'textSecondary';
   return (
     <Touchable
@@ -27,7 +30,7 @@ function TabButton({ title, icon, badgeCount, badgeLabel, isSelected, onPress })
         color={color}
         isBold={isSelected}
         isCentered
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
       >
         {title}
       </Text>
@@ -37,8 +40,8 @@ function TabButton({ title, icon, badgeCount, badgeLabel, isSelected, onPress })
 }
 
 /**
- * Each tab's options hold its `title` and `icon`. The bar of bottom-tabs has a fixed height and
- * one-line labels of equal width, which truncate "Learning Hub" at large font scales.
+ * Each tab's options hold its `title` and `icon`. The bar of bottom-tabs has a fixed height, and
+ * truncates "Learning Hub" in a narrow window or at a large font scale.
  */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const { colors } = useAppearance();
@@ -78,7 +81,6 @@ const styles = StyleSheet.create({
   badge: { top: SPACING.xs, left: '50%', marginLeft: SPACING.xs },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: '18%',
     alignItems: 'center',
     gap: 2,

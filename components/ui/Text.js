@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { FONTS, TYPOGRAPHY } from '../../constants/theme';
+import { FONTS, MAX_FONT_SCALE_BY_VARIANT, TYPOGRAPHY } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 
 /** `variant` is a key of TYPOGRAPHY, and `color` is a key of the theme's colours. */
@@ -7,6 +7,7 @@ export function Text({ variant = 'body', color = 'text', isBold, isCentered, sty
   const { colors } = useAppearance();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant]}
       style={[
         styles.bounds,
         TYPOGRAPHY[variant],

@@ -1,4 +1,5 @@
 import { LIMITS } from '../../api/generated/constraints';
+import { API_URL } from './settings';
 
 const MAX_LENGTH_BY_KEY = {
   name: LIMITS.PersonName.maxLength,
@@ -38,6 +39,12 @@ export const ROUTE_HANDLER_BY_STATE = {
   'longest-text': createRewriter(padToMaxLength),
   'former-member': createRewriter((key, value) => (AUTHOR_KEYS.includes(key) ? null : value)),
 };
+
+/** Answers 404 for each query. Other requests stay in flight, because a list would restore it. */
+export async function simulateQueryDeletion(page) {
+  await page.route(`${API_URL}/**`, ROUTE_HANDLER_BY_STATE.loading);
+  await page.route(`${API_URL}/queries/**`, ROUTE_HANDLER_BY_STATE.unavailable);
+}
 
 export const LIST_STATES = ['loading', 'empty', 'error', 'offline', 'longest-text'];
 export const DETAIL_STATES = [

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
-import { pressControls, signInAs, waitForText } from './actions';
+import { pressControls, waitForText } from './actions';
 import { ROUTE_HANDLER_BY_STATE } from './dataStates';
+import { restoreSession } from './sessions';
 import { API_URL } from './settings';
 
 /**
@@ -53,11 +54,14 @@ export async function openView(page, view, state = 'content') {
     );
   }
 
-  await page.goto('/');
-  await waitForText(page, 'Forgot password?');
   if (login) {
-    await signInAs(page, login);
+    await restoreSession(page, login);
   }
+
+  // reuseContext does not reset the previous test's setOffline.
+  await page.context().setOffline(false);
+  await page.goto('/');
+  await page.getByRole('heading').first().waitFor();
   await pressControls(page, ...path);
   await prepare?.(page);
   await waitForState(page, view.isPending ? 'loading' : state);

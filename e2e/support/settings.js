@@ -18,4 +18,5 @@ function findChromium() {
   return executablePath;
 }
 
-export const LAUNCH_OPTIONS = { executablePath: findChromium() };
+// Software compositing takes less CPU time than the emulated GPU of headless Chromium.
+export const LAUNCH_OPTIONS = { executablePath: findChromium(), args: ['--disable-gpu'] };

@@ -15,7 +15,7 @@ export const AUTH_VIEWS = [
   { name: 'create-account-invalid', login: null, path: ['Create account', 'Submit'] },
   { name: 'profession-sheet', login: null, path: ['Create account', 'Profession'] },
   {
-    name: 'create-account-unticked',
+    name: 'create-account-unchecked',
     login: null,
     path: ['Create account', 'Profession', 'Nurse'],
     async prepare(page) {

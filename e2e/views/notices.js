@@ -3,7 +3,12 @@ import { API_URL } from '../support/settings';
 
 const CORRECTED_ENTRY_PATH = ['Data Bank', /^Starting gabapentin/];
 const NOTICE_FORM_PATH = [...CORRECTED_ENTRY_PATH, /^Add a notice/];
-const WITHDRAWN_ENTRY_PATH = [/^Notifications/, /^Advice you accepted was withdrawn/];
+
+async function openWithdrawnThread(page) {
+  await pressControls(page, 'Search queries');
+  await fillFields(page, { 'Search queries': 'nitrofurantoin' });
+  await pressControls(page, /^Nitrofurantoin for cystitis/);
+}
 
 /** Marks every reply as edited by an author who is not verified. */
 async function addReplyWarnings(route) {
@@ -19,13 +24,16 @@ async function addReplyWarnings(route) {
 
 export const NOTICE_VIEWS = [
   { name: 'notice-entry', login: 'member', path: CORRECTED_ENTRY_PATH, states: ['offline'] },
-  { name: 'notice-entry-withdrawn', login: 'member', path: WITHDRAWN_ENTRY_PATH },
-  { name: 'notice-thread', path: [...CORRECTED_ENTRY_PATH, /^Open source query/] },
   {
-    name: 'notice-thread-withdrawn',
+    name: 'notice-entry-withdrawn',
     login: 'member',
-    path: [...WITHDRAWN_ENTRY_PATH, /^Open source query/],
+    async prepare(page) {
+      await openWithdrawnThread(page);
+      await pressControls(page, /^Open in the Data Bank/);
+    },
   },
+  { name: 'notice-thread', path: [...CORRECTED_ENTRY_PATH, /^Open source query/] },
+  { name: 'notice-thread-withdrawn', login: 'member', prepare: openWithdrawnThread },
   {
     name: 'notice-search-result',
     path: ['Data Bank'],

@@ -1,5 +1,10 @@
 import { fillFields, pressControls, waitForText } from '../support/actions';
-import { DETAIL_STATES, LIST_STATES, ROUTE_HANDLER_BY_STATE } from '../support/dataStates';
+import {
+  DETAIL_STATES,
+  LIST_STATES,
+  ROUTE_HANDLER_BY_STATE,
+  simulateQueryDeletion,
+} from '../support/dataStates';
 import { API_URL } from '../support/settings';
 
 const OWN_QUERY = /^Restarting an SGLT2 inhibitor/;
@@ -73,8 +78,8 @@ export const QUERY_VIEWS = [
       await fillFields(page, {
         'Your reply': 'I would repeat the ABPI before starting compression.',
       });
-      await page.route(`${API_URL}/queries/**`, ROUTE_HANDLER_BY_STATE.unavailable);
-      await pressControls(page, 'Back', COLLEAGUE_QUERY);
+      await simulateQueryDeletion(page);
+      await pressControls(page, 'Send reply');
       await waitForText(page, 'Your reply wasn’t sent');
     },
   },

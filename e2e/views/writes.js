@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { fillFields, pressControls, waitForText } from '../support/actions';
-import { ROUTE_HANDLER_BY_STATE } from '../support/dataStates';
+import { ROUTE_HANDLER_BY_STATE, simulateQueryDeletion } from '../support/dataStates';
 import { API_URL } from '../support/settings';
 
 const OWN_QUERY = /^Restarting an SGLT2 inhibitor/;
@@ -75,7 +75,7 @@ export const WRITE_VIEWS = [
     path: [OWN_QUERY, 'Query options', 'Edit query'],
     async prepare(page) {
       await fillFields(page, { 'Your query': 'She is eating again. When would you restart it?' });
-      await page.route(`${API_URL}/queries/**`, ROUTE_HANDLER_BY_STATE.unavailable);
+      await simulateQueryDeletion(page);
       await pressControls(page, 'Close');
       await waitForText(page, 'Your edit wasn’t saved');
     },
