@@ -38,7 +38,7 @@ const TEST_FILES = ['**/*.test.js', 'test/**'];
 const NODE_FILES = ['**/*.config.js', 'scripts/**', 'e2e/**', 'bench/**'];
 
 module.exports = defineConfig([
-  globalIgnores(['server', 'dist', 'android', 'ios', '**/.expo', 'api/generated/schema.d.ts']),
+  globalIgnores(['server', '**/dist', 'android', 'ios', '**/.expo', 'api/generated/schema.d.ts']),
   expoConfig,
   {
     rules: {

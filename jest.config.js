@@ -15,7 +15,7 @@ function createProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
-    modulePathIgnorePatterns: ['<rootDir>/(server|e2e|dist)/'],
+    modulePathIgnorePatterns: ['<rootDir>/(server|e2e|dist|dev/dist)/'],
     moduleNameMapper: {
       // The preset's fetch is a stub, so requests go through axios's Node build.
       '^axios$': require.resolve('axios'),

@@ -6,6 +6,7 @@ import { describeRole, getAuthorName } from '../../utils/labels';
 import { joinDetails } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Column, Row } from '../ui/Flex';
+import { useHasLargeText } from '../ui/fontScale';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { AuthorLink } from './AuthorLink';
@@ -53,11 +54,12 @@ function BylineDetails({ roleText, createdAt, editedAt }) {
 
 /** `author` is null for a former member, of whom a reply keeps the `profession`. */
 export function Byline({ author, profession, children, ...timestamps }) {
+  const hasLargeText = useHasLargeText();
   return (
     <Row gap="md">
       <AuthorLink author={author}>
         <Row gap="md">
-          <Avatar user={author} />
+          {!hasLargeText && <Avatar user={author} />}
           <Column isFlexible>
             <AuthorName author={author} />
             <BylineDetails roleText={describeRole(author ?? { profession })} {...timestamps} />

@@ -13,6 +13,7 @@ import { formatNotificationDetail } from '../../utils/notificationDetails';
 import { joinLabel } from '../../utils/text';
 import { Circle } from '../ui/Circle';
 import { Column, Row } from '../ui/Flex';
+import { useHasLargeText } from '../ui/fontScale';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -20,6 +21,7 @@ export const NotificationRow = memo(function NotificationRow({ notification }) {
   const { t } = useTranslation();
   useClockTick();
   const { colors } = useAppearance();
+  const hasLargeText = useHasLargeText();
   const openTarget = useOpenTarget();
   const { markNotificationRead } = useReadReceipts();
   const { text, target, outcome, read: isRead, createdAt } = notification;
@@ -53,7 +55,7 @@ export const NotificationRow = memo(function NotificationRow({ notification }) {
       onPress={handlePress}
     >
       <Row gap="md" isTopAligned style={styles.row}>
-        <Circle size={40} icon={icon} tone={tone} />
+        {!hasLargeText && <Circle size={40} icon={icon} tone={tone} />}
         <Column isFlexible>
           <Text variant="bodySmall" isBold={!isRead}>
             {text}

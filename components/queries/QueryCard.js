@@ -57,8 +57,8 @@ export const QueryCard = memo(function QueryCard({ post: query, style, ...props 
         ranges={query.highlightRanges?.title}
       />
       <MatchExcerpt post={query} />
-      <Row isSpread>
-        <Row isFlexible isWrapping style={styles.replies}>
+      <Row isSpread isWrapping>
+        <Row isWrapping style={styles.replies}>
           <Icon
             name={isUnanswered ? 'help-circle' : 'chatbubble-outline'}
             size={16}
@@ -83,5 +83,5 @@ export const QueryCard = memo(function QueryCard({ post: query, style, ...props 
 const styles = StyleSheet.create({
   card: { paddingVertical: 11 },
   age: { alignSelf: 'flex-start' },
-  replies: { columnGap: 6, rowGap: 0 },
+  replies: { flexShrink: 1, columnGap: 6, rowGap: 0 },
 });

@@ -5,7 +5,8 @@ import { useTextChangeGuard } from '../../hooks/useTextChangeGuard';
 import { useCurrentUserId } from '../../store/sessionStore';
 import { getAdviceStatus } from '../../utils/advice';
 import { describeEndorsements } from '../../utils/labels';
-import { Column, Row } from '../ui/Flex';
+import { Row } from '../ui/Flex';
+import { useHasLargeText } from '../ui/fontScale';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 
@@ -13,6 +14,7 @@ import { TextButton } from '../ui/TextButton';
 export function EndorsementBar({ advice, replyId, authorId }) {
   const { t } = useTranslation();
   const { queryId, isEndorsed, endorsementCount } = advice;
+  const hasLargeText = useHasLargeText();
   const isAuthor = authorId === useCurrentUserId();
   const setEndorsement = useSetEndorsement({ replyId, queryId });
   const { runAction: changeEndorsement, isPending, pendingVariables } = useAction(setEndorsement);
@@ -24,7 +26,7 @@ export function EndorsementBar({ advice, replyId, authorId }) {
     return null;
   }
   return (
-    <Row gap="md">
+    <Row gap="md" isWrapping={hasLargeText}>
       {!isAuthor && (
         <TextButton
           label={t('queries.endorsements.action')}
@@ -37,11 +39,9 @@ export function EndorsementBar({ advice, replyId, authorId }) {
         />
       )}
       {endorsementCount > 0 && (
-        <Column isFlexible>
-          <Text variant="caption" color="textSecondary">
-            {describeEndorsements(advice)}
-          </Text>
-        </Column>
+        <Text variant="caption" color="textSecondary">
+          {describeEndorsements(advice)}
+        </Text>
       )}
     </Row>
   );
