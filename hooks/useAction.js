@@ -11,7 +11,7 @@ import {
 } from '../store/pendingRequestStore';
 import { isSignedInAs, useCurrentUserId } from '../store/sessionStore';
 import { startTapGuard } from '../store/tapGuardStore';
-import { showToast } from '../store/toastStore';
+import { hideRetryToast, showToast } from '../store/toastStore';
 import { getErrorMessage } from '../utils/errorMessages';
 import { useFocusedHandler } from './useFocusedHandler';
 
@@ -80,7 +80,11 @@ export function useAction(sendRequest, options = {}) {
       return;
     }
     const title = error.isRetryable ? t('forms.outcome.unknown') : t('forms.outcome.failed');
-    const retryAction = { label: t('common.retry'), onPress: () => runAction(variables) };
+    const retryAction = {
+      label: t('common.retry'),
+      onPress: () => runAction(variables),
+      requestKey,
+    };
     showToast(
       getErrorMessage(error),
       error.isRetryable && hasRetryAction ? retryAction : undefined,
@@ -104,6 +108,7 @@ export function useAction(sendRequest, options = {}) {
     if ((isRequestPending(requestKey) && !isRepeatable) || !isSignedInAs(userId)) {
       return;
     }
+    hideRetryToast(requestKey);
     addPendingRequest(requestKey, variables);
     startTapGuard();
     const result = await settleRequest(variables);

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 export const useToastStore = create(() => ({ toast: null, toastHeight: 0, openSheetCount: 0 }));
 
 /**
- * @param {{ label: string, onPress: () => void }} [action]
+ * @param {{ label: string, onPress: () => void, requestKey?: string }} [action]
  * @param {string} [title] Precedes `message`, in bold.
  */
 export function showToast(message, action, title) {
@@ -13,6 +13,13 @@ export function showToast(message, action, title) {
 
 export function hideToast() {
   useToastStore.setState({ toast: null });
+}
+
+/** Hides the toast if its action would repeat an earlier request of `requestKey`. */
+export function hideRetryToast(requestKey) {
+  if (useToastStore.getState().toast?.action?.requestKey === requestKey) {
+    hideToast();
+  }
 }
 
 export function setToastHeight(toastHeight) {

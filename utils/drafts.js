@@ -63,3 +63,14 @@ export function omitInvalidFields(draft) {
     VALIDATOR_BY_FIELD_NAME[name]?.(value) ?? (value === null || typeof value !== 'object');
   return Object.fromEntries(Object.entries(draft).filter(isValidField));
 }
+
+/** Returns why `postId`, which is `query` or one of its replies, cannot be edited, or undefined. */
+export function getUneditableReason(query, postId) {
+  if (query === null) {
+    return 'unavailable';
+  }
+  if (query?.state !== 'resolved') {
+    return undefined;
+  }
+  return query.acceptedReplyId === postId ? 'accepted' : 'resolved';
+}

@@ -10,6 +10,7 @@ import { Text } from '../../components/ui/Text';
 import { MAX_BAR_FONT_SCALE } from '../../constants/theme';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useDraftSubmission } from '../../hooks/useDraftSubmission';
+import { getNoticeDraftKey } from '../../store/noticeDrafts';
 
 /** `route.params.title` names a hidden entry, which GET /databank/:id does not return. */
 export function NewNoticeScreen({ navigation, route }) {
@@ -17,7 +18,7 @@ export function NewNoticeScreen({ navigation, route }) {
   const { entryId } = route.params;
   const title = useEntryDetail(entryId).data?.title ?? route.params.title;
   const draft = useDraftForm({
-    draftKey: `newNotice:${entryId}`,
+    draftKey: getNoticeDraftKey(entryId),
     initialValues: { kind: 'correction', body: '' },
     textFieldNames: ['body'],
   });

@@ -3,6 +3,7 @@ import { LIMITS } from '../../api/generated/constraints';
 import { useUpdateReply } from '../../api/writes/replies';
 import { DraftFormScreen } from '../../components/form/DraftFormScreen';
 import { TextField } from '../../components/form/TextField';
+import { UneditablePostWarning } from '../../components/form/UneditablePostWarning';
 import { EndorsementWarning } from '../../components/replies/EndorsementWarning';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useDraftSubmission } from '../../hooks/useDraftSubmission';
@@ -27,6 +28,7 @@ export function EditReplyScreen({ navigation, route }) {
       submission={submission}
       submitLabel={t('common.saveChanges')}
     >
+      <UneditablePostWarning queryId={queryId} draftKey={draft.draftKey} />
       <EndorsementWarning reply={route.params.reply} />
       <TextField
         name="body"

@@ -1,16 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useHubItemDetail } from '../../api/hub';
 import { useOwnReplyQueryId } from '../../api/ownReply';
 import { useQueryDetail } from '../../api/queries';
 import { useOpenSheet } from '../../context/SheetContext';
 import { deleteDraft, getDraft, useClosedEditDraftKeys } from '../../store/draftStore';
+import { moveDraftToNotice } from '../../store/noticeDrafts';
 import { usePendingRequest } from '../../store/pendingRequestStore';
 import { useCurrentUserId } from '../../store/sessionStore';
-import { getUserDraftKey, parseDraftKey } from '../../utils/drafts';
+import { getUneditableReason, getUserDraftKey, parseDraftKey } from '../../utils/drafts';
 import { UnsavedEditSheet } from './UnsavedEditSheet';
 
 /** Opens an UnsavedEditSheet while `reason` is set, unless the draft's request is in flight. */
-function useDraftOffer(draftKey, reason) {
+function useDraftOffer(draftKey, reason, onAddNotice) {
   const userId = useCurrentUserId();
   const openSheet = useOpenSheet();
   const pendingRequest = usePendingRequest(getUserDraftKey(userId, draftKey));
@@ -21,6 +23,7 @@ function useDraftOffer(draftKey, reason) {
       <UnsavedEditSheet
         draft={getDraft(userId, draftKey)}
         reason={reason}
+        onAddNotice={onAddNotice}
         onDeleteDraft={() => deleteDraft(userId, draftKey)}
       />,
     ),
@@ -30,11 +33,16 @@ function useDraftOffer(draftKey, reason) {
 }
 
 function QueryMonitor({ draftKey, id }) {
+  const navigation = useNavigation();
+  const userId = useCurrentUserId();
   const { data: query } = useQueryDetail(id);
-  useDraftOffer(
-    draftKey,
-    query === null ? 'unavailable' : query?.state === 'resolved' && 'resolved',
-  );
+
+  function handleAddNotice() {
+    moveDraftToNotice(userId, { draftKey, entryId: id });
+    navigation.navigate('NewNotice', { entryId: id });
+  }
+
+  useDraftOffer(draftKey, getUneditableReason(query, parseDraftKey(draftKey).id), handleAddNotice);
   return null;
 }
 

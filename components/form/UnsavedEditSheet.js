@@ -9,9 +9,10 @@ import { joinPostText, QuotedText } from './QuotedText';
  * Offers the text of an edit's `draft` whose post can no longer be edited.
  *
  * @param {object} props
- * @param {'resolved' | 'unavailable'} props.reason
+ * @param {'accepted' | 'resolved' | 'unavailable'} props.reason
+ * @param {() => void} [props.onAddNotice] Required when `reason` is `accepted`.
  */
-export function UnsavedEditSheet({ draft, reason, onDeleteDraft }) {
+export function UnsavedEditSheet({ draft, reason, onAddNotice, onDeleteDraft }) {
   const { t } = useTranslation();
   const copyText = useCopyText();
   const closeSheet = useCloseSheet();
@@ -30,6 +31,7 @@ export function UnsavedEditSheet({ draft, reason, onDeleteDraft }) {
     <ChoiceSheet
       title={t('forms.unsavedEdit.title')}
       choices={[
+        reason === 'accepted' && { label: t('notices.add'), onPress: onAddNotice },
         { label: t('queries.reply.copy'), onPress: copyDraft },
         { label: t('forms.discard.confirm'), onPress: onDeleteDraft },
       ]}

@@ -11,6 +11,7 @@ import { CareSettingField } from '../form/CareSettingField';
 import { DraftFormScreen } from '../form/DraftFormScreen';
 import { SelectField } from '../form/SelectField';
 import { TextField } from '../form/TextField';
+import { UneditablePostWarning } from '../form/UneditablePostWarning';
 import { CategoriesRetryChip } from '../lists/CategoriesRetryChip';
 import { DiscardSheet } from '../sheets/DiscardSheet';
 import { Notice } from '../ui/Notice';
@@ -89,6 +90,7 @@ export function QueryForm({ initialValues, onSaved }) {
       submission={submission}
       submitLabel={isEdit ? t('common.saveChanges') : t('queries.form.post')}
     >
+      {isEdit && <UneditablePostWarning queryId={initialValues.id} draftKey={draft.draftKey} />}
       {!isEdit && (
         <Notice tone="neutral" icon="time-outline" message={t('queries.form.notForEmergencies')} />
       )}

@@ -29,6 +29,7 @@ function AcceptConfirmation({ reply, isEditedWhileOpen }) {
       }
       successMessage={t('queries.accept.done')}
       onSuccess={haptics.playLightImpact}
+      isApplied={query?.acceptedReplyId === reply.id}
       onConfirm={() => acceptReply(reply)}
     >
       <AcceptWarnings

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LockContext } from '../../context/LockContext';
 import { useCloseSheet } from '../../context/SheetContext';
 import { useAction } from '../../hooks/useAction';
+import { showToast } from '../../store/toastStore';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { Text } from '../ui/Text';
@@ -15,6 +16,7 @@ import { Sheet } from './Sheet';
  * @param {object} props
  * @param {string} [props.message] Names the consequence, unless `children` do.
  * @param {boolean} [props.isWrite] False when `onConfirm` works offline.
+ * @param {boolean} [props.isApplied] True once a read shows the change. It turns an error into success.
  */
 export function ConfirmSheet({
   message,
@@ -22,6 +24,7 @@ export function ConfirmSheet({
   cancelLabel,
   successMessage,
   isWrite = true,
+  isApplied,
   onConfirm,
   onSuccess,
   children,
@@ -38,6 +41,16 @@ export function ConfirmSheet({
       onSuccess?.(response);
     },
   });
+
+  const handleLateSuccess = useEffectEvent(() => {
+    closeSheet();
+    showToast(successMessage);
+  });
+  useEffect(() => {
+    if (error && isApplied) {
+      handleLateSuccess();
+    }
+  }, [error, isApplied]);
 
   function handleConfirm() {
     setError(null);

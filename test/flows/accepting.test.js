@@ -109,6 +109,14 @@ describe('while the sheet is open', () => {
     expect(device.network.listRequests(/accept/)).toEqual([]);
   });
 
+  test('an acceptance whose response is lost closes it', async () => {
+    device.network.dropResponses(/accept$/);
+
+    await pressButton('Accept advice');
+
+    await expectControl('button', 'Open in the Data Bank');
+  });
+
   test('a removed reply is no longer quoted', async () => {
     await removeContent({ targetType: 'reply', targetId: reply.id });
 

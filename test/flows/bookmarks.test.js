@@ -14,6 +14,7 @@ import { expectRows, pullToRefresh } from '../support/lists';
 import { waitForRequest, waitUntilIdle } from '../support/network';
 import {
   expectControl,
+  expectNoControl,
   expectText,
   openTab,
   pressButton,
@@ -67,6 +68,17 @@ describe('the bookmark button', () => {
     await pressButton('Retry');
 
     await waitUntil(async () => expect(await countBookmarks()).toBe(1));
+  });
+
+  test('a later toggle removes the Retry of a failed one', async () => {
+    const removeFault = device.network.rejectRequests(/bookmarks/);
+    await pressButton('Bookmark');
+    await expectControl('button', 'Retry');
+    removeFault();
+
+    await pressButton('Bookmark');
+
+    await expectNoControl('button', 'Retry');
   });
 
   test('quick toggles reach the server in order', async () => {

@@ -210,3 +210,20 @@ test('a reply that is typed after an outdated saved query has refreshed is sent 
 
   await expectText('Reply posted');
 });
+
+test.each([
+  ['its form', ['Add a notice']],
+  ['the sheet that offers it', ['Close', 'Add a notice']],
+])(
+  'an edit of a reply that is accepted meanwhile becomes a notice from %s',
+  async (_source, buttonNames) => {
+    const { queryAuthor } = await startReplyEdit();
+    const { items } = await sendRequest(member, 'GET /me/replies');
+    await acceptReply({ reply: items[0], queryAuthor });
+    await expectText(/^Your reply was accepted without this edit/);
+
+    await pressButtons(...buttonNames);
+
+    await expectInputValue('What should colleagues know?', DRAFT_TEXT);
+  },
+);
