@@ -22,12 +22,11 @@ const RESULT_SELECT = sql`
 
 /** Returns the available entries in the order of `entryIds`, as buildSearchResult takes them. */
 export function listResultRows(db, entryIds) {
-  // With an array parameter, PostgreSQL would plan the statement again for each short list.
   return selectRows(
     db,
     sql`${RESULT_SELECT}
-        JOIN json_array_elements_text(${JSON.stringify(entryIds)}) WITH ORDINALITY
-          AS requested (id, position) ON e.id = requested.id::uuid
+        JOIN unnest(${entryIds}::uuid[]) WITH ORDINALITY AS requested (id, position)
+          ON e.id = requested.id
         ORDER BY requested.position`,
   );
 }

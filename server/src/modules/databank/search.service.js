@@ -11,7 +11,9 @@ async function buildResults(db, { matches, searchWords }) {
   const matchesById = new Map(matches.map((match) => [match.id, match]));
   const rows = await listResultRows(db, [...matchesById.keys()]);
   const findRanges = createPrefixHighlighter(searchWords);
-  return rows.map((row) => buildSearchResult({ ...row, ...matchesById.get(row.id) }, findRanges));
+  return rows.map((row) =>
+    Object.assign(buildSearchResult(row, findRanges), matchesById.get(row.id)),
+  );
 }
 
 export async function searchEntries(db, { searchText = '', categoryId, page = 1 }) {
