@@ -3,6 +3,7 @@ import { CPD_RECORD_COLUMNS } from '../cpd/records.repository.js';
 
 export const EXPORT_BATCH_SIZE = 50;
 
+const ID_COLUMN = sql`id`;
 const TARGET_COLUMNS = sql`target_type AS "targetType", target_id AS "targetId"`;
 
 // Columns are listed so that no secret and no text or detail of another member is exported.
@@ -100,18 +101,22 @@ export const EXPORT_SECTION_NAMES = Object.keys(EXPORT_SECTIONS);
  * each batch by key, because a cursor would hold a connection while the client reads.
  */
 export async function* readSectionBatches(db, { sectionName, userId }) {
-  const { table, ownerColumn, keyColumn = sql`id`, columns } = EXPORT_SECTIONS[sectionName];
-  const userRows = sql`${table} WHERE ${ownerColumn} = ${userId}`;
+  const { table, ownerColumn, keyColumn = ID_COLUMN, columns } = EXPORT_SECTIONS[sectionName];
+  // IS NOT DISTINCT FROM cannot use ownerColumn's index, which reads every row for each batch.
+  const ownerOperator = keyColumn === ID_COLUMN ? sql`IS NOT DISTINCT FROM` : sql`=`;
   const keys = await selectValue(
     db,
-    sql`SELECT to_json(ARRAY(SELECT ${keyColumn} FROM ${userRows} ORDER BY created_at))`,
+    sql`SELECT to_json(ARRAY(
+          SELECT ${keyColumn} FROM ${table} WHERE ${ownerColumn} = ${userId} ORDER BY created_at
+        ))`,
   );
   for (let offset = 0; offset < keys.length; offset += EXPORT_BATCH_SIZE) {
     const batchKeys = keys.slice(offset, offset + EXPORT_BATCH_SIZE);
     yield await selectRows(
       db,
-      sql`SELECT ${columns}, created_at AS "createdAt"
-          FROM ${userRows} AND ${keyColumn} = ANY (${batchKeys}) ORDER BY created_at`,
+      sql`SELECT ${columns}, created_at AS "createdAt" FROM ${table}
+          WHERE ${keyColumn} = ANY (${batchKeys}) AND ${ownerColumn} ${ownerOperator} ${userId}
+          ORDER BY created_at`,
       // The best index depends on the user's row count.
       { isPrepared: false },
     );

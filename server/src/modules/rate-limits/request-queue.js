@@ -8,7 +8,7 @@ import { ApiError } from '../../common/errors.js';
  * @param {object} options
  * @param {number} options.maxRunningCount Further requests wait in arrival order.
  * @param {number} options.maxCount The limit on running and waiting requests together.
- * @param {boolean} [options.hasCooldown] Delays the next request by the duration of the previous
+ * @param {boolean} [options.hasCooldown] Delays a waiting request by the duration of the previous
  *   one. Without it, synchronous handlers would run consecutively and block the event loop.
  */
 export function createRequestQueue({ maxRunningCount, maxCount, hasCooldown = false }) {
@@ -21,7 +21,7 @@ export function createRequestQueue({ maxRunningCount, maxCount, hasCooldown = fa
     } finally {
       queue.requestCount -= 1;
     }
-    if (hasCooldown) {
+    if (hasCooldown && queue.runTask.pendingCount > 0) {
       await sleep(performance.now() - startMs);
     }
   }
