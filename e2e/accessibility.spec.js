@@ -20,6 +20,8 @@ async function listViolations(page) {
 
 test.use({ reuseContext: true });
 
+test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
+
 for (const view of VIEWS) {
   test(`${view.name} has no serious or critical axe violation`, async ({ page }) => {
     await openView(page, view);

@@ -7,12 +7,13 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 
-// At fontScale 1, the widest title and its actions need this width.
-const MIN_HEADER_WIDTH = 290;
+// At fontScale 1, the widest title and its actions need these widths.
+const MIN_HEADER_WIDTH = 280;
+const MIN_LARGE_HEADER_WIDTH = 312;
 
 /** The bar at the top of a screen. `children` are its actions. */
 export function Header({ title, leading, isLarge, children }) {
-  const maxFontScale = useMaxFontScale(MIN_HEADER_WIDTH);
+  const maxFontScale = useMaxFontScale(isLarge ? MIN_LARGE_HEADER_WIDTH : MIN_HEADER_WIDTH);
   return (
     <View style={styles.header}>
       {leading}

@@ -1,4 +1,4 @@
-import { renderHook } from '@testing-library/react-native';
+import { cleanup, renderHook } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { MAX_BAR_FONT_SCALE } from '../../constants/theme';
 import { useHasLargeText, useMaxFontScale } from './fontScale';
@@ -7,14 +7,16 @@ function setWindow(dimensions) {
   Dimensions.set({ window: { ...Dimensions.get('window'), ...dimensions } });
 }
 
+afterEach(cleanup);
+
 it.each([
   { width: 280, expected: 1 },
   { width: 360, expected: 1.2 },
   { width: 800, expected: MAX_BAR_FONT_SCALE },
-])('useMaxFontScale(300) returns $expected when width is $width', async ({ width, expected }) => {
+])('useMaxFontScale(300) returns $expected when width is $width', ({ width, expected }) => {
   setWindow({ width });
 
-  const { result } = await renderHook(() => useMaxFontScale(300));
+  const { result } = renderHook(() => useMaxFontScale(300));
 
   expect(result.current).toBe(expected);
 });
@@ -25,10 +27,10 @@ it.each([
   { width: 800, fontScale: 2, expected: false },
 ])(
   'useHasLargeText returns $expected when width is $width and fontScale is $fontScale',
-  async ({ expected, ...dimensions }) => {
+  ({ expected, ...dimensions }) => {
     setWindow(dimensions);
 
-    const { result } = await renderHook(useHasLargeText);
+    const { result } = renderHook(useHasLargeText);
 
     expect(result.current).toBe(expected);
   },

@@ -35,6 +35,16 @@ export const ACCOUNT_VIEWS = [
     states: LIST_STATES,
   },
   {
+    name: 'bell-maximum-count',
+    async prepare(page) {
+      await page.route(new RegExp(`^${API_URL}/notifications`), (route) =>
+        route.fulfill({ json: { items: [], unreadCount: 120 } }),
+      );
+      await page.reload();
+      await waitForText(page, '99+');
+    },
+  },
+  {
     name: 'profile',
     path: ['Profile'],
     requestPath: /^\/(me|auth\/login)$/,

@@ -46,4 +46,12 @@ export const ANSWERING_VIEWS = [
     requestPath: /^\/users\//,
     states: ['loading', 'error', 'offline', 'unavailable', 'longest-text'],
   },
+  {
+    name: 'member-profile-menu',
+    path: [/^Restarting an SGLT2 inhibitor/],
+    async prepare(page) {
+      await openProfile(page, /Priya/);
+      await pressControls(page, 'Member options');
+    },
+  },
 ];

@@ -63,6 +63,7 @@ export const LIBRARY_VIEWS = [
       await searchDataBank(page, { searchText: 'warfarin', expectedText: /^\d+ of \d+ entries$/ });
     },
   },
+  { name: 'condition-search', path: [...ENTRY_PATH, /^Search for I48/] },
   { name: 'query-search-blank', path: ['Search queries'] },
   {
     name: 'query-search',

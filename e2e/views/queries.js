@@ -158,6 +158,16 @@ export const QUERY_VIEWS = [
     },
   },
   {
+    name: 'condition-already-added',
+    path: ['New query', 'Add a condition'],
+    async prepare(page) {
+      await fillFields(page, { 'Search conditions': 'type 2 diab' });
+      await pressControls(page, /Type 2 diabetes/, 'Add a condition');
+      await fillFields(page, { 'Search conditions': 'type 2 diab' });
+      await waitForText(page, 'Already added');
+    },
+  },
+  {
     name: 'discard-sheet',
     path: ['New query'],
     async prepare(page) {
