@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
 
@@ -10,7 +11,7 @@ export function CategoryLine({ categoryName, detail, children }) {
   const { t } = useTranslation();
   return (
     <Row isSpread>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" style={styles.labels}>
         <Text variant="caption" color="primary" isBold>
           {categoryName ?? t('content.uncategorised')}
         </Text>
@@ -27,3 +28,5 @@ export function CategoryLine({ categoryName, detail, children }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ labels: { flex: 1 } });
