@@ -5,7 +5,7 @@ import { Text } from './Text';
 
 const MAX_SHOWN_COUNT = 99;
 const BADGE_HEIGHT = 18;
-const DIGIT_WIDTH = 6;
+const DIGIT_WIDTH = 4;
 
 /** A count over an icon, which `style` positions. Renders nothing when `count` is 0. */
 export function CountBadge({ count, style }) {

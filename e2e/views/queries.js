@@ -7,12 +7,19 @@ import {
 } from '../support/dataStates';
 import { API_URL } from '../support/settings';
 
-const OWN_QUERY = /^Restarting an SGLT2 inhibitor/;
-const COLLEAGUE_QUERY = /^Compression for a venous ulcer/;
+export const OWN_QUERY = /^Restarting an SGLT2 inhibitor/;
+export const COLLEAGUE_QUERY = /^Compression for a venous ulcer/;
 
 async function submitQuery(page, { title, body }) {
   await fillFields(page, { Title: title, 'Your query': body });
   await pressControls(page, 'Category', 'Dermatology', 'Post query');
+}
+
+/** Opens the reply of the `member` login to OWN_QUERY for editing. */
+export async function openReplyEditor(page) {
+  await waitForText(page, 'sick day rules');
+  await page.getByRole('button', { name: 'Reply options' }).last().click();
+  await pressControls(page, 'Edit reply');
 }
 
 export const QUERY_VIEWS = [
@@ -92,16 +99,7 @@ export const QUERY_VIEWS = [
   },
   { name: 'block-sheet', path: [COLLEAGUE_QUERY, 'Query options', /^Block/] },
   { name: 'edit-query', path: [OWN_QUERY, 'Query options', 'Edit query'] },
-  {
-    name: 'edit-reply',
-    login: 'member',
-    path: [OWN_QUERY],
-    async prepare(page) {
-      await waitForText(page, 'sick day rules');
-      await page.getByRole('button', { name: 'Reply options' }).last().click();
-      await pressControls(page, 'Edit reply');
-    },
-  },
+  { name: 'edit-reply', login: 'member', path: [OWN_QUERY], prepare: openReplyEditor },
   { name: 'new-query', path: ['New query'], states: ['offline'] },
   { name: 'new-query-invalid', path: ['New query', 'Post query'] },
   {

@@ -2,9 +2,8 @@ import { expect } from '@playwright/test';
 import { fillFields, pressControls, waitForText } from '../support/actions';
 import { ROUTE_HANDLER_BY_STATE, simulateQueryDeletion } from '../support/dataStates';
 import { API_URL } from '../support/settings';
+import { COLLEAGUE_QUERY, openReplyEditor, OWN_QUERY } from './queries';
 
-const OWN_QUERY = /^Restarting an SGLT2 inhibitor/;
-const COLLEAGUE_QUERY = /^Compression for a venous ulcer/;
 const QUERY_BODY = 'A widespread rash appeared three days after starting allopurinol.\n';
 
 /** Passes the requests that change a query or a reply to `handleRoute`, instead of the server. */
@@ -16,6 +15,20 @@ function interceptWrites(page, handleRoute) {
 
 function rejectWrites(page, code) {
   return interceptWrites(page, (route) => route.fulfill({ status: 409, json: { code } }));
+}
+
+/** Rejects the edit of a reply, and then serves its query as resolved by that reply. */
+function simulateAcceptance(page) {
+  return page.route(`${API_URL}/replies/*`, async (editRoute) => {
+    const acceptedReplyId = editRoute.request().url().split('/').at(-1);
+    await page.route(`${API_URL}/queries/*`, async (route) => {
+      const response = await route.fetch();
+      const query = await response.json();
+      const changes = { state: 'resolved', acceptedReplyId, revision: query.revision + 1 };
+      await route.fulfill({ response, json: { ...query, ...changes } });
+    });
+    await editRoute.fulfill({ status: 409, json: { code: 'query_resolved' } });
+  });
 }
 
 async function submitQuery(page, body = QUERY_BODY) {
@@ -78,6 +91,18 @@ export const WRITE_VIEWS = [
       await simulateQueryDeletion(page);
       await pressControls(page, 'Close');
       await waitForText(page, 'Your edit wasn’t saved');
+    },
+  },
+  {
+    name: 'edit-reply-accepted',
+    login: 'member',
+    path: [OWN_QUERY],
+    async prepare(page) {
+      await openReplyEditor(page);
+      await fillFields(page, { 'Your reply': 'Wait for a repeat eGFR before restarting.' });
+      await simulateAcceptance(page);
+      await pressControls(page, 'Save changes');
+      await waitForText(page, /^Add a notice$/);
     },
   },
   {
