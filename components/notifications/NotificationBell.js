@@ -21,4 +21,4 @@ export function NotificationBell() {
   );
 }
 
-const styles = StyleSheet.create({ badge: { top: 2, left: '50%' } });
+const styles = StyleSheet.create({ badge: { top: 2, left: 20 } });
