@@ -1,4 +1,6 @@
 const LINE_BREAKS_PATTERN = /[\n\v\f\r\u0085\u2028\u2029]+/g;
+// A line break inside a hyphenated word, which a space would split into two words.
+const HYPHENATION_BREAK_PATTERN = /([a-z][-\u00AD\u2010])[\r\n]+(?=[a-z])/gi;
 const HONORIFIC_PATTERN = /^\s*(dr|prof|professor|mr|mrs|ms|miss|mx)\.?\s+/i;
 
 /** Counts as the server does: Unicode code points, after trimming. */
@@ -7,7 +9,7 @@ export function countCharacters(text) {
 }
 
 export function replaceLineBreaks(text) {
-  return text.replace(LINE_BREAKS_PATTERN, ' ');
+  return text.replace(HYPHENATION_BREAK_PATTERN, '$1').replace(LINE_BREAKS_PATTERN, ' ');
 }
 
 export function getInitials(name) {

@@ -5,6 +5,8 @@ import { createFieldError } from '../common/errors.js';
 const SEPARATOR_PATTERN = /[\s\p{Dash}\p{Cf}]/gu;
 const INVISIBLE_PATTERN = /[\p{Cc}\p{Cf}]/gu;
 const LINE_BREAKS_PATTERN = /[\n\v\f\r\u0085\u2028\u2029]+/g;
+// A line break inside a hyphenated word, which a space would split into two words.
+const HYPHENATION_BREAK_PATTERN = /([a-z][-\u00AD\u2010])[\r\n]+(?=[a-z])/gi;
 
 export function normalizeEmail(text) {
   return text.replaceAll(INVISIBLE_PATTERN, '').trim().toLowerCase();
@@ -21,7 +23,10 @@ function normalizeField(name, text) {
     case 'oneTimeCode':
       return text.replaceAll(SEPARATOR_PATTERN, '').toUpperCase();
     case 'title':
-      return text.replaceAll(LINE_BREAKS_PATTERN, ' ').trim();
+      return text
+        .replaceAll(HYPHENATION_BREAK_PATTERN, '$1')
+        .replaceAll(LINE_BREAKS_PATTERN, ' ')
+        .trim();
     default:
       return text.trim();
   }

@@ -42,7 +42,8 @@ async function listRoutesContaining(text, { reader, targets }) {
     const params = operation.parameters.some(({ name }) => name === 'q') ? { q: SEARCH_TEXT } : {};
     for (const { targetId: id } of targets) {
       const response = await requestOperation(requestAs(reader), operation, { id }).query(params);
-      if (response.text.includes(text)) {
+      // A PDF has no response.text. test/cpd/ reads the export's text.
+      if (response.text?.includes(text)) {
         routes.add(operation.route);
       }
     }
