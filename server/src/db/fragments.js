@@ -10,6 +10,11 @@ export function buildRevisionSql(postIdColumn) {
   return sql`coalesce((SELECT revision FROM post_revisions WHERE post_id = ${postIdColumn}), 1)`;
 }
 
+/** The subquery hides the length of `ids`. PostgreSQL would plan each execution with few ids again. */
+export function buildIsAnyIdSql(idColumn, ids) {
+  return sql`${idColumn} = ANY (ARRAY(SELECT unnest(${ids}::uuid[])))`;
+}
+
 /** Each argument is an id or a SQL column. */
 export function buildIsBlockedSql({ blockerId, blockedId }) {
   // OFFSET 0 keeps this one index lookup. As a join, it compares a row with each of a user's blocks.

@@ -1,4 +1,4 @@
-import { buildIsBlockedSql } from '../../db/fragments.js';
+import { buildIsAnyIdSql, buildIsBlockedSql } from '../../db/fragments.js';
 import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
 import { executeStatement, selectRows, sql } from '../../db/statements.js';
 import { SELECT_NOTIFICATIONS } from './notification-select.js';
@@ -18,7 +18,7 @@ export async function insertNotifications(db, notification) {
         SELECT u.id, ${kind}, ${outcome}, ${reason}, ${targetType}, ${targetId}, ${replyId},
           ${noticeId}, coalesce(${createdAt}, clock_timestamp())
         FROM users u
-        WHERE u.id = ANY(${recipientIds})
+        WHERE ${buildIsAnyIdSql(sql`u.id`, recipientIds)}
           AND u.id IS DISTINCT FROM ${actorId}
           AND NOT ${buildIsBlockedSql({ blockerId: sql`u.id`, blockedId: actorId })}
         FOR KEY SHARE OF u
@@ -37,7 +37,10 @@ export function listNotificationsByUser(db, { userId, cursor }) {
 }
 
 export function listNotificationsByIds(db, notificationIds) {
-  return selectRows(db, sql`${SELECT_NOTIFICATIONS} WHERE n.id = ANY(${notificationIds})`);
+  return selectRows(
+    db,
+    sql`${SELECT_NOTIFICATIONS} WHERE ${buildIsAnyIdSql(sql`n.id`, notificationIds)}`,
+  );
 }
 
 /** Returns a Map from each of `userIds` to that user's unread count. */

@@ -1,3 +1,4 @@
+import { buildIsAnyIdSql } from '../../db/fragments.js';
 import { executeStatement, join, raw, selectRows, sql } from '../../db/statements.js';
 import { SESSION_IDLE_TIMEOUT } from '../auth/sessions.repository.js';
 import { NOTIFICATION_KINDS } from './notification-kinds.js';
@@ -35,7 +36,7 @@ export function insertPushJobs(client, { notificationIds, priority }) {
         FROM (
           SELECT json_build_object('notificationId', n.id, 'sessionId', s.id) AS delivery, d.platform,
             (row_number() OVER (PARTITION BY d.platform) - 1) / ${MAX_PUSHES_PER_JOB} AS job_index
-          FROM ${ELIGIBLE_DEVICES} WHERE n.id = ANY(${notificationIds})
+          FROM ${ELIGIBLE_DEVICES} WHERE ${buildIsAnyIdSql(sql`n.id`, notificationIds)}
         ) deliveries
         GROUP BY platform, job_index`,
   );
