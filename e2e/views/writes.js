@@ -27,7 +27,7 @@ function simulateAcceptance(page) {
       const changes = { state: 'resolved', acceptedReplyId, revision: query.revision + 1 };
       await route.fulfill({ response, json: { ...query, ...changes } });
     });
-    await editRoute.fulfill({ status: 409, json: { code: 'query_resolved' } });
+    await editRoute.fulfill({ status: 409, json: { code: 'query_not_open' } });
   });
 }
 
