@@ -60,6 +60,9 @@ module.exports = defineConfig([
     files: ['app/**', 'components/**', 'hooks/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: REQUEST_IMPORTS }] },
   },
+  // Nothing imports a test file, so it is in no cycle. The rule would rebuild its graph for each one.
+  { files: ['**/*.test.js'], rules: { 'import/no-cycle': 'off' } },
+  { settings: { 'import/cache': { lifetime: 'Infinity' } } },
   { files: NODE_FILES, languageOptions: { globals: globals.node } },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 ]);

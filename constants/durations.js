@@ -5,6 +5,7 @@ export const DURATIONS = {
   minReconnectDelayMs: 1_000,
   statusPollIntervalMs: 15_000,
   cacheSaveThrottleMs: 1_000,
+  outdatedListGraceMs: 2_000,
   searchDebounceMs: 250,
   draftSearchDebounceMs: 700,
   tapGuardMs: 500,

@@ -4,12 +4,13 @@ import { createContext, use, useEffect } from 'react';
 export const ReadStatusContext = createContext(null);
 
 /** Reports the age and the last refresh of a TanStack `result` to the status bar of its Screen. */
-export function useReadStatus(result) {
+export function useReadStatus(result, { isOverdue = false } = {}) {
   const setReadStatuses = use(ReadStatusContext);
   const updatedAt = result?.dataUpdatedAt;
   const hasContent = updatedAt > 0 || Boolean(result?.isSavedSubset);
-  const hasFailed =
-    hasContent && result.isError && !result.isFetchNextPageError && !result.isFetchingNextPage;
+  const hasRefreshError =
+    result?.isError && !result.isFetchNextPageError && !result.isFetchingNextPage;
+  const hasFailed = hasContent && (hasRefreshError || isOverdue);
   const isRetrying = hasFailed && result.isFetching;
 
   useEffect(() => {

@@ -1,6 +1,6 @@
-import { notifyManager } from '@tanstack/react-query';
+import { notifyManager, useQueryClient } from '@tanstack/react-query';
 import { getSharedRevision, NO_REVISION } from './postRecords';
-import { getPostRecords, getPostStore } from './postStore';
+import { getPostRecords, getPostStore, usePostStore } from './postStore';
 
 /** Cached `data` has `pages`, is one page, or is not a list. */
 export function listPages(data) {
@@ -16,6 +16,11 @@ export function isListOutdated(cacheClient, data) {
       return revision === NO_REVISION ? pageRevision !== NO_REVISION : revision > pageRevision;
     }),
   );
+}
+
+export function useIsListOutdated(data) {
+  const cacheClient = useQueryClient();
+  return usePostStore(() => isListOutdated(cacheClient, data));
 }
 
 function refreshOutdatedList(cacheClient, list, hasFetchFailed = false) {

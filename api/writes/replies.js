@@ -3,6 +3,7 @@ import { fetchOwnReply } from '../ownReply';
 import { getPostKey, getRevision } from '../posts/postRecords';
 import { getPost, getPostRecords, updatePost } from '../posts/postStore';
 import { eraseReply, storeReply, updateReply } from '../posts/replyLists';
+import { synchronizeChangedPost } from '../posts/synchronization';
 import { isAlreadyDeleted, useWrite } from './useWrite';
 import { apiClient } from '../http/client';
 import { getQueryDetailKey, getRepliesKey } from '../queries';
@@ -25,6 +26,8 @@ function cacheReply(cacheClient, reply, _fields, read) {
   if (getRevision(getPostRecords(cacheClient), postKey) === getRevision(read.records, postKey)) {
     storeReply(cacheClient, reply);
   }
+  // staleKeys refetches the query only while its thread is open.
+  synchronizeChangedPost(cacheClient, reply.queryId);
 }
 
 export function useCreateReply(queryId) {

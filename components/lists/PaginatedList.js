@@ -15,6 +15,7 @@ import { LoadFallback } from '../ui/LoadFallback';
 import { StatusMessage } from '../ui/StatusMessage';
 import { NextPageStatus } from './NextPageStatus';
 import { SavedSubsetNotice } from './SavedSubsetNotice';
+import { useIsRefreshOverdue } from './useIsRefreshOverdue';
 import { useNextPageLoader } from './useNextPageLoader';
 
 function CardSeparator() {
@@ -65,7 +66,7 @@ export function PaginatedList({
   useImperativeHandle(ref, () => listRef.current);
   useScrollToTop(listRef);
   useRefetchOnFocus(result);
-  useReadStatus(result);
+  useReadStatus(result, { isOverdue: useIsRefreshOverdue(result) });
   useRowShiftGuard(result.items);
   const handleEndReached = useNextPageLoader(result, filterKey);
 

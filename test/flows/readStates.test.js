@@ -257,3 +257,34 @@ test('an age is current on returning to the foreground', async () => {
 
   await expectText(/\b5h\b/).finally(() => clock.mockRestore());
 });
+
+test('a thread shows its age while the refetch of an edited reply is stalled', async () => {
+  device.services.durations.outdatedListGraceMs = 0;
+  const query = await createQuery();
+  const reply = await createReply({ query, author: member });
+  await launchAndWaitUntilIdle();
+  await openQuery(query);
+  await waitUntilIdle();
+  device.network.holdResponses(/^GET .*replies/);
+
+  await sendRequest(member, `PATCH /replies/${reply.id}`, { body: 'Check the INR on day four.' });
+
+  await expectText(FAILED_REFRESH_TEXT);
+});
+
+test('a row counts a reply whose response arrives after the thread has closed', async () => {
+  const query = await createQuery();
+  device.network.blockSockets();
+  await launchAppAs(member);
+  await openQuery(query);
+  await waitUntilIdle();
+  const releaseResponses = device.network.holdResponses(/^POST .*replies/);
+  await sendReply();
+  await waitForRequest(/^POST .*replies/);
+  await pressButton('Back');
+  await expectControl('tab', 'Queries');
+
+  releaseResponses();
+
+  await expectControl('button', /^Warfarin.*, 1 reply,/);
+});

@@ -14,6 +14,7 @@ const TEST_DURATIONS = {
   minReconnectDelayMs: 20,
   statusPollIntervalMs: HOUR_MS,
   cacheSaveThrottleMs: 0,
+  outdatedListGraceMs: HOUR_MS,
   searchDebounceMs: 0,
   draftSearchDebounceMs: 0,
   tapGuardMs: HOUR_MS,

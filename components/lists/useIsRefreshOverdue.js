@@ -1,0 +1,11 @@
+import { useDebounce } from 'use-debounce';
+import { useIsListOutdated } from '../../api/posts/outdatedLists';
+import { useServices } from '../../context/ServicesContext';
+
+/** True once `result` has held text of a superseded revision for `outdatedListGraceMs`. */
+export function useIsRefreshOverdue(result) {
+  const { outdatedListGraceMs } = useServices().durations;
+  const isOutdated = useIsListOutdated(result.data);
+  const [hasGraceEnded] = useDebounce(isOutdated, outdatedListGraceMs);
+  return isOutdated && hasGraceEnded;
+}
