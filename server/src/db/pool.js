@@ -13,12 +13,19 @@ export const SERVER_TIMEOUTS = { ...COMMAND_TIMEOUTS, readMs: 9_000 };
 // JIT compilation takes longer than any statement here takes to run.
 const SESSION_SETTINGS_SQL = "SET jit = off; SET timezone = 'UTC'; SET datestyle = 'ISO'";
 
+/**
+ * Converts '2027-01-08 08:00:40.12+00', the form that SESSION_SETTINGS_SQL selects, to
+ * '2027-01-08T08:00:40.120Z'. With pg's parser, which creates a Date, lists miss their target.
+ */
+function formatIsoTimestamp(text) {
+  const milliseconds = text.slice(20, -'+00'.length).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
+
 function createTypeParsers() {
-  const { INT8, TIMESTAMPTZ } = pg.types.builtins;
-  const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
   const types = new pg.TypeOverrides();
-  types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
-  types.setTypeParser(INT8, Number);
+  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, formatIsoTimestamp);
+  types.setTypeParser(pg.types.builtins.INT8, Number);
   return types;
 }
 
