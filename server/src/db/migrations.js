@@ -2,7 +2,6 @@ import { readdir } from 'node:fs/promises';
 import { parse } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { runMigrations } from 'graphile-worker';
-import { runner } from 'node-pg-migrate';
 import { OperatorError } from '../common/errors.js';
 import { createJobLogger } from '../common/job-logger.js';
 import { selectRows, selectValue, sql } from './statements.js';
@@ -11,6 +10,8 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.me
 
 /** Applies the pending migrations, and graphile-worker's. Returns the names of the former. */
 export async function migrateDatabase({ databaseUrl, logger }) {
+  // Imported here, so that the server, which only calls assertMigrated, does not hold it in memory.
+  const { runner } = await import('node-pg-migrate');
   const migrations = await runner({
     databaseUrl,
     dir: MIGRATIONS_DIRECTORY,

@@ -1,8 +1,11 @@
 import { hash, verify } from '@node-rs/argon2';
 import { dictionary } from '@zxcvbn-ts/language-common';
+import pLimit from 'p-limit';
 import { createFieldError } from '../../common/errors.js';
 
 const COMMON_PASSWORDS = new Set(dictionary['passwords-common']);
+// Each running hash holds 19 MiB and one of libuv's four threads.
+const limitHashes = pLimit(3);
 
 // Keyboards differ in whether they type an accented letter as one code point or two.
 function normalizePassword(password) {
@@ -15,7 +18,7 @@ export function isSamePassword(firstPassword, secondPassword) {
 
 /** Hashes with the library's default, Argon2id with 19 MiB and two passes. */
 export function hashPassword(password) {
-  return hash(normalizePassword(password));
+  return limitHashes(() => hash(normalizePassword(password)));
 }
 
 /** Hashes a password that a user has chosen, unless it is a common one. */
@@ -36,5 +39,5 @@ export async function verifyPassword(password, passwordHash) {
     await hashPassword(password);
     return false;
   }
-  return verify(passwordHash, normalizePassword(password));
+  return limitHashes(() => verify(passwordHash, normalizePassword(password)));
 }

@@ -13,7 +13,8 @@ export const MAX_EXPORT_RECORD_COUNT = 1_000;
 export const RENDER_TIMEOUT_MS = 60_000;
 
 const RENDERER_ARGUMENTS = [
-  '--max-semi-space-size=4',
+  '--max-semi-space-size=2',
+  '--v8-pool-size=1',
   '--max-old-space-size=256',
   fileURLToPath(new URL('pdf/index.js', import.meta.url)),
 ];

@@ -41,8 +41,8 @@ async function sortAllMatches(db, search) {
   return matches.length > MAX_SORTED_MATCH_COUNT ? null : matches;
 }
 
-/** Reads one tier at a time, until it has `limit` matches. No entry is in two tiers. */
-async function listMatchesByTier(db, { limit, ...search }) {
+/** Reads one tier at a time, until it has `limit` matches after `offset`. No entry is in two tiers. */
+async function listMatchesByTier(db, { offset, limit, ...search }) {
   const { inTitle, inKeywords, byPrefix, inCategory } = buildConditions(search);
   const currentTiers = search.prefixTsquery
     ? [inTitle, sql`${inKeywords} AND NOT ${inTitle}`]
@@ -56,29 +56,35 @@ async function listMatchesByTier(db, { limit, ...search }) {
   ];
 
   let matches = [];
+  let tierOffset = offset;
   for (const tier of tiers) {
+    const tierEntries = sql`available_entries e WHERE ${tier} AND ${inCategory}`;
     const tierMatches = await selectRows(
       db,
-      sql`SELECT e.id, NOT ${inKeywords} AS "isPrefixOnly"
-          FROM available_entries e WHERE ${tier} AND ${inCategory}
-          ORDER BY e.accepted_at DESC, e.entry_number DESC LIMIT ${limit - matches.length}`,
+      sql`SELECT e.id, NOT ${inKeywords} AS "isPrefixOnly" FROM ${tierEntries}
+          ORDER BY e.accepted_at DESC, e.entry_number DESC
+          LIMIT ${limit - matches.length} OFFSET ${tierOffset}`,
       CUSTOM_PLAN,
     );
     matches = matches.concat(tierMatches);
     if (matches.length === limit) {
       break;
     }
+    const isTierSkipped = tierOffset > 0 && tierMatches.length === 0;
+    const countStatement = sql`SELECT greatest(${tierOffset} - count(*), 0) FROM ${tierEntries}`;
+    tierOffset = isTierSkipped ? await selectValue(db, countStatement, CUSTOM_PLAN) : 0;
   }
   return matches;
 }
 
 /**
- * Returns the `id` and `isPrefixOnly` of the first `search.limit` matches. The tiers are title,
+ * Returns the `id` and `isPrefixOnly` of `limit` matches after `offset`. The tiers are title,
  * keywords, prefix only and withdrawn, each newest first. Empty tsqueries match every entry.
  */
 export async function listMatches(db, search) {
   const allMatches = search.prefixTsquery ? await sortAllMatches(db, search) : null;
-  return allMatches?.slice(0, search.limit) ?? listMatchesByTier(db, search);
+  const { offset, limit } = search;
+  return allMatches?.slice(offset, offset + limit) ?? listMatchesByTier(db, search);
 }
 
 /** Returns the number of available entries that each tsquery matches, up to `maxCount`. */

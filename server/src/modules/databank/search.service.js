@@ -22,18 +22,18 @@ export async function searchEntries(db, { searchText = '', categoryId, page = 1 
     return { items: [], nextPage: null, suggestions: [] };
   }
 
-  const endIndex = page * PAGE_SIZE;
   const matches = await listMatches(db, {
     strictTsquery: buildStrictTsquery(searchWords),
     prefixTsquery: buildPrefixTsquery(searchWords),
     categoryId,
-    limit: endIndex + 1,
+    offset: (page - 1) * PAGE_SIZE,
+    limit: PAGE_SIZE + 1,
   });
-  const pageMatches = matches.slice(endIndex - PAGE_SIZE, endIndex);
+  const pageMatches = matches.slice(0, PAGE_SIZE);
   const hasNoResults = page === 1 && matches.length === 0;
   return {
     items: await buildResults(db, { matches: pageMatches, searchWords }),
-    nextPage: matches.length > endIndex ? page + 1 : null,
+    nextPage: matches.length > PAGE_SIZE ? page + 1 : null,
     suggestions: hasNoResults ? await suggestSpellings(db, { searchText, categoryId }) : [],
   };
 }

@@ -23,11 +23,14 @@ export function insertNotificationBatches(client, { recipientIds, ...notificatio
             generate_series(1, cardinality(ids), ${BATCH_SIZE}) start_index
           RETURNING id
         )
-        SELECT (graphile_worker.add_job(
-          'deliver_notification_batch', json_build_object('batchId', batch.id),
-          priority => ${JOB_PRIORITIES.notificationBatch}
-        )).id
-        FROM batch`,
+        SELECT id FROM graphile_worker.add_jobs(ARRAY(
+          SELECT json_populate_record(NULL::graphile_worker.job_spec, json_build_object(
+            'identifier', 'deliver_notification_batch',
+            'payload', json_build_object('batchId', batch.id),
+            'priority', ${JOB_PRIORITIES.notificationBatch}::integer
+          ))
+          FROM batch
+        ))`,
   );
 }
 

@@ -16,13 +16,17 @@ export function createRequestQueue({ maxRunningCount, maxCount, hasCooldown = fa
 
   async function runRequest(queue, handleRequest) {
     const startMs = performance.now();
+    let synchronousMs;
     try {
-      await handleRequest();
+      const completion = handleRequest();
+      synchronousMs = performance.now() - startMs;
+      await completion;
     } finally {
       queue.requestCount -= 1;
     }
-    if (hasCooldown && queue.runTask.pendingCount > 0) {
-      await sleep(performance.now() - startMs);
+    if (hasCooldown) {
+      // No request can join the queue during synchronousMs, so that time always counts.
+      await sleep(queue.runTask.pendingCount > 0 ? performance.now() - startMs : synchronousMs);
     }
   }
 
