@@ -12,7 +12,7 @@ const BODY_BOOST = 0.5;
 const MIN_SENTENCE_SCORE_SHARE = 0.3;
 // These two bound the work of one search. A query costs more to score, since it includes every
 // reply. The terms left out are those that weigh least.
-const MAX_CANDIDATE_COUNTS = { databank: 400, query: 150 };
+const MAX_CANDIDATE_COUNTS = { databank: 400, query: 100 };
 const MAX_SCORED_TERM_COUNT = 30;
 
 async function parseWords(db, { searchText, bodyText = '' }) {

@@ -10,7 +10,7 @@ const CLINICAL_TERM_FACTOR = 2;
 const UNRECOGNIZED_WORD_FACTOR = 0.5;
 const MIN_COVERAGE = 0.65;
 // Applies when the document's title or tags hold a condition or a class that the search names.
-const MIN_TITLE_NAME_COVERAGE = 0.4;
+const MIN_TITLE_NAME_COVERAGE = 0.5;
 // Favours a document that matches several words over one that matches one word by several names.
 const COVERAGE_EXPONENT = 0.3;
 // A document can answer a sentence with few of its words, so MIN_SENTENCE_SCORE also suffices.
