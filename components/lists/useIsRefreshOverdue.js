@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useIsListOutdated } from '../../api/posts/outdatedLists';
 import { useServices } from '../../context/ServicesContext';
@@ -6,6 +7,10 @@ import { useServices } from '../../context/ServicesContext';
 export function useIsRefreshOverdue(result) {
   const { outdatedListGraceMs } = useServices().durations;
   const isOutdated = useIsListOutdated(result.data);
-  const [hasGraceEnded] = useDebounce(isOutdated, outdatedListGraceMs);
+  const [hasGraceEnded, debounce] = useDebounce(isOutdated, outdatedListGraceMs);
+
+  // useDebounce leaves its timer running after an unmount.
+  useEffect(() => () => debounce.cancel(), [debounce]);
+
   return isOutdated && hasGraceEnded;
 }
