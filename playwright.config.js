@@ -1,11 +1,14 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { API_URL, LAUNCH_OPTIONS, PHONE_VIEWPORT, PREVIEW_URL } from './e2e/support/settings';
+
+const MAX_WORKER_COUNT = 4;
 
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.js',
   fullyParallel: true,
-  workers: '100%',
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   reporter: 'dot',
   timeout: 180_000,
   expect: { timeout: 30_000 },
