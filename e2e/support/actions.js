@@ -1,17 +1,20 @@
 import { SAMPLE_EMAILS, SAMPLE_PASSWORD } from '../../server/dev/sample-data/logins';
 
+export function getControl(page, name) {
+  const options = { name, exact: true };
+  return page
+    .getByRole('button', options)
+    .or(page.getByRole('radio', options))
+    .or(page.getByRole('checkbox', options))
+    .or(page.getByRole('switch', options))
+    .or(page.getByRole('tab', options))
+    .first();
+}
+
 /** Presses each named control in turn. */
 export async function pressControls(page, ...names) {
   for (const name of names) {
-    const options = { name, exact: true };
-    await page
-      .getByRole('button', options)
-      .or(page.getByRole('radio', options))
-      .or(page.getByRole('checkbox', options))
-      .or(page.getByRole('switch', options))
-      .or(page.getByRole('tab', options))
-      .first()
-      .click();
+    await getControl(page, name).click();
   }
 }
 

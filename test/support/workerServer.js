@@ -1,7 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { create } from 'axios';
 
-export const workerServer = JSON.parse(process.env.WORKER_SERVERS)[process.env.JEST_WORKER_ID - 1];
+// Jest numbers its workers from 1 in JEST_WORKER_ID, and Playwright from 0 in TEST_PARALLEL_INDEX.
+const { JEST_WORKER_ID = 1, TEST_PARALLEL_INDEX = JEST_WORKER_ID - 1 } = process.env;
+
+export const workerServer = JSON.parse(process.env.WORKER_SERVERS)[TEST_PARALLEL_INDEX];
 
 const httpClient = create({ baseURL: workerServer.apiUrl, validateStatus: null });
 
