@@ -5,6 +5,7 @@ test.each([
   [1, 'a minute'],
   [61, '2 minutes'],
   [900, '15 minutes'],
+  [80_000, '23 hours'],
 ])('a 429 with Retry-After %s says to wait %s', (retryAfterSeconds, expectedWait) => {
   expect(getErrorMessage({ code: 'rate_limited', retryAfterSeconds })).toContain(
     `Try again in ${expectedWait}.`,

@@ -1,3 +1,4 @@
+import { limitDuplicateEmails } from '../auth/duplicate-email-limit.service.js';
 import { changePassword } from '../auth/password-changes.service.js';
 import { getUser } from '../users/users.service.js';
 import { deleteAccount, resubmitApplication, updateProfile } from './account.service.js';
@@ -10,7 +11,7 @@ import {
 } from './email.service.js';
 import { writeAccountExport } from './export.service.js';
 
-export function createAccountRoutes({ pool, mailer }) {
+export function createAccountRoutes({ pool, mailer, config }) {
   return {
     async getCurrentUser({ user }, response) {
       response.json(await getUser(pool, user.id));
@@ -38,9 +39,10 @@ export function createAccountRoutes({ pool, mailer }) {
     },
 
     async changeEmail({ body, user, ip }, response) {
-      response.json(
-        await changeEmail({ pool, mailer }, { userId: user.id, ipAddress: ip, input: body }),
+      const changedUser = await limitDuplicateEmails({ pool, config }, ip, () =>
+        changeEmail({ pool, mailer }, { userId: user.id, ipAddress: ip, input: body }),
       );
+      response.json(changedUser);
     },
 
     async cancelEmailChange({ user }, response) {

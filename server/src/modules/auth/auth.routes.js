@@ -1,11 +1,15 @@
 import { registerUser, signIn } from './auth.service.js';
+import { limitDuplicateEmails } from './duplicate-email-limit.service.js';
 import { confirmPasswordReset, requestPasswordReset } from './password-changes.service.js';
 import { deleteSession, deleteUserSessions } from './sessions.repository.js';
 
-export function createAuthRoutes({ pool, mailer }) {
+export function createAuthRoutes({ pool, mailer, config }) {
   return {
-    async registerUser({ body }, response) {
-      response.status(201).json(await registerUser({ pool, mailer }, body));
+    async registerUser({ body, ip }, response) {
+      const session = await limitDuplicateEmails({ pool, config }, ip, () =>
+        registerUser({ pool, mailer }, body),
+      );
+      response.status(201).json(session);
     },
 
     async signIn({ body, ip }, response) {
