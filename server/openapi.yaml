@@ -2946,7 +2946,8 @@ components:
         excerpt:
           type: string
           description: >-
-            The start of the newest notice, or else a short passage of the advice, or of the query
+            The start of the newest notice of the most severe kind.
+            Without a notice, a short passage of the advice, or of the query
             when only that holds a match.
         highlightRanges: { $ref: '#/components/schemas/HighlightRanges' }
         isPrefixOnly:

@@ -40,15 +40,25 @@ describe.each([
 
   it('has the newest notice in place of its excerpt and endorsementCount', async () => {
     const entry = await createEndorsedEntry('Starting gabapentin');
-    await createNotice({ ...entry, kind: 'superseded', body: 'See the new guideline.' });
+    await createNotice({ ...entry, kind: 'correction', body: 'It is given at night.' });
     await createNotice({ ...entry, kind: 'correction', body: 'It is 100 mg, not 1000 mg.' });
 
     expect((await search('gabapentin')).items).toMatchObject([
       {
         excerpt: 'It is 100 mg, not 1000 mg.',
-        notices: [{ kind: 'correction' }, { kind: 'superseded' }],
+        notices: [{ body: 'It is 100 mg, not 1000 mg.' }, { body: 'It is given at night.' }],
         endorsementCount: 0,
       },
+    ]);
+  });
+
+  it('keeps a withdrawal as its excerpt after a later correction', async () => {
+    const entry = await createEndorsedEntry('Starting zonisamide');
+    await createNotice({ ...entry, kind: 'withdrawn', body: 'Do not follow this advice.' });
+    await createNotice({ ...entry, kind: 'correction', body: 'It is 25 mg, not 250 mg.' });
+
+    expect((await search('zonisamide')).items).toMatchObject([
+      { excerpt: 'Do not follow this advice.' },
     ]);
   });
 });

@@ -1,9 +1,18 @@
+import { apiSpec } from '../../common/openapi.js';
 import { buildExcerpt } from '../../text/search/excerpt.js';
+
+const NOTICE_KINDS_BY_SEVERITY = apiSpec.components.schemas.NoticeKind.enum;
+
+/** `notices` is newest first, and the stable sort keeps that order within a kind. */
+function getMostSevereNotice(notices) {
+  const getSeverity = ({ kind }) => NOTICE_KINDS_BY_SEVERITY.indexOf(kind);
+  return notices.toSorted((left, right) => getSeverity(right) - getSeverity(left))[0];
+}
 
 function selectExcerpt({ queryBody, adviceBody, notices, hasTitleMatch }, findRanges) {
   if (notices.length > 0) {
     // The excerpt starts at the start of the notice, wherever the match is.
-    const { text } = buildExcerpt(notices[0].body, []);
+    const { text } = buildExcerpt(getMostSevereNotice(notices).body, []);
     return { text, ranges: findRanges(text) };
   }
   const adviceRanges = findRanges(adviceBody);
