@@ -7,5 +7,5 @@ export default defineConfig({
   globalSetup: './e2e/faults/globalSetup.js',
   expect: { timeout: 15_000 },
   use: { ...previewConfig.use, storageState: undefined, actionTimeout: 15_000 },
-  projects: [{ name: 'faults', testMatch: 'faults.spec.js' }],
+  projects: [{ name: 'faults', testMatch: ['faults.spec.js', 'faults/*.spec.js'] }],
 });

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 const UNAVAILABLE_RESPONSE = { status: 503, json: { code: 'database_unavailable' } };
+const READ_PATTERN = /^GET \/(?!health)/;
 
 /**
  * Intercepts the requests and sockets that `page` opens to `apiUrl`. A `pattern` is a RegExp for a
@@ -10,8 +11,14 @@ export async function interceptNetwork(page, apiUrl) {
   const routes = [];
   const faults = new Set();
   const sockets = [];
+  const pendingRequests = new Set();
   let isReachable = true;
   let areFramesDelivered = true;
+  let areReadsHeld = false;
+
+  page.on('request', (request) => pendingRequests.add(request));
+  page.on('requestfinished', (request) => pendingRequests.delete(request));
+  page.on('requestfailed', (request) => pendingRequests.delete(request));
 
   await page.route(`${apiUrl}/**`, (interception) => {
     const request = interception.request();
@@ -21,6 +28,9 @@ export async function interceptNetwork(page, apiUrl) {
     faults.delete(fault);
     if (!isReachable) {
       return interception.abort();
+    }
+    if (areReadsHeld && READ_PATTERN.test(route)) {
+      return undefined;
     }
     return fault ? fault.handleRequest(interception) : interception.continue();
   });
@@ -43,6 +53,13 @@ export async function interceptNetwork(page, apiUrl) {
       await expect.poll(() => heldInterception, `no request matched ${pattern}`).toBeDefined();
       return heldInterception;
     },
+
+    /** Leaves every later read in flight, so that the app shows only its saved data. */
+    holdReads() {
+      areReadsHeld = true;
+    },
+
+    waitForIdle: () => expect.poll(() => pendingRequests.size).toBe(0),
 
     /** Responds with 503, without forwarding the request. */
     rejectRequest(pattern) {

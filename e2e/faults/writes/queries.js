@@ -4,7 +4,7 @@ import { countRows } from '../countRows';
 
 const QUERY_FIELDS = { Title: QUERY_TEXT.title, 'Your query': QUERY_TEXT.body };
 
-export const QUERY_WRITES = [
+export const WRITES = [
   {
     name: 'post a query',
     route: /^POST \/queries$/,
