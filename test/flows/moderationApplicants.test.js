@@ -181,7 +181,7 @@ describe.each([
 
     await pressButton(submitLabel);
 
-    await expectText('Already decided');
+    await expectText(/^Already decided/);
     await expectText('No one is waiting');
   });
 

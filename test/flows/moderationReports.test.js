@@ -161,7 +161,7 @@ test('a case that another moderator decided says "Already decided"', async () =>
 
   await pressButton('Dismiss');
 
-  await expectText('Already decided');
+  await expectText(/^Already decided/);
   await expectText('No open reports');
 });
 

@@ -10,6 +10,7 @@ const HOUR_MS = 3_600_000;
 // Nothing expires during a test, and nothing is delayed, unless the test sets that duration.
 const TEST_DURATIONS = {
   requestTimeoutMs: HOUR_MS,
+  slowRequestMs: HOUR_MS,
   readRetryDelayMs: 0,
   minReconnectDelayMs: 20,
   statusPollIntervalMs: HOUR_MS,
