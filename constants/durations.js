@@ -1,6 +1,7 @@
 /** The app reads these from `services.durations`, so that a test can pass other values. */
 export const DURATIONS = {
   requestTimeoutMs: 10_000,
+  slowRequestMs: 1_000,
   readRetryDelayMs: 1_000,
   minReconnectDelayMs: 1_000,
   statusPollIntervalMs: 15_000,

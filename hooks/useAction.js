@@ -41,6 +41,7 @@ function useVisibilityCheck() {
  *   visible, and never after an unmount, so it can navigate.
  * @param {(error: Error) => void} [options.onError] Replaces the error toast while the component is
  *   visible.
+ * @param {string} [options.failureTitle] Replaces the error toast's title, which refers to a change.
  * @param {string} [options.requestKey] Components with the same key share one pending request.
  * @param {boolean} [options.isRepeatable] Accepts calls while one is in flight; `sendRequest` orders them.
  * @param {boolean} [options.hasRetryAction] False when `variables` can be outdated by the time of Retry.
@@ -52,6 +53,7 @@ export function useAction(sendRequest, options = {}) {
     successMessage,
     onSuccess,
     onError,
+    failureTitle,
     requestKey = instanceKey,
     isRepeatable,
     hasRetryAction = true,
@@ -88,7 +90,7 @@ export function useAction(sendRequest, options = {}) {
     showToast(
       getErrorMessage(error),
       error.isRetryable && hasRetryAction ? retryAction : undefined,
-      isVisible ? undefined : title,
+      isVisible ? undefined : (failureTitle ?? title),
     );
   }
 

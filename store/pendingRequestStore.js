@@ -22,3 +22,7 @@ export function removePendingRequest(requestKey) {
 export function usePendingRequest(requestKey) {
   return usePendingRequestStore((state) => state.requestByKey[requestKey]);
 }
+
+export function useHasPendingRequest() {
+  return usePendingRequestStore((state) => Object.keys(state.requestByKey).length > 0);
+}

@@ -28,7 +28,9 @@ function getMonthTitle({ activityDate }) {
 
 function ExportButton({ range }) {
   const { t } = useTranslation();
-  const { runAction, isPending } = useAction(useCpdExport());
+  const { runAction, isPending } = useAction(useCpdExport(), {
+    failureTitle: t('forms.outcome.exportFailed'),
+  });
   return (
     <HeaderTextButton
       label={isPending ? t('cpd.export.pending') : t('cpd.export.action')}

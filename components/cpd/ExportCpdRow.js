@@ -15,6 +15,7 @@ export function ExportCpdRow({ isBeforeDeletion }) {
       title={t('cpd.export.title')}
       initialPeriod="all"
       submitLabel={t('cpd.export.submit')}
+      failureTitle={t('forms.outcome.exportFailed')}
       onSubmit={(selection) => exportCpdLog(resolveRange(selection))}
     />
   );

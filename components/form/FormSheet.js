@@ -34,6 +34,7 @@ export function FormSheet({
   submitLabel,
   submitVariant,
   successMessage,
+  failureTitle,
   onSubmit,
   onSuccess,
   children,
@@ -54,6 +55,7 @@ export function FormSheet({
 
   const submission = useFormSubmission(form, sendValues, {
     successMessage,
+    failureTitle,
     onSuccess(response) {
       closeSheet();
       onSuccess?.(response);

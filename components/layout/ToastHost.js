@@ -7,12 +7,14 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasPendingRequest } from '../../store/pendingRequestStore';
 import { useIsSessionLocked } from '../../store/sessionStore';
 import { recordTap, startTapGuard } from '../../store/tapGuardStore';
 import { hideToast, setToastHeight, useToastStore } from '../../store/toastStore';
 import { joinLabel } from '../../utils/text';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
+import { ProgressToast } from './ProgressToast';
 
 // Exceeds the height of the tab bar and of the reply composer.
 const BOTTOM_OFFSET = 84;
@@ -27,6 +29,7 @@ export function ToastHost() {
   // AppLock does not cover this component, so a toast and its timer wait until the unlock.
   const toast = useToastStore((state) => (isLocked ? null : state.toast));
   const isSheetOpen = useToastStore((state) => state.openSheetCount > 0);
+  const hasPendingRequest = useHasPendingRequest();
   useAnnouncement(toast && joinLabel(toast.title, toast.message));
 
   useEffect(() => {
@@ -37,8 +40,12 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [toast, toastMs, actionToastMs]);
 
+  const positionStyle = isSheetOpen
+    ? { top: insets.top + SPACING.sm }
+    : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET };
+
   if (!toast) {
-    return null;
+    return hasPendingRequest && !isLocked ? <ProgressToast style={positionStyle} /> : null;
   }
 
   function dismissToast() {
@@ -55,10 +62,6 @@ export function ToastHost() {
     dismissToast();
     toast.action.onPress();
   }
-
-  const positionStyle = isSheetOpen
-    ? { top: insets.top + SPACING.sm }
-    : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET };
 
   return (
     <Animated.View
