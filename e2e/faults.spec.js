@@ -17,6 +17,10 @@ import { getControl, pressControls, waitForText } from './support/actions';
 const DOUBLE_TAP_INTERVAL_MS = 150;
 const FAILURE_TEXT = 'Conferwell is briefly unavailable';
 
+function expectBusyElement(page) {
+  return expect(page.locator('[aria-busy="true"]:visible').first()).toBeVisible();
+}
+
 async function expectDisabledWithDraft(page, write, data) {
   await waitForText(page, /^Offline/);
   await write.open(page, data);
@@ -26,6 +30,7 @@ async function expectDisabledWithDraft(page, write, data) {
 
 for (const write of WRITES) {
   const {
+    expectProgress = expectBusyElement,
     leave = openProfileFromPush,
     expectSuccessAfterLeaving = write.expectSuccess,
     expectOffline = (page, data) => expectDisabledWithDraft(page, write, data),
@@ -37,7 +42,7 @@ for (const write of WRITES) {
 
       const interception = await submitAndHold({ page, network }, write);
 
-      await expect(page.locator('[aria-busy="true"]:visible').first()).toBeVisible();
+      await expectProgress(page, data);
       await interception.continue();
       await expectAppliedOnce(page, write, data);
     });
@@ -89,7 +94,7 @@ for (const write of WRITES) {
       await leave(page, data);
       await rejectInterception(interception);
 
-      await expect(page.getByText(FAILURE_TEXT).filter({ visible: true })).toBeVisible();
+      await waitForText(page, `${write.failureTitle ?? ''}${FAILURE_TEXT}`);
     });
 
     test('keeps its draft and is disabled after an offline relaunch', async ({ page, network }) => {
@@ -110,11 +115,12 @@ for (const write of WRITES) {
         const data = await prepareWrite({ page, network }, write);
         const interception = await submitAndHold({ page, network }, write);
         // A read that returns the post would delete the draft.
-        network.holdReads();
+        network.setReadsHeld(true);
         await interception.fetch();
 
         await page.reload();
         await write.open(page, data);
+        network.setReadsHeld(false);
         await pressControls(page, write.submitName);
 
         await expectAppliedOnce(page, write, data);

@@ -40,7 +40,9 @@ export async function interceptNetwork(page, apiUrl) {
       return socket.close();
     }
     sockets.push(socket);
-    return socket.connectToServer().onMessage((frame) => areFramesDelivered && socket.send(frame));
+    const server = socket.connectToServer();
+    server.onMessage((frame) => areFramesDelivered && socket.send(frame));
+    return server.onClose((code, reason) => areFramesDelivered && socket.close({ code, reason }));
   });
 
   return {
@@ -54,9 +56,9 @@ export async function interceptNetwork(page, apiUrl) {
       return heldInterception;
     },
 
-    /** Leaves every later read in flight, so that the app shows only its saved data. */
-    holdReads() {
-      areReadsHeld = true;
+    /** A read that starts while `value` is true never gets a response. */
+    setReadsHeld(value) {
+      areReadsHeld = value;
     },
 
     waitForIdle: () => expect.poll(() => pendingRequests.size).toBe(0),

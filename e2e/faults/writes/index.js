@@ -13,7 +13,9 @@ import { readdirSync } from 'node:fs';
  * @property {string | RegExp} [offlineControlName] The control that is disabled offline after
  *   `open`. Defaults to `submitName`.
  * @property {Step} [expectOffline] Replaces `open` and the assertions after an offline relaunch.
+ * @property {Step} [expectProgress] Defaults to a visible element with aria-busy.
  * @property {Step} [leave] Leaves the screen during the request. Defaults to openProfileFromPush.
+ * @property {string} [failureTitle] The title of the error toast after `leave`, if it has its own.
  * @property {Step} expectSuccess
  * @property {Step} [expectSuccessAfterLeaving] Defaults to `expectSuccess`.
  * @property {(data: object, page: object) => Promise<number>} countResults Must be 1 on success.
