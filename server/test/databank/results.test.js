@@ -52,13 +52,13 @@ describe.each([
     ]);
   });
 
-  it('keeps a withdrawal as its excerpt after a later correction', async () => {
+  it('keeps a more severe notice as its excerpt after a later correction', async () => {
     const entry = await createEndorsedEntry('Starting zonisamide');
-    await createNotice({ ...entry, kind: 'withdrawn', body: 'Do not follow this advice.' });
+    await createNotice({ ...entry, kind: 'superseded', body: 'See the new guideline.' });
     await createNotice({ ...entry, kind: 'correction', body: 'It is 25 mg, not 250 mg.' });
 
     expect((await search('zonisamide')).items).toMatchObject([
-      { excerpt: 'Do not follow this advice.' },
+      { excerpt: 'See the new guideline.' },
     ]);
   });
 });
