@@ -43,7 +43,7 @@ export async function insertSampleEntry(context, query, reply) {
   await insertSampleBookmarks(context, 'databank', { id, createdAt: acceptedAt, bookmarkedBy });
 
   if (notice) {
-    await insertSampleNotice(db, { id, acceptedAt, adviserId: userIds[reply.author] }, notice);
+    await insertSampleNotice(context, { id, acceptedAt, adviserId: userIds[reply.author] }, notice);
   }
   if (hiding) {
     await updateEntryCuration(db, { id, categoryId, hidden: true });

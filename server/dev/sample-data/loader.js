@@ -2,12 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { markSampleDatabase } from '../../src/db/sample-data-marker.js';
 import { selectValue, sql } from '../../src/db/statements.js';
 import { withTransaction } from '../../src/db/transaction.js';
+import { hashPassword } from '../../src/modules/auth/passwords.js';
 import { deleteUser } from '../../src/modules/users/users.repository.js';
 import { insertSampleCategories } from './categories.js';
 import { readSampleContent } from './content.js';
 import { insertSampleAcceptReminders, insertSampleHelpRequests } from './help-requests.js';
 import { insertSampleCpdRecord } from './cpd-records.js';
 import { insertSampleHubItem } from './hub-items.js';
+import { SAMPLE_PASSWORD } from './logins.js';
 import { insertSampleQuery } from './queries.js';
 import { insertSampleBlocks, insertSampleUser } from './users.js';
 
@@ -18,7 +20,8 @@ function generateIds(keys) {
 async function insertSampleContent(db) {
   const { users, categories, queries, hubItems, cpdRecords } = readSampleContent();
   const userIds = generateIds(users.map(({ key }) => key));
-  const context = { db, userIds, categoryIds: generateIds(categories.names) };
+  const passwordHash = await hashPassword(SAMPLE_PASSWORD);
+  const context = { db, userIds, passwordHash, categoryIds: generateIds(categories.names) };
 
   for (const user of users) {
     await insertSampleUser(context, user);

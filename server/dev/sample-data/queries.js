@@ -60,6 +60,7 @@ export async function insertSampleQuery(context, { replies: replyRecords = [], .
     category_id: query.categoryId,
     condition_tags: JSON.stringify(query.conditionTags),
     care_setting: query.careSetting,
+    version: query.edit ? 2 : 1,
     edited_at: editedAt,
     created_at: query.createdAt,
     updated_at: editedAt ?? query.createdAt,

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { hashPassword } from '../../src/modules/auth/passwords.js';
-import { SAMPLE_EMAILS, SAMPLE_PASSWORD } from './logins.js';
+import { SAMPLE_EMAILS } from './logins.js';
 import { insertRow, insertSampleNotification } from './rows.js';
 import { addDelay, subtractAge } from './times.js';
 
@@ -49,7 +48,7 @@ export async function insertSampleUser(context, user) {
     registration_checked_at: verification && addDelay(registeredAt, verification.delay),
     email: user.login ? SAMPLE_EMAILS[user.login] : user.email,
     email_confirmed: user.emailConfirmed ?? true,
-    password_hash: await hashPassword(SAMPLE_PASSWORD),
+    password_hash: context.passwordHash,
     profession: user.profession,
     regulator: user.regulator,
     regulator_name: user.regulatorName,

@@ -62,6 +62,12 @@ describe('content', () => {
     expect(entries.map(({ title }) => title)).toContain('Warfarin and clarithromycin');
   });
 
+  it('has notices of every kind', async () => {
+    const { rows: notices } = await testServer.pool.query('SELECT kind FROM notices');
+
+    expect(collectValues(notices, 'kind')).toEqual(new Set(schemas.NoticeKind.enum));
+  });
+
   it('has hub items of every type', async () => {
     const hubItems = await listItemsAs('member', '/hub');
 

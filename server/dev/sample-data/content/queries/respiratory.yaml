@@ -68,3 +68,24 @@ queries:
           delay: 1d
           bookmarkedBy: [amira, tom]
           hiding: { moderator: amira, delay: 800d }
+
+  - title: Which test comes first for suspected asthma in an adult?
+    author: tom
+    age: 825d
+    careSetting: primary
+    conditionCodes: [J45]
+    body: The history fits asthma, and the chest is clear today. Which objective test do you book?
+    replies:
+      - author: sian
+        delay: 3h
+        body: Book spirometry first, with reversibility testing if it shows obstruction.
+        endorsedBy: [amira]
+        acceptance:
+          delay: 1d
+          notice:
+            kind: superseded
+            moderator: helen
+            delay: 815d
+            body: >-
+              The joint BTS, NICE and SIGN guideline now starts with an eosinophil count or FeNO:
+              https://www.nice.org.uk/guidance/ng245
