@@ -6,6 +6,6 @@ export default defineConfig({
   ...previewConfig,
   globalSetup: './e2e/faults/globalSetup.js',
   expect: { timeout: 15_000 },
-  use: { ...previewConfig.use, storageState: undefined, actionTimeout: 15_000 },
+  use: { ...previewConfig.use, storageState: undefined, reuseContext: true, actionTimeout: 15_000 },
   projects: [{ name: 'faults', testMatch: ['faults.spec.js', 'faults/*.spec.js'] }],
 });
