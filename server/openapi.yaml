@@ -373,7 +373,7 @@ paths:
       tags: [account]
       summary: Change my password and end my other sessions
       description: A password equal to currentPassword fails with the field rule unchangedPassword.
-      x-access: verified
+      x-access: signed_in
       requestBody:
         required: true
         content:
@@ -1532,6 +1532,10 @@ paths:
         - { $ref: '#/components/parameters/FromDate' }
         - { $ref: '#/components/parameters/ToDate' }
         - { $ref: '#/components/parameters/Cursor' }
+        - name: pageSize
+          in: query
+          description: The most records to return. The default is 20.
+          schema: { type: integer, minimum: 1, maximum: 200 }
       responses:
         '200':
           description: OK
@@ -1915,6 +1919,7 @@ paths:
               properties:
                 reportIds: { $ref: '#/components/schemas/ReportIds' }
                 caseDigest: { $ref: '#/components/schemas/CaseDigest' }
+                expectedVersion: { $ref: '#/components/schemas/ExpectedVersion' }
                 reason:
                   $ref: '#/components/schemas/ReportReason'
                   description: Told to the author. Defaults to the first open report's reason.
@@ -3287,7 +3292,17 @@ components:
       type: object
       additionalProperties: false
       required:
-        [id, type, queryId, title, body, url, isAcceptedAdvice, notices, visibility, createdAt]
+        - id
+        - type
+        - queryId
+        - title
+        - body
+        - url
+        - version
+        - isAcceptedAdvice
+        - notices
+        - visibility
+        - createdAt
       properties:
         id: { $ref: '#/components/schemas/Id' }
         type: { $ref: '#/components/schemas/ReportTargetType' }
@@ -3295,6 +3310,7 @@ components:
         title: { type: string, description: "For a reply, its query's title." }
         body: { type: string }
         url: { type: [string, 'null'] }
+        version: { $ref: '#/components/schemas/Version' }
         isAcceptedAdvice: { type: boolean }
         notices: { $ref: '#/components/schemas/Notices' }
         visibility: { type: string, enum: [visible, hidden, removed, erased] }

@@ -35,13 +35,14 @@ export function useContentActions() {
       onPress: () => openSheet(<ReportSheet targetType={targetType} targetId={targetId} />),
     }),
 
-    buildRemoveAction: (targetType, targetId) =>
+    buildRemoveAction: (targetType, { id: targetId, version: expectedVersion }) =>
       isModerator && {
         icon: 'remove-circle-outline',
         label: t(`moderation.removal.actions.${targetType}`),
         isDestructive: true,
         isWrite: true,
-        onPress: () => openSheet(<RemovePostSheet target={{ targetType, targetId }} />),
+        onPress: () =>
+          openSheet(<RemovePostSheet target={{ targetType, targetId, expectedVersion }} />),
       },
   };
 }

@@ -64,7 +64,7 @@ export function EntryMenu({ entry }) {
           onPress: () =>
             openSheet(<HideEntrySheet entryId={entry.id} onSuccess={navigation.goBack} />),
         },
-        buildRemoveAction('reply', entry.replyId),
+        buildRemoveAction('reply', { id: entry.replyId, version: entry.replyVersion }),
       ]}
     />
   );

@@ -25,7 +25,7 @@ export function HubItemMenu({ hubItem }) {
   const readerActions = [
     actions.buildReportAction('hub', hubItem.id),
     blockAction,
-    actions.buildRemoveAction('hub', hubItem.id),
+    actions.buildRemoveAction('hub', hubItem),
   ];
 
   return <MenuButton title={t('hub.menu')} actions={isAuthor ? authorActions : readerActions} />;

@@ -33,7 +33,7 @@ function MemberPostMenu({ post }) {
           label: t('moderation.reports.openInContext'),
           onPress: () => openTarget(queryId ? { targetType: 'query', targetId: queryId } : target),
         },
-        ['visible', 'hidden'].includes(visibility) && buildRemoveAction(type, id),
+        ['visible', 'hidden'].includes(visibility) && buildRemoveAction(type, post),
         visibility === 'removed' && {
           icon: 'trash-outline',
           label: t('moderation.erasure.action'),

@@ -32,7 +32,7 @@ export function QueryMenu({ query }) {
           }),
         !isAuthor && actions.buildReportAction('query', query.id),
         !isAuthor && blockAction,
-        actions.buildRemoveAction('query', query.id),
+        actions.buildRemoveAction('query', query),
       ]}
     />
   );

@@ -28,7 +28,7 @@ export function ReplyMenu({ reply, isQueryOpen }) {
           actions.buildDeleteAction({ textKey: 'queries.reply.deletion', onDelete: deleteReply }),
         !isAuthor && actions.buildReportAction('reply', reply.id),
         !isAuthor && blockAction,
-        actions.buildRemoveAction('reply', reply.id),
+        actions.buildRemoveAction('reply', reply),
       ]}
     />
   );

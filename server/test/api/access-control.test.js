@@ -23,6 +23,7 @@ const SIGNED_IN_ROUTES = [
   'POST /me/email-confirmation/confirm',
   'GET /me/email-confirmation',
   'PUT /me/email',
+  'PUT /me/password',
   'DELETE /me/pending-email',
   'GET /me/export',
   'GET /cpd-records/export',

@@ -1,4 +1,5 @@
 import { ApiError, assertFound } from '../../common/errors.js';
+import { assertVersion } from '../../common/versions.js';
 import { withTransaction } from '../../db/transaction.js';
 import { insertAuditEvent } from '../audit/audit.repository.js';
 import { eraseCopiedTitles } from '../cpd/records.repository.js';
@@ -94,6 +95,9 @@ export function removeTarget(pool, { target, moderatorId, input }) {
     // An erasure also applies after a concurrent removal, which closed input.reportIds.
     if (shouldRemove || !shouldErase) {
       assertCaseUnchanged(reportCase, input);
+    }
+    if (shouldRemove && reportCase.content) {
+      assertVersion(reportCase.content, input.expectedVersion);
     }
 
     const reason = input.reason ?? reportCase.openReports[0]?.reason;

@@ -2,6 +2,7 @@ import { buildNoticesSql } from '../../db/fragments.js';
 import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
 import { sql } from '../../db/statements.js';
 import { USER_COLUMNS } from '../users/users.repository.js';
+import { TARGET_VERSION_COLUMN } from './report-targets.repository.js';
 
 const NEWEST_FIRST = {
   direction: 'DESC',
@@ -37,19 +38,23 @@ export function searchUsers(db, { searchText = '', cursor }) {
 
 /** Lists the user's queries, replies and hub items in every state, newest first. */
 export function listUserPosts(db, { userId, cursor }) {
+  // Sorting before the join limits the subqueries of report_targets to the rows of one page.
+  const sortedPosts = sql`(
+    SELECT id, type, created_at FROM report_targets WHERE author_id = ${userId}
+    ORDER BY created_at DESC, id DESC
+  )`;
   return selectPage(db, {
     select: sql`
       SELECT id, type, query_id AS "queryId", title, body, url, created_at AS "createdAt",
         type = 'reply' AND entry_id IS NOT NULL AS "isAcceptedAdvice",
-        ${buildNoticesSql(sql`t.entry_id`)} AS notices,
+        ${buildNoticesSql(sql`t.entry_id`)} AS notices, ${TARGET_VERSION_COLUMN},
         CASE
           WHEN is_visible THEN 'visible'
           WHEN NOT is_removed THEN 'hidden'
           WHEN body = '' THEN 'erased'
           ELSE 'removed'
         END AS visibility
-      FROM report_targets t`,
-    conditions: [sql`author_id = ${userId}`],
+      FROM ${sortedPosts} p JOIN report_targets t USING (id, type, created_at)`,
     order: NEWEST_FIRST,
     cursor,
   });

@@ -7,6 +7,14 @@ const LOCKED_ROW_BUILDERS = {
   hub: (id) => sql`hub_items WHERE id = ${id}`,
 };
 
+/** The version of a post, selected from `report_targets t`. */
+export const TARGET_VERSION_COLUMN = sql`
+  CASE t.type
+    WHEN 'query' THEN (SELECT version FROM queries WHERE id = t.id)
+    WHEN 'reply' THEN (SELECT version FROM replies WHERE id = t.id)
+    WHEN 'hub' THEN (SELECT version FROM hub_items WHERE id = t.id)
+  END AS version`;
+
 /** Locks and returns the target's content in any state. Undefined when its author deleted it. */
 export async function findContentForUpdate(client, { targetType, targetId }) {
   const buildLockedRow = LOCKED_ROW_BUILDERS[targetType];
@@ -15,7 +23,7 @@ export async function findContentForUpdate(client, { targetType, targetId }) {
     client,
     sql`SELECT id, entry_id AS "entryId", author_id AS "authorId", full_text AS "fullText",
           is_visible AS "isVisible", is_removed AS "isRemoved", body = '' AS "isErased",
-          query_id AS "queryId",
+          query_id AS "queryId", ${TARGET_VERSION_COLUMN},
           (SELECT state = 'removed' FROM queries WHERE id = t.query_id) AS "isQueryRemoved",
           (
             SELECT c.name FROM queries q JOIN categories c ON c.id = q.category_id
