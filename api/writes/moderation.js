@@ -21,11 +21,13 @@ function getClosedReportState({ fields }) {
 }
 
 function convertConflictToOutcome(error) {
-  if (error.code === 'user_status_conflict' || getClosedReportState(error)) {
-    return 'alreadyDecided';
+  if (error.code === 'user_status_conflict') {
+    // status is pending again when the applicant resubmitted after a rejection.
+    const { status } = error.latestUser;
+    return status === 'pending' ? 'changed' : status;
   }
   if (error.code === 'version_conflict') {
-    return 'changed';
+    return getClosedReportState(error) ?? 'changed';
   }
   if (error.code === 'not_found') {
     return 'deleted';
@@ -34,25 +36,36 @@ function convertConflictToOutcome(error) {
 }
 
 /**
- * A useWrite that resolves to 'applied', 'alreadyDecided', 'changed' or 'deleted'. A conflict is an
- * outcome, not an error, so that the decision's sheet closes while its queue is refetched.
+ * A useWrite that resolves to 'applied', 'changed', 'deleted', or the user status or report state
+ * that an earlier decision set. A conflict is an outcome, not an error, so that the decision's
+ * sheet closes while its queue is refetched.
  */
 function useDecision({ staleKeys = [], ...write }) {
   const sendDecision = useWrite({ ...write, staleKeys: [CACHE_KEYS.moderation, ...staleKeys] });
   return (fields) => sendDecision(fields).then(() => 'applied', convertConflictToOutcome);
 }
 
+/** Reinstatement stores no reason on `user`, so any `reason` matches it. */
+function hasStatusReason(user, reason) {
+  const storedReason = user.rejectReason ?? user.suspensionReason;
+  return !storedReason || storedReason === reason?.trim();
+}
+
 /** Posts `body` and the caller's fields to `path`, which gives `userId` the `expectedStatus`. */
 function useUserDecision({ userId, path, body, expectedStatus }) {
   return useDecision({
-    sendRequest: (fields) => apiClient.post(path, { ...body, ...fields }),
-    async findEarlierResult(error) {
-      if (error.code !== 'user_status_conflict') {
-        return undefined;
+    async sendRequest(fields) {
+      try {
+        return await apiClient.post(path, { ...body, ...fields });
+      } catch (error) {
+        if (error.code === 'user_status_conflict') {
+          error.latestUser = await apiClient.get(`/moderation/users/${userId}`);
+        }
+        throw error;
       }
-      const user = await apiClient.get(`/moderation/users/${userId}`);
-      return user.status === expectedStatus ? user : undefined;
     },
+    findEarlierResult: ({ latestUser: user }, fields) =>
+      user?.status === expectedStatus && hasStatusReason(user, fields?.reason) && user,
     updateCache(cacheClient, user) {
       for (const queueName of ['applicants', 'registration-checks']) {
         removeListItems(cacheClient, getModerationKey(queueName), ({ id }) => id === userId);
@@ -98,11 +111,13 @@ export function useChangeUserStatus(userId, action) {
   });
 }
 
-/** `target` has `reports` and `caseDigest` when it is an item of the Reports queue. */
-function sendPostDecision({ targetType, targetId, reports, caseDigest }, decision, fields) {
+/** `target` has `reports` and `caseDigest` in the Reports queue, and `expectedVersion` in a menu. */
+function sendPostDecision(target, decision, fields) {
+  const { targetType, targetId, reports, caseDigest, expectedVersion } = target;
   return apiClient.post(`/moderation/reports/${targetType}/${targetId}/${decision}`, {
     reportIds: reports?.map(({ id }) => id),
     caseDigest,
+    expectedVersion,
     ...fields,
   });
 }

@@ -98,10 +98,11 @@ export function MemberDetailScreen({ route }) {
   const { t } = useTranslation();
   const userResult = useUserDetail(route.params.userId);
   const postsResult = useUserPostList(route.params.userId);
+  const isDeleted = userResult.error?.code === 'not_found';
 
   return (
     <Screen header={<BackHeader title={t('moderation.members.detailTitle')} />}>
-      {userResult.data ? (
+      {userResult.data && !isDeleted ? (
         <PaginatedList
           result={postsResult}
           renderItem={renderPost}

@@ -46,7 +46,7 @@ export function ReasonSheet({ textKey, name, commonReasons, onSubmit }) {
       form={form}
       textFieldName="reason"
       submitLabel={t(`${textKey}.submit`)}
-      successMessage={createOutcomeFormatter(t(`${textKey}.done`, { name }))}
+      successMessage={createOutcomeFormatter(t(`${textKey}.done`, { name }), 'reason')}
       onSubmit={onSubmit}
     >
       {commonReasons && <CommonReasons form={form} options={commonReasons} />}
