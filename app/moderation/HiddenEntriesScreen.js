@@ -22,7 +22,10 @@ function HiddenEntryCard({ entry }) {
   const navigation = useNavigation();
   const curateEntry = useCurateEntry(entry.id);
   const { runAction: unhideEntry, isPending } = useAction(() => curateEntry({ hidden: false }), {
-    successMessage: t('moderation.hiddenEntries.unhidden'),
+    successMessage: (availableEntry) =>
+      availableEntry
+        ? t('moderation.hiddenEntries.unhidden')
+        : t('moderation.hiddenEntries.underReview'),
   });
 
   return (
