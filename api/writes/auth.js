@@ -20,9 +20,29 @@ function tryCreateSession(credentials) {
   return createSession(credentials).catch(ignoreErrorCode('invalid_credentials'));
 }
 
+/**
+ * Signs in with the password that one of `earlierAttempts` set, and changes it to `password` if
+ * they differ. Returns null when none of them set one.
+ */
+async function recoverSession({ email, password }, earlierAttempts) {
+  for (const currentPassword of new Set(earlierAttempts.map((attempt) => attempt.password))) {
+    const session = await tryCreateSession({ email, password: currentPassword });
+    if (!session) {
+      continue;
+    }
+    if (currentPassword !== password) {
+      const config = buildTokenConfig(session.token);
+      await apiClient.put('/me/password', { currentPassword, password }, config);
+    }
+    return session;
+  }
+  return null;
+}
+
 /** Signs in to the account that an earlier attempt created, and saves any details edited since. */
-async function resumeRegistration({ email, password, disclaimerAccepted, ...application }) {
-  const session = await tryCreateSession({ email, password });
+async function resumeRegistration(registration, earlierAttempts) {
+  const { email, password, disclaimerAccepted, ...application } = registration;
+  const session = await recoverSession({ email, password }, earlierAttempts);
   if (session?.user.status !== 'pending') {
     return session;
   }
@@ -36,8 +56,8 @@ async function resumeRegistration({ email, password, disclaimerAccepted, ...appl
 export function useRegisterUser() {
   return useWrite({
     sendRequest: (registration) => apiClient.post('/auth/register', registration),
-    findEarlierResult: (error, registration) =>
-      error.code === 'duplicate_email' && resumeRegistration(registration),
+    findEarlierResult: (error, registration, earlierAttempts) =>
+      error.code === 'duplicate_email' && resumeRegistration(registration, earlierAttempts),
     updateCache: storeSession,
   });
 }
@@ -69,8 +89,8 @@ export function useResetPassword() {
       await apiClient.post('/auth/password-reset/confirm', { email, oneTimeCode, password });
       return createSession({ email, password });
     },
-    findEarlierResult: (error, credentials) =>
-      error.code === 'invalid_one_time_code' && tryCreateSession(credentials),
+    findEarlierResult: (error, credentials, earlierAttempts) =>
+      error.code === 'invalid_one_time_code' && recoverSession(credentials, earlierAttempts),
     updateCache: storeSession,
   });
 }
