@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { handleAccountDeletion } from '../../store/localAccount';
 import { useCurrentUserId } from '../../store/sessionStore';
 import { storeSavedUser } from '../account';
@@ -6,28 +7,43 @@ import { apiClient } from '../http/client';
 import { hasFieldRule } from '../http/RequestError';
 import { isAlreadyDeleted, useWrite } from './useWrite';
 
-function cacheUser(_cacheClient, user) {
-  storeSavedUser(user);
+/** A useWrite whose response is the current user. The refetch corrects a lost or late response. */
+function useUserWrite({ staleKeys = [], ...write }) {
+  return useWrite({
+    ...write,
+    updateCache: (_cacheClient, user) => storeSavedUser(user),
+    staleKeys: [CACHE_KEYS.currentUser, ...staleKeys],
+  });
 }
 
-export function useUpdateProfile() {
-  return useWrite({
-    sendRequest: (changes) => apiClient.patch('/me', changes),
-    updateCache: cacheUser,
+/**
+ * Sends only the fields that differ from `initialProfile`, or did in an earlier attempt, so that
+ * another device's changes to the other fields remain.
+ */
+export function useUpdateProfile(initialProfile) {
+  const changesRef = useRef({});
+  return useUserWrite({
+    sendRequest(profile) {
+      const entries = Object.entries(profile).filter(
+        ([name, value]) => value !== initialProfile[name] || name in changesRef.current,
+      );
+      changesRef.current = Object.fromEntries(entries);
+      return entries.length > 0 ? apiClient.patch('/me', changesRef.current) : apiClient.get('/me');
+    },
     staleKeys: [CACHE_KEYS.postChanges],
   });
 }
 
 export function useSetPushEnabled(settingName) {
-  return useWrite({
+  return useUserWrite({
     sendRequest: (isEnabled) =>
       apiClient.patch('/me', { pushEnabled: { [settingName]: isEnabled } }),
-    updateCache: cacheUser,
   });
 }
 
-export function useResubmitApplication() {
-  return useWrite({
+/** `initialVersion` is the applicationVersion before the first attempt. */
+export function useResubmitApplication(initialVersion) {
+  return useUserWrite({
     async sendRequest(application) {
       try {
         return await apiClient.put('/me/application', application);
@@ -39,7 +55,16 @@ export function useResubmitApplication() {
         throw error;
       }
     },
-    updateCache: cacheUser,
+    async findEarlierResult(error, application, earlierAttempts) {
+      const isEdited = earlierAttempts.some(
+        (attempt) => JSON.stringify(attempt) !== JSON.stringify(application),
+      );
+      if (error.code !== 'application_approved' || isEdited) {
+        return undefined;
+      }
+      const user = await apiClient.get('/me');
+      return user.applicationVersion > initialVersion && user;
+    },
   });
 }
 
@@ -52,31 +77,26 @@ export function useRequestEmailConfirmation() {
 
 /** `email` is the address that the code confirms. */
 export function useConfirmEmail(email) {
-  return useWrite({
+  return useUserWrite({
     sendRequest: ({ oneTimeCode }) =>
       apiClient.post('/me/email-confirmation/confirm', { oneTimeCode }),
     async findEarlierResult() {
       const user = await apiClient.get('/me');
       return user.email === email && user.emailConfirmed && user;
     },
-    updateCache: cacheUser,
   });
 }
 
 export function useChangeEmail() {
-  return useWrite({
+  return useUserWrite({
     sendRequest: ({ email, currentPassword }) =>
       apiClient.put('/me/email', { email, currentPassword }),
-    updateCache: cacheUser,
     staleKeys: [CACHE_KEYS.emailConfirmation],
   });
 }
 
 export function useCancelEmailChange() {
-  return useWrite({
-    sendRequest: () => apiClient.delete('/me/pending-email'),
-    updateCache: cacheUser,
-  });
+  return useUserWrite({ sendRequest: () => apiClient.delete('/me/pending-email') });
 }
 
 function changePassword({ currentPassword, password }) {

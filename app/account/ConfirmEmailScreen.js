@@ -12,18 +12,38 @@ import { WriteRow } from '../../components/account/WriteRow';
 import { FormScreen } from '../../components/form/FormScreen';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { BackHeader } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { Button } from '../../components/ui/Button';
 import { ScreenLinkRow } from '../../components/ui/ScreenLinkRow';
+import { StatusMessage } from '../../components/ui/StatusMessage';
 import { Text } from '../../components/ui/Text';
 import { Title } from '../../components/ui/Title';
 import { useAction } from '../../hooks/useAction';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useCurrentUser } from '../../store/sessionStore';
 
+function ConfirmedEmailMessage({ email, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <ScrollContent>
+      <StatusMessage
+        icon="checkmark-done-outline"
+        tone="success"
+        title={t('auth.confirmEmail.confirmedTitle')}
+        message={t('auth.confirmEmail.confirmedMessage', { email })}
+      >
+        <Button label={t('common.goBack')} variant="secondary" onPress={onClose} />
+      </StatusMessage>
+    </ScrollContent>
+  );
+}
+
 export function ConfirmEmailScreen({ navigation }) {
   const { t } = useTranslation();
   const { email, pendingEmail } = useCurrentUser();
   const recipient = pendingEmail ?? email;
-  const { hasActiveCode } = useEmailConfirmation();
+  const { unconfirmedEmail, hasActiveCode } = useEmailConfirmation();
   const requestCode = useRequestEmailConfirmation();
   const form = useForm({ defaultValues: { oneTimeCode: '' } });
   const submission = useFormSubmission(form, useConfirmEmail(recipient), {
@@ -31,14 +51,25 @@ export function ConfirmEmailScreen({ navigation }) {
     onSuccess: navigation.goBack,
   });
   const cancellation = useAction(useCancelEmailChange(), {
-    successMessage: t('auth.changeEmail.cancelled'),
+    successMessage: (user) =>
+      user.email === email
+        ? t('auth.changeEmail.cancelled')
+        : t('auth.changeEmail.alreadyConfirmed', { email: user.email }),
     onSuccess: navigation.goBack,
   });
+  const header = <BackHeader title={t('auth.confirmEmail.title')} />;
 
+  if (!unconfirmedEmail) {
+    return (
+      <Screen header={header}>
+        <ConfirmedEmailMessage email={email} onClose={navigation.goBack} />
+      </Screen>
+    );
+  }
   return (
     <FormScreen
       submission={submission}
-      header={<BackHeader title={t('auth.confirmEmail.title')} />}
+      header={header}
       footer={<SubmitButton submission={submission} label={t('auth.confirmEmail.submit')} />}
     >
       <Title>{t('auth.enterCode')}</Title>

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useResubmitApplication } from '../../api/writes/account';
@@ -11,22 +11,18 @@ import { useCurrentUser, useSessionStore } from '../../store/sessionStore';
 import { showToast } from '../../store/toastStore';
 
 /** Approval unmounts the screen, so a toast reports edits that the approved application lacks. */
-function useUnsavedEditsWarning(form, { applicationVersion }) {
+function useUnsavedEditsWarning(form, initialVersion) {
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
 
   useEffect(
     () =>
       useSessionStore.subscribe(({ user }) => {
-        if (
-          isDirty &&
-          user?.status === 'verified' &&
-          user.applicationVersion === applicationVersion
-        ) {
+        if (isDirty && user?.status === 'verified' && user.applicationVersion === initialVersion) {
           showToast(t('errors.application_approved'));
         }
       }),
-    [isDirty, applicationVersion, t],
+    [isDirty, initialVersion, t],
   );
 }
 
@@ -46,11 +42,12 @@ export function EditApplicationScreen({ navigation }) {
       specialty,
     },
   });
-  const submission = useFormSubmission(form, useResubmitApplication(), {
+  const [initialVersion] = useState(user.applicationVersion);
+  const submission = useFormSubmission(form, useResubmitApplication(initialVersion), {
     successMessage: t('auth.application.done'),
     onSuccess: navigation.goBack,
   });
-  useUnsavedEditsWarning(form, user);
+  useUnsavedEditsWarning(form, initialVersion);
 
   return (
     <SaveFormScreen

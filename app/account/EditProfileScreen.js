@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUpdateProfile } from '../../api/writes/account';
@@ -11,8 +12,9 @@ import { useCurrentUser } from '../../store/sessionStore';
 export function EditProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const { name, specialty, careSetting } = useCurrentUser();
-  const form = useForm({ defaultValues: { name, specialty, careSetting } });
-  const submission = useFormSubmission(form, useUpdateProfile(), {
+  const [initialProfile] = useState({ name, specialty, careSetting });
+  const form = useForm({ defaultValues: initialProfile });
+  const submission = useFormSubmission(form, useUpdateProfile(initialProfile), {
     successMessage: (user) =>
       user.isNameBeingChecked ? t('profile.nameCheck.saved') : t('common.changesSaved'),
     onSuccess: navigation.goBack,

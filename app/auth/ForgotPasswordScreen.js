@@ -21,6 +21,8 @@ export function ForgotPasswordScreen({ navigation, route }) {
   }
 
   const submission = useFormSubmission(form, useRequestPasswordReset(), {
+    successMessage: t('auth.codeHelp.requested'),
+    failureTitle: t('auth.codeHelp.failed'),
     onSuccess: (_response, { email }) => openCodeEntry({ email, isCodeRequested: true }),
   });
 

@@ -24,7 +24,9 @@ export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const form = useForm({ defaultValues: { email: '', password: '' } });
-  const submission = useFormSubmission(form, useSignIn());
+  const submission = useFormSubmission(form, useSignIn(), {
+    failureTitle: t('auth.signIn.failed'),
+  });
 
   return (
     <Screen>

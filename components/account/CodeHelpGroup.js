@@ -11,6 +11,7 @@ export function CodeHelpGroup({ hasCode, requestCode, help, children }) {
   const { resetField } = useFormContext();
   const codeRequest = useAction(requestCode, {
     successMessage: t('auth.codeHelp.requested'),
+    failureTitle: t('auth.codeHelp.failed'),
     onSuccess: () => resetField('oneTimeCode'),
   });
 

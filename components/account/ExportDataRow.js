@@ -11,14 +11,17 @@ const EXPORT_FILE_NAME = 'conferwell-data.json';
 export function ExportDataRow() {
   const { t } = useTranslation();
   const { shareService } = useServices();
-  const exportAction = useAction(async () => {
+
+  async function exportAccount() {
     const accountExport = await fetchAccountExport();
     await waitUntilUnlocked();
     if (isSignedInAs(accountExport.user.id)) {
       const content = JSON.stringify(accountExport, null, 2);
       await shareService.shareJsonFile({ fileName: EXPORT_FILE_NAME, content });
     }
-  });
+  }
+
+  const exportAction = useAction(exportAccount, { failureTitle: t('forms.outcome.exportFailed') });
 
   return (
     <WriteRow
