@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { findIdentifiers } from '../../src/text/identifiers/matcher.js';
 import { IDENTIFIER_RULES } from '../../src/text/identifiers/rules.js';
@@ -78,4 +78,16 @@ describe.each(IDENTIFIER_RULES)('the $kind rule', ({ patterns }) => {
 
     expect(operators).not.toMatch(/[*+]|,\}/);
   });
+
+  it.each(Object.entries(patterns))(
+    'runs %s itself, not a copy that V8 would compile again',
+    (_name, pattern) => {
+      const execSpy = vi.spyOn(pattern, 'exec');
+      onTestFinished(() => execSpy.mockRestore());
+
+      findIdentifiers('Seen today with a cough');
+
+      expect(execSpy.mock.contexts).toContain(pattern);
+    },
+  );
 });

@@ -2,12 +2,21 @@ import { maskCitations } from './citations.js';
 import { normalizeText } from './normalization.js';
 import { IDENTIFIER_RULES } from './rules.js';
 
+/** matchAll copies `pattern`, and V8 compiles the copy again after a few garbage collections. */
+function listMatches(pattern, text) {
+  const matches = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    matches.push(match);
+  }
+  return matches;
+}
+
 /** Returns the disjoint `{ start, end, hint }` ranges that a rule matches, in text order. */
 function findRuleRanges({ patterns, hintsByPatternName = {} }, searchableText) {
   const matchedFlags = new Uint8Array(searchableText.length);
   const ranges = [];
   for (const [patternName, pattern] of Object.entries(patterns)) {
-    for (const { 0: match, index: start } of searchableText.matchAll(pattern)) {
+    for (const { 0: match, index: start } of listMatches(pattern, searchableText)) {
       const end = start + match.length;
       if (!matchedFlags.subarray(start, end).includes(1)) {
         matchedFlags.fill(1, start, end);
