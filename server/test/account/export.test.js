@@ -75,6 +75,17 @@ describe('the export of an active member', () => {
 });
 
 describe('GET /me/export', () => {
+  it.each(['pending', 'rejected', 'suspended'])(
+    'exports the account of a %s user',
+    async (status) => {
+      const user = await createUser({ status });
+
+      expect(await getResource(user, '/me/export')).toMatchObject({
+        user: { id: user.id, status },
+      });
+    },
+  );
+
   it('lists a block for the blocker only', async () => {
     const [blocker, blockedUser] = await createRows(2, createVerifiedUser);
     await requestAs(blocker).put(`/blocked-users/${blockedUser.id}`).expect(204);

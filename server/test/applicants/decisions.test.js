@@ -8,6 +8,7 @@ import {
 import { countStatuses } from '../support/concurrency.js';
 import { expectError } from '../support/errors.js';
 import { createRows } from '../support/lists.js';
+import { listNotifications } from '../support/notifications.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
 import {
   createModerator,
@@ -140,5 +141,32 @@ describe('concurrent approval and rejection of one applicant', () => {
     ]);
 
     expect(statusCounts).toEqual({ 200: 1, 409: 1 });
+  });
+});
+
+describe('verification notifications', () => {
+  it('tell the applicant of each decision', async () => {
+    const applicant = await createUser();
+    await requestRejection({ applicant });
+    const { body: resubmittedApplicant } = await requestResubmission(applicant);
+    await requestApproval({ applicant: resubmittedApplicant });
+
+    const { items } = await listNotifications(applicant);
+
+    const commonFields = { kind: 'verification', targetType: 'user', targetId: applicant.id };
+    expect(items).toMatchObject([
+      { ...commonFields, outcome: 'approved' },
+      { ...commonFields, outcome: 'rejected' },
+    ]);
+  });
+
+  it('are not repeated by a second approval', async () => {
+    const applicant = await createUser();
+    await requestApproval({ applicant });
+    await requestApproval({ applicant });
+
+    const { items } = await listNotifications(applicant);
+
+    expect(items).toHaveLength(1);
   });
 });

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { countParallelStatuses } from '../support/concurrency.js';
 import { startDatabaseProxy } from '../support/database-proxy.js';
 import { lockRow } from '../support/locks.js';
 import { waitUntil } from '../support/polling.js';
@@ -9,12 +10,9 @@ import { createVerifiedUser } from '../support/users.js';
 
 setUpTestServer();
 
-async function startProxiedServer() {
+async function startProxiedServer(options) {
   const proxy = await startDatabaseProxy(testServer.databaseUrl);
-  const server = await startSecondInstance({
-    databaseUrl: proxy.databaseUrl,
-    databaseTimeouts: { connectionMs: 1_500, readMs: 1_500 },
-  });
+  const server = await startSecondInstance({ databaseUrl: proxy.databaseUrl, ...options });
   return { proxy, server, user: await createVerifiedUser() };
 }
 
@@ -58,21 +56,24 @@ describe('when database connections are cut', () => {
 });
 
 describe('after a database outage', () => {
-  it.each(['cutConnections', 'stallConnections'])(
-    'closes sockets with 1012 and resumes events after %s',
-    async (faultName) => {
-      const { proxy, server, user } = await startProxiedServer();
-      const client = await openSocket(user, server);
+  it.each([
+    ['cutConnections', {}],
+    ['stallConnections', { databaseTimeouts: { connectionMs: 1_500, readMs: 1_500 } }],
+  ])('closes sockets with 1012 and resumes events after %s', async (faultName, options) => {
+    const { proxy, server, user } = await startProxiedServer(options);
+    const client = await openSocket(user, server);
 
-      proxy[faultName]();
-      await requestAs(user, server).get('/queries');
-      proxy.acceptConnections();
-      expect(await client.closeCode).toBe(1012);
+    proxy[faultName]();
+    // One request for each pooled connection, so that the stalled ones time out together.
+    await countParallelStatuses(server.pool.totalCount, () =>
+      requestAs(user, server).get('/queries'),
+    );
+    proxy.acceptConnections();
+    expect(await client.closeCode).toBe(1012);
 
-      await waitUntil(() => isListingQueries(user, server));
-      const reconnectedClient = await openSocket(user, server);
-      await createAnsweredQuery(user);
-      expect(await reconnectedClient.waitForFrames('notification.created')).toHaveLength(1);
-    },
-  );
+    await waitUntil(() => isListingQueries(user, server));
+    const reconnectedClient = await openSocket(user, server);
+    await createAnsweredQuery(user);
+    expect(await reconnectedClient.waitForFrames('notification.created')).toHaveLength(1);
+  });
 });

@@ -8,8 +8,10 @@ import { requestAs, setUpTestServer } from '../support/server.js';
 import { createVerifiedUser, deleteAccount } from '../support/users.js';
 
 const SEARCH_TEXT = 'clinic';
+// The text of a PDF is not searchable in its bytes. test/cpd/export.test.js extracts it.
+const PDF_ROUTE = 'GET /cpd-records/export';
 const MEMBER_READS = API_OPERATIONS.filter(
-  ({ method, access }) => method === 'get' && access !== 'moderator',
+  ({ method, access, route }) => method === 'get' && access !== 'moderator' && route !== PDF_ROUTE,
 );
 
 setUpTestServer();
@@ -35,15 +37,15 @@ async function createContent(word, authorFields) {
   return { author, reader, targets };
 }
 
-/** Requests every read in openapi.yaml that is open to members, with each target's id. */
-async function listRoutesContaining(text, { reader, targets }) {
+/** Requests each of MEMBER_READS with the author's id and with each target's id. */
+async function listRoutesContaining(text, { author, reader, targets }) {
+  const ids = [author.id, ...targets.map(({ targetId }) => targetId)];
   const routes = new Set();
   for (const operation of MEMBER_READS) {
     const params = operation.parameters.some(({ name }) => name === 'q') ? { q: SEARCH_TEXT } : {};
-    for (const { targetId: id } of targets) {
+    for (const id of ids) {
       const response = await requestOperation(requestAs(reader), operation, { id }).query(params);
-      // A PDF has no response.text. test/cpd/ reads the export's text.
-      if (response.text?.includes(text)) {
+      if (response.text.includes(text)) {
         routes.add(operation.route);
       }
     }
@@ -86,7 +88,9 @@ describe("a member's reads", () => {
     ['changes it', 'Tamsin Okoro', (user) => requestAs(user).patch('/me').send({ name: 'T. W.' })],
   ])('hold no name of a member who %s', async (_description, name, removeName) => {
     const content = await createContent('Anaemia', { name });
-    expect(await listRoutesContaining(name, content)).toContain('GET /notifications');
+    expect(await listRoutesContaining(name, content)).toEqual(
+      expect.arrayContaining(['GET /notifications', 'GET /users/{id}']),
+    );
 
     await removeName(content.author);
 

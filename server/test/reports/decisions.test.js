@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { expectError } from '../support/errors.js';
 import { getIds, listAllItems } from '../support/lists.js';
 import {
@@ -39,7 +39,7 @@ const DECISIONS = [
 
 let moderator;
 
-beforeEach(async () => {
+beforeAll(async () => {
   moderator = await createModerator();
 });
 
@@ -53,7 +53,7 @@ describe.each(DECISIONS)('the decision $decision', ({ decision, ...expected }) =
     let target;
     let reporters;
 
-    beforeEach(async () => {
+    beforeAll(async () => {
       target = await createReportTarget(targetType);
       reporters = await hideTarget(target);
       await decideReports(target, { moderator, decision });

@@ -13,6 +13,9 @@ const textFragment = fc.oneof(
   fc.string({ unit: 'grapheme', minLength: 1, maxLength: 3 }),
 );
 
+// Built once, because fc.string scans every grapheme range to construct an arbitrary of this unit.
+const unusualText = fc.string({ unit: textFragment, minLength: 1 });
+
 function repeatToLength(text, length) {
   const codePoints = [...text];
   return Array.from({ length }, (_value, index) => codePoints[index % codePoints.length]).join('');
@@ -26,10 +29,7 @@ function buildStringArbitrary({ format, pattern, minLength = 0, maxLength = 100 
     return fc.stringMatching(new RegExp(pattern));
   }
   return fc
-    .tuple(
-      fc.string({ unit: textFragment, minLength: 1 }),
-      buildIntegerArbitrary({ minimum: minLength, maximum: maxLength }),
-    )
+    .tuple(unusualText, buildIntegerArbitrary({ minimum: minLength, maximum: maxLength }))
     .map(([text, length]) => repeatToLength(text, length));
 }
 

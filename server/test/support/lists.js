@@ -1,4 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { requestAs } from './server.js';
+
+// Timestamps have millisecond precision, and a list orders equal ones by their random ids.
+const MIN_ROW_INTERVAL_MS = 2;
 
 export function getIds(rows) {
   return rows.map(({ id }) => id);
@@ -8,7 +12,8 @@ export function getIds(rows) {
 export async function createRows(rowCount, createRow) {
   const rows = [];
   for (let index = 0; index < rowCount; index += 1) {
-    rows.push(await createRow());
+    const [row] = await Promise.all([createRow(), sleep(MIN_ROW_INTERVAL_MS)]);
+    rows.push(row);
   }
   return rows;
 }

@@ -1,7 +1,7 @@
 import { vi } from 'vitest';
 
 // The timeout only bounds a failing test, so it allows for a heavily loaded machine.
-const POLL_OPTIONS = { timeout: 60_000, interval: 20 };
+const POLL_OPTIONS = { timeout: 60_000, interval: 10 };
 
 /** Polls `getValue` and returns its first truthy result. */
 export function waitUntil(getValue) {

@@ -1,3 +1,4 @@
+import { Agent } from 'node:http';
 import pino from 'pino';
 import supertest from 'supertest';
 import { afterAll, beforeAll, inject, onTestFinished } from 'vitest';
@@ -17,6 +18,9 @@ export const TEST_ENVIRONMENT = {
 
 // Shared by all instances of a worker, because compiling openapi.yaml takes about a second.
 const validator = createValidator({ validateResponses: true });
+
+// supertest would otherwise open a connection for each request.
+const httpAgent = new Agent({ keepAlive: true });
 
 /** The test file's instance: `{ url, port, pool, databaseUrl }`. Set by setUpTestServer. */
 export const testServer = {};
@@ -64,7 +68,7 @@ export async function startSecondInstance(options) {
 }
 
 export function requestAnonymously(server = testServer) {
-  return supertest.agent(server.url);
+  return supertest.agent(server.url).use((request) => request.agent(httpAgent));
 }
 
 export function requestAs(user, server = testServer) {
