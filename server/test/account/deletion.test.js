@@ -60,7 +60,7 @@ describe('DELETE /me', () => {
     expect(await listTablesContaining(deviceToken)).toEqual([]);
   });
 
-  it('lets the email register again', async () => {
+  it('allows a new registration with the same email', async () => {
     const user = await createUser();
 
     await deleteAccount(user);
@@ -82,16 +82,16 @@ describe('DELETE /me', () => {
   });
 
   it.each(['author', 'adviser'])(
-    "lets others notify a query's %s while the deletion waits for that query",
+    "does not lock a query's %s against notifications while it waits for that query's lock",
     async (role) => {
       const { query, [role]: user } = await createResolvedQuery();
-      const followedQuery = await createQuery();
-      await requestAs(user).put(`/queries/${followedQuery.id}/subscription`).expect(204);
+      const subscribedQuery = await createQuery();
+      await requestAs(user).put(`/queries/${subscribedQuery.id}/subscription`).expect(204);
       const queryLock = await lockRow('queries', query.id);
       const deletionStatus = deleteAccount(user).then(({ status }) => status);
       await queryLock.waitForBlockedStatement();
 
-      await createReply({ query: followedQuery });
+      await createReply({ query: subscribedQuery });
       await queryLock.releaseLock();
 
       expect(await deletionStatus).toBe(204);

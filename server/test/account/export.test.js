@@ -5,10 +5,10 @@ import { requestBookmark } from '../support/bookmarks.js';
 import { registerDevice } from '../support/devices.js';
 import { createHubItem } from '../support/hub.js';
 import { createRows, getResource } from '../support/lists.js';
-import { createQuery, createReply } from '../support/queries.js';
+import { createQuery, createReply, endorseReply } from '../support/queries.js';
 import { createReportTarget, removeTarget, requestReport } from '../support/reports.js';
-import { requestAs, setUpTestServer } from '../support/server.js';
-import { createModerator, createUser, createVerifiedUser } from '../support/users.js';
+import { setUpTestServer } from '../support/server.js';
+import { blockUser, createModerator, createUser, createVerifiedUser } from '../support/users.js';
 
 const COLLEAGUE_TEXT = 'Text that only the colleague wrote';
 
@@ -23,7 +23,7 @@ async function createActivity({ user, colleague }) {
   const query = await createQuery({ author: colleague, title: COLLEAGUE_TEXT });
   await createReply({ query, author: user, body: 'My own reply' });
   await requestBookmark(user, { targetType: 'query', targetId: query.id });
-  await requestAs(user).put(`/replies/${reply.id}/endorsement`);
+  await endorseReply(user, reply);
   await requestReport(
     { targetType: 'reply', targetId: reply.id },
     { reporter: user, note: 'My note' },
@@ -88,7 +88,7 @@ describe('GET /me/export', () => {
 
   it('lists a block for the blocker only', async () => {
     const [blocker, blockedUser] = await createRows(2, createVerifiedUser);
-    await requestAs(blocker).put(`/blocked-users/${blockedUser.id}`).expect(204);
+    await blockUser(blocker, blockedUser.id);
 
     expect(await getResource(blocker, '/me/export')).toMatchObject({
       blocks: [{ blockedUserId: blockedUser.id }],

@@ -31,7 +31,7 @@ describe('PATCH /me', () => {
     expect(response.body).toEqual({ ...user, ...changes, isNameBeingChecked });
   });
 
-  it('changes one push toggle and keeps the other', async () => {
+  it('changes only the submitted field of pushEnabled', async () => {
     const user = await createVerifiedUser();
 
     const response = await requestAs(user)
@@ -50,7 +50,7 @@ describe('PATCH /me', () => {
     ['profession', 'nurse'],
     ['registrationNumber', '7654321'],
     ['verifiedName', 'Another Name'],
-  ])('rejects to change %s', async (name, value) => {
+  ])('returns 400 for a change to %s', async (name, value) => {
     const user = await createVerifiedUser();
 
     const response = await requestAs(user)

@@ -28,7 +28,7 @@ describe('POST /moderation/applicants/:id/approve', () => {
     expect(response.body).toMatchObject({ status: 'verified', verifiedName: applicant.name });
   });
 
-  it("opens content to the applicant's existing session", async () => {
+  it("grants the applicant's existing session access to content", async () => {
     const applicant = await createUser();
     await requestApproval({ applicant });
 
@@ -80,7 +80,7 @@ describe('POST /moderation/applicants/:id/approve', () => {
 });
 
 describe('POST /moderation/applicants/:id/reject', () => {
-  it('shows the applicant the reason', async () => {
+  it('returns rejectReason to the applicant', async () => {
     const applicant = await createUser();
     await requestRejection({ applicant });
 
@@ -145,7 +145,7 @@ describe('concurrent approval and rejection of one applicant', () => {
 });
 
 describe('verification notifications', () => {
-  it('tell the applicant of each decision', async () => {
+  it('are sent to the applicant for each decision', async () => {
     const applicant = await createUser();
     await requestRejection({ applicant });
     const { body: resubmittedApplicant } = await requestResubmission(applicant);

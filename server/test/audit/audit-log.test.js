@@ -12,6 +12,7 @@ import { createCategory, createResolvedQuery } from '../support/queries.js';
 import {
   createReportTarget,
   decideReports,
+  eraseTarget,
   listTargetAuditEvents,
   removeTarget,
   REPORT_TARGET_TYPES,
@@ -134,7 +135,7 @@ describe('the audit event of a post', () => {
     await removeTarget(target);
     expect(await listTargetAuditEvents(target)).toMatchObject([{ isErasable: true }]);
 
-    await decideReports(target, { decision: 'remove', eraseText: true });
+    await eraseTarget(target);
 
     expect(await listTargetAuditEvents(target)).toMatchObject([
       { action: 'content_erased', isErasable: false },

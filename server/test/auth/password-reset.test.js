@@ -56,7 +56,7 @@ describe('POST /auth/password-reset/confirm', () => {
     expectError(await requestAs(user).get('/me'), 401, 'invalid_token');
   });
 
-  it('rejects a common password without using up the code', async () => {
+  it('rejects a common password without consuming the code', async () => {
     const { user, oneTimeCode } = await createUserWithResetCode();
 
     const response = await submitResetCode(user, oneTimeCode, 'iloveyou');

@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
+import { selectValue, sql } from '../../src/db/statements.js';
 import { requestRegistration } from '../support/auth.js';
 import { countParallelStatuses } from '../support/concurrency.js';
 import { expectError, expectFieldError } from '../support/errors.js';
 import { getResource } from '../support/lists.js';
-import { setUpTestServer } from '../support/server.js';
+import { setUpTestServer, testServer } from '../support/server.js';
 import { listTablesContaining } from '../support/stored-text.js';
 import { createUser, TEST_PASSWORD } from '../support/users.js';
 
@@ -101,10 +102,21 @@ describe('POST /auth/register', () => {
     },
   );
 
-  it('stores neither the password nor the token in plain text', async () => {
-    const { body: session } = await requestRegistration().expect(201);
+  it('does not store the password in plain text', async () => {
+    await requestRegistration().expect(201);
 
     expect(await listTablesContaining(TEST_PASSWORD)).toEqual([]);
+  });
+
+  it('stores the token only as its SHA-256 hash', async () => {
+    const { body: session } = await requestRegistration().expect(201);
+
+    const userId = await selectValue(
+      testServer.pool,
+      sql`SELECT user_id FROM sessions WHERE token_hash = sha256(${session.token})`,
+    );
+
+    expect(userId).toBe(session.user.id);
     expect(await listTablesContaining(session.token)).toEqual([]);
   });
 });

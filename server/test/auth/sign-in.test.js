@@ -45,7 +45,7 @@ describe('POST /auth/login', () => {
     },
   );
 
-  it('answers an unknown email as it answers a wrong password', async () => {
+  it('returns the same body for an unknown email as for a wrong password', async () => {
     const wrongPasswordResponse = await requestSignIn(await createUser(), WRONG_PASSWORD);
 
     const response = await requestSignIn({ email: 'unknown@example.org' });

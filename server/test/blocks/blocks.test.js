@@ -22,7 +22,7 @@ function putBlock({ id }) {
 }
 
 describe('/blocked-users', () => {
-  it("lists a blocked member's profile once, however often they are blocked", async () => {
+  it("lists a blocked member's profile once after a repeated PUT", async () => {
     await putBlock(member).expect(204);
     await putBlock(member).expect(204);
 

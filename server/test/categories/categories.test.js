@@ -100,6 +100,7 @@ describe('DELETE /categories/:id', () => {
     const { query } = await createResolvedQuery();
     const category = await createCategory();
     await requestEntryUpdate(query.id, { categoryId: category.id });
+    await testServer.pool.query('UPDATE queries SET category_id = NULL');
 
     expectError(await deleteCategory(category), 409, 'category_in_use');
   });

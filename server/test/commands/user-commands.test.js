@@ -70,13 +70,20 @@ describe('a repeated role command', () => {
 });
 
 describe('issue-reset-code', () => {
-  it('prints and audits a code that works without a mailer or a confirmed address', async () => {
+  it('prints a code that works without a mailer or a confirmed address', async () => {
     const user = await createUser({ emailConfirmed: false });
 
     const { stdout } = await runUserCommand('issue-reset-code', user.email);
 
     const [oneTimeCode] = stdout.match(/\b\d{6}\b/);
     expect(await submitResetCode(user, oneTimeCode)).toHaveProperty('status', 204);
+  });
+
+  it('records an audit event', async () => {
+    const user = await createUser();
+
+    await runUserCommand('issue-reset-code', user.email);
+
     expect(await listTargetAuditEvents({ targetId: user.id })).toMatchObject([
       { action: 'reset_code_issued', moderatorId: null },
     ]);

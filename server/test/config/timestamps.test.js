@@ -1,8 +1,8 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, it } from 'vitest';
 import { DEV_DATABASE_URL } from '../../dev/databases.js';
 import { connectDatabase } from '../../src/db/pool.js';
 import { selectValue, sql } from '../../src/db/statements.js';
-import { createLogger } from '../../src/logger.js';
+import { silentLogger } from '../support/loggers.js';
 
 let pool;
 
@@ -12,13 +12,13 @@ beforeAll(async () => {
   url.searchParams.set('options', '-c timezone=Europe/London -c datestyle=SQL,DMY');
   pool = await connectDatabase({
     databaseUrl: url.href,
-    logger: createLogger({ logLevel: 'silent' }),
+    logger: silentLogger,
   });
 });
 
 afterAll(() => pool.end());
 
-test.each([
+it.each([
   ['2027-07-01 09:30:00+01', '2027-07-01T08:30:00.000Z'],
   ['2027-01-08 08:00:40.1+00', '2027-01-08T08:00:40.100Z'],
   ['2027-01-08 08:00:40.012+00', '2027-01-08T08:00:40.012Z'],

@@ -5,7 +5,7 @@ import { expectError } from '../support/errors.js';
 import { getResource, listAllItems } from '../support/lists.js';
 import { createNotice } from '../support/notices.js';
 import { createResolvedQuery } from '../support/queries.js';
-import { createReportTarget, decideReports, removeTarget } from '../support/reports.js';
+import { createReportTarget, eraseTarget, removeTarget } from '../support/reports.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
 import { createVerifiedUser } from '../support/users.js';
 
@@ -13,10 +13,6 @@ setUpTestServer();
 
 function buildCopiedFields({ targetType, targetId, content }) {
   return { targetType, targetId, title: content.title };
-}
-
-function erasePost(target) {
-  return decideReports(target, { decision: 'remove', eraseText: true });
 }
 
 async function listTitles(user) {
@@ -42,17 +38,20 @@ describe('isCopiedTitle', () => {
 });
 
 describe('a record of a post', () => {
-  it.each(['query', 'hub'])('loses a copied title when the %s is erased', async (targetType) => {
-    const { user, target, record } = await createLinkedRecord(targetType);
+  it.each(['query', 'hub'])(
+    'has its copied title cleared when the %s is erased',
+    async (targetType) => {
+      const { user, target, record } = await createLinkedRecord(targetType);
 
-    await erasePost(target);
+      await eraseTarget(target);
 
-    expect(await listAllItems(user, '/cpd-records')).toEqual([
-      { ...record, title: '', isTitleCopied: false },
-    ]);
-  });
+      expect(await listAllItems(user, '/cpd-records')).toEqual([
+        { ...record, title: '', isTitleCopied: false },
+      ]);
+    },
+  );
 
-  it("loses an entry's title when its query is erased", async () => {
+  it("has an entry's title cleared when the entry's query is erased", async () => {
     const { adviser, query } = await createResolvedQuery();
     await createCpdRecord(adviser, {
       targetType: 'databank',
@@ -60,12 +59,12 @@ describe('a record of a post', () => {
       title: query.title,
     });
 
-    await erasePost({ targetType: 'query', targetId: query.id });
+    await eraseTarget({ targetType: 'query', targetId: query.id });
 
     expect(await listTitles(adviser)).toEqual(['']);
   });
 
-  it('loses a copied title when the post and the record were edited before the erasure', async () => {
+  it('has its copied title cleared when the post and the record were edited before the erasure', async () => {
     const { user, target, record } = await createLinkedRecord('query');
     await requestAs(target.author)
       .patch(target.path)
@@ -76,7 +75,7 @@ describe('a record of a post', () => {
       .send({ durationMinutes: 5 })
       .expect(200);
 
-    await erasePost(target);
+    await eraseTarget(target);
 
     expect(await listTitles(user)).toEqual(['']);
   });
@@ -84,7 +83,7 @@ describe('a record of a post', () => {
   it("keeps the user's own title when the post is erased", async () => {
     const { user, target } = await createLinkedRecord('query', { title: 'My own heading' });
 
-    await erasePost(target);
+    await eraseTarget(target);
 
     expect(await listTitles(user)).toEqual(['My own heading']);
   });
@@ -99,7 +98,7 @@ describe('a record of a post', () => {
 
   it('returns 200 without the title for a repeated create after the erasure', async () => {
     const { user, target, record } = await createLinkedRecord('query');
-    await erasePost(target);
+    await eraseTarget(target);
 
     const response = await requestCpdRecord(user, { id: record.id, ...buildCopiedFields(target) });
 

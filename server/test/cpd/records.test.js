@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { assertActivityDate } from '../../src/modules/cpd/calendar-dates.js';
+import { countParallelStatuses } from '../support/concurrency.js';
 import { createCpdRecord, createNurse, requestCpdRecord } from '../support/cpd.js';
 import { expectError, expectFieldError } from '../support/errors.js';
 import { createRows, getIds, getResource, listAllItems } from '../support/lists.js';
@@ -56,12 +57,9 @@ describe('POST /cpd-records', () => {
   it('creates one record for concurrent requests with the same id', async () => {
     const id = randomUUID();
 
-    const responses = await Promise.all([
-      requestCpdRecord(user, { id }),
-      requestCpdRecord(user, { id }),
-    ]);
+    const statusCounts = await countParallelStatuses(2, () => requestCpdRecord(user, { id }));
 
-    expect(responses.map(({ status }) => status).sort()).toEqual([200, 201]);
+    expect(statusCounts).toEqual({ 200: 1, 201: 1 });
   });
 
   it("returns 409 for the id of another user's record", async () => {
@@ -141,7 +139,7 @@ describe('an existing record', () => {
     expectError(response, 422, 'possible_patient_identifier');
   });
 
-  it('leaves the totals after a DELETE', async () => {
+  it('is omitted from items and totalMinutes after a DELETE', async () => {
     await requestAs(user).delete(path).expect(204);
 
     expect(await getResource(user, '/cpd-records')).toMatchObject({ items: [], totalMinutes: 0 });

@@ -1,26 +1,26 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import {
-  ENTRY_WITHDRAWALS,
   findRelatedAdvice,
   listItemIds,
   requestEntryUpdate,
   searchDataBank,
+  UNAVAILABLE_ENTRY_CASES,
 } from '../support/databank.js';
 import { expectError } from '../support/errors.js';
 import { createResolvedQuery } from '../support/queries.js';
-import { decideReports, hideTarget, reportTarget } from '../support/reports.js';
+import { decideReports, eraseTarget, hideTarget, reportTarget } from '../support/reports.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
 import { listTablesContaining } from '../support/stored-text.js';
 
 setUpTestServer();
 
-describe.each(ENTRY_WITHDRAWALS)('when %s', (_description, withdrawEntry) => {
+describe.each(UNAVAILABLE_ENTRY_CASES)('when %s', (_description, makeUnavailable) => {
   let author;
   let reply;
 
   beforeAll(async () => {
     ({ author, reply } = await createResolvedQuery({ title: 'Warfarin and clarithromycin' }));
-    await withdrawEntry(reply);
+    await makeUnavailable(reply);
   });
 
   it.each(['warfarin', 'wa', ''])('a search for %j omits the entry', async (q) => {
@@ -69,7 +69,7 @@ describe('a decision on the reports of a resolved query', () => {
     const target = await createTarget('Digoxin for Quillfork');
     await reportTarget(target);
 
-    await decideReports(target, { decision: 'remove', eraseText: true });
+    await eraseTarget(target);
 
     expect(await listTablesContaining('quillfork')).toEqual([]);
   });
@@ -79,7 +79,7 @@ describe('a decision on the reports of a resolved query', () => {
     const { targetId: otherEntryId } = await createTarget('Lithium and ramipril');
     await reportTarget(target);
 
-    await decideReports(target, { decision: 'remove', eraseText: true });
+    await eraseTarget(target);
 
     expect((await searchDataBank({ q: 'lithum' })).suggestions).toEqual(['lithium']);
     expect(listItemIds(await findRelatedAdvice({ searchText: 'lithium' }))).toEqual([otherEntryId]);

@@ -109,10 +109,15 @@ describe('GET /databank matching', () => {
     expect(listItemIds(await searchDataBank({ q: fragment.repeat(100) }))).toEqual([entryId]);
   });
 
-  it('requires the last of 66 search words to match', async () => {
+  it.each([
+    [1, '10'],
+    [0, 'zz'],
+  ])('finds %i entries when the last of 66 search words is %s', async (expectedCount, lastWord) => {
     const words = Array.from({ length: 65 }, (_, index) => String(index + 10));
     await createEntryId({ body: words.join(' then ') });
 
-    expect(listItemIds(await searchDataBank({ q: `${words.join(' ')} zz` }))).toEqual([]);
+    expect(listItemIds(await searchDataBank({ q: `${words.join(' ')} ${lastWord}` }))).toHaveLength(
+      expectedCount,
+    );
   });
 });

@@ -1,31 +1,47 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { buildScratchDatabaseUrl, dropDatabase } from '../../dev/databases.js';
 import { loadSampleData } from '../../dev/sample-data/loader.js';
 import { SAMPLE_EMAILS, SAMPLE_PASSWORD } from '../../dev/sample-data/logins.js';
 import { selectRows, sql } from '../../src/db/statements.js';
 import { requestSampleSignIn } from '../support/auth.js';
 import { reserveDatabaseUrl } from '../support/databases.js';
-import { expectOneLineFailure, runScript, startServerProcess } from '../support/processes.js';
+import {
+  expectOneLineFailure,
+  runScript,
+  setUpServerProcess,
+  startServerProcess,
+} from '../support/processes.js';
 import { requestAnonymously, setUpTestServer, testServer } from '../support/server.js';
 
 setUpTestServer();
-beforeAll(() => loadSampleData(testServer.pool));
+
+let sampleQueries;
+
+beforeAll(async () => {
+  await loadSampleData(testServer.pool);
+  sampleQueries = await listStoredQueries();
+});
 
 function listStoredQueries() {
   return selectRows(testServer.pool, sql`SELECT id, created_at FROM queries ORDER BY id`);
 }
 
 describe('dev entry point', () => {
-  it('creates a missing database, loads the sample data and prints its logins', async () => {
-    const server = await startServerProcess('dev', {
-      environment: { DATABASE_URL: reserveDatabaseUrl() },
+  describe('with a missing database', () => {
+    const databaseUrl = buildScratchDatabaseUrl();
+    afterAll(() => dropDatabase(databaseUrl));
+    const server = setUpServerProcess('dev', { environment: { DATABASE_URL: databaseUrl } });
+
+    it('creates it with the sample data', async () => {
+      expect(await requestSampleSignIn('member', server)).toHaveProperty('status', 200);
     });
 
-    const response = await requestSampleSignIn('member', server);
-
-    expect(response.status).toBe(200);
-    for (const text of [...Object.values(SAMPLE_EMAILS), SAMPLE_PASSWORD, 'fictional']) {
-      expect(server.output.stdout).toContain(text);
-    }
+    it.each([...Object.values(SAMPLE_EMAILS), SAMPLE_PASSWORD, 'fictional'])(
+      'prints %s',
+      (text) => {
+        expect(server.output.stdout).toContain(text);
+      },
+    );
   });
 
   it('has no test login with --no-sample-data', async () => {
@@ -40,17 +56,26 @@ describe('dev entry point', () => {
     expect(server.output.stdout).not.toContain(SAMPLE_PASSWORD);
   });
 
-  it("on a second start, keeps the data, allows the preview's origin and exits on SIGINT", async () => {
-    const expectedQueries = await listStoredQueries();
+  describe('on a second start', () => {
     const origin = 'http://localhost:8081';
+    const server = setUpServerProcess('dev');
+    let response;
 
-    const server = await startServerProcess('dev');
-    const response = await requestAnonymously(server).get('/health').set('Origin', origin);
-    server.childProcess.kill('SIGINT');
+    beforeAll(async () => {
+      response = await requestAnonymously(server).get('/health').set('Origin', origin);
+    });
 
-    expect(await listStoredQueries()).toEqual(expectedQueries);
-    expect(response.headers['access-control-allow-origin']).toBe(origin);
-    expect(await server.exitCode).toBe(0);
+    it('keeps the data', async () => {
+      expect(await listStoredQueries()).toEqual(sampleQueries);
+    });
+
+    it("allows the preview's origin", () => {
+      expect(response.headers['access-control-allow-origin']).toBe(origin);
+    });
+
+    it('exits with 0 on SIGINT', async () => {
+      expect(await server.killProcess('SIGINT')).toBe(0);
+    });
   });
 
   it('rejects an unknown option', async () => {

@@ -10,10 +10,9 @@ setUpTestServer();
 it('loads the sample data on the start after an interrupted load', async () => {
   // The load waits for this lock after it has inserted its first user.
   const tableLock = await holdLock(sql`LOCK TABLE hub_items IN SHARE MODE`);
-  const { childProcess, exitCode } = spawnScript('dev');
+  const { killProcess } = spawnScript('dev');
   await tableLock.waitForBlockedStatement();
-  childProcess.kill('SIGKILL');
-  await exitCode;
+  await killProcess();
   await tableLock.releaseLock();
 
   const server = await startServerProcess('dev');

@@ -1,11 +1,11 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { sql } from '../../src/db/statements.js';
+import { selectRows, sql } from '../../src/db/statements.js';
 import { countStatuses } from '../support/concurrency.js';
 import { expectError } from '../support/errors.js';
 import { createRows, getIds, getResource, listAllItems } from '../support/lists.js';
 import { holdLock, waitForBlockedStatements } from '../support/locks.js';
 import { createAnsweredQuery, createReply, requestAcceptance } from '../support/queries.js';
-import { requestAs, setUpTestServer } from '../support/server.js';
+import { requestAs, setUpTestServer, testServer } from '../support/server.js';
 import { createVerifiedUser } from '../support/users.js';
 
 setUpTestServer();
@@ -28,7 +28,7 @@ function listReplies(viewer = author) {
 }
 
 describe('PUT /replies/:id/endorsement', () => {
-  it('counts a member once, however often they endorse', async () => {
+  it('counts a member once after a repeated PUT', async () => {
     await putEndorsement(author).expect(204);
     await putEndorsement(author).expect(204);
 
@@ -78,7 +78,7 @@ describe('PUT /replies/:id/endorsement', () => {
 });
 
 describe('DELETE /replies/:id/endorsement', () => {
-  it("withdraws only the caller's endorsement", async () => {
+  it("deletes only the caller's endorsement", async () => {
     await putEndorsement(author);
     await putEndorsement(await createVerifiedUser());
 
@@ -87,7 +87,7 @@ describe('DELETE /replies/:id/endorsement', () => {
     expect(await listReplies()).toMatchObject([{ endorsementCount: 1, isEndorsed: false }]);
   });
 
-  it('does not deadlock with an edit of the reply', async () => {
+  it('locks no endorsement while it waits for an edit, which would deadlock', async () => {
     await putEndorsement(author);
     const revisionLock = await holdLock(
       sql`SELECT FROM post_revisions WHERE post_id = ${reply.queryId} FOR UPDATE`,
@@ -98,9 +98,14 @@ describe('DELETE /replies/:id/endorsement', () => {
     await waitForBlockedStatements(1);
     const deletion = countStatuses([requestAs(author).delete(`/replies/${reply.id}/endorsement`)]);
     await waitForBlockedStatements(2);
+    const unlockedRows = await selectRows(
+      testServer.pool,
+      sql`SELECT FROM endorsements WHERE reply_id = ${reply.id} FOR UPDATE SKIP LOCKED`,
+    );
 
     await revisionLock.releaseLock();
 
+    expect(unlockedRows).toHaveLength(1);
     expect([await edit, await deletion]).toEqual([{ 200: 1 }, { 204: 1 }]);
   });
 });

@@ -21,11 +21,11 @@ async function isListingQueries(user, server) {
   return response.ok;
 }
 
-describe('when database connections are cut', () => {
-  it('returns 503 until the database is back', async () => {
+describe('when database connections are destroyed', () => {
+  it('returns 503 until the database accepts connections', async () => {
     const { proxy, server, user } = await startProxiedServer();
 
-    proxy.cutConnections();
+    proxy.destroyConnections();
     const response = await requestAs(user, server).get('/queries');
     proxy.acceptConnections();
 
@@ -40,7 +40,7 @@ describe('when database connections are cut', () => {
 
     const [response] = await Promise.all([
       requestAs(user, server).delete(`/queries/${query.id}`),
-      queryLock.waitForBlockedStatement().then(proxy.cutConnections),
+      queryLock.waitForBlockedStatement().then(proxy.destroyConnections),
     ]);
 
     expect(response).toMatchObject({ status: 503, body: { code: 'database_unavailable' } });
@@ -49,7 +49,7 @@ describe('when database connections are cut', () => {
   it('rejects a new socket with 503', async () => {
     const { proxy, server, user } = await startProxiedServer();
 
-    proxy.cutConnections();
+    proxy.destroyConnections();
 
     await expect(openSocket(user, server)).rejects.toThrow('Unexpected server response: 503');
   });
@@ -57,7 +57,7 @@ describe('when database connections are cut', () => {
 
 describe('after a database outage', () => {
   it.each([
-    ['cutConnections', {}],
+    ['destroyConnections', {}],
     ['stallConnections', { databaseTimeouts: { connectionMs: 1_500, readMs: 1_500 } }],
   ])('closes sockets with 1012 and resumes events after %s', async (faultName, options) => {
     const { proxy, server, user } = await startProxiedServer(options);

@@ -12,11 +12,11 @@ const gateway = await setUpPushGateway();
 
 setUpTestServer();
 
-describe('when database connections are cut during a job', () => {
-  it('runs the job again once the database is back', async () => {
+describe('when database connections are destroyed during a job', () => {
+  it('retries the job without console output once the database accepts connections', async () => {
     const query = await createQuery({ author: await createUserWithDevice() });
     const adviser = await createVerifiedUser();
-    // The file's own instance would otherwise compete for the job.
+    // testServer would otherwise compete for the job.
     await testServer.stopServer();
     const proxy = await startDatabaseProxy(testServer.databaseUrl);
     const server = await startServerProcess('start', {
@@ -26,7 +26,7 @@ describe('when database connections are cut during a job', () => {
       },
     });
     gateway.responders.push((response) => {
-      proxy.cutConnections();
+      proxy.destroyConnections();
       response.sendStatus(503);
     });
 

@@ -21,7 +21,7 @@ describe('graceful shutdown', () => {
       const responseStatus = requestReply({ query, author }, server).then(({ status }) => status);
       await queryLock.waitForBlockedStatement();
 
-      server.childProcess.kill(signal);
+      server.killProcess(signal);
       await waitUntil(() => server.output.stdout.includes('server stopping'));
       await queryLock.releaseLock();
 

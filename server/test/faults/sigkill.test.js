@@ -71,7 +71,7 @@ describe('SIGKILL during 200 concurrent replies and accepts', () => {
       .map(async (write) => statuses.push(await postWithRetries(write, () => currentServer)));
     await waitUntil(() => statuses.length > 0);
     await adviserLock.waitForBlockedStatement();
-    firstServer.childProcess.kill('SIGKILL');
+    firstServer.killProcess();
     currentServer = startServerProcess('start');
     await firstServer.exitCode;
     await adviserLock.releaseLock();

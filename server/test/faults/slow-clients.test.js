@@ -10,7 +10,7 @@ import { createRows } from '../support/lists.js';
 import { requestAs, setUpTestServer, startSecondInstance, testServer } from '../support/server.js';
 import { createVerifiedUser } from '../support/users.js';
 
-setUpTestServer({ requestTimeoutMs: 300, exportStallTimeoutMs: 500 });
+setUpTestServer();
 
 /** Sends the headers and `bodyPrefix` only. Returns the response without reading its body. */
 async function sendPartialRequest(path, { bodyPrefix = '', server = testServer, ...options }) {
@@ -21,9 +21,9 @@ async function sendPartialRequest(path, { bodyPrefix = '', server = testServer, 
   return response;
 }
 
-function sendPartialSignIn(contentLength) {
+function sendPartialSignIn(contentLength, server) {
   const headers = { 'Content-Type': 'application/json', 'Content-Length': contentLength };
-  return sendPartialRequest('/auth/login', { method: 'POST', headers, bodyPrefix: '{' });
+  return sendPartialRequest('/auth/login', { method: 'POST', headers, bodyPrefix: '{', server });
 }
 
 /** The export has 16 MB, which exceeds the kernel's socket buffers. */
@@ -41,12 +41,14 @@ async function createUserWithLargeExport() {
 async function startStalledExport(server) {
   const user = await createUserWithLargeExport();
   const headers = { Authorization: `Bearer ${user.token}` };
-  return { user, response: await sendPartialRequest('/me/export', { headers, server }) };
+  return { headers, response: await sendPartialRequest('/me/export', { headers, server }) };
 }
 
 describe('an incomplete request body', () => {
   it('gets 408 after requestTimeoutMs', async () => {
-    expect(await sendPartialSignIn(100)).toHaveProperty('statusCode', 408);
+    const server = await startSecondInstance({ requestTimeoutMs: 100 });
+
+    expect(await sendPartialSignIn(100, server)).toHaveProperty('statusCode', 408);
   });
 
   it('gets 413 when Content-Length is 50 MB', async () => {
@@ -61,7 +63,6 @@ describe('an incomplete request body', () => {
       method: 'POST',
       headers: { 'Content-Type': 'application/json', 'Transfer-Encoding': 'chunked' },
       bodyPrefix: ' '.repeat(64 * 1024 + 1),
-      server: await startSecondInstance(),
     });
 
     expect(await readText(response)).toContain('payload_too_large');
@@ -70,10 +71,11 @@ describe('an incomplete request body', () => {
 
 describe('a client that stops reading an export', () => {
   it('is disconnected after exportStallTimeoutMs', async () => {
-    const { user, response } = await startStalledExport();
+    const server = await startSecondInstance({ exportStallTimeoutMs: 500 });
+    const { headers, response } = await startStalledExport(server);
 
     // A user's next export starts when the previous one has ended.
-    await sendPartialRequest('/me/export', { headers: { Authorization: `Bearer ${user.token}` } });
+    await sendPartialRequest('/me/export', { headers, server });
 
     await expect(readText(response)).rejects.toThrow('aborted');
   });

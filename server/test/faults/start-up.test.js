@@ -24,7 +24,7 @@ describe('a failed start', () => {
 
   it('prints one line that names DATABASE_URL when the database is unreachable', async () => {
     const proxy = await startDatabaseProxy(testServer.databaseUrl);
-    proxy.cutConnections();
+    proxy.destroyConnections();
     const environment = { DATABASE_URL: proxy.databaseUrl };
 
     expectOneLineFailure(await runScript('start', { environment }), 'DATABASE_URL');

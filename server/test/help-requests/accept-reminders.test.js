@@ -9,8 +9,8 @@ import {
   requestAcceptance,
 } from '../support/queries.js';
 import { hideTarget, removeTarget } from '../support/reports.js';
-import { requestAs, setUpTestServer, startSecondInstance, testServer } from '../support/server.js';
-import { createVerifiedUser, deleteAccount } from '../support/users.js';
+import { setUpTestServer, startSecondInstance, testServer } from '../support/server.js';
+import { blockUser, createVerifiedUser, deleteAccount } from '../support/users.js';
 
 setUpTestServer();
 
@@ -79,7 +79,7 @@ it.each([
   ['the query is resolved', () => requestAcceptance({ author, reply }).expect(200)],
   ['the query is hidden', () => hideTarget({ targetType: 'query', targetId: query.id })],
   ['the only reply is removed', () => removeTarget({ targetType: 'reply', targetId: reply.id })],
-  ['the adviser is blocked', () => requestAs(author).put(`/blocked-users/${reply.authorId}`)],
+  ['the adviser is blocked', () => blockUser(author, reply.authorId)],
   ["the author's account is deleted", () => deleteAccount(author)],
 ])('sends nothing when %s', async (_description, changeQuery) => {
   await changeQuery();

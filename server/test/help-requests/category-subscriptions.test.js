@@ -50,12 +50,15 @@ it('deletes the subscriptions of a deleted category', async () => {
   expect(await getSubscribedIds()).toEqual([categoryIds[1]]);
 });
 
-it('exports the subscriptions and the help requests', async () => {
+it('exports the subscriptions', async () => {
+  expect((await getResource(user, '/me/export')).categorySubscriptions).toHaveLength(2);
+});
+
+it('exports the help requests', async () => {
   const query = await createQuery({ categoryId: categoryIds[0] });
 
-  const { categorySubscriptions, helpRequests } = await getResource(user, '/me/export');
+  const { helpRequests } = await getResource(user, '/me/export');
 
-  expect(categorySubscriptions).toHaveLength(2);
   expect(helpRequests).toMatchObject([{ queryId: query.id }]);
 });
 

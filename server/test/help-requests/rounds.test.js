@@ -4,6 +4,7 @@ import { createSubscribers, HOUR_MS, listRecipientIds } from '../support/help-re
 import { runJob } from '../support/jobs.js';
 import { getResource } from '../support/lists.js';
 import { suspendUser } from '../support/members.js';
+import { listPostChanges } from '../support/posts.js';
 import {
   createCategory,
   createQuery,
@@ -35,7 +36,7 @@ beforeAll(async () => {
 beforeEach(async () => {
   postedAt = addHours(1_000);
   currentTime = postedAt;
-  // Runs the rounds that the previous test left.
+  // Runs the previous test's pending rounds.
   await sendDueHelpRequests(testServer.pool, addHours(-100));
   author = await createVerifiedUser();
   query = await createQuery({ author, categoryId });
@@ -90,7 +91,7 @@ it.each([
   ['is hidden', () => hideTarget({ targetType: 'query', targetId: query.id })],
   ['is removed', () => removeTarget({ targetType: 'query', targetId: query.id })],
   ['has a suspended author', () => suspendUser(author)],
-  ['loses its author', () => deleteAccount(author)],
+  ['has a deleted author', () => deleteAccount(author)],
 ])('stops when the query %s', async (_description, changeQuery) => {
   await changeQuery();
 
@@ -119,11 +120,11 @@ it('returns askedCount to the author only', async () => {
 it('reports the askedCount of a later round as a post change', async () => {
   await countRequestsAfter(2);
 
-  const { body } = await requestAs(author)
-    .post('/posts/changes')
-    .send({ targets: [{ targetType: 'query', targetId: query.id, revision: query.revision }] });
+  const items = await listPostChanges(author, [
+    { targetType: 'query', targetId: query.id, revision: query.revision },
+  ]);
 
-  expect(body.items).toMatchObject([{ target: { askedCount: 30 } }]);
+  expect(items).toMatchObject([{ target: { askedCount: 30 } }]);
 });
 
 it('runs the due rounds in the send_help_requests job', async () => {

@@ -51,7 +51,7 @@ describe('PATCH /hub/:id', () => {
     },
   );
 
-  it('lets nobody but the author edit, not even a moderator', async () => {
+  it('returns 403 to a moderator who is not the author', async () => {
     expectError(await patchHubItem({ type: 'other' }, await createModerator()), 403, 'forbidden');
   });
 });
@@ -63,7 +63,7 @@ describe('DELETE /hub/:id', () => {
     expectError(await requestAs(author).get(path), 404, 'not_found');
   });
 
-  it('lets nobody but the author delete, not even a moderator', async () => {
+  it('returns 403 to a moderator who is not the author', async () => {
     expectError(await requestAs(await createModerator()).delete(path), 403, 'forbidden');
   });
 });

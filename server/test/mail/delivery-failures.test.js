@@ -1,6 +1,5 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { executeStatement, selectValue, sql } from '../../src/db/statements.js';
-import { createLogger } from '../../src/logger.js';
 import {
   requestConfirmationCode,
   requestResetCode,
@@ -10,21 +9,16 @@ import {
 import { countParallelStatuses } from '../support/concurrency.js';
 import { expectError } from '../support/errors.js';
 import { waitForEmptyJobQueue } from '../support/jobs.js';
+import { createRecordingLogger } from '../support/loggers.js';
 import { extractCode, fakeMailer, listMessages, waitForCode } from '../support/mail.js';
 import { waitUntil } from '../support/polling.js';
 import { setUpTestServer, testServer } from '../support/server.js';
 import { createUser } from '../support/users.js';
 
 const sendMail = vi.fn(fakeMailer.sendMail);
-const logEntries = [];
+const { logger, logEntries } = createRecordingLogger('error');
 
-setUpTestServer({
-  mailer: { sendMail },
-  logger: createLogger(
-    { logLevel: 'error' },
-    { write: (line) => logEntries.push(JSON.parse(line)) },
-  ),
-});
+setUpTestServer({ mailer: { sendMail }, logger });
 
 afterEach(endOutage);
 

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { requestResetCode, submitResetCode } from '../support/auth.js';
 import { fakeMailer, waitForCode } from '../support/mail.js';
 import { waitUntil } from '../support/polling.js';
-import { startServerProcess } from '../support/processes.js';
+import { startServerProcess, waitForClosedConnections } from '../support/processes.js';
 import { setUpTestServer, startSecondInstance, testServer } from '../support/server.js';
 import { startSmtpServer } from '../support/smtp-server.js';
 import { createUser } from '../support/users.js';
@@ -25,8 +25,8 @@ it('delivers a code after the instance that was sending it is killed', async () 
   });
   await requestResetCode(user, firstServer).expect(202);
   await waitUntil(() => unacknowledgedMessage);
-  firstServer.childProcess.kill('SIGKILL');
-  await firstServer.exitCode;
+  await firstServer.killProcess();
+  await waitForClosedConnections();
 
   const secondServer = await startSecondInstance({ mailer: fakeMailer });
 

@@ -4,7 +4,7 @@ import { createHubItem } from '../support/hub.js';
 import { listAllItems } from '../support/lists.js';
 import { suspendUser } from '../support/members.js';
 import { createQuery, createResolvedQuery } from '../support/queries.js';
-import { createReportTarget, decideReports, hideTarget, removeTarget } from '../support/reports.js';
+import { createReportTarget, eraseTarget, hideTarget, removeTarget } from '../support/reports.js';
 import { setUpTestServer } from '../support/server.js';
 import { createModerator } from '../support/users.js';
 
@@ -31,7 +31,7 @@ describe('GET /moderation/users/:id/posts', () => {
   it.each([
     ['hidden', hideTarget],
     ['removed', removeTarget],
-    ['erased', (target) => decideReports(target, { decision: 'remove', eraseText: true })],
+    ['erased', eraseTarget],
   ])('lists a post with visibility %s', async (visibility, moderateTarget) => {
     const target = await createReportTarget('hub');
 

@@ -67,6 +67,12 @@ describe('GET /moderation/registration-checks', () => {
     expect(await listChecks()).toEqual([]);
   });
 
+  it("has canConfirm false for the caller's own check while there is another moderator", async () => {
+    const user = await createRenamedUser({ role: 'moderator' });
+
+    expect(await listChecks(user)).toMatchObject([{ id: user.id, canConfirm: false }]);
+  });
+
   it('is counted by GET /moderation/summary', async () => {
     await createCheckedUser(367);
     await createRenamedUser();
@@ -121,6 +127,5 @@ describe('POST /moderation/users/:id/confirm-registration', () => {
     const user = await createRenamedUser({ role: 'moderator' });
 
     expectError(await requestConfirmation(user, user), 403, 'forbidden');
-    expect(await listChecks(user)).toMatchObject([{ id: user.id, canConfirm: false }]);
   });
 });

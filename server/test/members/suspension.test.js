@@ -18,7 +18,7 @@ describe('POST /moderation/users/:id/suspend', () => {
     expectError(await requestAs(user).get('/queries'), 403, 'not_verified');
   });
 
-  it('shows the member the reason', async () => {
+  it('returns suspensionReason to the member', async () => {
     const user = await createVerifiedUser();
 
     await requestSuspension({ user });

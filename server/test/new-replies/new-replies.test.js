@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createSubscriber } from '../support/help-requests.js';
 import { createRows, getResource } from '../support/lists.js';
 import { listNotifications } from '../support/notifications.js';
-import { createCategory, createQuery, createReply } from '../support/queries.js';
+import { createCategory, createQuery, createReply, endorseReply } from '../support/queries.js';
 import { removeTarget } from '../support/reports.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
 import { createVerifiedUser } from '../support/users.js';
@@ -37,11 +37,11 @@ async function getUnreadCount(user) {
 }
 
 describe('newReplies', () => {
-  it("counts a follower's unread replies", async () => {
+  it("counts a subscriber's unread replies", async () => {
     expect(await getListedNewReplies(author)).toEqual({ count: 2, since: replies[0].createdAt });
   });
 
-  it('is null for a member who does not follow the query', async () => {
+  it('is null for a user without a subscription', async () => {
     expect(await getListedNewReplies(await createVerifiedUser())).toBeNull();
   });
 
@@ -66,16 +66,18 @@ describe('POST /queries/:id/read', () => {
     expect(body.newReplies).toEqual({ count: 1, since: replies[1].createdAt });
   });
 
-  it("leaves another follower's notification unread", async () => {
+  it("leaves another subscriber's notification unread", async () => {
     await requestRead(author, replies[1]).expect(200);
 
     expect(await getUnreadCount(adviser)).toBe(1);
   });
 
   it('leaves an advice_notice unread', async () => {
-    const replyPath = `/replies/${replies[0].id}`;
-    await requestAs(author).put(`${replyPath}/endorsement`).expect(204);
-    await requestAs(adviser).patch(replyPath).send({ body: 'Repeat them tomorrow.' }).expect(200);
+    await endorseReply(author, replies[0]);
+    await requestAs(adviser)
+      .patch(`/replies/${replies[0].id}`)
+      .send({ body: 'Repeat them tomorrow.' })
+      .expect(200);
 
     await requestRead(author, replies[1]).expect(200);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { countParallelStatuses } from '../support/concurrency.js';
 import { requestEntryUpdate } from '../support/databank.js';
 import { expectError, expectFieldError } from '../support/errors.js';
 import { getResource } from '../support/lists.js';
@@ -11,7 +12,7 @@ import {
 } from '../support/notices.js';
 import { createQuery, createResolvedQuery } from '../support/queries.js';
 import {
-  decideReports,
+  eraseTarget,
   listTargetAuditEvents,
   removeTarget,
   reportTarget,
@@ -94,7 +95,7 @@ describe('POST /databank/:id/notices', () => {
     );
   });
 
-  it('takes a notice on a hidden entry only from a moderator', async () => {
+  it('accepts a notice on a hidden entry only from a moderator', async () => {
     await requestEntryUpdate(entryId, { hidden: true });
 
     expectError(await requestAdviserNotice(), 404, 'not_found');
@@ -104,12 +105,9 @@ describe('POST /databank/:id/notices', () => {
   it('stores and notifies once for concurrent requests with one id', async () => {
     const id = randomUUID();
 
-    const responses = await Promise.all([
-      requestAdviserNotice({ id }),
-      requestAdviserNotice({ id }),
-    ]);
+    const statusCounts = await countParallelStatuses(2, () => requestAdviserNotice({ id }));
 
-    expect(responses.map(({ status }) => status).sort()).toEqual([200, 201]);
+    expect(statusCounts).toEqual({ 200: 1, 201: 1 });
     expect(await listAdviceNotifications(asker)).toHaveLength(1);
   });
 
@@ -155,7 +153,7 @@ it.each(['query', 'reply'])("erasing an entry's %s erases its notices", async (t
   await createNotice({ entryId, body: 'This quotes the harbour master.' });
   await reportTarget(target);
 
-  await decideReports(target, { decision: 'remove', eraseText: true });
+  await eraseTarget(target);
 
   expect(await listTablesContaining('harbour')).toEqual([]);
 });

@@ -7,6 +7,7 @@ import {
   createAnsweredQuery,
   createReply,
   createResolvedQuery,
+  endorseReply,
   requestAcceptance,
 } from '../support/queries.js';
 import { removeTarget } from '../support/reports.js';
@@ -51,7 +52,7 @@ describe('accepted advice', () => {
     });
 
     it('counts no endorsement once it has a notice', async () => {
-      await requestAs(asker).put(`/replies/${reply.id}/endorsement`).expect(204);
+      await endorseReply(asker, reply);
 
       await createNotice({ entryId, author: adviser });
 

@@ -46,7 +46,7 @@ describe('POST /notifications/:id/read', () => {
 });
 
 describe('POST /notifications/read-all', () => {
-  it("marks all of my notifications read, and no other user's", async () => {
+  it("marks only the caller's notifications read", async () => {
     const { user } = await createUserWithTwoNotifications();
     const { user: otherUser } = await createUserWithTwoNotifications();
 

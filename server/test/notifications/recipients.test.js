@@ -8,11 +8,11 @@ import {
   createResolvedQuery,
 } from '../support/queries.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
-import { createVerifiedUser } from '../support/users.js';
+import { blockUser, createVerifiedUser } from '../support/users.js';
 
 setUpTestServer();
 
-describe('following', () => {
+describe('a subscription', () => {
   it('notifies a subscriber of a reply', async () => {
     const subscriber = await createVerifiedUser();
     const query = await createQuery();
@@ -26,14 +26,14 @@ describe('following', () => {
   });
 });
 
-describe('blocking', () => {
+describe('a block', () => {
   async function createBlock() {
     const [blocker, blockedUser] = await createRows(2, createVerifiedUser);
-    await requestAs(blocker).put(`/blocked-users/${blockedUser.id}`).expect(204);
+    await blockUser(blocker, blockedUser.id);
     return { blocker, blockedUser };
   }
 
-  it("does not notify me of a blocked member's reply", async () => {
+  it("suppresses the notification of the blocked user's reply", async () => {
     const { blocker, blockedUser } = await createBlock();
 
     await createAnsweredQuery(blocker, { adviser: blockedUser });
@@ -41,7 +41,7 @@ describe('blocking', () => {
     expect(await listNotifications(blocker)).toMatchObject({ items: [] });
   });
 
-  it('does not notify me when a blocked member accepts my advice', async () => {
+  it('suppresses the notification of an accept by the blocked user', async () => {
     const { blocker, blockedUser } = await createBlock();
 
     await createResolvedQuery({ author: blockedUser, adviser: blocker });
@@ -49,7 +49,7 @@ describe('blocking', () => {
     expect(await listNotifications(blocker)).toMatchObject({ items: [] });
   });
 
-  it('still notifies the blocked member of my reply', async () => {
+  it('does not suppress notifications to the blocked user', async () => {
     const { blocker, blockedUser } = await createBlock();
 
     await createAnsweredQuery(blockedUser, { adviser: blocker });
@@ -57,7 +57,7 @@ describe('blocking', () => {
     expect(await listNotifications(blockedUser)).toMatchObject({ unreadCount: 1 });
   });
 
-  it('notifies me again after I unblock the member', async () => {
+  it('suppresses no notification once it is deleted', async () => {
     const { blocker, blockedUser } = await createBlock();
     await requestAs(blocker).delete(`/blocked-users/${blockedUser.id}`);
 

@@ -15,7 +15,7 @@ describe.each([
   { targetType: 'reply', noun: 'reply', expectedTargetType: 'query' },
   { targetType: 'hub', noun: 'Learning Hub item', expectedTargetType: 'hub' },
 ])('the outcome of a report on a $noun', ({ targetType, noun, expectedTargetType }) => {
-  it('tells the reporter of a removal, without a target', async () => {
+  it('notifies the reporter of a removal, without a target', async () => {
     const target = await createReportTarget(targetType);
     const reporter = await reportTarget(target);
 
@@ -26,7 +26,7 @@ describe.each([
     });
   });
 
-  it('tells the author of a removal, without naming the reporter', async () => {
+  it('notifies the author of a removal, without naming the reporter', async () => {
     const target = await createReportTarget(targetType);
 
     await removeTarget(target);
@@ -36,7 +36,7 @@ describe.each([
     });
   });
 
-  it('tells the reporter of a dismissal, with a target to open', async () => {
+  it('notifies the reporter of a dismissal, with a target to open', async () => {
     const target = await createReportTarget(targetType);
     const reporter = await reportTarget(target);
 

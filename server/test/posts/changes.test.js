@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { ENTRY_WITHDRAWALS } from '../support/databank.js';
+import { UNAVAILABLE_ENTRY_CASES } from '../support/databank.js';
 import { createHubItem } from '../support/hub.js';
 import { getResource } from '../support/lists.js';
 import { listPostChanges, requestPostChanges } from '../support/posts.js';
@@ -43,7 +43,7 @@ describe('POST /posts/changes', () => {
     },
   );
 
-  it.each(ENTRY_WITHDRAWALS)(
+  it.each(UNAVAILABLE_ENTRY_CASES)(
     'returns null for an entry after %s',
     async (_name, makeUnavailable) => {
       const { author, query, reply } = await createResolvedQuery();

@@ -10,6 +10,7 @@ import {
   createQuery,
   createReply,
   createResolvedQuery,
+  endorseReply,
   requestAcceptance,
 } from '../support/queries.js';
 import { hideTarget, removeTarget } from '../support/reports.js';
@@ -39,10 +40,6 @@ async function measureIncrease(path, applyChange) {
 
 function patchResource(user, path, body) {
   return requestAs(user).patch(path).send(body).expect(200);
-}
-
-function endorseReply(user, reply) {
-  return requestAs(user).put(`/replies/${reply.id}/endorsement`).expect(204);
 }
 
 function renameCategory({ query }) {
@@ -91,7 +88,7 @@ describe('the revision of a query', () => {
   it.each(
     Object.entries({
       'it is bookmarked': ({ query }) =>
-        requestBookmark(moderator, { targetType: 'query', targetId: query.id }),
+        requestBookmark(moderator, { targetType: 'query', targetId: query.id }).expect(201),
       'an edit repeats its text': ({ author, query }) =>
         patchResource(author, `/queries/${query.id}`, { body: query.body }),
     }),

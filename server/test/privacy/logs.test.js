@@ -62,7 +62,7 @@ it('logs no token, password, email, search text or clinical text in a full flow'
   const [author, adviser] = await createRows(2, createVerifiedUser);
   const deviceToken = await registerDevice(author);
   await testServer.pool.query('ALTER TABLE hub_items ADD CHECK (false)');
-  // The file's own instance would otherwise compete for the push job.
+  // testServer would otherwise compete for the push job.
   await testServer.stopServer();
   const smtpUrl = await startSmtpServer({
     onRcptTo: ({ address }, _session, callback) => callback(new Error(`${address} is unknown`)),
@@ -80,8 +80,7 @@ it('logs no token, password, email, search text or clinical text in a full flow'
   const { body: session } = await requestSignIn(author, TEST_PASSWORD, server).expect(200);
   await runContentFlow({ author, adviser, deviceToken }, server);
   await runErrorFlow({ author }, server);
-  server.childProcess.kill('SIGTERM');
-  await server.exitCode;
+  await server.killProcess('SIGTERM');
 
   const logText = server.output.stdout + server.output.stderr;
   const tokens = [registration, session, author, adviser].map(({ token }) => token);

@@ -1,15 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { UNAVAILABLE_ENTRY_CASES } from '../support/databank.js';
 import { createRows, getIds, getResource, listAllItems } from '../support/lists.js';
 import { createNotice } from '../support/notices.js';
 import { createAnsweredQuery, createResolvedQuery } from '../support/queries.js';
-import { hideTarget, removeTarget } from '../support/reports.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
-import {
-  createModerator,
-  createUser,
-  createVerifiedUser,
-  deleteAccount,
-} from '../support/users.js';
+import { blockUser, createUser, createVerifiedUser, deleteAccount } from '../support/users.js';
 
 setUpTestServer();
 
@@ -57,7 +52,7 @@ describe('GET /users/:id', () => {
   });
 
   it('reveals a block to the blocker only', async () => {
-    await requestAs(viewer).put(`/blocked-users/${adviser.id}`).expect(204);
+    await blockUser(viewer, adviser.id);
 
     expect((await getProfile()).isBlocked).toBe(true);
     expect((await getResource(adviser, `/users/${viewer.id}`)).isBlocked).toBe(false);
@@ -79,11 +74,6 @@ describe.each(['', '/advice'])('GET /users/:id%s without a profile', (suffix) =>
 });
 
 describe('GET /users/:id/advice', () => {
-  async function hideEntry({ queryId }) {
-    const moderator = await createModerator();
-    await requestAs(moderator).patch(`/databank/${queryId}`).send({ hidden: true }).expect(200);
-  }
-
   it("pages the member's accepted advice, last accepted first", async () => {
     const resolutions = await createRows(21, () =>
       createResolvedQuery({ author: viewer, adviser }),
@@ -101,17 +91,15 @@ describe('GET /users/:id/advice', () => {
     expect(await listAdvice()).toMatchObject([{ excerpt: notice.body, notices: [notice] }]);
   });
 
-  it.each([
-    ['a hidden entry', hideEntry],
-    ['a hidden reply', ({ id }) => hideTarget({ targetType: 'reply', targetId: id })],
-    ['a removed reply', ({ id }) => removeTarget({ targetType: 'reply', targetId: id })],
-    ['a removed query', ({ queryId }) => removeTarget({ targetType: 'query', targetId: queryId })],
-  ])('neither lists nor counts the advice of %s', async (_description, makeUnavailable) => {
-    const { reply } = await createResolvedQuery({ adviser });
+  it.each(UNAVAILABLE_ENTRY_CASES)(
+    'neither lists nor counts the advice after %s',
+    async (_description, makeUnavailable) => {
+      const { reply } = await createResolvedQuery({ adviser });
 
-    await makeUnavailable(reply);
+      await makeUnavailable(reply);
 
-    expect(await listAdvice()).toEqual([]);
-    expect((await getProfile()).acceptedCount).toBe(0);
-  });
+      expect(await listAdvice()).toEqual([]);
+      expect((await getProfile()).acceptedCount).toBe(0);
+    },
+  );
 });

@@ -47,7 +47,7 @@ describe('the content of a push', () => {
   it.each([
     ['You’re verified', requestApproval],
     ['Your application wasn’t approved', requestRejection],
-  ])('tells an applicant "%s"', async (message, requestApplicantDecision) => {
+  ])('has the message "%s" for an applicant', async (message, requestApplicantDecision) => {
     const applicant = await createUser();
     await registerDevice(applicant);
 
@@ -56,7 +56,7 @@ describe('the content of a push', () => {
     expect(await listSentPushes()).toMatchObject([{ message }]);
   });
 
-  it('targets the user when there is nothing to open', async () => {
+  it('has targetType user when the notification has no target', async () => {
     const target = await createReportTarget('reply');
     await registerDevice(target.author);
 

@@ -37,7 +37,7 @@ describe('queueing a push', () => {
   it.each([
     [{ replies: false, accepted: true }, 'Your advice was accepted'],
     [{ replies: true, accepted: false }, 'A member replied to your query'],
-  ])('applies the toggles %j to pushes only', async (pushEnabled, expectedMessage) => {
+  ])('applies pushEnabled %j to pushes only', async (pushEnabled, expectedMessage) => {
     const user = await createUserWithDevice();
     await requestAs(user).patch('/me').send({ pushEnabled }).expect(200);
 
@@ -81,7 +81,7 @@ describe('a queued push', () => {
       ({ userId }) => sql`UPDATE users SET status = 'suspended' WHERE id = ${userId}`,
     ],
     [
-      'the toggle is turned off',
+      'push_replies becomes false',
       ({ userId }) => sql`UPDATE users SET push_replies = false WHERE id = ${userId}`,
     ],
     ['the session ends', ({ userId }) => sql`DELETE FROM sessions WHERE user_id = ${userId}`],

@@ -26,7 +26,7 @@ function insertUsersWithDevices(userCount) {
     sql`WITH new_users AS (
           INSERT INTO users (name, email, password_hash, profession, regulator, registration_number,
             care_setting, specialty, status)
-          SELECT 'Follower', index || '@example.org', '', 'doctor', 'gmc', 1000000 + index, 'both',
+          SELECT 'Subscriber', index || '@example.org', '', 'doctor', 'gmc', 1000000 + index, 'both',
             'Cardiology', 'verified'
           FROM generate_series(1, ${userCount}) index RETURNING id
         ), new_sessions AS (

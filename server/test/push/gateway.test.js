@@ -1,21 +1,18 @@
 import { describe, expect, it } from 'vitest';
 import { createGorushSender } from '../../src/adapters/gorush-sender.js';
-import { createLogger } from '../../src/logger.js';
 import { createUserWithDevice } from '../support/devices.js';
 import { waitForEmptyJobQueue } from '../support/jobs.js';
+import { createRecordingLogger } from '../support/loggers.js';
 import { createFailureResponder, setUpPushGateway } from '../support/push-gateway.js';
 import { createAnsweredQuery } from '../support/queries.js';
 import { setUpTestServer } from '../support/server.js';
 
 const gateway = await setUpPushGateway();
 
-const logEntries = [];
+const { logger, logEntries } = createRecordingLogger('warn');
 
 setUpTestServer({
-  logger: createLogger(
-    { logLevel: 'warn' },
-    { write: (line) => logEntries.push(JSON.parse(line)) },
-  ),
+  logger,
   pushSender: createGorushSender({ pushGatewayUrl: gateway.url, pushIosTopic: 'org.example.app' }),
 });
 

@@ -93,16 +93,10 @@ describe('POST /queries/:id/accept', () => {
     expectError(response, 403, 'self_acceptance_forbidden');
   });
 
-  it("lets nobody but the query's author accept, not even a moderator", async () => {
+  it("returns 403 to a moderator who is not the query's author", async () => {
     const response = await requestAcceptance({ author: await createModerator(), reply });
 
     expectError(response, 403, 'forbidden');
-  });
-
-  it('returns version_conflict when the reply changed after the author read it', async () => {
-    await editReply();
-
-    expectError(await requestAcceptance({ author, reply }), 409, 'version_conflict');
   });
 
   it('returns 404 for a reply to another query', async () => {

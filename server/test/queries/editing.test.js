@@ -53,7 +53,7 @@ describe('PATCH /queries/:id', () => {
     expect(response.body).toMatchObject({ careSetting: 'both', editedAt: null });
   });
 
-  it('lets nobody but the author edit, not even a moderator', async () => {
+  it('returns 403 to a moderator who is not the author', async () => {
     const response = await patchQuery({ title: EDITED_TEXT }, await createModerator());
 
     expectError(response, 403, 'forbidden');
@@ -73,7 +73,7 @@ describe('DELETE /queries/:id', () => {
     expectError(await requestAs(author).get(`/queries/${query.id}`), 404, 'not_found');
   });
 
-  it('lets nobody but the author delete, not even a moderator', async () => {
+  it('returns 403 to a moderator who is not the author', async () => {
     expectError(await deleteQuery(await createModerator()), 403, 'forbidden');
   });
 

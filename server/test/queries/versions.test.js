@@ -111,6 +111,22 @@ describe('in a thread', () => {
     expectError(await requestEndorsement(1), 409, 'version_conflict');
   });
 
+  it('returns version_conflict to an accept whose replyVersion is stale', async () => {
+    await requestReplyEdit();
+
+    expectError(await requestAcceptance({ author, reply }), 409, 'version_conflict');
+  });
+
+  it('deletes the endorsements of an edited reply', async () => {
+    await requestEndorsement(1).expect(204);
+
+    await requestReplyEdit();
+
+    expect(await listAllItems(author, `/queries/${query.id}/replies`)).toMatchObject([
+      { endorsementCount: 0 },
+    ]);
+  });
+
   it('keeps no endorsement of version 1 that is concurrent with an edit', async () => {
     await Promise.all([requestEndorsement(1), requestReplyEdit()]);
 

@@ -73,7 +73,10 @@ describe('the default limits', () => {
     const targets = [{ targetType: 'hub', targetId: user.id, revision: 1 }];
     const tableLock = await holdLock(sql`LOCK post_revisions`);
 
-    const requests = Array.from({ length: 33 }, async () => requestPostChanges(user, targets));
+    const requests = [
+      ...Array.from({ length: 32 }, async () => requestPostChanges(user, targets)),
+      ...startRequests(user, '/databank', 1),
+    ];
     await Promise.race(requests);
     const runningCount = await waitForBlockedStatements(1);
     await tableLock.releaseLock();
@@ -82,12 +85,12 @@ describe('the default limits', () => {
     expect(await countStatuses(requests)).toEqual({ 200: 32, 429: 1 });
   });
 
-  it('accept two launches and five typing pauses in parallel', async () => {
+  it('accept 40 reads and 20 searches in parallel', async () => {
     const user = await createVerifiedUser();
 
     const statusCounts = await countStatuses([
-      ...startRequests(user, '/queries', 2 * 20),
-      ...startRequests(user, '/databank?q=warf', 5 * 4),
+      ...startRequests(user, '/queries', 40),
+      ...startRequests(user, '/databank?q=warf', 20),
     ]);
 
     expect(statusCounts).toEqual({ 200: 60 });

@@ -34,7 +34,7 @@ describe('the sign-in throttle', () => {
     expectError(await requestSignIn(await createThrottledUser()), 429, 'rate_limited');
   });
 
-  it('answers only 10 of many parallel wrong passwords', async () => {
+  it('returns 401 for only 10 of 30 parallel wrong passwords', async () => {
     expect(await failSignIns(await createUser(), 30)).toEqual({ 401: 10, 429: 20 });
   });
 
@@ -81,13 +81,13 @@ describe('the sign-in throttle', () => {
     expect(await requestSignIn(user, NEW_PASSWORD)).toHaveProperty('status', 200);
   });
 
-  it('admits another account from the same address', async () => {
+  it('allows another account from the same address', async () => {
     await createThrottledUser();
 
     expect(await requestSignIn(await createUser())).toHaveProperty('status', 200);
   });
 
-  it('admits the account from another address, however often one address fails', async () => {
+  it('allows the account from another address, however often one address fails', async () => {
     const user = await createThrottledUser();
     await failSignIns(user, 100);
 

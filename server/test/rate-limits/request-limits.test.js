@@ -39,7 +39,7 @@ function exhaustAuthLimit(ipAddress) {
 }
 
 describe('WRITE_RATE_LIMIT_PER_MINUTE', () => {
-  it('admits exactly that many of the parallel writes of one user', async () => {
+  it('allows exactly that many of the parallel writes of one user', async () => {
     const user = await createVerifiedUser();
 
     const statusCounts = await countParallelStatuses(LIMIT + 5, () => requestWrite(user));
@@ -54,7 +54,7 @@ describe('WRITE_RATE_LIMIT_PER_MINUTE', () => {
     expect(Number(response.headers['retry-after'])).toBeLessThanOrEqual(60);
   });
 
-  it('admits writes again after a minute', async () => {
+  it('allows writes again after a minute', async () => {
     const user = await createLimitedUser();
     await backdateRateLimits({ minutes: 1 });
 

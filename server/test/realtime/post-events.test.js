@@ -1,15 +1,14 @@
 import { describe, expect, it } from 'vitest';
-import { ENTRY_WITHDRAWALS } from '../support/databank.js';
+import { UNAVAILABLE_ENTRY_CASES } from '../support/databank.js';
 import { createCategory, createResolvedQuery } from '../support/queries.js';
 import { createReportTarget, REPORT_TARGET_TYPES, requestTextEdit } from '../support/reports.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
-import { openSocket } from '../support/sockets.js';
-import { createVerifiedUser } from '../support/users.js';
+import { openObserverSocket } from '../support/sockets.js';
 
 setUpTestServer();
 
 async function openWatchingSocket(queryIds) {
-  const client = await openSocket(await createVerifiedUser());
+  const client = await openObserverSocket();
   await client.watchQueries(queryIds);
   return client;
 }
@@ -40,14 +39,17 @@ describe('post.changed', () => {
     ]);
   });
 
-  it.each(ENTRY_WITHDRAWALS)('reaches every socket when %s', async (_name, makeUnavailable) => {
-    const { reply } = await createResolvedQuery();
-    const client = await openWatchingSocket([]);
+  it.each(UNAVAILABLE_ENTRY_CASES)(
+    'reaches every socket when %s',
+    async (_name, makeUnavailable) => {
+      const { reply } = await createResolvedQuery();
+      const client = await openWatchingSocket([]);
 
-    await makeUnavailable(reply);
+      await makeUnavailable(reply);
 
-    expect(await client.waitForFrames('post.changed')).toContainEqual({ postId: reply.queryId });
-  });
+      expect(await client.waitForFrames('post.changed')).toContainEqual({ postId: reply.queryId });
+    },
+  );
 });
 
 describe('categories.changed', () => {

@@ -57,7 +57,7 @@ describe.each([
   ['editing', patchReply],
   ['deleting', deleteReply],
 ])('%s a reply', (_operation, requestChange) => {
-  it("returns 403 to anyone but the reply's author", async () => {
+  it("returns 403 to a user who is not the reply's author", async () => {
     expectError(await requestChange(author), 403, 'forbidden');
   });
 

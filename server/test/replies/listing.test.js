@@ -91,7 +91,7 @@ describe('replyCount in the list and the detail', () => {
 });
 
 describe('GET /me/replies', () => {
-  it("lists only my replies, newest first, with their query's title", async () => {
+  it("lists only the caller's replies, newest first, with their query's title", async () => {
     const [older, newer] = await createReplies(2);
     await createReply({ query });
 

@@ -9,8 +9,8 @@ import {
   reportTarget,
   requestReport,
 } from '../support/reports.js';
-import { requestAs, testServer } from '../support/server.js';
-import { createModerator, createUser, createVerifiedUser } from '../support/users.js';
+import { testServer } from '../support/server.js';
+import { blockUser, createModerator, createUser, createVerifiedUser } from '../support/users.js';
 
 const URGENT_REPORT = { reason: 'unsafe_advice' };
 
@@ -93,7 +93,7 @@ describe('the alert of an urgent report', () => {
 
   it('reaches a moderator who blocked the reporter', async () => {
     const reporter = await createVerifiedUser();
-    await requestAs(moderator).put(`/blocked-users/${reporter.id}`).expect(204);
+    await blockUser(moderator, reporter.id);
 
     await requestReport(target, { reporter, ...URGENT_REPORT });
 

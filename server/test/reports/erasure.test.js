@@ -4,6 +4,7 @@ import { createReply, createResolvedQuery, requestAcceptance } from '../support/
 import {
   createReportTarget,
   decideReports,
+  eraseTarget,
   listTargetAuditEvents,
   removeTarget,
   REPORT_TARGET_TYPES,
@@ -29,10 +30,6 @@ function buildTextFields(targetType) {
     reply: { body: text },
     hub: { title: text, summary: text, url: `https://example.org/${uniqueWord}` },
   }[targetType];
-}
-
-function eraseTarget(target) {
-  return decideReports(target, { decision: 'remove', eraseText: true });
 }
 
 describe.each(REPORT_TARGET_TYPES)('removing targetType %s', (targetType) => {

@@ -145,29 +145,42 @@ describe('GET /moderation/reports', () => {
 });
 
 describe('GET /moderation/summary', () => {
-  it('counts pending applicants and targets with open reports', async () => {
+  it('counts and dates only pending applicants', async () => {
     const [firstApplicant] = await createRows(2, createUser);
     await createUser({ status: 'rejected' });
+
+    expect(await getResource(moderator, '/moderation/summary')).toMatchObject({
+      applicantCount: 2,
+      oldestAppliedAt: firstApplicant.appliedAt,
+    });
+  });
+
+  it('counts each target with open reports once', async () => {
     await hideTarget(await createReportTarget('query'));
     await removeTarget(await createReportTarget('hub'));
 
-    const summary = await getResource(moderator, '/moderation/summary');
-
-    expect(summary).toMatchObject({
-      applicantCount: 2,
-      oldestAppliedAt: firstApplicant.appliedAt,
+    expect(await getResource(moderator, '/moderation/summary')).toMatchObject({
       reportedTargetCount: 1,
     });
   });
 
-  it('counts urgent targets, and dates the oldest open report', async () => {
+  it('counts each urgent target once', async () => {
     const [target, urgentTarget] = await createRows(2, () => createReportTarget('hub'));
     await reportTarget(target);
     await createRows(2, () => reportTarget(urgentTarget, { reason: 'patient_details' }));
 
-    const summary = await getResource(moderator, '/moderation/summary');
+    expect(await getResource(moderator, '/moderation/summary')).toMatchObject({
+      urgentTargetCount: 1,
+    });
+  });
 
-    const { firstReportedAt } = await findReportedTarget(target, moderator);
-    expect(summary).toMatchObject({ urgentTargetCount: 1, oldestReportedAt: firstReportedAt });
+  it('dates the oldest open report, even when a later one is urgent', async () => {
+    const [target, urgentTarget] = await createRows(2, () => createReportTarget('hub'));
+    await reportTarget(target);
+    await reportTarget(urgentTarget, { reason: 'patient_details' });
+
+    const { oldestReportedAt } = await getResource(moderator, '/moderation/summary');
+
+    expect(oldestReportedAt).toBe((await findReportedTarget(target, moderator)).firstReportedAt);
   });
 });

@@ -18,19 +18,19 @@ function getStatistics() {
   return getResource(moderator, '/moderation/statistics');
 }
 
-async function createAnsweredQuery(waitInterval) {
+async function createQueryWithReplyDelay(replyDelay) {
   const query = await createQuery({ author: moderator });
   const reply = await createReply({ query });
   await testServer.pool.query(
     'UPDATE queries SET created_at = $1::timestamptz - $2::interval WHERE id = $3',
-    [reply.createdAt, waitInterval, query.id],
+    [reply.createdAt, replyDelay, query.id],
   );
 }
 
 it('counts queries and answered queries, with the median wait for a reply', async () => {
   await createQuery();
-  for (const waitInterval of ['10 minutes', '48 minutes', '29 days']) {
-    await createAnsweredQuery(waitInterval);
+  for (const replyDelay of ['10 minutes', '48 minutes', '29 days']) {
+    await createQueryWithReplyDelay(replyDelay);
   }
 
   expect(await getStatistics()).toEqual({
@@ -41,7 +41,7 @@ it('counts queries and answered queries, with the median wait for a reply', asyn
 });
 
 it('omits a query that is over 30 days old', async () => {
-  await createAnsweredQuery('31 days');
+  await createQueryWithReplyDelay('31 days');
 
   expect(await getStatistics()).toMatchObject({ queryCount: 0, medianWaitSeconds: null });
 });

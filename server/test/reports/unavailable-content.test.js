@@ -89,7 +89,7 @@ describe.each([
     expectError(await requestAs(author).get(`/queries/${query.id}/replies`), 404, 'not_found');
   });
 
-  it('cannot be answered', async () => {
+  it('returns 404 for a new reply', async () => {
     const target = await createReportTarget('query');
     await makeUnavailable(target);
 
@@ -100,7 +100,7 @@ describe.each([
     expectError(response, 404, 'not_found');
   });
 
-  it('cannot be followed', async () => {
+  it('returns 404 for a subscription', async () => {
     const target = await createReportTarget('query');
     await makeUnavailable(target);
 

@@ -13,6 +13,7 @@ it.each([
   ['visible_queries', 'queries'],
   ['visible_replies', 'replies'],
   ['visible_hub_items', 'hub_items'],
+  ['visible_notices', 'notices'],
   ['curatable_entries', 'data_bank_entries'],
   ['available_entries', 'data_bank_entries'],
 ])('view %s has every column of table %s', async (viewName, tableName) => {

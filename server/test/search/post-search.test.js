@@ -4,10 +4,10 @@ import { listItemIds } from '../support/databank.js';
 import { createHubItem } from '../support/hub.js';
 import { createRows, getIds, getResource, listAllItems } from '../support/lists.js';
 import { createQuery, createReply, createResolvedQuery } from '../support/queries.js';
-import { decideReports, hideTarget, reportTarget } from '../support/reports.js';
+import { decideReports, eraseTarget, hideTarget } from '../support/reports.js';
 import { requestAs, setUpTestServer, testServer } from '../support/server.js';
 import { listTablesContaining } from '../support/stored-text.js';
-import { createVerifiedUser } from '../support/users.js';
+import { blockUser, createVerifiedUser } from '../support/users.js';
 
 setUpTestServer();
 
@@ -19,11 +19,6 @@ beforeAll(async () => {
 
 async function listMatchIds(path, q, params) {
   return listItemIds(await getResource(member, path, { q, ...params }));
-}
-
-async function eraseTarget(target) {
-  await reportTarget(target);
-  await decideReports(target, { decision: 'remove', eraseText: true });
 }
 
 describe.each([
@@ -89,7 +84,7 @@ describe.each([
   it("omits a blocked author's post", async () => {
     const { authorId } = await createPost({ title: 'Starting digoxin' });
 
-    await requestAs(member).put(`/blocked-users/${authorId}`);
+    await blockUser(member, authorId);
 
     expect(await listMatchIds(path, 'digoxin')).toEqual([]);
   });
@@ -222,12 +217,18 @@ describe('POST /queries/related', () => {
     expect(queryIds).toEqual(getIds(queries));
   });
 
-  it("omits a hidden query and a blocked author's query", async () => {
-    const { id: targetId } = await createQuery({ title: 'Starting clozapine' });
-    const { authorId } = await createQuery({ title: 'Stopping clozapine' });
-    await hideTarget({ targetType: 'query', targetId });
-    await requestAs(member).put(`/blocked-users/${authorId}`);
+  it.each([
+    ['a hidden query', ({ id }) => hideTarget({ targetType: 'query', targetId: id })],
+    ["a blocked author's query", ({ authorId }) => blockUser(member, authorId)],
+  ])('omits %s', async (_description, excludeQuery) => {
+    const [query, excludedQuery] = await createRows(2, () =>
+      createQuery({ title: 'Starting clozapine' }),
+    );
+    await excludeQuery(excludedQuery);
 
-    expect(await listRelatedIds({ searchText: 'clozapine' })).toEqual([]);
+    const queryIds = await listRelatedIds({ searchText: 'clozapine' });
+
+    expect(queryIds).toContain(query.id);
+    expect(queryIds).not.toContain(excludedQuery.id);
   });
 });

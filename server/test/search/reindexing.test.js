@@ -1,9 +1,9 @@
 import { beforeAll, describe, expect, it } from 'vitest';
-import { createLogger } from '../../src/logger.js';
 import { upgradeDatabase } from '../../src/upgrade.js';
 import { findRelatedAdvice, listItemIds, searchDataBank } from '../support/databank.js';
 import { createHubItem } from '../support/hub.js';
 import { getResource } from '../support/lists.js';
+import { silentLogger } from '../support/loggers.js';
 import { createResolvedQuery } from '../support/queries.js';
 import { setUpTestServer, testServer } from '../support/server.js';
 
@@ -16,8 +16,7 @@ let query;
 let hubItem;
 
 function runUpgrade() {
-  const logger = createLogger({ logLevel: 'silent' });
-  return upgradeDatabase({ databaseUrl: testServer.databaseUrl, logger });
+  return upgradeDatabase({ databaseUrl: testServer.databaseUrl, logger: silentLogger });
 }
 
 async function readVocabulary() {

@@ -35,7 +35,7 @@ describe('subscriptions', () => {
     expect(await isSubscribed(member)).toBe(false);
   });
 
-  it('notifies a subscriber of a reply once, however often they subscribed', async () => {
+  it('notifies a subscriber of a reply once after a repeated PUT', async () => {
     await putSubscription().expect(204);
     await putSubscription().expect(204);
 
@@ -44,12 +44,14 @@ describe('subscriptions', () => {
     expect(await listAllItems(member, '/notifications')).toMatchObject([{ replyId: reply.id }]);
   });
 
-  it("subscribes a member who replies, so that the author's answer notifies them", async () => {
+  it("subscribes a member who replies, so that the author's reply notifies them", async () => {
     await createReply({ query, author: member });
 
-    const answer = await createReply({ query, author });
+    const authorReply = await createReply({ query, author });
 
-    expect(await listAllItems(member, '/notifications')).toMatchObject([{ replyId: answer.id }]);
+    expect(await listAllItems(member, '/notifications')).toMatchObject([
+      { replyId: authorReply.id },
+    ]);
   });
 
   it('stops notifying only the member who unsubscribes', async () => {

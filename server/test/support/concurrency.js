@@ -1,4 +1,4 @@
-/** Awaits requests that run at once, and returns the number of responses with each status. */
+/** Awaits concurrent `requests`, and returns the number of responses with each status. */
 export async function countStatuses(requests) {
   const countsByStatus = {};
   for (const { status } of await Promise.all(requests)) {

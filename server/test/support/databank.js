@@ -20,7 +20,7 @@ export async function createEntryIds(titles) {
   return entryIds;
 }
 
-/** Leaves the next test with a Data Bank in which no entry is available. */
+/** Sets hidden on every available entry, so that a later search matches none of them. */
 export function hideAllEntries() {
   return executeStatement(testServer.pool, sql`UPDATE available_entries SET hidden = true`);
 }
@@ -31,8 +31,8 @@ export async function requestEntryUpdate(entryId, body) {
     .send(body);
 }
 
-/** Each way in which an entry stops being available. The functions take its accepted reply. */
-export const ENTRY_WITHDRAWALS = Object.entries({
+/** `[description, makeUnavailable(acceptedReply)]` rows for `it.each`. */
+export const UNAVAILABLE_ENTRY_CASES = Object.entries({
   'a moderator hides the entry': ({ queryId }) => requestEntryUpdate(queryId, { hidden: true }),
   'reports hide the query': ({ queryId }) => hideTarget({ targetType: 'query', targetId: queryId }),
   'reports hide the advice': ({ id }) => hideTarget({ targetType: 'reply', targetId: id }),

@@ -29,7 +29,7 @@ export async function startDatabaseProxy(databaseUrl) {
   proxyUrl.host = `127.0.0.1:${server.address().port}`;
 
   /** Closes the open connections, and rejects new ones until acceptConnections. */
-  function cutConnections() {
+  function destroyConnections() {
     isRejecting = true;
     sockets.forEach((socket) => socket.destroy());
   }
@@ -44,8 +44,8 @@ export async function startDatabaseProxy(databaseUrl) {
   }
 
   onTestFinished(() => {
-    cutConnections();
+    destroyConnections();
     server.close();
   });
-  return { databaseUrl: proxyUrl.href, cutConnections, acceptConnections, stallConnections };
+  return { databaseUrl: proxyUrl.href, destroyConnections, acceptConnections, stallConnections };
 }

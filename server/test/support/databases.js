@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { onTestFinished } from 'vitest';
 import { buildScratchDatabaseUrl, dropDatabase } from '../../dev/databases.js';
 
@@ -6,4 +7,15 @@ export function reserveDatabaseUrl() {
   const databaseUrl = buildScratchDatabaseUrl();
   onTestFinished(() => dropDatabase(databaseUrl));
   return databaseUrl;
+}
+
+/** Runs `sqlText` on a connection of its own, so that it can change session settings. */
+export async function executeSqlOn(databaseUrl, sqlText) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  try {
+    return (await client.query(sqlText)).rows;
+  } finally {
+    await client.end();
+  }
 }

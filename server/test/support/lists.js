@@ -8,7 +8,7 @@ export function getIds(rows) {
   return rows.map(({ id }) => id);
 }
 
-/** Calls `createRow` `rowCount` times, one after another, so that the rows have a known order. */
+/** Calls `createRow` `rowCount` times, sequentially, so that the rows have a known order. */
 export async function createRows(rowCount, createRow) {
   const rows = [];
   for (let index = 0; index < rowCount; index += 1) {

@@ -7,8 +7,8 @@ function sendResult(response, notifications, logs = []) {
 }
 
 /**
- * Starts a local stand-in for gorush for the test file. It records each notification, and answers
- * with the next of `responders`, or with success when none is left.
+ * Starts a fake gorush server for the test file. It records each notification, and responds with
+ * the next of `responders`, or with success when `responders` is empty.
  */
 export async function setUpPushGateway() {
   const gateway = {};

@@ -57,6 +57,10 @@ export async function createAnsweredQuery(author, { adviser } = {}) {
   return { query, reply: await createReply({ query, author: adviser }) };
 }
 
+export function endorseReply(user, reply) {
+  return requestAs(user).put(`/replies/${reply.id}/endorsement`).expect(204);
+}
+
 export function requestAcceptance({ author, reply }, server) {
   return requestAs(author, server)
     .post(`/queries/${reply.queryId}/accept`)

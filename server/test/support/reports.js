@@ -77,6 +77,10 @@ export async function removeTarget(target) {
   await decideReports(target, { decision: 'remove' });
 }
 
+export function eraseTarget(target) {
+  return decideReports(target, { decision: 'remove', eraseText: true });
+}
+
 export async function findReportedTarget({ targetId }, moderator) {
   const items = await listAllItems(moderator ?? (await createModerator()), '/moderation/reports');
   return items.find((item) => item.targetId === targetId);

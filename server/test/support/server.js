@@ -46,7 +46,7 @@ function copyTemplateDatabase() {
   return copyDatabase(inject('templateUrl'));
 }
 
-/** Gives the test file its own database and instance. */
+/** Creates a database and starts testServer for the test file. */
 export function setUpTestServer({ createDatabase = copyTemplateDatabase, ...options } = {}) {
   beforeAll(async () => {
     const databaseUrl = await createDatabase();

@@ -1,8 +1,10 @@
 import { once } from 'node:events';
 import { onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
+import { executeStatement, sql } from '../../src/db/statements.js';
 import { waitUntil } from './polling.js';
 import { testServer } from './server.js';
+import { createVerifiedUser } from './users.js';
 
 /** Connects to /ws until the test ends, and records the frames that arrive. */
 export function createSocketClient(user, server = testServer, socketOptions = {}) {
@@ -40,5 +42,19 @@ export function createSocketClient(user, server = testServer, socketOptions = {}
 export async function openSocket(user, server, socketOptions) {
   const client = createSocketClient(user, server, socketOptions);
   await once(client.socket, 'message');
+  return client;
+}
+
+/** Opens a new user's socket, whose `frames` omit the events of earlier commits. */
+export async function openObserverSocket() {
+  const user = await createVerifiedUser();
+  const client = await openSocket(user);
+  // Events arrive in commit order, so this one follows every event that is still pending.
+  await executeStatement(
+    testServer.pool,
+    sql`SELECT publish_realtime_event('unread.count', ${{ userId: user.id }})`,
+  );
+  await client.waitForFrames('unread.count', 2);
+  client.frames.length = 0;
   return client;
 }

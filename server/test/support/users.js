@@ -54,6 +54,10 @@ export function createModerator(overrides) {
   return createVerifiedUser({ role: 'moderator', ...overrides });
 }
 
+export function blockUser(blocker, userId) {
+  return requestAs(blocker).put(`/blocked-users/${userId}`).expect(204);
+}
+
 export function deleteAccount(user) {
   return requestAs(user).delete('/me').expect(204);
 }

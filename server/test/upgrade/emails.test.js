@@ -1,8 +1,9 @@
 import { expect, it } from 'vitest';
 import { migrateDatabase } from '../../src/db/migrations.js';
-import { createLogger } from '../../src/logger.js';
+import { executeSqlOn } from '../support/databases.js';
+import { silentLogger } from '../support/loggers.js';
 import { setUpTestServer } from '../support/server.js';
-import { executeSqlOn, restoreVersion1Database, signInVersion1User } from '../support/version-1.js';
+import { restoreVersion1Database, signInVersion1User } from '../support/version-1.js';
 
 // Each pair of version 1 accounts has the same foldApostrophes(email).
 const COLLIDING_ACCOUNTS = [
@@ -17,7 +18,7 @@ async function createDatabaseWithCollisions() {
   for (const [email, name] of COLLIDING_ACCOUNTS) {
     await executeSqlOn(databaseUrl, `UPDATE users SET email = $$${email}$$ WHERE name = '${name}'`);
   }
-  await migrateDatabase({ databaseUrl, logger: createLogger({ logLevel: 'silent' }) });
+  await migrateDatabase({ databaseUrl, logger: silentLogger });
   return databaseUrl;
 }
 

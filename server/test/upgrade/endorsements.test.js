@@ -1,8 +1,9 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { dropDatabase } from '../../dev/databases.js';
 import { migrateDatabase } from '../../src/db/migrations.js';
-import { createLogger } from '../../src/logger.js';
-import { executeSqlOn, restoreVersion1Database } from '../support/version-1.js';
+import { executeSqlOn } from '../support/databases.js';
+import { silentLogger } from '../support/loggers.js';
+import { restoreVersion1Database } from '../support/version-1.js';
 
 const SELECT_ENDORSEMENTS = `
   SELECT e.*, coalesce(e.created_at < r.edited_at, false) AS "isStale"
@@ -13,7 +14,7 @@ it("deletes only the endorsements that are older than their reply's last edit", 
   onTestFinished(() => dropDatabase(databaseUrl));
   const originalRows = await executeSqlOn(databaseUrl, SELECT_ENDORSEMENTS);
 
-  await migrateDatabase({ databaseUrl, logger: createLogger({ logLevel: 'silent' }) });
+  await migrateDatabase({ databaseUrl, logger: silentLogger });
 
   expect(new Set(originalRows.map(({ isStale }) => isStale))).toEqual(new Set([true, false]));
   expect(await executeSqlOn(databaseUrl, SELECT_ENDORSEMENTS)).toEqual(

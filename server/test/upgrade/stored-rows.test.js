@@ -1,10 +1,7 @@
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { dropDatabase } from '../../dev/databases.js';
-import {
-  createUpgradedDatabase,
-  executeSqlOn,
-  restoreVersion1Database,
-} from '../support/version-1.js';
+import { executeSqlOn } from '../support/databases.js';
+import { createUpgradedDatabase, restoreVersion1Database } from '../support/version-1.js';
 
 // Every table of version 1, apart from the search index and the expiring codes and counters.
 // endorsements.test.js covers endorsements, from which a migration deletes rows.

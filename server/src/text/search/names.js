@@ -34,7 +34,7 @@ function listPhraseSpellings(phrase) {
     : spellings;
 }
 
-export function isMedicineOrClass({ kind }) {
+function isMedicineOrClass({ kind }) {
   return kind === 'medicine' || kind === 'class';
 }
 
