@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
 import { run } from 'graphile-worker';
 import { createJobLogger } from '../common/job-logger.js';
 import { superviseService } from '../common/supervisor.js';
@@ -17,6 +18,12 @@ const WORKER_OPTIONS = {
 // graphile-worker stops after the first of these, and does not always recover from the second.
 const FAILURE_EVENT_NAMES = ['pool:fatalError', 'worker:getJob:error'];
 
+/** Settles after graphile-worker's LISTEN, which it queues on `client` after pool:listen:success. */
+async function labelListener({ client, workerPool }) {
+  await setImmediate();
+  await labelRunnerConnection(client, workerPool.id);
+}
+
 /** Runs queued and scheduled jobs on the instance's pool. Returns a function that stops it. */
 export function startJobRunner({ pool, logger, mailer, pushSender }) {
   let lastWorkerPoolId;
@@ -28,10 +35,11 @@ export function startJobRunner({ pool, logger, mailer, pushSender }) {
     events.once('pool:create', ({ workerPool }) => {
       lastWorkerPoolId = workerPool.id;
     });
+    let labelling;
     const failure = new Promise((resolve) => {
       FAILURE_EVENT_NAMES.forEach((name) => events.once(name, ({ error }) => resolve(error)));
-      events.on('pool:listen:success', ({ client, workerPool }) => {
-        labelRunnerConnection(client, workerPool.id).catch(resolve);
+      events.on('pool:listen:success', (listener) => {
+        labelling = labelListener(listener).catch(resolve);
       });
     });
     const runner = await run({
@@ -45,6 +53,8 @@ export function startJobRunner({ pool, logger, mailer, pushSender }) {
     });
 
     async function stopService() {
+      // A LISTEN that fails after stop() releases its client twice, which is an unhandled rejection.
+      await labelling;
       // stop() rejects when the runner has already stopped itself.
       await Promise.allSettled([runner.stop(), runner.promise]);
     }

@@ -1,12 +1,15 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { countParallelStatuses } from '../support/concurrency.js';
 import { startDatabaseProxy } from '../support/database-proxy.js';
 import { lockRow } from '../support/locks.js';
+import { createRecordingLogger } from '../support/loggers.js';
 import { waitUntil } from '../support/polling.js';
 import { createAnsweredQuery, createQuery } from '../support/queries.js';
 import { requestAs, setUpTestServer, startSecondInstance, testServer } from '../support/server.js';
 import { openSocket } from '../support/sockets.js';
 import { createVerifiedUser } from '../support/users.js';
+
+const SHORT_TIMEOUTS = { connectionMs: 5_000, readMs: 1_500 };
 
 setUpTestServer();
 
@@ -58,7 +61,7 @@ describe('when database connections are destroyed', () => {
 describe('after a database outage', () => {
   it.each([
     ['destroyConnections', {}],
-    ['stallConnections', { databaseTimeouts: { connectionMs: 1_500, readMs: 1_500 } }],
+    ['stallConnections', { databaseTimeouts: SHORT_TIMEOUTS }],
   ])('closes sockets with 1012 and resumes events after %s', async (faultName, options) => {
     const { proxy, server, user } = await startProxiedServer(options);
     const client = await openSocket(user, server);
@@ -75,5 +78,25 @@ describe('after a database outage', () => {
     const reconnectedClient = await openSocket(user, server);
     await createAnsweredQuery(user);
     expect(await reconnectedClient.waitForFrames('notification.created')).toHaveLength(1);
+  });
+});
+
+describe("when the job runner's listener stalls before LISTEN completes", () => {
+  it('restarts the runner without an unhandled rejection', async () => {
+    const recordRejection = vi.fn();
+    process.on('unhandledRejection', recordRejection);
+    onTestFinished(() => process.off('unhandledRejection', recordRejection));
+    const { logger, logEntries } = createRecordingLogger('info');
+    const proxy = await startDatabaseProxy(testServer.databaseUrl);
+    proxy.stallNextStatement(/set_config|LISTEN "jobs/);
+
+    await startSecondInstance({
+      databaseUrl: proxy.databaseUrl,
+      databaseTimeouts: SHORT_TIMEOUTS,
+      logger,
+    });
+    await waitUntil(() => logEntries.some(({ msg }) => msg === 'job runner restarted'));
+
+    expect(recordRejection).not.toHaveBeenCalled();
   });
 });

@@ -7,6 +7,7 @@ export async function startDatabaseProxy(databaseUrl) {
   const { hostname, port } = new URL(databaseUrl);
   const sockets = new Set();
   let isRejecting = false;
+  let stallPattern;
 
   function forwardData(source, destination) {
     sockets.add(source);
@@ -23,6 +24,12 @@ export async function startDatabaseProxy(databaseUrl) {
     const databaseSocket = createConnection({ host: hostname, port: port || 5432, noDelay: true });
     forwardData(clientSocket, databaseSocket);
     forwardData(databaseSocket, clientSocket);
+    clientSocket.on('data', (chunk) => {
+      if (stallPattern?.test(chunk)) {
+        stallPattern = undefined;
+        databaseSocket.unpipe();
+      }
+    });
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const proxyUrl = new URL(databaseUrl);
@@ -43,9 +50,20 @@ export async function startDatabaseProxy(databaseUrl) {
     sockets.forEach((socket) => socket.unpipe());
   }
 
+  /** Stops forwarding the responses of the next connection whose SQL matches `pattern`. */
+  function stallNextStatement(pattern) {
+    stallPattern = pattern;
+  }
+
   onTestFinished(() => {
     destroyConnections();
     server.close();
   });
-  return { databaseUrl: proxyUrl.href, destroyConnections, acceptConnections, stallConnections };
+  return {
+    databaseUrl: proxyUrl.href,
+    destroyConnections,
+    acceptConnections,
+    stallConnections,
+    stallNextStatement,
+  };
 }
