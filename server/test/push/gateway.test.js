@@ -1,10 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { createGorushSender } from '../../src/adapters/gorush-sender.js';
-import { createUserWithDevice } from '../support/devices.js';
+import { requestEntryUpdate } from '../support/databank.js';
+import { createUserWithDevice, registerDevice } from '../support/devices.js';
 import { waitForEmptyJobQueue } from '../support/jobs.js';
 import { createRecordingLogger } from '../support/loggers.js';
 import { createFailureResponder, setUpPushGateway } from '../support/push-gateway.js';
-import { createAnsweredQuery } from '../support/queries.js';
+import { createAnsweredQuery, createResolvedQuery } from '../support/queries.js';
+import { removeTarget } from '../support/reports.js';
 import { setUpTestServer } from '../support/server.js';
 
 const gateway = await setUpPushGateway();
@@ -111,6 +113,24 @@ describe('the push gateway', () => {
     const secondData = await pushReplyTo(user);
 
     expect(gateway.notifications.map(({ data }) => data.body)).toEqual([firstData, secondData]);
+  });
+
+  it('receives no retry of a restoration once the advice is removed', async () => {
+    const { author, query, reply } = await createResolvedQuery();
+    await requestEntryUpdate(query.id, { hidden: true });
+    await registerDevice(author);
+    const pendingResponse = new Promise((resolve) => gateway.responders.push(resolve));
+    await requestEntryUpdate(query.id, { hidden: false });
+    const restorationResponse = await pendingResponse;
+    await removeTarget({ targetType: 'reply', targetId: reply.id });
+
+    restorationResponse.sendStatus(503);
+    await waitForEmptyJobQueue();
+
+    expect(gateway.notifications.map(({ message }) => message)).toEqual([
+      'Advice you accepted is back in the Data Bank',
+      'Advice you accepted was removed by a moderator',
+    ]);
   });
 });
 

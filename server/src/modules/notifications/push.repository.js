@@ -25,6 +25,13 @@ const ELIGIBLE_DEVICES = sql`
   JOIN sessions s ON s.user_id = u.id AND s.last_used_at > now() - ${SESSION_IDLE_TIMEOUT}
   JOIN device_tokens d ON d.session_id = s.id`;
 
+// A push replaces the earlier one of its kind and target, so a retry must not follow a later outcome.
+const IS_OUTCOME_REPLACED = sql`EXISTS (
+  SELECT FROM notifications later
+  WHERE later.user_id = n.user_id AND later.created_at > n.created_at AND later.kind = n.kind
+    AND later.target_id = n.target_id AND later.outcome <> n.outcome
+)`;
+
 /** Queues send_pushes jobs. A payload is an array of `{ notificationId, sessionId }` of one platform. */
 export function insertPushJobs(client, { notificationIds, priority }) {
   return executeStatement(
@@ -53,6 +60,7 @@ export function listEligibleDevices(db, deliveries) {
         JOIN unnest(${notificationIds}::uuid[], ${sessionIds}::uuid[])
           WITH ORDINALITY AS delivery (notification_id, session_id)
           ON delivery.notification_id = n.id AND delivery.session_id = s.id
+        WHERE n.outcome IS NULL OR NOT ${IS_OUTCOME_REPLACED}
         ORDER BY delivery.ordinality`,
   );
 }
