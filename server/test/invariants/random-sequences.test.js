@@ -19,6 +19,9 @@ const stepSequences = fc.array(
   { maxLength: 24, size: 'max' },
 );
 
+// One test for each sequence, so that testTimeout does not limit their total duration.
+const sequences = fc.sample(stepSequences, { seed: 1, numRuns: 25, unbiased: true });
+
 function getAuthorId({ author }) {
   return author.isDeleted ? null : author.id;
 }
@@ -96,9 +99,11 @@ async function expectReportQueue(model) {
 }
 
 describe('random sequences of reply, edit, delete, accept, report, moderate and delete-account', () => {
-  it('keep every invariant after each step', async () => {
-    const property = fc.asyncProperty(stepSequences, async (steps) => {
+  it.each(sequences.map((steps) => [steps.map(({ name }) => name).join(), steps]))(
+    'keep every invariant after each of %s',
+    async (_stepNames, steps) => {
       const model = await createModel();
+
       for (const step of steps) {
         await runStep(model, step);
         await Promise.all([
@@ -108,9 +113,6 @@ describe('random sequences of reply, edit, delete, accept, report, moderate and 
           expectReportQueue(model),
         ]);
       }
-    });
-
-    // endOnFailure, because shrinking outlasts testTimeout, whose error omits the counterexample.
-    await fc.assert(property, { seed: 1, numRuns: 25, unbiased: true, endOnFailure: true });
-  });
+    },
+  );
 });
