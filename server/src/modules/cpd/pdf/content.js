@@ -11,6 +11,7 @@ import {
   listTotalFields,
 } from './texts.js';
 import { COLORS, PAGE, STYLES } from './theme.js';
+import { listPrintableParagraphs } from './typesetter.js';
 
 const LABEL_WIDTH = 112;
 const PAGE_NUMBER_WIDTH = 90;
@@ -85,27 +86,33 @@ function buildRecord(typesetter, { record, recordNumber, user }) {
   return keepTogether(lines, MAX_UNBROKEN_HEIGHT);
 }
 
-function hasCodePoint({ cells = [] }) {
-  return cells.some(({ text }) => text.includes('[U+'));
+function hasCodePoint(lines) {
+  return lines.some(({ cells = [] }) => cells.some(({ text }) => text.includes('[U+')));
 }
 
-export function buildContentLines(typesetter, cpdLog) {
+function needsCodePointNote(cpdLog) {
   const { user, records } = cpdLog;
-  const summaryLines = buildSummary(typesetter, cpdLog);
-  const recordLines = records.flatMap((record, index) =>
-    buildRecord(typesetter, { record, recordNumber: index + 1, user }),
+  const nonWrappingTypesetter = { wrapText: listPrintableParagraphs };
+  return (
+    hasCodePoint(buildSummary(nonWrappingTypesetter, cpdLog)) ||
+    records.some((record) => hasCodePoint(buildRecord(nonWrappingTypesetter, { record, user })))
   );
+}
 
-  if (summaryLines.some(hasCodePoint) || recordLines.some(hasCodePoint)) {
-    summaryLines.push(...buildParagraph(typesetter, CODE_POINT_NOTE, STYLES.caption));
+/** A generator, so that only the lines of one record and one page are in memory. */
+export function* generateContentLines(typesetter, cpdLog) {
+  const { user, records } = cpdLog;
+  yield* buildSummary(typesetter, cpdLog);
+  if (needsCodePointNote(cpdLog)) {
+    yield* buildParagraph(typesetter, CODE_POINT_NOTE, STYLES.caption);
   }
   if (records.length === 0) {
-    summaryLines.push(
-      buildGap(20),
-      ...buildParagraph(typesetter, 'No records in this period.', STYLES.body),
-    );
+    yield buildGap(20);
+    yield* buildParagraph(typesetter, 'No records in this period.', STYLES.body);
   }
-  return [...summaryLines, ...recordLines];
+  for (const [index, record] of records.entries()) {
+    yield* buildRecord(typesetter, { record, recordNumber: index + 1, user });
+  }
 }
 
 export function buildFooterLines(typesetter, { user, exportedAt, pageNumber, pageCount }) {

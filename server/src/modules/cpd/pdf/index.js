@@ -1,7 +1,7 @@
 // The renderer process of export.service.js. It reads JSON on stdin and writes the PDF to stdout.
 import { json } from 'node:stream/consumers';
 import { PDFDocument } from './pdf-lib.js';
-import { buildContentLines, buildFooterLines } from './content.js';
+import { buildFooterLines, generateContentLines } from './content.js';
 import { embedFonts } from './embedded-fonts.js';
 import { addPages } from './pages.js';
 import { createTypesetter } from './typesetter.js';
@@ -20,7 +20,7 @@ const typesetter = createTypesetter(fonts);
 addPages(
   { document, fonts, typesetter },
   {
-    lines: buildContentLines(typesetter, cpdLog),
+    lines: generateContentLines(typesetter, cpdLog),
     buildFooter: (pagination) => buildFooterLines(typesetter, { ...cpdLog, ...pagination }),
   },
 );

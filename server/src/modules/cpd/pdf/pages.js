@@ -5,6 +5,8 @@ import { PAGE } from './theme.js';
 const [, PAGE_HEIGHT] = PageSizes.A4.map(Math.round);
 const BASELINE_RATIO = 0.75;
 const RULE_HEIGHT = 0.5;
+// A result that is shorter than chunkSize, 16 KiB by default, retains the whole chunk.
+const DEFLATE_OPTIONS = { level: zlibConstants.Z_BEST_SPEED, chunkSize: 512 };
 
 /**
  * @typedef {object} Line A full-width strip of a page.
@@ -49,20 +51,21 @@ export function keepTogether(lines, maxHeight) {
   return lines;
 }
 
-function paginateLines(lines) {
-  const pages = [[]];
+function* paginateLines(lines) {
+  let pageLines = [];
   let blockLines = [];
   for (const line of lines) {
     blockLines.push(line);
     if (!line.isKeptWithNext) {
-      if (sumHeights(pages.at(-1)) + sumHeights(blockLines) > PAGE.bottom - PAGE.top) {
-        pages.push([]);
+      if (sumHeights(pageLines) + sumHeights(blockLines) > PAGE.bottom - PAGE.top) {
+        yield pageLines;
+        pageLines = [];
       }
-      pages.at(-1).push(...blockLines);
+      pageLines.push(...blockLines);
       blockLines = [];
     }
   }
-  return pages;
+  yield pageLines;
 }
 
 /** `top` is measured from the top of the page, and PDF's `y` from its bottom. */
@@ -93,24 +96,24 @@ function buildLineOperators(typesetter, lines, top) {
 }
 
 // page.pushOperators would keep every page's operators in memory until the document is saved.
-function addCompressedPage({ document, fonts }, operators) {
-  const { node } = document.addPage(PageSizes.A4);
-  for (const [fontName, { ref }] of Object.entries(fonts)) {
-    node.setFontDictionary(PDFName.of(fontName), ref);
-  }
-  const content = deflateSync(operators.join('\n'), { level: zlibConstants.Z_BEST_SPEED });
-  const stream = document.context.stream(content, { Filter: 'FlateDecode' });
-  node.addContentStream(document.context.register(stream));
+function addCompressedContent({ doc: { context }, node }, operators) {
+  const content = deflateSync(`${operators.join('\n')}\n`, DEFLATE_OPTIONS);
+  node.addContentStream(context.register(context.stream(content, { Filter: 'FlateDecode' })));
 }
 
 /** `buildFooter({ pageNumber, pageCount })` returns the Lines at the end of a page. */
 export function addPages({ document, fonts, typesetter }, { lines, buildFooter }) {
-  const pages = paginateLines(lines);
-  for (const [index, pageLines] of pages.entries()) {
+  for (const pageLines of paginateLines(lines)) {
+    const page = document.addPage(PageSizes.A4);
+    for (const [fontName, { ref }] of Object.entries(fonts)) {
+      page.node.setFontDictionary(PDFName.of(fontName), ref);
+    }
+    addCompressedContent(page, buildLineOperators(typesetter, pageLines, PAGE.top));
+  }
+
+  const pages = document.getPages();
+  for (const [index, page] of pages.entries()) {
     const footerLines = buildFooter({ pageNumber: index + 1, pageCount: pages.length });
-    addCompressedPage({ document, fonts }, [
-      ...buildLineOperators(typesetter, pageLines, PAGE.top),
-      ...buildLineOperators(typesetter, footerLines, PAGE.footerTop),
-    ]);
+    addCompressedContent(page, buildLineOperators(typesetter, footerLines, PAGE.footerTop));
   }
 }

@@ -15,6 +15,12 @@ const WORD_PATTERN = /[^ ]* |[^ ]+/g;
 
 const getColorOperator = memoizeFunction((color) => String(setFillingColor(color)));
 
+export function listPrintableParagraphs(text, { style }) {
+  return text
+    .split(LINE_BREAK_PATTERN)
+    .map((paragraph) => replaceUnprintableText(paragraph, style.fontName));
+}
+
 /** Returns functions that measure, wrap and draw text in one of STYLES. `fonts` is from embedFonts. */
 export function createTypesetter(fonts) {
   function measureText(text, { fontName, size }) {
@@ -51,10 +57,9 @@ export function createTypesetter(fonts) {
   }
 
   function wrapText(text, { style, width }) {
-    return text
-      .split(LINE_BREAK_PATTERN)
-      .map((paragraph) => replaceUnprintableText(paragraph, style.fontName))
-      .flatMap((paragraph) => wrapParagraph(paragraph, { style, width }));
+    return listPrintableParagraphs(text, { style }).flatMap((paragraph) =>
+      wrapParagraph(paragraph, { style, width }),
+    );
   }
 
   /** Returns the operators that draw one result of wrapText with its baseline at `y`. */
