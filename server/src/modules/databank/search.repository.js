@@ -80,9 +80,10 @@ async function listMatchesByTier(db, { offset, limit, ...search }) {
 /**
  * Returns the `id` and `isPrefixOnly` of `limit` matches after `offset`. The tiers are title,
  * keywords, prefix only and withdrawn, each newest first. Empty tsqueries match every entry.
+ * `isSelective` chooses the faster statements, and does not affect the result.
  */
 export async function listMatches(db, search) {
-  const allMatches = search.prefixTsquery ? await sortAllMatches(db, search) : null;
+  const allMatches = search.isSelective ? await sortAllMatches(db, search) : null;
   const { offset, limit } = search;
   return allMatches?.slice(offset, offset + limit) ?? listMatchesByTier(db, search);
 }

@@ -7,6 +7,9 @@ import { listResultRows } from './search-results.repository.js';
 import { listMatches } from './search.repository.js';
 import { suggestSpellings } from './suggestions.service.js';
 
+// A shorter prefix matches so many entries that reading by date is faster than the GIN index.
+const MIN_SELECTIVE_WORD_LENGTH = 3;
+
 async function buildResults(db, { matches, searchWords }) {
   const matchesById = new Map(matches.map((match) => [match.id, match]));
   const rows = await listResultRows(db, [...matchesById.keys()]);
@@ -25,6 +28,7 @@ export async function searchEntries(db, { searchText = '', categoryId, page = 1 
   const matches = await listMatches(db, {
     strictTsquery: buildStrictTsquery(searchWords),
     prefixTsquery: buildPrefixTsquery(searchWords),
+    isSelective: searchWords.some(({ text }) => text.length >= MIN_SELECTIVE_WORD_LENGTH),
     categoryId,
     offset: (page - 1) * PAGE_SIZE,
     limit: PAGE_SIZE + 1,
