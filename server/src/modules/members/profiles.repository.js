@@ -26,14 +26,13 @@ export function findMemberProfile(db, { userId, viewerId }) {
 
 /** Returns a page of the `id` and `acceptedAt` of the entries that hold the adviser's advice. */
 export function listEntriesByAdviser(db, { adviserId, cursor }) {
-  return selectPage(
-    db,
-    {
-      select: sql`SELECT e.id, e.accepted_at AS "acceptedAt" FROM ${AVAILABLE_ADVICE}`,
-      conditions: [sql`r.author_id = ${adviserId}`],
-      order: LAST_ACCEPTED_FIRST,
-      cursor,
-    },
-    { isPrepared: false },
-  );
+  // OFFSET 0 keeps the adviser's replies as the outer scan. A scan by date can read most entries.
+  const entries = sql`(
+    SELECT e.id, e.accepted_at FROM ${AVAILABLE_ADVICE} WHERE r.author_id = ${adviserId} OFFSET 0
+  )`;
+  return selectPage(db, {
+    select: sql`SELECT e.id, e.accepted_at AS "acceptedAt" FROM ${entries} e`,
+    order: LAST_ACCEPTED_FIRST,
+    cursor,
+  });
 }
