@@ -13,6 +13,7 @@ export const POST_SECTIONS = {
 };
 const MAX_LIST_SECTION_BYTES = 1_000_000;
 const MAX_PAGE_COUNT = 10;
+const MAX_ROW_COUNT = 200;
 
 // Cached values are immutable, so each is measured once.
 const byteCountByValue = new WeakMap();
@@ -86,6 +87,16 @@ function omitSubjectTitles({ pages, pageParams }) {
   };
 }
 
+// Later pages of the CPD log have more than 20 rows, so MAX_PAGE_COUNT does not limit its size.
+function countSavedPages({ pages }) {
+  let rowCount = 0;
+  const lastIndex = pages.slice(0, MAX_PAGE_COUNT).findIndex(({ items }) => {
+    rowCount += items.length;
+    return rowCount >= MAX_ROW_COUNT;
+  });
+  return lastIndex === -1 ? MAX_PAGE_COUNT : lastIndex + 1;
+}
+
 function buildSavedList(list) {
   const isNotificationList = hasKeyPrefix(list.queryKey, CACHE_KEYS.notifications);
   const data = isNotificationList ? omitSubjectTitles(list.state.data) : list.state.data;
@@ -94,7 +105,7 @@ function buildSavedList(list) {
   return {
     queryKey: list.queryKey,
     updatedAt: list.state.dataUpdatedAt,
-    data: isLimited ? limitPages(data, MAX_PAGE_COUNT) : data,
+    data: isLimited ? limitPages(data, countSavedPages(data)) : data,
   };
 }
 

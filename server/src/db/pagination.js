@@ -30,18 +30,20 @@ function buildCursorCondition(cursor, { direction, keys }) {
  * @param {Array} [page.conditions] Combined with AND. Falsy elements are skipped.
  * @param {{ direction: 'ASC' | 'DESC', keys: object[] }} page.order The last key must be unique.
  * @param {string} [page.cursor]
+ * @param {number} [page.pageSize] An integer, which becomes part of the statement's text.
  */
-export async function selectPage(db, { select, conditions = [], order, cursor }, options) {
+export async function selectPage(db, page, options) {
+  const { select, conditions = [], order, cursor, pageSize = PAGE_SIZE } = page;
   const cursorCondition = cursor ? buildCursorCondition(cursor, order) : sql`true`;
   const where = join([...conditions.filter(Boolean), cursorCondition], ' AND ');
   const orderBy = raw(order.keys.map(({ column }) => `${column} ${order.direction}`).join());
   const rows = await selectRows(
     db,
-    sql`${select} WHERE ${where} ORDER BY ${orderBy} LIMIT ${raw(String(PAGE_SIZE + 1))}`,
+    sql`${select} WHERE ${where} ORDER BY ${orderBy} LIMIT ${raw(String(pageSize + 1))}`,
     options,
   );
 
-  const items = rows.slice(0, PAGE_SIZE);
-  const hasNextPage = rows.length > PAGE_SIZE;
+  const items = rows.slice(0, pageSize);
+  const hasNextPage = rows.length > pageSize;
   return { items, nextCursor: hasNextPage ? encodeCursor(items.at(-1), order.keys) : null };
 }

@@ -20,13 +20,15 @@ function buildRangeCondition({ userId, from = '-infinity', to = 'infinity' }) {
   return sql`user_id = ${userId} AND activity_date BETWEEN ${from} AND ${to}`;
 }
 
-export function listRecordPage(db, { cursor, ...filter }) {
-  return selectPage(db, {
+export function listRecordPage(db, { cursor, pageSize, ...filter }) {
+  const page = {
     select: sql`SELECT ${COLUMNS} FROM cpd_records`,
     conditions: [buildRangeCondition(filter)],
     order: { direction: 'DESC', keys: SORT_KEYS },
     cursor,
-  });
+    pageSize,
+  };
+  return selectPage(db, page, { isPrepared: !pageSize });
 }
 
 export function listOldestRecords(db, { limit, ...filter }) {

@@ -46,9 +46,9 @@ async function insertWithEvidence(client, fields) {
   return insertRecord(client, { ...fields, isTitleCopied, evidence: post.evidence });
 }
 
-export async function listCpdRecords(db, { userId, from, to, cursor }) {
+export async function listCpdRecords(db, { userId, from, to, cursor, pageSize }) {
   assertDateRange({ from, to });
-  const page = await listRecordPage(db, { userId, from, to, cursor });
+  const page = await listRecordPage(db, { userId, from, to, cursor, pageSize });
   return { ...page, ...(await sumRecords(db, { userId, from, to })) };
 }
 
