@@ -3,12 +3,13 @@ import { defineConfig } from '@playwright/test';
 import { API_URL, LAUNCH_OPTIONS, PHONE_VIEWPORT, PREVIEW_URL } from './e2e/support/settings';
 
 const MAX_WORKER_COUNT = 4;
+const WORKER_COUNT = Math.min(availableParallelism(), MAX_WORKER_COUNT);
 
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.js',
   fullyParallel: true,
-  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  workers: WORKER_COUNT,
   reporter: 'dot',
   timeout: 180_000,
   expect: { timeout: 30_000 },
@@ -34,7 +35,7 @@ export default defineConfig({
   ],
   webServer: {
     // Metro's server would serialise the bundle again for every page load.
-    command: `npx expo export --platform web && npx expo serve --port ${new URL(PREVIEW_URL).port}`,
+    command: `npx expo export --platform web --max-workers ${WORKER_COUNT} && npx expo serve --port ${new URL(PREVIEW_URL).port}`,
     cwd: 'dev',
     url: PREVIEW_URL,
     timeout: 600_000,

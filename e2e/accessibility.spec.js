@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { openView } from './support/openView';
+import { test } from './support/reusedPage';
 import { VIEWS } from './views';
 
 const FAILING_IMPACTS = ['serious', 'critical'];
@@ -17,10 +18,6 @@ async function listViolations(page) {
     .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
-
-test.use({ reuseContext: true });
-
-test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
 
 for (const view of VIEWS) {
   test(`${view.name} has no serious or critical axe violation`, async ({ page }) => {

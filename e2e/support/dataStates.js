@@ -40,7 +40,7 @@ export const ROUTE_HANDLER_BY_STATE = {
   'former-member': createRewriter((key, value) => (AUTHOR_KEYS.includes(key) ? null : value)),
 };
 
-/** Answers 404 for each query. Other requests stay in flight, because a list would restore it. */
+/** Returns 404 for each query. Other requests stay in flight, because a list would restore it. */
 export async function simulateQueryDeletion(page) {
   await page.route(`${API_URL}/**`, ROUTE_HANDLER_BY_STATE.loading);
   await page.route(`${API_URL}/queries/**`, ROUTE_HANDLER_BY_STATE.unavailable);

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { pressControls, waitForText } from './actions';
 import { ROUTE_HANDLER_BY_STATE } from './dataStates';
-import { restoreSession } from './sessions';
+import { launchPreview } from './sessions';
 import { API_URL } from './settings';
 
 /**
@@ -43,10 +43,6 @@ function waitForAnimations(page) {
 /** @param {View} view */
 export async function openView(page, view, state = 'content') {
   const { login = 'moderator', path = [], prepare, requestPath } = view;
-  await page.route(
-    (url) => url.protocol === 'https:',
-    (route) => route.fulfill({ contentType: 'text/html; charset=utf-8', body: EXTERNAL_PAGE }),
-  );
   if (state in ROUTE_HANDLER_BY_STATE) {
     await page.route(
       (url) => url.origin === API_URL && requestPath.test(url.pathname),
@@ -54,14 +50,12 @@ export async function openView(page, view, state = 'content') {
     );
   }
 
-  if (login) {
-    await restoreSession(page, login);
-  }
-
-  // reuseContext does not reset the previous test's setOffline.
-  await page.context().setOffline(false);
-  await page.goto('/');
+  await launchPreview(page, login);
   await page.getByRole('heading').first().waitFor();
+  // A route disables the HTTP cache, so this one is added after the bundle has loaded.
+  await page.route(/^https:/, (route) =>
+    route.fulfill({ contentType: 'text/html; charset=utf-8', body: EXTERNAL_PAGE }),
+  );
   await pressControls(page, ...path);
   await prepare?.(page);
   await waitForState(page, view.isPending ? 'loading' : state);

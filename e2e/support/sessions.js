@@ -14,10 +14,21 @@ export async function createSampleSessions() {
   process.env.E2E_SESSIONS = JSON.stringify(sessionByLogin);
 }
 
-/** Makes `page` launch with the saved session of `login`, a key of SAMPLE_EMAILS. */
-export function restoreSession(page, login) {
-  return page.addInitScript(({ token, user }) => {
-    localStorage.setItem('conferwell.preview-token', token);
-    localStorage.setItem('conferwell.session', JSON.stringify({ state: { user }, version: 0 }));
-  }, JSON.parse(process.env.E2E_SESSIONS)[login]);
+/** Loads the preview with only the session of `login` in storage. `login` is null for no session. */
+export async function launchPreview(page, login) {
+  const session = JSON.parse(process.env.E2E_SESSIONS)[login];
+  const initScript = await page.addInitScript(
+    ({ apiUrl, token, user }) => {
+      localStorage.clear();
+      localStorage.setItem('preview-api-url', apiUrl);
+      if (token) {
+        localStorage.setItem('conferwell.preview-token', token);
+        localStorage.setItem('conferwell.session', JSON.stringify({ state: { user }, version: 0 }));
+      }
+    },
+    { apiUrl: API_URL, ...session },
+  );
+  await page.goto('/');
+  // A reload keeps the storage that the app wrote.
+  await initScript.dispose();
 }
