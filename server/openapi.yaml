@@ -10,18 +10,19 @@ info:
     sign_in or none. By default a GET is a read, or a search when it has q, and any other method is a write,
     or auth when it is public. A request over a limit gets 429 with Retry-After.
 
-    Strings other than passwords are trimmed before validation, and lengths count Unicode code points.
+    A body's string fields, other than passwords, are trimmed before validation. Lengths count Unicode code points.
     A request body has at most 64 KiB. A page has 20 rows.
 
     A create that repeats an earlier one's author, id and content returns the existing row with 200.
-    Any other reuse of the id is id_conflict.
+    Any other use of an existing id is id_conflict, as is a repeat once the row is hidden, removed or erased.
 
     Verified users can open a WebSocket at /ws?token=. Frames are { type, data }:
     notification.created (a Notification), unread.count ({ count }) and reply.created
     ({ queryId, replyId }). A socket receives reply.created for every query until it sends
     queries.watch ({ queryIds }, at most 20), and after that only for those queries.
     post.changed ({ postId }) goes to the same sockets as reply.created. It goes to every socket when a
-    post or reply is deleted, hidden, removed or restored, and when an entry or hub item changes.
+    post or reply is deleted, hidden, removed or restored, when a hub item is edited, and when an
+    entry's notices, category or hidden flag change.
     categories.changed ({}) goes to every socket.
     unread.count is sent on connect, after each notification.created and after marking read. The frame
     { type: 'ping' } is answered with { type: 'pong' }, for clients that cannot see protocol pings. An
@@ -41,7 +42,7 @@ paths:
     get:
       operationId: getHealth
       tags: [health]
-      summary: Check that the database answers
+      summary: Check that the database accepts writes
       x-access: public
       security: []
       responses:
@@ -587,7 +588,7 @@ paths:
       operationId: listQueries
       tags: [queries]
       summary: List queries, open first, then newest first
-      description: q keeps the queries whose text, tags and visible replies hold every word.
+      description: q keeps the queries whose text, tags and visible replies hold every word, or another name for it. When no query does, common words are ignored and a medicine's class also matches.
       x-access: verified
       parameters:
         - { $ref: '#/components/parameters/SearchText' }
@@ -1278,7 +1279,7 @@ paths:
       operationId: listHubItems
       tags: [hub]
       summary: List Learning Hub items, newest first
-      description: q keeps the items whose title and summary hold every word.
+      description: q searches the title and summary, by the rules of GET /queries.
       x-access: verified
       parameters:
         - { $ref: '#/components/parameters/SearchText' }
@@ -1600,7 +1601,7 @@ paths:
       operationId: listCpdSuggestions
       tags: [cpd]
       summary: List my newest accepted advice and resolved queries that have no record
-      description: At most 3, from the last 90 days.
+      description: At most 3, from the last 90 days. Omits withdrawn advice and blocked members' queries.
       x-access: verified
       responses:
         '200':
@@ -1925,7 +1926,7 @@ paths:
                   description: Told to the author. Defaults to the first open report's reason.
                 eraseText:
                   type: boolean
-                  description: Also erases the text, its Data Bank copy and its keywords.
+                  description: Also erases the text, its Data Bank copy, keywords and notices, its reports' notes, and copies of its title in CPD records.
       responses:
         '204': { description: No content }
         default: { $ref: '#/components/responses/Error' }
@@ -3233,7 +3234,7 @@ components:
         visibility:
           type: string
           enum: [visible, hidden, deleted]
-          description: hidden is pending review; deleted is by its author.
+          description: hidden is pending review, or a reply to a hidden or removed query; deleted is by its author.
         title:
           type: [string, 'null']
           description: For a reply, its query's title. Null when deleted.
@@ -3374,7 +3375,7 @@ components:
         targetId: { $ref: '#/components/schemas/Id' }
         targetName:
           type: [string, 'null']
-          description: The name of a user or category, or the title of content that is not removed.
+          description: The name of a user or category, or the title of visible content.
         authorId: { $ref: '#/components/schemas/NullableId' }
         authorName:
           type: [string, 'null']
