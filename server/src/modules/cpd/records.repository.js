@@ -1,5 +1,5 @@
 import { createIdKey, createTimestampKey, selectPage } from '../../db/pagination.js';
-import { executeStatement, selectRow, selectRows, sql } from '../../db/statements.js';
+import { executeStatement, selectRow, selectRows, selectValue, sql } from '../../db/statements.js';
 import { isCalendarDate } from './calendar-dates.js';
 
 /** The API's CpdRecord without createdAt. pg would parse a date column in the process's time zone. */
@@ -94,6 +94,13 @@ export async function deleteRecord(db, { recordId, userId }) {
     sql`DELETE FROM cpd_records WHERE id = ${recordId} AND user_id = ${userId}`,
   );
   return rowCount === 1;
+}
+
+export function hasCopiedTitles(db, postId) {
+  return selectValue(
+    db,
+    sql`SELECT EXISTS (SELECT FROM cpd_records WHERE target_id = ${postId} AND is_title_copied)`,
+  );
 }
 
 /** A query and its entry share `postId`. */
