@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useCloseSheet } from '../../context/SheetContext';
+import { useOpenSheet } from '../../context/SheetContext';
 import { useCopyText } from '../../hooks/useCopyText';
 import { ChoiceSheet } from '../sheets/ChoiceSheet';
+import { DiscardSheet } from '../sheets/DiscardSheet';
 import { Text } from '../ui/Text';
 import { joinPostText, QuotedText } from './QuotedText';
 
@@ -9,21 +10,16 @@ import { joinPostText, QuotedText } from './QuotedText';
  * Offers the text of an edit's `draft` whose post can no longer be edited.
  *
  * @param {object} props
- * @param {'accepted' | 'resolved' | 'unavailable'} props.reason
+ * @param {'accepted' | 'resolved' | 'unavailable' | 'recordDeleted'} props.reason
  * @param {() => void} [props.onAddNotice] Required when `reason` is `accepted`.
  */
 export function UnsavedEditSheet({ draft, reason, onAddNotice, onDeleteDraft }) {
   const { t } = useTranslation();
   const copyText = useCopyText();
-  const closeSheet = useCloseSheet();
+  const openSheet = useOpenSheet();
 
   async function copyDraft() {
     await copyText(joinPostText(draft), t('queries.reply.copied'));
-    onDeleteDraft();
-  }
-
-  function handleDismiss() {
-    closeSheet();
     onDeleteDraft();
   }
 
@@ -35,7 +31,7 @@ export function UnsavedEditSheet({ draft, reason, onAddNotice, onDeleteDraft }) 
         { label: t('queries.reply.copy'), onPress: copyDraft },
         { label: t('forms.discard.confirm'), onPress: onDeleteDraft },
       ]}
-      onDismiss={handleDismiss}
+      onDismiss={() => openSheet(<DiscardSheet onDiscard={onDeleteDraft} />)}
     >
       <Text color="textSecondary">{t(`forms.unsavedEdit.${reason}`)}</Text>
       <QuotedText post={draft} />
