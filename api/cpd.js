@@ -21,6 +21,9 @@ function createLogOptions(selection) {
       queryKey: CACHE_KEYS.cpdRecords,
       predicate: (list) => list.getObserversCount() === 0,
     });
+    if (!cursor) {
+      invalidateKeys(cacheClient, CACHE_KEYS.cpdRecordDeletions);
+    }
     return { ...page, range };
   }
 
@@ -41,6 +44,29 @@ export function useOfflineCpdLog(options) {
   const isLogCached = () =>
     cacheClient.getQueriesData({ queryKey: CACHE_KEYS.cpdRecords }).some(([, data]) => data);
   useCompleteList(useCpdLog({ ...options, enabled: isLogCached }));
+}
+
+async function findRecord(recordId, params) {
+  const { items, nextCursor } = await apiClient.get('/cpd-records', { params });
+  const record = items.find(({ id }) => id === recordId);
+  return record ?? (nextCursor ? findRecord(recordId, { ...params, cursor: nextCursor }) : null);
+}
+
+/**
+ * Resolves to null when the record is deleted. No route serves a single record, so this searches
+ * the records of `activityDate`, and then the whole log.
+ */
+export async function fetchCpdRecord({ id, activityDate }) {
+  return (await findRecord(id, { from: activityDate, to: activityDate })) ?? findRecord(id);
+}
+
+export function useIsCpdRecordDeleted({ id, activityDate }) {
+  const { data } = useQuery({
+    queryKey: [...CACHE_KEYS.cpdRecordDeletions, id],
+    queryFn: async () => (await fetchCpdRecord({ id, activityDate })) === null,
+    ...TRANSIENT_OPTIONS,
+  });
+  return data;
 }
 
 /** Refetches the log if it has a title from `postId`, which the server can have erased. */

@@ -53,6 +53,32 @@ export function formatDuration(minuteCount) {
     : t('cpd.duration.hoursAndMinutes', { hours, minutes: String(minutes).padStart(2, '0') });
 }
 
+export function listRecordDetails({ activityDate, durationMinutes, isParticipatory }, datePattern) {
+  return [
+    formatCalendarDate(activityDate, datePattern),
+    formatDuration(durationMinutes),
+    isParticipatory && t('cpd.participatory'),
+  ];
+}
+
+/**
+ * Returns a string that changes with each edit of `record`, which has no `version`. It omits a
+ * copied title, which the server can erase without an edit.
+ */
+export function getRecordVersion(record) {
+  const { activityDate, durationMinutes, isParticipatory, learning, benefit, codeTheme } = record;
+  const title = record.isTitleCopied ? '' : record.title;
+  return JSON.stringify([
+    title,
+    activityDate,
+    durationMinutes,
+    isParticipatory,
+    learning,
+    benefit,
+    codeTheme,
+  ]);
+}
+
 /** Rounds down to one decimal place, so that an unmet target never displays as met. */
 export function convertToHours(minuteCount) {
   return Math.floor((minuteCount * 10) / MINUTES_PER_HOUR) / 10;

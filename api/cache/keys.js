@@ -23,6 +23,7 @@ export const CACHE_KEYS = {
   hubDetails: POST_TYPES.hub.detailKey,
   bookmarks: ['bookmarks'],
   cpdRecords: ['cpdRecords'],
+  cpdRecordDeletions: ['cpdRecordDeletions'],
   cpdSuggestions: ['cpdSuggestions'],
   cpdEvidence: ['cpdEvidence'],
   notifications: ['notifications'],

@@ -1,11 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { isInRange } from '../../utils/cpd';
+import { getRecordVersion, isInRange } from '../../utils/cpd';
+import { hasEqualFields } from '../../utils/drafts';
 import { CACHE_KEYS } from '../cache/keys';
 import { listItems, removeListItems, updateCachedData } from '../cache/lists';
+import { fetchCpdRecord } from '../cpd';
 import { apiClient } from '../http/client';
 import { ignoreErrorCode, ignoreNotFound } from '../http/RequestError';
 import { synchronizeChangedPost } from '../posts/synchronization';
 import { useWrite } from './useWrite';
+import { VersionConflictError } from './versions';
 
 const LOG_KEYS = [CACHE_KEYS.cpdRecords, CACHE_KEYS.cpdSuggestions];
 
@@ -61,10 +64,27 @@ function buildContent(values) {
   };
 }
 
-function patchRecord(values) {
+function buildChanges(values) {
   // An unchanged copiedTitle is omitted, because the server can have erased it since.
   const title = values.title === values.copiedTitle ? undefined : values.title;
-  return apiClient.patch(`/cpd-records/${values.id}`, { ...buildContent(values), title });
+  return { ...buildContent(values), title };
+}
+
+function patchRecord(values) {
+  return apiClient.patch(`/cpd-records/${values.id}`, buildChanges(values));
+}
+
+/** PATCH takes no `expectedVersion`, so this compares it with the server's record first. */
+async function patchUnchangedRecord(values) {
+  const record = await fetchCpdRecord(values);
+  const version = record && getRecordVersion(record);
+  const isEdited = record && version !== values.expectedVersion;
+  // The fields are equal when an earlier attempt made the edit.
+  if (isEdited && !hasEqualFields(buildChanges(values), record)) {
+    const latestPost = { ...record, version };
+    throw new VersionConflictError({ versionName: 'expectedVersion', latestPost });
+  }
+  return patchRecord(values);
 }
 
 /** `id_conflict` means that an earlier attempt created the record, so the new values update it. */
@@ -103,7 +123,11 @@ export function useCreateCpdRecord() {
 }
 
 export function useUpdateCpdRecord() {
-  return useWrite({ sendRequest: patchRecord, updateCache: storeRecord, staleKeys: LOG_KEYS });
+  return useWrite({
+    sendRequest: patchUnchangedRecord,
+    updateCache: storeRecord,
+    staleKeys: LOG_KEYS,
+  });
 }
 
 export function useDeleteCpdRecord(recordId) {

@@ -2,7 +2,7 @@ import { apiClient } from '../http/client';
 import { RequestError } from '../http/RequestError';
 
 /** A `version_conflict` with `latestPost`, the text that the request's `versionName` did not match. */
-class VersionConflictError extends RequestError {
+export class VersionConflictError extends RequestError {
   constructor({ versionName, latestPost }) {
     super({ status: 409, headers: {}, data: { code: 'version_conflict' } });
     this.versionName = versionName;

@@ -10,6 +10,7 @@ import { useOpenSheet } from '../../context/SheetContext';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { deleteDraft } from '../../store/draftStore';
 import { useCurrentUserId } from '../../store/sessionStore';
+import { getRecordVersion } from '../../utils/cpd';
 
 function PostLinkRow({ record: { targetType, targetId } }) {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export function EditCpdRecordScreen({ navigation, route }) {
       copiedTitle: record.isTitleCopied ? record.title : null,
       durationMinutes: String(record.durationMinutes),
       benefit: record.benefit ?? '',
+      expectedVersion: getRecordVersion(record),
     },
     textFieldNames: ['title', 'learning', 'benefit'],
   });

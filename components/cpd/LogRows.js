@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { formatCalendarDate, toCalendarDate } from '../../utils/calendarDates';
-import { formatDuration } from '../../utils/cpd';
+import { listRecordDetails } from '../../utils/cpd';
 import { joinDetails, joinLabel } from '../../utils/text';
 import { Circle } from '../ui/Circle';
 import { Column, Row } from '../ui/Flex';
@@ -43,11 +43,7 @@ export function RecordRow({ record }) {
   return (
     <LogRow
       title={record.title || t('cpd.removedTitle')}
-      details={[
-        formatCalendarDate(record.activityDate, DAY_PATTERN),
-        formatDuration(record.durationMinutes),
-        record.isParticipatory && t('cpd.participatory'),
-      ]}
+      details={listRecordDetails(record, DAY_PATTERN)}
       leading={<Circle size={36} {...(ICON_BY_TARGET_TYPE[record.targetType] ?? DEFAULT_ICON)} />}
       onPress={() => navigation.navigate('EditCpdRecord', { record })}
     >

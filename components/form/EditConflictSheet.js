@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { listRecordDetails } from '../../utils/cpd';
+import { joinDetails } from '../../utils/text';
 import { ChoiceSheet } from '../sheets/ChoiceSheet';
 import { Text } from '../ui/Text';
 import { QuotedText } from './QuotedText';
@@ -27,6 +29,7 @@ export function EditConflictSheet({ submission }) {
       ]}
     >
       <Text color="textSecondary">{t('forms.editConflict.message')}</Text>
+      {latestPost.activityDate && <Text>{joinDetails(...listRecordDetails(latestPost))}</Text>}
       <QuotedText post={latestPost} />
     </ChoiceSheet>
   );

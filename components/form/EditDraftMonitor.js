@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { useIsCpdRecordDeleted } from '../../api/cpd';
 import { useHubItemDetail } from '../../api/hub';
 import { useOwnReplyQueryId } from '../../api/ownReply';
 import { useQueryDetail } from '../../api/queries';
@@ -58,9 +59,20 @@ function ReplyMonitor({ draftKey, id }) {
   return queryId ? <QueryMonitor draftKey={draftKey} id={queryId} /> : null;
 }
 
-const MONITOR_BY_DRAFT_KIND = { query: QueryMonitor, hubItem: HubItemMonitor, reply: ReplyMonitor };
+function CpdRecordMonitor({ draftKey, id }) {
+  const activityDate = getDraft(useCurrentUserId(), draftKey)?.activityDate;
+  useDraftOffer(draftKey, useIsCpdRecordDeleted({ id, activityDate }) && 'recordDeleted');
+  return null;
+}
 
-/** Opens an UnsavedEditSheet for each edit draft whose post is resolved or unavailable. */
+const MONITOR_BY_DRAFT_KIND = {
+  query: QueryMonitor,
+  hubItem: HubItemMonitor,
+  reply: ReplyMonitor,
+  cpdRecord: CpdRecordMonitor,
+};
+
+/** Opens an UnsavedEditSheet for each edit draft whose post or CPD record cannot be edited. */
 export function EditDraftMonitor() {
   const draftKeys = useClosedEditDraftKeys(useCurrentUserId());
 

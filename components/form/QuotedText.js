@@ -1,9 +1,9 @@
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 
-/** Returns the text of a query, reply or hub item, or of a draft of one. */
-export function joinPostText({ title, body, summary, url }) {
-  return [title, body, summary, url].filter(Boolean).join('\n\n');
+/** Returns the text of a query, reply, hub item or CPD record, or of a draft of one. */
+export function joinPostText({ title, body, summary, url, learning, benefit }) {
+  return [title, body, summary, url, learning, benefit].filter(Boolean).join('\n\n');
 }
 
 /** Quotes `post` in a sheet. Its links are plain text, because navigation would close the sheet. */
