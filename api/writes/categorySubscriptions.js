@@ -8,6 +8,7 @@ export function useReplaceCategorySubscriptions() {
     updateCache: (cacheClient, subscriptions) =>
       cacheClient.setQueryData(CACHE_KEYS.categorySubscriptions, subscriptions),
     staleKeys: [
+      CACHE_KEYS.categories,
       CACHE_KEYS.categorySubscriptions,
       [...CACHE_KEYS.queryLists, { subscribedCategories: true }],
     ],

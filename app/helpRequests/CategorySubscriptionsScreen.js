@@ -56,7 +56,7 @@ function CategorySubscriptionsForm({ categories, subscribedIds, onSaved }) {
       .filter((id) => values.categoryIds.includes(id));
     const [subscriptions] = await Promise.all([
       replaceSubscriptions(categoryIds),
-      setPushEnabled(values.isPushEnabled),
+      values.isPushEnabled !== isPushEnabled && setPushEnabled(values.isPushEnabled),
     ]);
     return subscriptions;
   }
