@@ -9,13 +9,17 @@ import { useResolvedRows, withPostStorage } from './posts/postLists';
 import { getPostKey } from './posts/postRecords';
 import { storeTitles } from './posts/postStore';
 
+// With the first page's 20, the second page completes the 200 rows that are saved for offline use.
+const LATER_PAGE_SIZE = 180;
+
 /** The key holds `selection` and not its dates, so that a rolling period's key is constant. */
 function createLogOptions(selection) {
   const queryKey = [...CACHE_KEYS.cpdRecords, selection];
 
   async function fetchPage({ client: cacheClient, pageParam: cursor, signal }) {
     const range = resolveRange(selection);
-    const page = await apiClient.get('/cpd-records', { params: { ...range, cursor }, signal });
+    const params = { ...range, ...(cursor && { cursor, pageSize: LATER_PAGE_SIZE }) };
+    const page = await apiClient.get('/cpd-records', { params, signal });
     // A previous selection's list is never refetched, so it would keep an erased title.
     cacheClient.removeQueries({
       queryKey: CACHE_KEYS.cpdRecords,
@@ -49,7 +53,8 @@ export function useOfflineCpdLog(options) {
 async function findRecord(recordId, params) {
   const { items, nextCursor } = await apiClient.get('/cpd-records', { params });
   const record = items.find(({ id }) => id === recordId);
-  return record ?? (nextCursor ? findRecord(recordId, { ...params, cursor: nextCursor }) : null);
+  const nextParams = { ...params, cursor: nextCursor, pageSize: LATER_PAGE_SIZE };
+  return record ?? (nextCursor ? findRecord(recordId, nextParams) : null);
 }
 
 /**
