@@ -64,7 +64,7 @@ export function ConditionSheet({ selectedCodes, onSelect }) {
   }
 
   return (
-    <Sheet title={t('queries.conditions.add')} isFullHeight>
+    <Sheet title={t('queries.conditions.add')} isFullHeight onCancel={closeSheet}>
       <SearchField
         label={t('queries.conditions.search')}
         value={inputText}

@@ -27,6 +27,7 @@ function AcceptConfirmation({ reply, isEditedWhileOpen }) {
       confirmLabel={
         isEditedWhileOpen ? t('notices.acceptance.confirmEdited') : t('queries.accept.confirm')
       }
+      footnote={t('queries.accept.message')}
       successMessage={t('queries.accept.done')}
       onSuccess={haptics.playLightImpact}
       isApplied={query?.acceptedReplyId === reply.id}
@@ -40,9 +41,6 @@ function AcceptConfirmation({ reply, isEditedWhileOpen }) {
       <Card background="background">
         <Text>{reply.body}</Text>
       </Card>
-      <Text variant="bodySmall" color="textSecondary">
-        {t('queries.accept.message')}
-      </Text>
     </ConfirmSheet>
   );
 }

@@ -13,7 +13,7 @@ export function OptionSheet({ title, options, value, onChange }) {
   }
 
   return (
-    <Sheet title={title}>
+    <Sheet title={title} onCancel={closeSheet}>
       <Column role="radiogroup" aria-label={title}>
         {options.map((option) => (
           <RadioRow

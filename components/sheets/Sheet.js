@@ -1,6 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -21,8 +21,7 @@ import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { recordTap } from '../../store/tapGuardStore';
 import { registerOpenSheet, useToastStore } from '../../store/toastStore';
-import { Circle } from '../ui/Circle';
-import { Title } from '../ui/Title';
+import { SheetBody } from './SheetBody';
 
 const ANIMATION_DURATION_MS = 220;
 const DISMISS_DRAG_DISTANCE = 72;
@@ -49,15 +48,7 @@ function useDragToDismiss(onDismiss) {
  * @param {boolean} [props.isFullHeight] For content whose height changes as the user types.
  * @param {() => void} [props.onDismiss] Replaces closing on a drag, a tap outside or the back button.
  */
-export function Sheet({
-  title,
-  icon,
-  tone = 'primary',
-  isFullHeight,
-  onDismiss,
-  footer,
-  children,
-}) {
+export function Sheet({ title, isFullHeight, onDismiss, ...bodyProps }) {
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
@@ -82,7 +73,11 @@ export function Sheet({
   }
 
   return (
-    <>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.container, { paddingTop: insets.top + toastHeight + SPACING.xl }]}
+    >
       <Animated.View
         entering={FadeIn.duration(ANIMATION_DURATION_MS)}
         exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
@@ -95,61 +90,40 @@ export function Sheet({
           style={styles.scrim}
         />
       </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + toastHeight + SPACING.xl }]}
+      <Animated.View
+        entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
+        exiting={SlideOutDown.duration(ANIMATION_DURATION_MS)}
+        style={heightStyle}
       >
         <Animated.View
-          entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
-          exiting={SlideOutDown.duration(ANIMATION_DURATION_MS)}
-          style={heightStyle}
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={handleDismiss}
+          style={[
+            styles.panel,
+            heightStyle,
+            { paddingBottom: insets.bottom + SPACING.lg, backgroundColor: colors.surface },
+            dragStyle,
+          ]}
         >
-          <Animated.View
-            role="dialog"
-            aria-label={title}
-            onAccessibilityEscape={handleDismiss}
-            style={[
-              styles.panel,
-              heightStyle,
-              { paddingBottom: insets.bottom + SPACING.lg, backgroundColor: colors.surface },
-              dragStyle,
-            ]}
-          >
-            <GestureDetector gesture={dragGesture}>
-              <View collapsable={false} style={styles.handleArea}>
-                <View style={[styles.handle, { backgroundColor: colors.border }]} />
-              </View>
-            </GestureDetector>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {icon && <Circle size={52} tone={tone} icon={icon} />}
-              <Title>{title}</Title>
-              {children}
-            </ScrollView>
-            {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
-          </Animated.View>
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.handleArea}>
+              <View style={[styles.handle, { backgroundColor: colors.border }]} />
+            </View>
+          </GestureDetector>
+          <SheetBody title={title} {...bodyProps} />
         </Animated.View>
-      </KeyboardAvoidingView>
-    </>
+      </Animated.View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: SCRIM_COLOR },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   fullHeight: { flex: 1 },
   contentHeight: { flexShrink: 1 },
   panel: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   handleArea: { alignItems: 'center', paddingTop: 10, paddingBottom: SPACING.lg },
   handle: { width: 40, height: 5, borderRadius: RADIUS.chip },
-  content: {
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg + SPACING.xs,
-    paddingBottom: SPACING.xs,
-  },
-  footer: { paddingTop: SPACING.md },
 });
