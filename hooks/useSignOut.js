@@ -2,6 +2,7 @@ import { useServices } from '../context/ServicesContext';
 import { eraseLocalAccount } from '../store/localAccount';
 import { useSessionStore } from '../store/sessionStore';
 import { addSignedOutToken } from '../store/signedOutTokenStore';
+import { startTapGuard } from '../store/tapGuardStore';
 
 /** Returns a function that clears the local session. useSessionRevocation revokes its token. */
 export function useSignOut() {
@@ -14,6 +15,7 @@ export function useSignOut() {
     }
     // A failure needs no retry, because revoking the session also deletes its device token.
     Promise.allSettled([pushService.unregister()]);
+    startTapGuard();
     addSignedOutToken(token);
     eraseLocalAccount(user.id);
   };
