@@ -5,7 +5,13 @@ import { expectError } from '../support/errors.js';
 import { getResource, listAllItems } from '../support/lists.js';
 import { createNotice } from '../support/notices.js';
 import { createResolvedQuery } from '../support/queries.js';
-import { createReportTarget, eraseTarget, removeTarget } from '../support/reports.js';
+import {
+  createReportTarget,
+  decideReports,
+  eraseTarget,
+  removeTarget,
+  reportTarget,
+} from '../support/reports.js';
 import { requestAs, setUpTestServer } from '../support/server.js';
 import { createVerifiedUser } from '../support/users.js';
 
@@ -94,6 +100,17 @@ describe('a record of a post', () => {
     await requestAs(target.author).delete(target.path).expect(204);
 
     expect(await listAllItems(user, '/cpd-records')).toEqual([record]);
+  });
+
+  it('has its copied title cleared when a deleted post is removed and then erased', async () => {
+    const { user, target } = await createLinkedRecord('hub');
+    await reportTarget(target);
+    await requestAs(target.author).delete(target.path).expect(204);
+    await decideReports(target, { decision: 'remove' });
+
+    await eraseTarget(target);
+
+    expect(await listTitles(user)).toEqual(['']);
   });
 
   it('returns 200 without the title for a repeated create after the erasure', async () => {
