@@ -10,6 +10,32 @@ const PLATFORM_TESTS = [
 ];
 const ALL_TESTS = ['<rootDir>/**/*.test.js'];
 
+// These builds have no JSX or types, and Jest runs their worklets as plain functions.
+const COMPILED_LIBRARY_PATTERN =
+  '/node_modules/(@react-navigation/.+|react-native-(gesture-handler|reanimated|screens))/lib/.+\\.js$';
+const COMMONJS_TRANSFORMER = [
+  'babel-jest',
+  {
+    configFile: false,
+    comments: false,
+    inputSourceMap: false,
+    plugins: ['@babel/plugin-transform-modules-commonjs'],
+  },
+];
+
+// Reading a global is slow in Jest's vm context. No test replaces one of these.
+const INJECTED_GLOBALS = [
+  'Array',
+  'Error',
+  'JSON',
+  'Map',
+  'Math',
+  'Object',
+  'Set',
+  'String',
+  'Symbol',
+];
+
 function createProject(platform, testMatch) {
   return {
     displayName: platform,
@@ -23,6 +49,8 @@ function createProject(platform, testMatch) {
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
+    transform: { [COMPILED_LIBRARY_PATTERN]: COMMONJS_TRANSFORMER },
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     setupFiles: [
       '@testing-library/react-native/dont-cleanup-after-each',
       'react-native-gesture-handler/jestSetup',
@@ -38,5 +66,6 @@ module.exports = {
   globalSetup: './test/support/globalSetup.js',
   globalTeardown: './test/support/globalTeardown.js',
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  testSequencer: './test/support/sequencer.js',
   testTimeout: 180_000,
 };
