@@ -34,6 +34,9 @@ const REQUEST_IMPORTS = [
   { group: ['**/api/http/client'], importNames: ['apiClient'], message: WRITE_MESSAGE },
 ];
 
+// Metro does not tree-shake, so the index module would add all of date-fns to each bundle.
+const INDEX_IMPORTS = [{ name: 'date-fns', message: 'Import each function from date-fns/NAME.' }];
+
 const TEST_FILES = ['**/*.test.js', 'test/**'];
 const NODE_FILES = ['**/*.config.js', 'scripts/**', 'e2e/**', 'bench/**'];
 
@@ -46,6 +49,7 @@ module.exports = defineConfig([
       eqeqeq: 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-nested-ternary': 'error',
+      'no-restricted-imports': ['error', { paths: INDEX_IMPORTS }],
       'prefer-const': 'error',
     },
   },
@@ -58,7 +62,9 @@ module.exports = defineConfig([
   },
   {
     files: ['app/**', 'components/**', 'hooks/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: REQUEST_IMPORTS }] },
+    rules: {
+      'no-restricted-imports': ['error', { paths: INDEX_IMPORTS, patterns: REQUEST_IMPORTS }],
+    },
   },
   // Nothing imports a test file, so it is in no cycle. The rule would rebuild its graph for each one.
   { files: ['**/*.test.js'], rules: { 'import/no-cycle': 'off' } },
