@@ -5,12 +5,11 @@ import { apiClient, configureApiClient } from '../api/http/client';
 import { setSession } from '../store/sessionStore';
 import { createCrashReporter } from './crashReporter';
 
-// The SDK starts an interval on import, which would keep the Jest worker from exiting.
+// The SDK starts intervals on import and in init(), and close() does not clear them. Real ones would
+// keep the Jest worker from exiting.
 jest.mock('@sentry/react-native', () => {
-  jest.useFakeTimers();
-  const sentryModule = jest.requireActual('@sentry/react-native');
-  jest.useRealTimers();
-  return sentryModule;
+  jest.useFakeTimers({ advanceTimers: true });
+  return jest.requireActual('@sentry/react-native');
 });
 
 const PRIVATE_TEXTS = {
