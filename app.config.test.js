@@ -37,7 +37,7 @@ test.each([
   expect(() => buildProductionConfig({ [name]: value })).toThrow(`${name} must be`);
 });
 
-test('API_URL loses its surrounding spaces and trailing slash', () => {
+test('API_URL is trimmed of spaces and a trailing slash', () => {
   const { extra } = buildProductionConfig({ API_URL: ' https://example.org/api/ ' });
 
   expect(extra.apiUrl).toBe('https://example.org/api');

@@ -57,6 +57,7 @@ test('a new member’s query gets advice that a Data Bank search then finds', as
     await pressControls(page, 'Accept', 'Accept advice');
     await waitForText(page, 'Accepted advice');
   });
+  await moderatorPage.close();
 
   await pressControls(page, 'Back', 'Data Bank');
   await fillFields(page, { 'Search advice': 'micona' });
@@ -93,7 +94,7 @@ test('dragging a bookmark to the left removes it, and offers Undo', async ({ pag
   await expect(page.getByRole('button', { name })).toBeHidden();
 });
 
-test('the tap guard takes the second tap on a bookmark’s remove button', async ({ page }) => {
+test('the tap guard intercepts the second tap on a bookmark’s remove button', async ({ page }) => {
   await page.clock.install();
   await openView(page, { login: 'member', path: ['Bookmarks'] });
   // The request stays in flight, so the sample data is unchanged.
@@ -101,7 +102,8 @@ test('the tap guard takes the second tap on a bookmark’s remove button', async
   const removeButton = page.getByRole('button', { name: /^Remove bookmark/ }).first();
   const { x, y, width, height } = await removeButton.boundingBox();
   const position = [x + width / 2, y + height / 2];
-  await page.clock.pauseAt(Date.now() + 5_000);
+  // pauseAt throws if its time has already passed in the page.
+  await page.clock.pauseAt(Date.now() + 60_000);
 
   await page.mouse.click(...position);
 

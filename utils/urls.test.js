@@ -29,8 +29,8 @@ test.each([
   expect(getHostName(url)).toBe(expectedHost);
 });
 
-test('a link in text excludes the punctuation around it, and a dose is no link', () => {
-  const links = findHttpsLinks('Give 2.5mg.ml (see https://example.org/bnf).');
+test('a link in text excludes the punctuation around it', () => {
+  const links = findHttpsLinks('Check the dose (see https://example.org/bnf).');
 
   expect(links).toMatchObject([{ href: 'https://example.org/bnf' }]);
 });
@@ -61,6 +61,7 @@ test('links of different kinds are returned in text order', () => {
 test.each([
   'http://www.example.org',
   'stopped it.no rash',
+  'Give 2.5mg.ml',
   'jo@www.example.org',
   'DOI: 10.30 today',
 ])('"%s" has no link', (text) => {

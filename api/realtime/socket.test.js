@@ -78,7 +78,7 @@ test('a connection that lasts a heartbeat resets the delay', () => {
   expect(failConnection()).toBe(5_000);
 });
 
-test('a connection that answers its ping stays open', () => {
+test('a connection that receives a pong stays open', () => {
   acceptConnection();
 
   jest.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
@@ -89,7 +89,7 @@ test('a connection that answers its ping stays open', () => {
   expect(sockets[0].close).not.toHaveBeenCalled();
 });
 
-test('a connection that does not answer its ping is replaced', () => {
+test('a connection that receives no pong is replaced', () => {
   acceptConnection();
 
   jest.advanceTimersByTime(2 * HEARTBEAT_INTERVAL_MS + 5_000);

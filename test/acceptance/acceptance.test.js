@@ -30,7 +30,7 @@ import {
   signOut,
 } from '../support/flows';
 import { expectRows, listRowTexts } from '../support/lists';
-import { setAirplaneMode } from '../support/network';
+import { setAirplaneMode, waitUntilIdle } from '../support/network';
 import {
   expectControl,
   expectNoControl,
@@ -67,6 +67,7 @@ test('Disclaimer is required', async () => {
   expect(getControl('checkbox', DISCLAIMER_CHECKBOX)).toHaveStyle({
     borderColor: COLORS.light.danger,
   });
+  await waitUntilIdle();
   expect(device.network.listRequests(/register/)).toEqual([]);
 });
 
@@ -224,5 +225,6 @@ test('Cannot accept own reply', async () => {
   await sendReply();
 
   await expectText(REPLY_BODY);
+  await waitUntilIdle();
   await expectNoControl('button', 'Accept');
 });

@@ -12,7 +12,7 @@ const {
   ExpoSecureStore,
   ExpoSharing,
 } = expoModules;
-const { clipboard, deviceLock, externalLinks, haptics, shareService, tokenStorage } =
+const { clipboard, deviceLock, durations, externalLinks, haptics, shareService, tokenStorage } =
   createDeviceServices('https://api.invalid');
 
 describe('tokenStorage', () => {
@@ -136,13 +136,18 @@ describe('shareService', () => {
     expect(await getSharedFile().text()).toBe('[]');
   });
 
-  test('deleteSharedFiles deletes a shared file, and is idempotent', async () => {
+  test('deleteSharedFiles deletes a shared file', async () => {
     await shareService.shareJsonFile({ fileName: 'export.json', content: '[]' });
 
     shareService.deleteSharedFiles();
-    shareService.deleteSharedFiles();
 
     expect(getSharedFile().exists).toBe(false);
+  });
+
+  test('deleteSharedFiles is idempotent', () => {
+    shareService.deleteSharedFiles();
+
+    expect(() => shareService.deleteSharedFiles()).not.toThrow();
   });
 });
 
@@ -176,4 +181,8 @@ test('haptics.playLightImpact uses the light style', async () => {
   await haptics.playLightImpact();
 
   expect(ExpoHaptics.impactAsync).toHaveBeenCalledWith('light');
+});
+
+test('requestTimeoutMs is 10 seconds', () => {
+  expect(durations.requestTimeoutMs).toBe(10_000);
 });

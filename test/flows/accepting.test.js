@@ -7,7 +7,7 @@ import {
   removeContent,
   suspendUser,
 } from '../support/factories';
-import { waitForSocket, waitUntilIdle } from '../support/network';
+import { waitUntilIdle, waitUntilSynchronized } from '../support/network';
 import {
   expectControl,
   expectNoControl,
@@ -50,6 +50,7 @@ test('only the query’s author can accept a reply', async () => {
   await pressButton(query.title);
 
   await expectText(WEEKLY_BODY);
+  await waitUntilIdle();
   await expectNoControl('button', 'Accept');
 });
 
@@ -59,6 +60,7 @@ test('cancelling the confirmation accepts nothing', async () => {
   await pressButton('Cancel');
 
   await expectControl('button', 'Send reply');
+  await waitUntilIdle();
   expect(device.network.listRequests(/accept/)).toEqual([]);
 });
 
@@ -87,8 +89,7 @@ test('an edit that the phone has not received is shown and not accepted', async 
 describe('while the sheet is open', () => {
   beforeEach(async () => {
     await openAcceptSheet();
-    await waitForSocket();
-    await waitUntilIdle();
+    await waitUntilSynchronized();
   });
 
   test('an edit is accepted under another label', async () => {
@@ -134,14 +135,21 @@ describe('while the sheet is open', () => {
   });
 });
 
-test('the sheet and the entry say that the reply predates the query’s last edit', async () => {
-  await sendRequest(author, `PATCH /queries/${query.id}`, { body: `${query.body} eGFR is 28.` });
-  await openAcceptSheet();
-  await expectText(/^This reply was written before you last edited your query/);
+describe('a reply that predates the query’s last edit', () => {
+  beforeEach(async () => {
+    await sendRequest(author, `PATCH /queries/${query.id}`, { body: `${query.body} eGFR is 28.` });
+    await openAcceptSheet();
+  });
 
-  await pressButtons('Accept advice', 'Open in the Data Bank');
+  test('has a warning in the sheet', async () => {
+    await expectText(/^This reply was written before you last edited your query/);
+  });
 
-  await expectText(/^This advice was written before the query was last edited/);
+  test('has a warning in its entry', async () => {
+    await pressButtons('Accept advice', 'Open in the Data Bank');
+
+    await expectText(/^This advice was written before the query was last edited/);
+  });
 });
 
 test('the sheet warns that a suspended member is not verified', async () => {

@@ -14,7 +14,7 @@ import {
 import { sendRequest } from '../support/workerServer';
 
 describe('confirming the email', () => {
-  test('the code that registration sent ends the prompt', async () => {
+  test('the code that registration sent removes the prompt', async () => {
     const applicant = await createApplicant();
     await launchAppAs(applicant);
     await pressButton('Confirm your email');

@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 import { createFakePushService } from '../../dev/fakePushService';
 import { device, launchApp, launchAppAs } from '../support/device';
-import { openAppLink } from '../support/deviceEvents';
+import { openAppLink, tapPush } from '../support/deviceEvents';
 import {
   createApplicant,
   createEntry,
@@ -105,16 +105,15 @@ describe('app links and push taps', () => {
   });
 
   test('a tapped push opens its target', async () => {
-    const data = { targetType: 'query', targetId: query.id };
     await launchAppAs(member);
 
-    device.services.pushService.emitPush({ data, isTapped: true });
+    tapPush({ targetType: 'query', targetId: query.id });
 
     await expectText(query.body);
   });
 });
 
-describe('a link that is opened after the session ended unnoticed', () => {
+describe('a link that is opened before the app detects a revoked session', () => {
   async function openLinkInEndedSession() {
     device.network.blockSockets();
     await launchAppAs(member);

@@ -32,10 +32,11 @@ describe('blocking', () => {
     await openQuery(query);
   }
 
-  test('a blocked member’s queries and hub items leave the loaded lists', async () => {
-    await createQuery({ author: blockedUser });
+  test('a blocked member’s queries and hub items are removed from the loaded lists', async () => {
+const query = await createQuery({ author: blockedUser });
     const hubItem = await createHubItem({ author: blockedUser });
     await launchAppAs(member);
+await expectText(query.title);
     await openHubItem(hubItem);
 
     await pressButtons('Item options', 'Block Ben Carter', 'Block', 'Back');
@@ -60,7 +61,7 @@ describe('blocking', () => {
     await expectText(REPLY_BODY);
   });
 
-  test('unblocking brings a member’s queries back', async () => {
+  test('unblocking restores a member’s queries', async () => {
     const query = await createQuery({ author: blockedUser });
     await sendRequest(member, `PUT /blocked-users/${blockedUser.id}`);
     await launchAppAs(member);

@@ -4,6 +4,7 @@ import {
   createBookmark,
   createEntry,
   createMember,
+  createNotice,
   createPharmacist,
   createQuery,
   createSequence,
@@ -11,7 +12,7 @@ import {
 } from '../support/factories';
 import { openQuery, sendReply } from '../support/flows';
 import { expectRows, pullToRefresh } from '../support/lists';
-import { waitForRequest, waitUntilIdle } from '../support/network';
+import { waitForRequest, waitUntilIdle, waitUntilRequestsSent } from '../support/network';
 import {
   expectControl,
   expectNoControl,
@@ -42,7 +43,7 @@ describe('the bookmark button', () => {
     await openQuery(query);
   });
 
-  test('it changes before the server answers', async () => {
+  test('it changes before the server responds', async () => {
     device.network.holdResponses(/^POST \/bookmarks/);
 
     await pressButton('Bookmark');
@@ -86,6 +87,7 @@ describe('the bookmark button', () => {
 
     await pressButtons('Bookmark', 'Remove bookmark');
     await waitForRequest(/^POST \/bookmarks/);
+    await waitUntilRequestsSent();
     expect(device.network.listRequests(/^DELETE/)).toEqual([]);
     releaseResponses();
 
@@ -118,10 +120,11 @@ describe('the Bookmarks tab', () => {
     await pressButton('Undo');
 
     await expectText(query.title);
+    await waitUntilIdle();
     expect(await countBookmarks()).toBe(1);
   });
 
-  test('a failed removal puts the row back', async () => {
+  test('a failed removal restores the row', async () => {
     device.network.rejectRequests(/bookmarks/);
 
     await pressButton(`Remove bookmark: ${query.title}`);
@@ -191,11 +194,11 @@ describe('a list of several bookmarks', () => {
   });
 });
 
-test('the card of a query whose advice is withdrawn says so', async () => {
+test('the card of a query whose advice is withdrawn shows "Withdrawn"', async () => {
   const adviser = await createPharmacist();
   const entry = await createEntry({ adviser });
   const notice = { kind: 'withdrawn', body: 'The dose is wrong.' };
-  await sendRequest(adviser, `POST /databank/${entry.id}/notices`, notice);
+  await createNotice({ entry, author: adviser, ...notice });
   await createBookmark({ user: member, targetType: 'query', target: entry });
   await launchAppAs(member);
 

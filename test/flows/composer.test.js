@@ -1,6 +1,6 @@
 import { Dimensions, StyleSheet } from 'react-native';
 import { device, launchAppAs, restartApp } from '../support/device';
-import { openAppLink, setAppState } from '../support/deviceEvents';
+import { openAppLink, setAppState, tapPush } from '../support/deviceEvents';
 import {
   acceptReply,
   createBookmark,
@@ -13,7 +13,7 @@ import {
 } from '../support/factories';
 import { openQuery, sendReply } from '../support/flows';
 import { expectRows, pullToRefresh } from '../support/lists';
-import { waitForSocket, waitUntilIdle } from '../support/network';
+import { disconnectSocket, waitUntilSynchronized } from '../support/network';
 import {
   expectControl,
   expectInputValue,
@@ -28,6 +28,7 @@ import { sendRequest } from '../support/workerServer';
 import { pressWithLostResponse } from '../support/writes';
 
 const LONGEST_BODY = 'µ<💊\nx'.repeat(600);
+const DEFAULT_WINDOW = Dimensions.get('window');
 
 let author;
 let adviser;
@@ -38,11 +39,12 @@ beforeEach(async () => {
   query = await createQuery({ author });
 });
 
+afterEach(() => Dimensions.set({ window: DEFAULT_WINDOW }));
+
 async function openComposer() {
   await launchAppAs(adviser);
   await openQuery(query);
-  await waitForSocket();
-  await waitUntilIdle();
+  await waitUntilSynchronized();
 }
 
 async function sendWithLostResponse() {
@@ -51,10 +53,16 @@ async function sendWithLostResponse() {
   await pressWithLostResponse('Send reply');
 }
 
+/** Without the socket, the app detects a change of the query only from the reply's response. */
+async function typeReplyWithoutSocket() {
+  await openComposer();
+  await disconnectSocket();
+  await typeText('Your reply', REPLY_BODY);
+}
+
 async function sendToResolvedQuery() {
   const reply = await createReply({ query, body: 'Use doxycycline instead.' });
-  await openComposer();
-  await typeText('Your reply', REPLY_BODY);
+  await typeReplyWithoutSocket();
   await acceptReply({ reply, queryAuthor: author });
   await pressButton('Send reply');
 }
@@ -147,8 +155,7 @@ test('the text of a reply that was not sent can be copied', async () => {
 });
 
 test('a reply to a query that was removed meanwhile says why it was not sent', async () => {
-  await openComposer();
-  await typeText('Your reply', REPLY_BODY);
+  await typeReplyWithoutSocket();
   await removeContent({ targetType: 'query', targetId: query.id });
 
   await pressButton('Send reply');
@@ -160,8 +167,7 @@ test('a 404 for a reply erases the query from saved bookmarks and notifications'
   await createBookmark({ user: adviser, targetType: 'query', target: query });
   await sendRequest(adviser, `PUT /queries/${query.id}/subscription`);
   await createReply({ query, author, body: 'The last INR was 2.4.' });
-  await openComposer();
-  await typeText('Your reply', REPLY_BODY);
+  await typeReplyWithoutSocket();
   await waitUntilStored(query.title);
   await removeContent({ targetType: 'query', targetId: query.id });
 
@@ -183,7 +189,7 @@ test('the draft is intact after switching app and refreshing the thread', async 
   await expectInputValue('Your reply', REPLY_BODY);
 });
 
-test('a draft survives a restart', async () => {
+test('a draft is restored after a restart', async () => {
   await openComposer();
   await typeText('Your reply', REPLY_BODY);
 
@@ -220,14 +226,12 @@ test('the composer is empty after sending, force-quitting and reopening', async 
 test('fifteen lines on a small phone scroll inside the input, beside Send', async () => {
   const smallWindow = { width: 320, height: 568, scale: 2, fontScale: 1 };
   const keyboardHeight = 260;
-  const originalWindow = Dimensions.get('window');
   Dimensions.set({ window: smallWindow });
   await openComposer();
 
   await typeText('Your reply', 'Check the INR.\n'.repeat(15));
 
   const { style, multiline, scrollEnabled = true } = getInput('Your reply').props;
-  Dimensions.set({ window: originalWindow });
   expect({ multiline, scrollEnabled }).toEqual({ multiline: true, scrollEnabled: true });
   expect(StyleSheet.flatten(style).maxHeight).toBeLessThan(
     (smallWindow.height - keyboardHeight) / 2,
@@ -235,9 +239,9 @@ test('fifteen lines on a small phone scroll inside the input, beside Send', asyn
   await expectControl('button', 'Send reply', { disabled: false });
 });
 
-test('a composer takes the draft that was typed in a later copy of its screen', async () => {
+test('a composer shows the draft that was typed in a later copy of its screen', async () => {
   await openComposer();
-  device.services.pushService.emitPush({ data: { targetType: 'notifications' }, isTapped: true });
+  tapPush({ targetType: 'notifications' });
   await expectControl('heading', 'Notifications');
   openAppLink(`conferwell://queries/${query.id}`);
   await typeText('Your reply', REPLY_BODY);

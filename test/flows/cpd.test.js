@@ -6,9 +6,9 @@ import {
   createEntry,
   createHubItem,
   createMember,
-  createModerator,
   createQuery,
   createReply,
+  eraseContent,
   suspendUser,
 } from '../support/factories';
 import { openEntry, openHubItem, openQuery } from '../support/flows';
@@ -33,7 +33,7 @@ import {
 } from '../support/screen';
 import { waitUntilErased, waitUntilStored } from '../support/storage';
 import { sendRequest } from '../support/workerServer';
-import { pressWithLostResponse } from '../support/writes';
+import { pressWithHeldResponse, pressWithLostResponse } from '../support/writes';
 
 const TITLE = 'Wound care study day';
 const LEARNING = 'When to ask for toe pressures.';
@@ -62,12 +62,6 @@ function createRecord(fields, user = nurse) {
 
 async function listRecords() {
   return (await sendRequest(nurse, 'GET /cpd-records')).items;
-}
-
-async function eraseHubItem({ id }) {
-  await sendRequest(await createModerator(), `POST /moderation/reports/hub/${id}/remove`, {
-    eraseText: true,
-  });
 }
 
 async function openLog() {
@@ -157,7 +151,7 @@ describe('the form', () => {
     expect(await listRecords()).toMatchObject([{ durationMinutes: 45 }]);
   });
 
-  test('a draft loses its erased post’s title, and keeps the typed text', async () => {
+  test('erasing a post deletes only its title from a draft', async () => {
     const hubItem = await createHubItem();
     await launchAppAs(nurse);
     await openHubItem(hubItem);
@@ -167,7 +161,7 @@ describe('the form', () => {
     await restartApp();
     await waitForSocket();
 
-    await eraseHubItem(hubItem);
+    await eraseContent({ targetType: 'hub', targetId: hubItem.id });
 
     await waitUntilErased(hubItem.title);
     await openLog();
@@ -177,17 +171,24 @@ describe('the form', () => {
 });
 
 describe('the log', () => {
-  test('a saved suggestion counts towards the NMC hours, and is no longer suggested', async () => {
-    await createEntry({ adviser: nurse });
-    await launchLog();
-    await pressButton(/Your advice was accepted/);
-    await fillRecord();
+  describe('a saved suggestion', () => {
+    beforeEach(async () => {
+      await createEntry({ adviser: nurse });
+      await launchLog();
+      await pressButton(/Your advice was accepted/);
+      await fillRecord();
+      await pressButton('Save record');
+    });
 
-    await pressButton('Save record');
+    test('counts towards the NMC hours', async () => {
+      await expectText('0.5 of 35 hours');
+      await expectText('0.5 of 20 hours');
+    });
 
-    await expectText('0.5 of 35 hours');
-    await expectText('0.5 of 20 hours');
-    await expectNoControl('button', /Your advice was accepted/);
+    test('is no longer suggested', async () => {
+      await expectControl('button', /^Date range/);
+      await expectNoControl('button', /Your advice was accepted/);
+    });
   });
 
   test('shows no target for another regulator', async () => {
@@ -224,9 +225,10 @@ describe('the log', () => {
     await launchLog();
     await pressButton(TITLE);
     await typeText('Minutes', '120');
+    const releaseResponse = await pressWithHeldResponse('Save record', /^PATCH \/cpd-records/);
     device.network.rejectRequests(/^GET \/cpd-records/);
 
-    await pressButton('Save record');
+    releaseResponse();
 
     await expectText('2 of 35 hours');
   });
@@ -240,13 +242,13 @@ describe('the log', () => {
     await expectText('No records in these dates');
   });
 
-  test('a title that was erased while offline leaves storage without opening the log', async () => {
+  test('a title that was erased while offline is deleted from storage without opening the log', async () => {
     const hubItem = await createHubItem();
     await createRecord({ targetType: 'hub', targetId: hubItem.id, title: hubItem.title });
     await launchLog();
     await waitUntilStored(LEARNING);
     await restartInAirplaneMode();
-    await eraseHubItem(hubItem);
+    await eraseContent({ targetType: 'hub', targetId: hubItem.id });
 
     await setAirplaneMode(false);
 

@@ -106,16 +106,24 @@ describe('an entry', () => {
     await expectText('1 doctor agrees');
   });
 
-  test('advice over two years old warns, and offers the "Out of date" report', async () => {
-    await executeSql(`UPDATE data_bank_entries SET accepted_at = now() - interval '25 months'`);
-    await launchAndOpenEntry();
-    await expectText(/^Guidance may have changed/);
+  describe('with advice over two years old', () => {
+    beforeEach(async () => {
+      await executeSql(`UPDATE data_bank_entries SET accepted_at = now() - interval '25 months'`);
+      await launchAndOpenEntry();
+    });
 
-    await pressButtons('Report as out of date', 'Send report');
+    test('it shows a warning', async () => {
+      await expectText('Accepted over two years ago');
+      await expectText(/^Guidance may have changed/);
+    });
 
-    await expectText(/^Report sent/);
-    const { items } = await sendRequest(await createModerator(), 'GET /moderation/reports');
-    expect(items).toMatchObject([{ targetId: entry.replyId, reports: [{ reason: 'outdated' }] }]);
+    test('it offers a report whose reason is outdated', async () => {
+      await pressButtons('Report as out of date', 'Send report');
+
+      await expectText(/^Report sent/);
+      const { items } = await sendRequest(await createModerator(), 'GET /moderation/reports');
+      expect(items).toMatchObject([{ targetId: entry.replyId, reports: [{ reason: 'outdated' }] }]);
+    });
   });
 
   test('a deleted adviser is "Former member"', async () => {

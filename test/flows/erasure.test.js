@@ -4,12 +4,13 @@ import {
   createModerator,
   createQuery,
   createReport,
+  eraseContent,
   removeContent,
   REPLY_BODY,
 } from '../support/factories';
 import { openNotifications, openQuery } from '../support/flows';
 import { launchModeration } from '../support/moderation';
-import { waitForSocket, waitUntilIdle } from '../support/network';
+import { waitUntilIdle, waitUntilSynchronized } from '../support/network';
 import { expectControl, expectNoText, expectText, pressButton, typeText } from '../support/screen';
 import { readStorage } from '../support/storage';
 import { sendRequest } from '../support/workerServer';
@@ -23,20 +24,14 @@ beforeEach(async () => {
   query = await createQuery({ author });
 });
 
-async function eraseContent(targetType, targetId) {
-  const route = `POST /moderation/reports/${targetType}/${targetId}/remove`;
-  await sendRequest(await createModerator(), route, { eraseText: true });
-}
-
-test('a notification loses the title of a removed query when it is erased', async () => {
+test('erasing a removed query deletes its title from a notification', async () => {
   await removeContent({ targetType: 'query', targetId: query.id });
   await launchAppAs(author);
   await openNotifications();
   await expectText(query.title);
-  await waitForSocket();
-  await waitUntilIdle();
+  await waitUntilSynchronized();
 
-  await eraseContent('query', query.id);
+  await eraseContent({ targetType: 'query', targetId: query.id });
 
   await expectNoText(query.title);
 });
@@ -46,7 +41,7 @@ test('a reopened Reports queue does not show erased text while it loads', async 
   await launchModeration(await createModerator(), 'Reports');
   await expectText(query.body);
   await pressButton('Back');
-  await eraseContent('query', query.id);
+  await eraseContent({ targetType: 'query', targetId: query.id });
   await waitUntilIdle();
   device.network.holdResponses(/^GET \/moderation\/reports/);
 
@@ -59,13 +54,12 @@ test('a reopened Reports queue does not show erased text while it loads', async 
 test('a late response does not restore a reply that has been erased', async () => {
   await launchAppAs(author);
   await openQuery(query);
-  await waitForSocket();
-  await waitUntilIdle();
+  await waitUntilSynchronized();
   await typeText('Your reply', REPLY_BODY);
   const releaseResponse = await pressWithHeldResponse('Send reply', /^POST .*replies/);
   await expectText(REPLY_BODY);
   const { items } = await sendRequest(author, 'GET /me/replies');
-  await eraseContent('reply', items[0].id);
+  await eraseContent({ targetType: 'reply', targetId: items[0].id });
   await expectNoText(REPLY_BODY);
   device.network.rejectRequests(/^GET .*replies/);
 

@@ -55,7 +55,7 @@ describe('Learning Hub items', () => {
     await expectText('Enter a link that starts with https:// and has no spaces');
   });
 
-  test('a draft survives a restart', async () => {
+  test('a draft is restored after a restart', async () => {
     await fillNewItem(PAGE_URL);
 
     await restartApp();
@@ -97,7 +97,7 @@ describe('Learning Hub items', () => {
     await expectRows(/^Managing/, ['Managing atrial flutter']);
   });
 
-  test('a deleted item leaves the list', async () => {
+  test('a deleted item is removed from the list', async () => {
     await launchAndOpenHubItem(member, { author: member });
 
     await pressButtons('Item options', 'Delete item', 'Delete item');

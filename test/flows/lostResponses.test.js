@@ -3,6 +3,7 @@ import {
   acceptReply,
   createMember,
   createQuery,
+  listQueryTitles,
   QUERY_TEXT,
   REPLY_BODY,
 } from '../support/factories';
@@ -28,11 +29,6 @@ beforeEach(async () => {
   device.network.blockSockets();
 });
 
-async function listQueryTitles() {
-  const { items } = await sendRequest(member, 'GET /queries');
-  return items.map(({ title }) => title);
-}
-
 describe('a query whose response is lost', () => {
   beforeEach(async () => {
     await launchAppAs(member);
@@ -44,7 +40,7 @@ describe('a query whose response is lost', () => {
     await pressButton('Retry');
 
     await expectText('Query posted');
-    expect(await listQueryTitles()).toEqual([QUERY_TEXT.title]);
+    expect(await listQueryTitles(member)).toEqual([QUERY_TEXT.title]);
   });
 
   test('clearing the form starts a new query', async () => {
@@ -55,7 +51,7 @@ describe('a query whose response is lost', () => {
     await pressButton('Post query');
 
     await expectText('Query posted');
-    expect(await listQueryTitles()).toEqual([SECOND_TITLE, QUERY_TEXT.title]);
+    expect(await listQueryTitles(member)).toEqual([SECOND_TITLE, QUERY_TEXT.title]);
   });
 
   test.each([
@@ -67,7 +63,7 @@ describe('a query whose response is lost', () => {
     await pressButtons('Post query', buttonName);
 
     await expectText('Query posted');
-    expect(await listQueryTitles()).toEqual(expectedTitles);
+    expect(await listQueryTitles(member)).toEqual(expectedTitles);
   });
 
   test('its draft is deleted once a list shows the query', async () => {

@@ -2,6 +2,7 @@ import { launchAppAs } from '../support/device';
 import {
   createEntry,
   createMember,
+  createNotice,
   createPharmacist,
   REPLY_BODY,
   suspendUser,
@@ -51,7 +52,7 @@ test('a notice replaces the advice on the open profile', async () => {
   await expectText(REPLY_BODY);
 
   const notice = { kind: 'withdrawn', body: 'Choose another antibiotic instead.' };
-  await sendRequest(adviser, `POST /databank/${entry.id}/notices`, notice);
+  await createNotice({ entry, author: adviser, ...notice });
 
   await expectText(new RegExp(notice.body));
   await expectNoText(REPLY_BODY);

@@ -15,7 +15,7 @@ import {
 import { openEntry, openHubItem, openQuery } from '../support/flows';
 import { expectRows } from '../support/lists';
 import { launchModeration } from '../support/moderation';
-import { waitForSocket, waitUntilIdle } from '../support/network';
+import { launchAndSynchronize, waitUntilIdle } from '../support/network';
 import {
   expectControl,
   expectNoControl,
@@ -65,9 +65,7 @@ test('the Profile tab counts the waiting cases', async () => {
 
 test('an urgent report updates the Profile tab’s count at once', async () => {
   const hubItem = await createHubItem();
-  await launchAppAs(moderator);
-  await waitForSocket();
-  await waitUntilIdle();
+  await launchAndSynchronize(moderator);
 
   await createReport({ targetType: 'hub', targetId: hubItem.id, reason: 'unsafe_advice' });
 

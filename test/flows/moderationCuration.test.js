@@ -103,7 +103,7 @@ describe('curating the Data Bank', () => {
     await expectControl('button', /^Warfarin and clarithromycin, Cardiology/);
   });
 
-  test('a hidden entry leaves the Data Bank', async () => {
+  test('a hidden entry is removed from the Data Bank', async () => {
     const entry = await createEntry();
     await launchAppAs(moderator);
     await openEntry(entry);

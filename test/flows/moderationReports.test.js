@@ -14,8 +14,8 @@ import {
   REPLY_BODY,
 } from '../support/factories';
 import { openEntry, openModeration } from '../support/flows';
-import { disconnectSocket, launchModeration, retryAfterLostResponse } from '../support/moderation';
-import { waitForSocket, waitUntilIdle } from '../support/network';
+import { launchModeration, retryAfterLostResponse } from '../support/moderation';
+import { disconnectSocket, waitUntilIdle, waitUntilSynchronized } from '../support/network';
 import {
   expectControl,
   expectNoControl,
@@ -225,8 +225,7 @@ test('a tap that immediately follows a live change of a card dismisses nothing',
   const hubItem = await createHubItem({ author });
   await createReport({ targetType: 'hub', targetId: hubItem.id });
   await launchReports();
-  await waitForSocket();
-  await waitUntilIdle();
+  await waitUntilSynchronized();
   await sendRequest(author, `PATCH /hub/${hubItem.id}`, { summary: 'An unread summary.' });
   await expectText(/^The post or its reports have just changed/);
 

@@ -4,13 +4,14 @@ import {
   createEntry,
   createMember,
   createModerator,
+  createNotice,
   createPharmacist,
   hideEntry,
   removeContent,
 } from '../support/factories';
 import { fillNewQuery, openBookmarks, openEntry, openNotifications } from '../support/flows';
 import { expectRows } from '../support/lists';
-import { setAirplaneMode, waitForSocket, waitUntilIdle } from '../support/network';
+import { setAirplaneMode, waitUntilIdle, waitUntilSynchronized } from '../support/network';
 import {
   expectControl,
   expectInputValue,
@@ -38,8 +39,8 @@ beforeEach(async () => {
   entry = await createEntry({ author: asker, adviser, adviceBody: ADVICE_BODY });
 });
 
-function addNotice(kind = 'correction') {
-  return sendRequest(adviser, `POST /databank/${entry.id}/notices`, { kind, body: NOTICE_BODY });
+function addNotice(kind) {
+  return createNotice({ entry, author: adviser, kind, body: NOTICE_BODY });
 }
 
 async function expectNoticeBeforeAdvice() {
@@ -167,8 +168,7 @@ describe('a notice that is added while the app is connected', () => {
   ])('appears in the open %s', async (_screenName, openScreen) => {
     await launchAppAs(asker);
     await openScreen();
-    await waitForSocket();
-    await waitUntilIdle();
+    await waitUntilSynchronized();
 
     await addNotice();
 
@@ -179,8 +179,7 @@ describe('a notice that is added while the app is connected', () => {
     await createBookmark({ user: asker, targetType: 'databank', target: entry });
     await launchAppAs(asker);
     await openBookmarks('Data Bank');
-    await waitForSocket();
-    await waitUntilIdle();
+    await waitUntilSynchronized();
     await addNotice();
     await expectText(`Correction: ${NOTICE_BODY}`);
     await waitUntilIdle();

@@ -8,7 +8,7 @@ import {
   REPLY_BODY,
 } from '../support/factories';
 import { expectUnreadCount, openNotifications } from '../support/flows';
-import { waitForSocket, waitUntilIdle } from '../support/network';
+import { launchAndSynchronize, waitUntilIdle } from '../support/network';
 import { expectText, pressButton, pressButtons } from '../support/screen';
 
 let member;
@@ -21,9 +21,7 @@ beforeEach(async () => {
 
 describe('the bell and the list', () => {
   test('the bell counts a new notification at once', async () => {
-    await launchAppAs(member);
-    await waitForSocket();
-    await waitUntilIdle();
+    await launchAndSynchronize(member);
 
     await createReply({ query });
 
@@ -74,7 +72,7 @@ describe('the bell and the list', () => {
     await expectUnreadCount(0);
   });
 
-  test('a notification whose target was removed says so, and can still be read', async () => {
+  test('a notification whose target was removed can be marked read', async () => {
     const reply = await createReply({ query });
     await removeContent({ targetType: 'reply', targetId: reply.id });
     await launchAppAs(member);

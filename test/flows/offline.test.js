@@ -78,17 +78,19 @@ test('bookmarks that were never opened are readable in full after an offline lau
   }
 });
 
-test('accepting and bookmarking are disabled offline, and a tap says why', async () => {
+test.each(['Accept', 'Bookmark'])('%s is disabled offline, with a reason', async (buttonName) => {
   await createReply({ query });
   await launchAppAs(member);
   await openQuery(query);
   await expectText(REPLY_BODY);
-
+  await waitUntilIdle();
   await setAirplaneMode(true);
-  await expectControl('button', 'Accept', { disabled: true });
-  await pressButtons('Accept', 'Bookmark');
+  await expectControl('button', buttonName, { disabled: true });
+
+  await pressButton(buttonName);
 
   await expectText('You can do this when you’re back online.');
+  await waitUntilIdle();
   expect(device.network.listRequests(/^POST .*(accept|bookmarks)$/)).toEqual([]);
 });
 

@@ -11,10 +11,11 @@ import {
 import { openNotifications, openQuery } from '../support/flows';
 import { scrollToRow } from '../support/lists';
 import {
+  API_ROUTES,
   waitForRequest,
-  waitForSocket,
   waitUntilIdle,
   waitUntilRequestsSent,
+  waitUntilSynchronized,
 } from '../support/network';
 import {
   expectText,
@@ -41,7 +42,7 @@ beforeEach(async () => {
 });
 
 function holdAllResponses() {
-  return device.network.holdResponses(/^\w+ \/(?!health)/);
+  return device.network.holdResponses(API_ROUTES);
 }
 
 // No screen waits for the synchronization, which follows the reads.
@@ -56,6 +57,7 @@ describe('on a slow connection', () => {
     const query = await createQuery();
     await launchAppAs(member);
     await waitUntilStored(query.title);
+    await waitUntilSynchronized();
     await quitApp();
     const earlierRequestCount = device.network.listRequests().length;
     device.network.holdResponses(/./);
@@ -71,7 +73,7 @@ describe('on a slow connection', () => {
     ['Queries', createQuery],
     ['Data Bank', createEntry],
     ['Learning Hub', createHubItem],
-  ])('a detail in %s paints from its list row', async (tabName, createContent) => {
+  ])('a detail in %s renders from its list row', async (tabName, createContent) => {
     const { title } = await createContent();
     await launchAppAs(member);
     await openTab(tabName);
@@ -83,7 +85,7 @@ describe('on a slow connection', () => {
     expect(getControl('heading', title)).toBeOnTheScreen();
   });
 
-  test('a member’s details paint from the search row', async () => {
+  test('a member’s details render from the search row', async () => {
     await launchAppAs(await createModerator());
     await openTab('Profile');
     await pressButtons('Moderation', 'Members');
@@ -155,7 +157,7 @@ describe('search', () => {
     releaseResponses();
     await waitUntilIdle();
 
-    expect(listSearches()).toMatchObject([{ state: 'aborted' }, { state: 'answered' }]);
+    expect(listSearches()).toMatchObject([{ state: 'aborted' }, { state: 'completed' }]);
   });
 });
 
@@ -178,8 +180,7 @@ describe('rendering', () => {
 
   /** Returns a function that lists the title or body of each row that has rendered since. */
   async function watchRowRenders() {
-    await waitForSocket();
-    await waitUntilIdle();
+    await waitUntilSynchronized();
     Text.mockClear();
     return () => {
       const texts = new Set(Text.mock.calls.flatMap(([{ children }]) => children));

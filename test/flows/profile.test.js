@@ -109,25 +109,27 @@ describe('Profile', () => {
     await expectText('Amara Okafor');
   });
 
-  test('My posts lists only my queries, replies and hub items', async () => {
+  test.each([
+    ['Queries', /^Warfarin/, 'Warfarin before dental work'],
+    ['Replies', /^Check/, REPLY_BODY],
+    ['Learning Hub', /^Managing/, 'Managing asthma'],
+  ])('%s in My posts lists only the member’s own', async (segmentName, pattern, expectedText) => {
     const member = await createMember();
     const [otherQuery] = await Promise.all([createQuery(), createHubItem()]);
+    await createReply({ query: otherQuery, body: 'Check the renal function first.' });
     await createQuery({ author: member, title: 'Warfarin before dental work' });
     await createReply({ query: otherQuery, author: member });
     await createHubItem({ author: member, title: 'Managing asthma' });
     await launchAppAs(member);
     await openTab('Profile');
-
     await pressButton('My posts');
 
-    await expectRows(/^Warfarin/, ['Warfarin before dental work']);
-    await selectRadio('Replies');
-    await expectText(REPLY_BODY);
-    await selectRadio('Learning Hub');
-    await expectRows(/^Managing/, ['Managing asthma']);
+    await selectRadio(segmentName);
+
+    await expectRows(pattern, [expectedText]);
   });
 
-  test('the chosen appearance survives a restart', async () => {
+  test('the chosen appearance is restored after a restart', async () => {
     await launchAppAs(await createMember());
     await openTab('Profile');
 

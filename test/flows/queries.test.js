@@ -6,6 +6,7 @@ import {
   createQuery,
   createReply,
   createSequence,
+  listQueryTitles,
   QUERY_TEXT,
 } from '../support/factories';
 import { fillNewQuery, openQuery } from '../support/flows';
@@ -61,7 +62,7 @@ describe('the Queries list', () => {
     await expectRows(/^Warfarin/, expectedTitles);
   });
 
-  test('a category without queries says so', async () => {
+  test('a category without queries shows the empty message', async () => {
     await createCategory('Renal');
     await launchAppAs(member);
 
@@ -126,11 +127,6 @@ describe('the Queries list', () => {
 describe('posting a query', () => {
   beforeEach(() => launchAppAs(member));
 
-  async function listQueryTitles() {
-    const { items } = await sendRequest(member, 'GET /queries');
-    return items.map(({ title }) => title);
-  }
-
   test('clinical symbols in a body are shown unchanged', async () => {
     const body = 'eGFR <30 and K+ >5.5, 2*3*4 mg &amp; <b>{{dose}}</b> $t(common.no)';
     await fillNewQuery({ body });
@@ -156,7 +152,7 @@ describe('posting a query', () => {
     await pressButtons('Post query', 'Edit');
 
     await expectInputValue('Your query', body);
-    expect(await listQueryTitles()).toEqual([]);
+    expect(await listQueryTitles(member)).toEqual([]);
   });
 
   test('a possible identifier is posted once the member says that it is not one', async () => {
@@ -180,7 +176,7 @@ describe('posting a query', () => {
     await expectText(/J44.*Chronic obstructive pulmonary disease/);
   });
 
-  test('a draft survives a restart', async () => {
+  test('a draft is restored after a restart', async () => {
     await fillNewQuery();
 
     await restartApp();
@@ -236,7 +232,7 @@ describe('changing a query', () => {
     await expectRows(/^Warfarin/, ['Warfarin and erythromycin']);
   });
 
-  test('a deleted query leaves the list', async () => {
+  test('a deleted query is removed from the list', async () => {
     const query = await createQuery({ author: member });
     await launchAppAs(member);
     await openQuery(query);
@@ -258,16 +254,23 @@ describe('changing a query', () => {
     await expectNoControl('button', 'Delete query');
   });
 
-  test('a resolved query is read-only, and takes no new replies', async () => {
-    await createEntry({ author: member });
-    await launchAppAs(member);
+  describe('once it is resolved', () => {
+    beforeEach(async () => {
+      await createEntry({ author: member });
+      await launchAppAs(member);
+      await openQuery(QUERY_TEXT);
+      await expectText('Accepted advice');
+    });
 
-    await openQuery(QUERY_TEXT);
+    test('it has no Accept or Send reply', async () => {
+      await expectNoControl('button', /^(Accept|Send reply)$/);
+    });
 
-    await expectText('Accepted advice');
-    await expectNoControl('button', /^(Accept|Send reply)$/);
-    await pressButton('Query options');
-    await expectControl('button', 'Add to CPD log');
-    await expectNoControl('button', /^(Edit|Delete) query$/);
+    test('it cannot be edited or deleted', async () => {
+      await pressButton('Query options');
+
+      await expectControl('button', 'Add to CPD log');
+      await expectNoControl('button', /^(Edit|Delete) query$/);
+    });
   });
 });

@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { insertReplies } from '../support/bulkRows';
 import { device, launchAppAs, restartApp } from '../support/device';
+import { tapPush } from '../support/deviceEvents';
 import {
   createMember,
   createPharmacist,
@@ -16,7 +17,6 @@ import {
   expectNoText,
   expectText,
   pressButton,
-  pressButtons,
   waitUntil,
 } from '../support/screen';
 import { sendRequest } from '../support/workerServer';
@@ -123,7 +123,7 @@ describe('new replies', () => {
     await setAirplaneMode(true);
 
     await openNotifications();
-    await pressButtons(/replied to your query/);
+    await pressButton(/replied to your query/);
     await expectText(query.body);
     await pressButton('Back');
     await expectText('Today');
@@ -153,8 +153,7 @@ test('Back returns to the open query after a push for another query', async () =
   });
   await launchAppAs(member);
   await openQuery(query);
-  const data = { targetType: 'query', targetId: otherQuery.id };
-  device.services.pushService.emitPush({ data, isTapped: true });
+  tapPush({ targetType: 'query', targetId: otherQuery.id });
   await expectText(otherQuery.body);
 
   await pressButton('Back');
@@ -173,7 +172,7 @@ test('the asker’s reply is labelled, and has no Agree', async () => {
 });
 
 test('Share sends a link without clinical text', async () => {
-  const shareText = jest.spyOn(device.services.shareService, 'shareText');
+  const { shareText } = device.services.shareService;
   await launchAppAs(member);
   await openQuery(query);
 

@@ -107,7 +107,7 @@ test('the author sees how many colleagues were asked', async () => {
   await expectText('We’ve asked 1 colleague to help');
 });
 
-test('filters survive a restart', async () => {
+test('filters are restored after a restart', async () => {
   await launchAppAs(member);
   await pickOption('Status', 'Unanswered');
 
@@ -131,6 +131,14 @@ test('New query says that Conferwell is not for emergencies', async () => {
   await pressButton('New query');
 
   await expectText(/^Conferwell is not for emergencies/);
+});
+
+test('New query has the reminder about patient details', async () => {
+  await launchAppAs(member);
+
+  await pressButton('New query');
+
+  await expectText(/^Leave out anything that could identify a patient/);
 });
 
 test('line breaks pasted into a title become a space', async () => {

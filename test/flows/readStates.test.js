@@ -19,7 +19,13 @@ import {
   sendReply,
 } from '../support/flows';
 import { scrollToRow } from '../support/lists';
-import { setAirplaneMode, waitForRequest, waitForSocket, waitUntilIdle } from '../support/network';
+import {
+  API_ROUTES,
+  launchAndSynchronize,
+  setAirplaneMode,
+  waitForRequest,
+  waitUntilIdle,
+} from '../support/network';
 import {
   expectControl,
   expectInputValue,
@@ -37,7 +43,6 @@ import {
 import { sendRequest } from '../support/workerServer';
 
 const HOUR_MS = 3_600_000;
-const API_ROUTES = /^\w+ \/(?!health)/;
 const FAILED_REFRESH_TEXT = /^Couldn’t refresh · Last updated/;
 
 let member;
@@ -46,19 +51,13 @@ beforeEach(async () => {
   member = await createMember();
 });
 
-async function launchAndWaitUntilIdle() {
-  await launchAppAs(member);
-  await waitForSocket();
-  await waitUntilIdle();
-}
-
 describe('when every route but /health returns 500', () => {
   let query;
   let removeFault;
 
   beforeEach(async () => {
     query = await createQuery();
-    await launchAndWaitUntilIdle();
+    await launchAndSynchronize(member);
     removeFault = device.network.rejectRequests(API_ROUTES, {
       status: 500,
       code: 'internal_error',
@@ -105,7 +104,7 @@ describe('on a stalled connection', () => {
 
   test('a new filter shows progress instead of the previous rows', async () => {
     const query = await createQuery();
-    await launchAndWaitUntilIdle();
+    await launchAndSynchronize(member);
     device.network.holdResponses(API_ROUTES);
 
     await toggleCheckbox('Mine');
@@ -120,7 +119,7 @@ describe('when every request gets an HTML page with status 200', () => {
 
   beforeEach(async () => {
     query = await createQuery();
-    await launchAndWaitUntilIdle();
+    await launchAndSynchronize(member);
   });
 
   test('a launch is offline, and the next launch still has the saved list', async () => {
@@ -181,7 +180,7 @@ test('a page that failed loads when the connection returns', async () => {
     createQuery({ author: member, title: `Row number ${rowNumber}` }),
   );
   const removeFault = device.network.rejectRequests(/cursor=/);
-  await launchAndWaitUntilIdle();
+  await launchAndSynchronize(member);
   await waitUntil(() => {
     scrollToRow(17);
     getControl('button', 'Retry');
@@ -202,7 +201,7 @@ describe('categories', () => {
   ])('%s reloads them after a failure', async (_screenName, openScreen, role, name) => {
     await createCategory('Renal');
     const removeFault = device.network.rejectRequests(/categories/);
-    await launchAndWaitUntilIdle();
+    await launchAndSynchronize(member);
     await openScreen();
     await waitUntilIdle();
     removeFault();
@@ -215,7 +214,7 @@ describe('categories', () => {
   test('posting a query without them says that it needs one', async () => {
     await createCategory('Renal');
     device.network.rejectRequests(/categories/);
-    await launchAndWaitUntilIdle();
+    await launchAndSynchronize(member);
     await fillNewQuery();
 
     await pressButton('Post query');
@@ -224,7 +223,7 @@ describe('categories', () => {
   });
 
   test('a new category appears as a chip', async () => {
-    await launchAndWaitUntilIdle();
+    await launchAndSynchronize(member);
     await openTab('Data Bank');
     await waitUntilIdle();
 
@@ -236,7 +235,7 @@ describe('categories', () => {
   test('deleting the selected category clears its filter', async () => {
     const query = await createQuery();
     const category = await createCategory('Renal');
-    await launchAndWaitUntilIdle();
+    await launchAndSynchronize(member);
     await pickOption('Category', 'Renal');
     await expectText('Clear filters');
 
@@ -248,7 +247,7 @@ describe('categories', () => {
 
 test('an age is current on returning to the foreground', async () => {
   await createQuery();
-  await launchAndWaitUntilIdle();
+  await launchAndSynchronize(member);
   await expectText(/Just now/);
   const getRealTime = Date.now;
   const clock = jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 5 * HOUR_MS);
@@ -262,7 +261,7 @@ test('a thread shows its age while the refetch of an edited reply is stalled', a
   device.services.durations.outdatedListGraceMs = 0;
   const query = await createQuery();
   const reply = await createReply({ query, author: member });
-  await launchAndWaitUntilIdle();
+  await launchAndSynchronize(member);
   await openQuery(query);
   await waitUntilIdle();
   device.network.holdResponses(/^GET .*replies/);

@@ -10,7 +10,13 @@ import {
 } from '../support/factories';
 import { expectUnreadCount, openNotifications, openQuery, sendReply } from '../support/flows';
 import { expectRows, scrollThroughList } from '../support/lists';
-import { waitForRequest, waitForSocket, waitUntilIdle } from '../support/network';
+import {
+  disconnectSocket,
+  waitForRequest,
+  waitForSocket,
+  waitUntilIdle,
+  waitUntilSynchronized,
+} from '../support/network';
 import {
   expectControl,
   expectInputValue,
@@ -46,18 +52,31 @@ async function openThreadAs(user) {
 }
 
 describe('a thread', () => {
-  test('it shows the disclaimer, then replies oldest first with profession and badge', async () => {
+  test('it shows the disclaimer', async () => {
+    await openThreadAs(author);
+
+    await expectText(/^Peer advice never replaces your clinical judgement/);
+  });
+
+  test('it lists replies oldest first', async () => {
     await createReply({ query, author, body: NEW_BODY });
 
     await openThreadAs(author);
 
-    await expectText(/^Peer advice never replaces your clinical judgement/);
     await expectRows(/^Check the INR/, [REPLY_BODY, NEW_BODY]);
+  });
+
+  test('each byline has its author’s profession and the verified badge', async () => {
+    await createReply({ query, author, body: NEW_BODY });
+
+    await openThreadAs(author);
+
     await expectText(/^Pharmacist · Anticoagulation/);
+    await expectText(NEW_BODY);
     expect(listControls('img', 'Verified')).toHaveLength(3);
   });
 
-  test('a reply older than the query’s last edit says so', async () => {
+  test('a reply older than the query’s last edit is labelled', async () => {
     await sendRequest(author, `PATCH /queries/${query.id}`, { body: `${query.body} She is 80.` });
     await launchAppAs(adviser);
 
@@ -85,6 +104,7 @@ describe('changing a reply', () => {
 
   test('editing a removed reply fails, keeps the text and notifies no one', async () => {
     await editReply();
+    await disconnectSocket();
     await removeContent({ targetType: 'reply', targetId: reply.id });
     const earlierNotifications = await sendRequest(author, 'GET /notifications');
 
@@ -105,7 +125,7 @@ describe('changing a reply', () => {
     await expectControl('button', /^Warfarin.*No replies yet/);
   });
 
-  test('a query leaves the Unanswered list once the member replies to it', async () => {
+  test('a query is removed from the Unanswered list once the member replies to it', async () => {
     const unansweredQuery = await createQuery({ author, title: 'Digoxin in renal impairment' });
     await launchAppAs(adviser);
     await pickOption('Status', 'Unanswered');
@@ -203,8 +223,7 @@ describe('following', () => {
 describe('live replies', () => {
   test('a new reply appears for a member who is only reading the query', async () => {
     await openThreadAs(await createMember({ name: 'Priya Nair' }));
-    await waitForSocket();
-    await waitUntilIdle();
+    await waitUntilSynchronized();
 
     await createReply({ query, author, body: NEW_BODY });
 
@@ -229,8 +248,7 @@ describe('live replies', () => {
 
   test('a reply missed by the socket appears in the open query on reconnect, and is read', async () => {
     await openThreadAs(author);
-    await waitForSocket();
-    await waitUntilIdle();
+    await waitUntilSynchronized();
     const unblockSockets = device.network.blockSockets();
 
     await createReply({ query, author: adviser, body: NEW_BODY });

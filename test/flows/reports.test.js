@@ -3,7 +3,6 @@ import { cycleAppState } from '../support/deviceEvents';
 import {
   createBookmark,
   createEntry,
-  createHubItem,
   createMember,
   createModerator,
   createQuery,
@@ -14,9 +13,9 @@ import {
   REPLY_BODY,
 } from '../support/factories';
 import {
+  launchAndOpenHubItem,
   openBookmarks,
   openEntry,
-  openHubItem,
   openNotifications,
   openQuery,
   searchDataBank,
@@ -42,9 +41,7 @@ beforeEach(async () => {
 
 describe('reporting', () => {
   async function openReportSheet() {
-    const hubItem = await createHubItem();
-    await launchAppAs(member);
-    await openHubItem(hubItem);
+    await launchAndOpenHubItem(member);
     await pressButtons('Item options', 'Report item');
   }
 
@@ -108,7 +105,7 @@ describe('removed content', () => {
     await waitUntilStored(entry.adviceBody);
   }
 
-  test('removed advice leaves the search', async () => {
+  test('a search excludes removed advice', async () => {
     const entry = await createEntry();
     await cacheEntry(entry);
 
@@ -119,7 +116,7 @@ describe('removed content', () => {
     await expectText(/^No advice matches/);
   });
 
-  test('the bookmark of removed advice loses its text', async () => {
+  test('the text of removed advice is erased from its bookmark', async () => {
     const entry = await createEntry();
     await createBookmark({ user: member, targetType: 'databank', target: entry });
     await cacheEntry(entry);
@@ -132,7 +129,7 @@ describe('removed content', () => {
     await waitUntilErased(entry.adviceBody);
   });
 
-  test('a query is erased from its reporter’s cache when they hear of its removal', async () => {
+  test('a query is erased from its reporter’s cache when they are notified of its removal', async () => {
     const query = await createQuery();
     await launchAppAs(member);
     await openQuery(query);

@@ -10,7 +10,7 @@ import {
 } from '../support/factories';
 import { fillNewQuery, searchDataBank } from '../support/flows';
 import { expectRows } from '../support/lists';
-import { waitUntilIdle } from '../support/network';
+import { waitForRequest, waitUntilIdle } from '../support/network';
 import {
   expectControl,
   expectInputValue,
@@ -151,21 +151,29 @@ describe('the Data Bank', () => {
   });
 });
 
-test.each([
+describe.each([
   ['Queries', 'Search queries', createQuery],
   ['Learning Hub', 'Search the Learning Hub', createHubItem],
-])('%s is searched by another name, which is not saved', async (tabName, label, createPost) => {
-  await createPost({ title: 'Dosing of apixaban' });
-  await createPost({ title: 'Dosing of lithium' });
-  await launchAppAs(member);
-  await openTab(tabName);
+])('a search of %s', (tabName, label, createPost) => {
+  beforeEach(async () => {
+    await createPost({ title: 'Dosing of apixaban' });
+    await createPost({ title: 'Dosing of lithium' });
+    await launchAppAs(member);
+    await openTab(tabName);
+    await pressButton(label);
+    await typeText(label, 'eliquis');
+    await waitForRequest(/q=eliquis/);
+  });
 
-  await pressButton(label);
-  await typeText(label, 'eliquis');
+  test('matches a brand name', async () => {
+    await expectRows(/^Dosing of/, ['Dosing of apixaban']);
+  });
 
-  await expectRows(/^Dosing of/, ['Dosing of apixaban']);
-  await waitUntilIdle();
-  expect(await readStorage()).not.toMatch(/eliquis|searchMatch/);
+  test('is not saved', async () => {
+    await waitUntilIdle();
+
+    expect(await readStorage()).not.toMatch(/eliquis|searchMatch/);
+  });
 });
 
 describe('New query', () => {
@@ -174,7 +182,7 @@ describe('New query', () => {
   test.each([
     ['Related advice in the Data Bank', createEntry],
     ['Similar open queries', createQuery],
-  ])('the body finds "%s", and opening one keeps the draft', async (heading, createPost) => {
+  ])('opening a post under "%s" keeps the draft', async (heading, createPost) => {
     const { title } = await createPost();
     await launchAppAs(member);
     await fillNewQuery({ title: '', body });

@@ -1,3 +1,4 @@
+import { NEW_PASSWORD } from '../support/accountFlows';
 import { device, launchAppAs, restartApp } from '../support/device';
 import { cycleAppState } from '../support/deviceEvents';
 import {
@@ -37,18 +38,29 @@ describe('Security and privacy', () => {
     await pressButton('Save');
   }
 
-  test('a changed password signs in, and this phone stays signed in', async () => {
-    const password = 'meadow biscuit compass';
+  describe('after a password change', () => {
+    beforeEach(async () => {
+      await submitPasswordChange({ currentPassword: PASSWORD, password: NEW_PASSWORD });
+      await expectControl('button', 'Change password');
+    });
 
-    await submitPasswordChange({ currentPassword: PASSWORD, password });
+    test('the new password signs in', async () => {
+      const credentials = { email: member.email, password: NEW_PASSWORD };
 
-    await expectControl('button', 'Change password');
-    const session = await sendRequest(null, 'POST /auth/login', { email: member.email, password });
-    expect(await sendRequest(member, 'GET /me')).toEqual(session.user);
+      const session = await sendRequest(null, 'POST /auth/login', credentials);
+
+      expect(session.user).toEqual(await sendRequest(member, 'GET /me'));
+    });
+
+    test('the stored token stays valid', async () => {
+      const token = await device.services.tokenStorage.getToken();
+
+      expect(await sendRequest({ token }, 'GET /me')).toMatchObject({ id: member.id });
+    });
   });
 
   test('a wrong current password shows under its field and signs no one out', async () => {
-    await submitPasswordChange({ currentPassword: 'wrong', password: 'meadow biscuit compass' });
+    await submitPasswordChange({ currentPassword: 'wrong', password: NEW_PASSWORD });
 
     await expectText('That isn’t your current password');
     expect(await device.services.tokenStorage.getToken()).toBe(member.token);

@@ -1,6 +1,6 @@
 import { DRAFT_TITLE, writeQueryDraft } from '../support/accountFlows';
 import { device, launchAppAs, restartApp } from '../support/device';
-import { cycleAppState } from '../support/deviceEvents';
+import { cycleAppState, tapPush } from '../support/deviceEvents';
 import {
   createBookmark,
   createHubItem,
@@ -142,7 +142,7 @@ describe('the next account on the phone', () => {
     await expectText('No saved queries');
   });
 
-  test('is not handed the previous account’s export', async () => {
+  test('does not receive the previous account’s export', async () => {
     const releaseResponses = device.network.holdResponses(/export/);
     await launchAppAs(await createMember());
     await openSecurity();
@@ -156,17 +156,18 @@ describe('the next account on the phone', () => {
     expect(device.services.shareService.shareJsonFile).not.toHaveBeenCalled();
   });
 
-  test('is not offered Retry for the previous account’s failed write', async () => {
+  test('is shown no error for the previous account’s failed write', async () => {
     device.network.holdResponses(/^PATCH \/me/);
     await launchAppAs(await createMember());
     await openTab('Profile');
     await toggleSwitch('My advice is accepted');
+    await waitForRequest(/^PATCH \/me/);
 
     await switchAccount();
     device.network.closeConnections();
     await waitUntilIdle();
 
-    expect(listTexts("Can't reach the server")).toEqual([]);
+    expect(listTexts(/^(Can't reach the server|Your last change|Retry$)/)).toEqual([]);
   });
 
   test('does not send the previous account’s queued write', async () => {
@@ -191,8 +192,7 @@ describe('the next account on the phone', () => {
     await launchAppAs(member);
     await switchAccount();
 
-    const data = { userId: member.id, targetType: 'query', targetId: query.id };
-    device.services.pushService.emitPush({ data, isTapped: true });
+    tapPush({ userId: member.id, targetType: 'query', targetId: query.id });
     await waitUntilIdle();
 
     expect(listTexts(query.body)).toEqual([]);

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { showToast } from '../../store/toastStore';
 import { device, launchAppAs } from '../support/device';
-import { pressAndroidBackButton } from '../support/deviceEvents';
+import { pressAndroidBackButton, tapPush } from '../support/deviceEvents';
 import { createMember, createQuery, QUERY_TEXT } from '../support/factories';
 import { openQuery } from '../support/flows';
 import { waitUntilIdle } from '../support/network';
@@ -40,8 +40,7 @@ test('a menu closes when a push opens another query', async () => {
   await openQueryMenu({ author: member });
   await expectText('Delete query');
 
-  const data = { targetType: 'query', targetId: otherQuery.id };
-  device.services.pushService.emitPush({ data, isTapped: true });
+  tapPush({ targetType: 'query', targetId: otherQuery.id });
 
   await expectText(otherQuery.body);
   await expectNoControl('button', 'Delete query');
@@ -101,8 +100,8 @@ test('Cancel asks before it closes a form sheet with typed text', async () => {
 });
 
 describe('a form sheet with typed text, when a push opens another screen', () => {
-  async function tapPush() {
-    device.services.pushService.emitPush({ data: { targetType: 'notifications' }, isTapped: true });
+  async function openNotificationsFromPush() {
+    tapPush({ targetType: 'notifications' });
     await expectControl('heading', 'Notifications');
   }
 
@@ -114,7 +113,7 @@ describe('a form sheet with typed text, when a push opens another screen', () =>
   });
 
   test('it reopens with its text after Back', async () => {
-    await tapPush();
+    await openNotificationsFromPush();
 
     await pressButton('Back');
 
@@ -123,7 +122,7 @@ describe('a form sheet with typed text, when a push opens another screen', () =>
 
   test('it stays closed when its request has succeeded', async () => {
     const releaseResponse = await pressWithHeldResponse('Send report', /^POST \/reports/);
-    await tapPush();
+    await openNotificationsFromPush();
     releaseResponse();
     await waitUntilIdle();
 

@@ -1,3 +1,4 @@
+import { launchAndFillRegistration } from '../support/accountFlows';
 import { device, launchApp, launchAppAs, restartApp } from '../support/device';
 import { cycleAppState, setAppState } from '../support/deviceEvents';
 import {
@@ -69,7 +70,7 @@ describe('signing in', () => {
     await expectText(/^That’s too many attempts in a short time. Try again in 1[45] minutes.$/);
   });
 
-  test('the session survives a restart', async () => {
+  test('the session is restored after a restart', async () => {
     const member = await createMember();
     await launchApp();
     await signIn(member);
@@ -155,7 +156,19 @@ describe('registration', () => {
     await expectText('Enter an email like name@nhs.net');
     await expectText('Use at least 8 characters');
     await expectText('Use 4 to 12 letters and digits');
+    await waitUntilIdle();
     expect(device.network.listRequests(/register/)).toEqual([]);
+  });
+
+  test('an invalid field that has been hidden is ignored', async () => {
+    await launchAndFillRegistration();
+    await pickOption('Profession', 'Other');
+    await typeText('Regulator’s name', 'x'.repeat(200));
+    await pickOption('Profession', 'Doctor');
+
+    await pressButton('Submit');
+
+    await expectText('Verification pending');
   });
 
   test('a profession does not replace a chosen regulator', async () => {
@@ -179,7 +192,7 @@ describe('registration', () => {
     await expectText('No abusive content');
   });
 
-  test('"Other UK" takes the regulator’s name', async () => {
+  test('"Other UK" accepts the regulator’s name', async () => {
     await submitDentalRegistration('0123');
 
     await expectText('General Dental Council 0123');

@@ -7,13 +7,20 @@ import {
   createHubItem,
   createMember,
   createModerator,
+  createNotice,
   createQuery,
   createReply,
+  eraseContent,
   hideEntry,
   removeContent,
 } from '../support/factories';
 import { openBookmarks, openHubItem, openQuery } from '../support/flows';
-import { restartInAirplaneMode, waitForSocket, waitUntilIdle } from '../support/network';
+import {
+  launchAndSynchronize,
+  restartInAirplaneMode,
+  waitUntilIdle,
+  waitUntilSynchronized,
+} from '../support/network';
 import {
   expectControl,
   expectNoControl,
@@ -52,13 +59,12 @@ async function relaunchAfter(changeContent) {
   await quitApp();
   await changeContent();
   await launchApp();
-  await waitForSocket();
-  await waitUntilIdle();
+  await waitUntilSynchronized();
 }
 
 describe('at launch', () => {
   test.each(['query', 'reply'])(
-    'a removed %s leaves the storage, with its copy in an earlier filter',
+    'a removed %s is erased from storage, with its copy in an earlier filter',
     async (targetType) => {
       const thread = await createThread();
       await launchAppAs(member);
@@ -66,10 +72,7 @@ describe('at launch', () => {
       await openQuery(thread.query);
       await waitUntilStored(WRONG_TEXT);
 
-      const route = `POST /moderation/reports/${targetType}/${thread[targetType].id}/remove`;
-      await relaunchAfter(async () =>
-        sendRequest(await createModerator(), route, { reason: 'advertising', eraseText: true }),
-      );
+      await relaunchAfter(() => eraseContent({ targetType, targetId: thread[targetType].id }));
 
       const storedText = await readStorage();
       expect(storedText).not.toContain(WRONG_TEXT);
@@ -77,7 +80,7 @@ describe('at launch', () => {
     },
   );
 
-  test('My replies does not outlive a removed query', async () => {
+  test('a reply to a removed query is erased from the saved My replies', async () => {
     const query = await createQuery({ author: colleague });
     await createReply({ query, author: member, body: WRONG_TEXT });
     await launchAppAs(member);
@@ -148,11 +151,10 @@ describe('an open thread', () => {
     await launchAppAs(await createMember());
     await openQuery(query);
     await expectText(WRONG_TEXT);
-    await waitForSocket();
-    await waitUntilIdle();
+    await waitUntilSynchronized();
   });
 
-  test('it follows a correction and an acceptance', async () => {
+  test('it updates when a corrected reply is accepted', async () => {
     await acceptReply({ reply: await correctReply(reply), queryAuthor: member });
 
     await expectText(CORRECTED_TEXT);
@@ -160,13 +162,13 @@ describe('an open thread', () => {
     await expectNoControl('button', 'Send reply');
   });
 
-  test('it follows the deletion of a reply', async () => {
+  test('it updates when a reply is deleted', async () => {
     await sendRequest(colleague, `DELETE /replies/${reply.id}`);
 
     await expectNoText(WRONG_TEXT);
   });
 
-  test('it follows the removal of its query', async () => {
+  test('it updates when its query is removed', async () => {
     await removeContent({ targetType: 'query', targetId: query.id });
 
     await expectText('No longer available');
@@ -185,9 +187,7 @@ describe('an open thread', () => {
 
 test("a row's reply count includes a reply that arrived while the socket was down", async () => {
   const query = await createQuery({ author: member });
-  await launchAppAs(member);
-  await waitForSocket();
-  await waitUntilIdle();
+  await launchAndSynchronize(member);
   const allowSockets = device.network.blockSockets();
   await createReply({ query, author: colleague });
 
@@ -219,7 +219,7 @@ test('reading a newer query updates its stored entry while the socket is down', 
   await waitUntilStored(WRONG_TEXT);
   await waitUntilIdle();
   const notice = { kind: 'correction', body: CORRECTED_TEXT };
-  await sendRequest(colleague, `POST /databank/${entry.id}/notices`, notice);
+  await createNotice({ entry, author: colleague, ...notice });
 
   await pressButton(entry.title);
   await waitUntilIdle();

@@ -1,7 +1,12 @@
 import { render } from '@testing-library/react-native';
 import { device, quitApp, saveSession } from '../support/device';
 import { cycleAppState } from '../support/deviceEvents';
-import { setAirplaneMode, waitUntilIdle, waitUntilRequestsSent } from '../support/network';
+import {
+  API_ROUTES,
+  setAirplaneMode,
+  waitUntilIdle,
+  waitUntilRequestsSent,
+} from '../support/network';
 import { RenderProbe } from '../support/pendingWork';
 import { waitUntil } from '../support/screen';
 import { readStorage } from '../support/storage';
@@ -31,7 +36,7 @@ async function launchHeadlessApp({ member }) {
 
 function replaceFault(model, addFault) {
   model.removeFault?.();
-  model.removeFault = addFault?.(/^\w+ \/(?!health)/);
+  model.removeFault = addFault?.(API_ROUTES);
 }
 
 const PHONE_STEPS = {

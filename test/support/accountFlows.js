@@ -2,6 +2,7 @@ import { launchApp, launchAppAs } from './device';
 import { buildRegistration, PASSWORD } from './factories';
 import { DISCLAIMER_CHECKBOX, fillNewQuery, fillRegistrationForm, openSecurity } from './flows';
 import { pressButton, pressButtons, toggleCheckbox, typeText, waitUntil } from './screen';
+import { waitUntilStored } from './storage';
 import { readOneTimeCode } from './workerServer';
 
 export const NEW_PASSWORD = 'meadow biscuit compass';
@@ -10,6 +11,7 @@ export const DRAFT_TITLE = 'Unsent question about lithium';
 export async function writeQueryDraft() {
   await fillNewQuery({ title: DRAFT_TITLE });
   await pressButton('Close');
+  await waitUntilStored(DRAFT_TITLE);
 }
 
 /** Types the latest code that was mailed to `email`, once it differs from `previousCode`. */

@@ -38,7 +38,7 @@ const STORES = [
 export const device = {};
 
 // Real responses and socket frames update the app at any time, so act() cannot enclose them.
-// An asynchronous act() sets this flag while it waits, so none runs while the app is mounted.
+// An asynchronous act() sets this flag to true, so do not call one while the app is mounted.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
 for (const nativeModule of [AppState, Linking]) {

@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
+import { device } from './device';
 
 function emitDeviceEvent(eventName, payload) {
   act(() => DeviceEventEmitter.emit(eventName, payload));
@@ -13,4 +14,8 @@ export const pressAndroidBackButton = () => emitDeviceEvent('hardwareBackPress')
 export function cycleAppState() {
   setAppState('background');
   setAppState('active');
+}
+
+export function tapPush(data) {
+  device.services.pushService.emitPush({ data, isTapped: true });
 }

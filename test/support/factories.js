@@ -86,6 +86,11 @@ export async function createQuery({ author, ...fields } = {}) {
   });
 }
 
+export async function listQueryTitles(user) {
+  const { items } = await sendRequest(user, 'GET /queries');
+  return items.map(({ title }) => title);
+}
+
 export const REPLY_BODY = 'Check the INR on day three, and again after the course.';
 
 export async function createReply({ query, author, body = REPLY_BODY }) {
@@ -106,6 +111,10 @@ export async function createEntry({ author, adviser, adviceBody, ...queryFields 
   const reply = await createReply({ query, author: adviser, body: adviceBody });
   await acceptReply({ reply, queryAuthor });
   return sendRequest(queryAuthor, `GET /databank/${query.id}`);
+}
+
+export function createNotice({ entry, author, kind = 'correction', body }) {
+  return sendRequest(author, `POST /databank/${entry.id}/notices`, { kind, body });
 }
 
 export async function hideEntry(entry) {
@@ -144,6 +153,11 @@ export async function removeContent({ targetType, targetId, reporter }) {
   await createReport({ targetType, targetId, reporter });
   const route = `POST /moderation/reports/${targetType}/${targetId}/remove`;
   await sendRequest(await createModerator(), route, {});
+}
+
+export async function eraseContent({ targetType, targetId }) {
+  const route = `POST /moderation/reports/${targetType}/${targetId}/remove`;
+  await sendRequest(await createModerator(), route, { eraseText: true });
 }
 
 /** @param {'approve' | 'reject'} decision */

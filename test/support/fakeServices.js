@@ -41,7 +41,7 @@ function createFakeTokenStorage() {
   };
 }
 
-/** Like the real monitor, it probes /health when a listener is added and when the app asks. */
+/** Like the real monitor, it probes /health when a listener is added and on checkConnection. */
 function createFakeNetworkMonitor(apiUrl) {
   const listeners = new Set();
   let latestProbe;

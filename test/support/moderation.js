@@ -1,6 +1,5 @@
 import { device, launchAppAs } from './device';
 import { openModeration } from './flows';
-import { waitForSocket, waitUntilIdle } from './network';
 import { expectControl, pressButton, pressButtons } from './screen';
 
 /** Opens Moderation as `moderator`, then presses each of `buttonNames`. */
@@ -8,13 +7,6 @@ export async function launchModeration(moderator, ...buttonNames) {
   await launchAppAs(moderator);
   await openModeration();
   await pressButtons(...buttonNames);
-}
-
-/** Stops live updates, so that the screen keeps its current data until a write refetches it. */
-export async function disconnectSocket() {
-  await waitForSocket();
-  device.network.blockSockets();
-  await waitUntilIdle();
 }
 
 /** Presses `buttonName`, drops the response to its decision, and presses Retry. */

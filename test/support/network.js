@@ -1,6 +1,9 @@
-import { device, launchApp, quitApp } from './device';
+import { device, launchApp, launchAppAs, quitApp } from './device';
 import { countDueTimers, countInFlightRequests, waitForRender } from './pendingWork';
 import { expectText, waitUntil } from './screen';
+
+/** Matches every route but /health, whose failure would put the app offline. */
+export const API_ROUTES = /^\w+ \/(?!health)/;
 
 /** `assertCondition` must hold before and after a render, because a render can start requests. */
 function waitUntilStable(assertCondition) {
@@ -33,6 +36,24 @@ export function waitUntilIdle() {
 
 export function waitForSocket() {
   return waitUntil(() => expect(device.network.countOpenSockets()).toBe(1));
+}
+
+/** Waits for the socket, and for the synchronization that its opening starts. */
+export async function waitUntilSynchronized() {
+  await waitForSocket();
+  await waitUntilIdle();
+}
+
+export async function launchAndSynchronize(user) {
+  await launchAppAs(user);
+  await waitUntilSynchronized();
+}
+
+/** Stops live updates, so that the screen keeps its current data until a write refetches it. */
+export async function disconnectSocket() {
+  await waitForSocket();
+  device.network.blockSockets();
+  await waitUntilIdle();
 }
 
 /** Waits until the server has handled a request that matches `pattern`. */

@@ -37,7 +37,7 @@ export async function startProxy(upstreamUrl) {
     const record = { route, state: 'pending' };
     requests.push(record);
     response.on('close', () => {
-      record.state = response.writableFinished ? 'answered' : 'aborted';
+      record.state = response.writableFinished ? 'completed' : 'aborted';
     });
     if (!isReachable) {
       throw new Error(`${route} was sent while the server is unreachable`);
