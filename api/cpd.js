@@ -5,12 +5,15 @@ import { invalidateKeys, TRANSIENT_OPTIONS } from './cache/cacheClient';
 import { CACHE_KEYS } from './cache/keys';
 import { createListOptions, findListItem, useCompleteList, usePaginatedList } from './cache/lists';
 import { apiClient } from './http/client';
+import { ignoreNotFound } from './http/RequestError';
 import { useResolvedRows, withPostStorage } from './posts/postLists';
 import { getPostKey } from './posts/postRecords';
 import { storeTitles } from './posts/postStore';
 
 // With the first page's 20, the second page completes the 200 rows that are saved for offline use.
 const LATER_PAGE_SIZE = 180;
+// Equals the server's RENDER_TIMEOUT_MS.
+const EXPORT_TIMEOUT_MS = 60_000;
 
 /** The key holds `selection` and not its dates, so that a rolling period's key is constant. */
 function createLogOptions(selection) {
@@ -50,25 +53,11 @@ export function useOfflineCpdLog(options) {
   useCompleteList(useCpdLog({ ...options, enabled: isLogCached }));
 }
 
-async function findRecord(recordId, params) {
-  const { items, nextCursor } = await apiClient.get('/cpd-records', { params });
-  const record = items.find(({ id }) => id === recordId);
-  const nextParams = { ...params, cursor: nextCursor, pageSize: LATER_PAGE_SIZE };
-  return record ?? (nextCursor ? findRecord(recordId, nextParams) : null);
-}
-
-/**
- * Resolves to null when the record is deleted. No route serves a single record, so this searches
- * the records of `activityDate`, and then the whole log.
- */
-export async function fetchCpdRecord({ id, activityDate }) {
-  return (await findRecord(id, { from: activityDate, to: activityDate })) ?? findRecord(id);
-}
-
-export function useIsCpdRecordDeleted({ id, activityDate }) {
+export function useIsCpdRecordDeleted(recordId) {
   const { data } = useQuery({
-    queryKey: [...CACHE_KEYS.cpdRecordDeletions, id],
-    queryFn: async () => (await fetchCpdRecord({ id, activityDate })) === null,
+    queryKey: [...CACHE_KEYS.cpdRecordDeletions, recordId],
+    queryFn: async ({ signal }) =>
+      (await apiClient.get(`/cpd-records/${recordId}`, { signal }).catch(ignoreNotFound)) === null,
     ...TRANSIENT_OPTIONS,
   });
   return data;
@@ -130,6 +119,7 @@ function parseBinaryResponse(data, headers) {
 export function fetchCpdExport(range) {
   return apiClient.get('/cpd-records/export', {
     params: range,
+    timeout: EXPORT_TIMEOUT_MS,
     responseType: 'arraybuffer',
     transformResponse: parseBinaryResponse,
   });

@@ -1665,6 +1665,20 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   /cpd-records/{id}:
+    get:
+      operationId: getCpdRecord
+      tags: [cpd]
+      summary: Read my record
+      x-access: verified
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CpdRecord' }
+        default: { $ref: '#/components/responses/Error' }
     patch:
       operationId: updateCpdRecord
       tags: [cpd]
@@ -1688,6 +1702,7 @@ paths:
                 learning: { $ref: '#/components/schemas/CpdLearning' }
                 benefit: { $ref: '#/components/schemas/CpdBenefit' }
                 codeTheme: { $ref: '#/components/schemas/NullableCodeTheme' }
+                expectedVersion: { $ref: '#/components/schemas/ExpectedVersion' }
                 identifiersReviewed: { $ref: '#/components/schemas/IdentifiersReviewed' }
       responses:
         '200':
@@ -3076,6 +3091,7 @@ components:
         - targetId
         - isTitleCopied
         - evidence
+        - version
         - createdAt
       properties:
         id: { $ref: '#/components/schemas/Id' }
@@ -3092,6 +3108,7 @@ components:
         targetId: { $ref: '#/components/schemas/NullableId' }
         isTitleCopied: { type: boolean }
         evidence: { $ref: '#/components/schemas/CpdEvidence' }
+        version: { $ref: '#/components/schemas/Version' }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
     CpdSuggestion:
       type: object

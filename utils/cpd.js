@@ -61,24 +61,6 @@ export function listRecordDetails({ activityDate, durationMinutes, isParticipato
   ];
 }
 
-/**
- * Returns a string that changes with each edit of `record`, which has no `version`. It omits a
- * copied title, which the server can erase without an edit.
- */
-export function getRecordVersion(record) {
-  const { activityDate, durationMinutes, isParticipatory, learning, benefit, codeTheme } = record;
-  const title = record.isTitleCopied ? '' : record.title;
-  return JSON.stringify([
-    title,
-    activityDate,
-    durationMinutes,
-    isParticipatory,
-    learning,
-    benefit,
-    codeTheme,
-  ]);
-}
-
 /** Rounds down to one decimal place, so that an unmet target never displays as met. */
 export function convertToHours(minuteCount) {
   return Math.floor((minuteCount * 10) / MINUTES_PER_HOUR) / 10;

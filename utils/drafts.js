@@ -23,18 +23,15 @@ function normalizeValue(value) {
   return String(value ?? '').trim();
 }
 
-/** Compares the fields that are defined in both a form's `values` and `post`. */
-export function hasEqualFields(values, post) {
-  return Object.keys(values)
-    .filter((name) => values[name] !== undefined && name in post)
-    .every((name) => normalizeValue(values[name]) === normalizeValue(post[name]));
-}
-
 /** True when `post`, which has the draft's id, results from sending the draft's current values. */
 export function isDraftPosted(draftKey, draft, post) {
   const isNewer =
     !isEditDraft(draftKey, draft) || post.version > (draft.expectedVersion ?? Infinity);
-  return isNewer && hasEqualFields(draft, post);
+  const sharedNames = Object.keys(draft).filter((name) => name in post);
+  return (
+    isNewer &&
+    sharedNames.every((name) => normalizeValue(draft[name]) === normalizeValue(post[name]))
+  );
 }
 
 /** Format version 1 did not record the version that a draft was based on. Null means unknown. */

@@ -1,14 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { getRecordVersion, isInRange } from '../../utils/cpd';
-import { hasEqualFields } from '../../utils/drafts';
+import { isInRange } from '../../utils/cpd';
 import { CACHE_KEYS } from '../cache/keys';
 import { listItems, removeListItems, updateCachedData } from '../cache/lists';
-import { fetchCpdRecord } from '../cpd';
 import { apiClient } from '../http/client';
 import { ignoreErrorCode, ignoreNotFound } from '../http/RequestError';
 import { synchronizeChangedPost } from '../posts/synchronization';
 import { useWrite } from './useWrite';
-import { VersionConflictError } from './versions';
+import { patchPost } from './versions';
 
 const LOG_KEYS = [CACHE_KEYS.cpdRecords, CACHE_KEYS.cpdSuggestions];
 
@@ -64,27 +62,11 @@ function buildContent(values) {
   };
 }
 
-function buildChanges(values) {
+function patchRecord(values) {
+  const { id, expectedVersion } = values;
   // An unchanged copiedTitle is omitted, because the server can have erased it since.
   const title = values.title === values.copiedTitle ? undefined : values.title;
-  return { ...buildContent(values), title };
-}
-
-function patchRecord(values) {
-  return apiClient.patch(`/cpd-records/${values.id}`, buildChanges(values));
-}
-
-/** PATCH takes no `expectedVersion`, so this compares it with the server's record first. */
-async function patchUnchangedRecord(values) {
-  const record = await fetchCpdRecord(values);
-  const version = record && getRecordVersion(record);
-  const isEdited = record && version !== values.expectedVersion;
-  // The fields are equal when an earlier attempt made the edit.
-  if (isEdited && !hasEqualFields(buildChanges(values), record)) {
-    const latestPost = { ...record, version };
-    throw new VersionConflictError({ versionName: 'expectedVersion', latestPost });
-  }
-  return patchRecord(values);
+  return patchPost(`/cpd-records/${id}`, { ...buildContent(values), title, expectedVersion });
 }
 
 /** `id_conflict` means that an earlier attempt created the record, so the new values update it. */
@@ -124,7 +106,7 @@ export function useCreateCpdRecord() {
 
 export function useUpdateCpdRecord() {
   return useWrite({
-    sendRequest: patchUnchangedRecord,
+    sendRequest: patchRecord,
     updateCache: storeRecord,
     staleKeys: LOG_KEYS,
   });

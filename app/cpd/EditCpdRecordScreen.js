@@ -10,7 +10,6 @@ import { useOpenSheet } from '../../context/SheetContext';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { deleteDraft } from '../../store/draftStore';
 import { useCurrentUserId } from '../../store/sessionStore';
-import { getRecordVersion } from '../../utils/cpd';
 
 function PostLinkRow({ record: { targetType, targetId } }) {
   const { t } = useTranslation();
@@ -28,6 +27,7 @@ function PostLinkRow({ record: { targetType, targetId } }) {
 export function EditCpdRecordScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { record } = route.params;
+  const { version, ...recordFields } = record;
   const userId = useCurrentUserId();
   const openSheet = useOpenSheet();
   const updateRecord = useUpdateCpdRecord();
@@ -35,11 +35,11 @@ export function EditCpdRecordScreen({ navigation, route }) {
   const draft = useDraftForm({
     draftKey: `cpdRecord:${record.id}`,
     initialValues: {
-      ...record,
+      ...recordFields,
       copiedTitle: record.isTitleCopied ? record.title : null,
       durationMinutes: String(record.durationMinutes),
       benefit: record.benefit ?? '',
-      expectedVersion: getRecordVersion(record),
+      expectedVersion: version ?? null,
     },
     textFieldNames: ['title', 'learning', 'benefit'],
   });

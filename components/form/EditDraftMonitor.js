@@ -60,8 +60,7 @@ function ReplyMonitor({ draftKey, id }) {
 }
 
 function CpdRecordMonitor({ draftKey, id }) {
-  const activityDate = getDraft(useCurrentUserId(), draftKey)?.activityDate;
-  useDraftOffer(draftKey, useIsCpdRecordDeleted({ id, activityDate }) && 'recordDeleted');
+  useDraftOffer(draftKey, useIsCpdRecordDeleted(id) && 'recordDeleted');
   return null;
 }
 

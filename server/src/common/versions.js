@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from './errors.js';
 
-// In this file, `content` is a query, a reply or a hub item.
+// In this file, `content` is a query, a reply, a hub item or a CPD record.
 
 /** Throws version_conflict unless `expectedVersion` is undefined or equals `content.version`. */
 export function assertVersion(content, expectedVersion) {

@@ -4,6 +4,7 @@ import {
   createCpdRecord,
   deleteCpdRecord,
   getCpdEvidence,
+  getCpdRecord,
   listCpdRecords,
   updateCpdRecord,
 } from './records.service.js';
@@ -17,6 +18,10 @@ export function createCpdRoutes({ pool }) {
     async createCpdRecord({ body, user }, response) {
       const { record, isCreated } = await createCpdRecord(pool, { userId: user.id, input: body });
       response.status(isCreated ? 201 : 200).json(record);
+    },
+
+    async getCpdRecord({ params, user }, response) {
+      response.json(await getCpdRecord(pool, { recordId: params.id, userId: user.id }));
     },
 
     async updateCpdRecord({ params, body, user }, response) {

@@ -6,7 +6,8 @@ import { isCalendarDate } from './calendar-dates.js';
 export const CPD_RECORD_COLUMNS = sql`
   id, title, activity_date::text AS "activityDate", duration_minutes AS "durationMinutes",
   is_participatory AS "isParticipatory", learning, benefit, code_theme AS "codeTheme",
-  target_type AS "targetType", target_id AS "targetId", is_title_copied AS "isTitleCopied", evidence`;
+  target_type AS "targetType", target_id AS "targetId", is_title_copied AS "isTitleCopied", evidence,
+  version`;
 
 const COLUMNS = sql`${CPD_RECORD_COLUMNS}, created_at AS "createdAt"`;
 
@@ -48,6 +49,13 @@ export function sumRecords(db, filter) {
   );
 }
 
+export function findRecord(db, { recordId, userId }) {
+  return selectRow(
+    db,
+    sql`SELECT ${COLUMNS} FROM cpd_records WHERE id = ${recordId} AND user_id = ${userId}`,
+  );
+}
+
 export function findRecordForUpdate(client, { recordId, userId }) {
   return selectRow(
     client,
@@ -81,7 +89,8 @@ export function updateRecord(db, record) {
         SET title = ${record.title}, activity_date = ${record.activityDate},
           duration_minutes = ${record.durationMinutes}, is_participatory = ${record.isParticipatory},
           learning = ${record.learning}, benefit = ${record.benefit}, code_theme = ${record.codeTheme},
-          is_title_copied = ${record.isTitleCopied}, evidence = ${JSON.stringify(record.evidence)}
+          is_title_copied = ${record.isTitleCopied}, evidence = ${JSON.stringify(record.evidence)},
+          version = ${record.version}
         WHERE id = ${record.id}
         RETURNING ${COLUMNS}`,
   );
