@@ -128,7 +128,7 @@ describe('an existing record', () => {
 
     const response = await requestAs(user).patch(path).send(changes);
 
-    expect(response.body).toEqual({ ...record, ...changes });
+    expect(response.body).toEqual({ ...record, ...changes, version: 2 });
   });
 
   it('applies the identifier guard to a PATCH', async () => {
