@@ -53,6 +53,6 @@ export function buildExcerpt(text, searchWords) {
       ? line.lastIndexOf(' ', firstRange.start - EXCERPT_CONTEXT_LENGTH) + 1
       : 0;
   const end = line.indexOf(' ', start + EXCERPT_LENGTH);
-  const passage = end === -1 ? line.slice(start) : `${line.slice(start, end)}…`;
+  const passage = end === -1 ? line.slice(start) : line.slice(start, end).replace(/[.,;:]?$/, '…');
   return start > 0 ? `…${passage}` : passage;
 }

@@ -11,6 +11,10 @@ describe('buildExcerpt', () => {
     expect(buildExcerpt('warfarin '.repeat(50), []).text).toMatch(/^(warfarin ){12}warfarin…$/);
   });
 
+  it('replaces trailing punctuation with the ellipsis', () => {
+    expect(buildExcerpt('Recheck. '.repeat(50), []).text).toMatch(/ Recheck…$/);
+  });
+
   it('does not split a surrogate pair', () => {
     expect(buildExcerpt(`x${'🩺'.repeat(200)}`, []).text.isWellFormed()).toBe(true);
   });

@@ -31,11 +31,11 @@ export function buildExcerpt(sourceText, ranges) {
   const start = findExcerptStart(text, ranges[0]);
   const end = findExcerptEnd(text, start);
   const prefix = start > 0 ? ELLIPSIS : '';
-  const suffix = end < text.length ? ELLIPSIS : '';
+  const passage = text.slice(start, end);
   const offset = prefix.length - start;
 
   return {
-    text: prefix + text.slice(start, end) + suffix,
+    text: prefix + (end < text.length ? passage.replace(/[.,;:]?$/, ELLIPSIS) : passage),
     ranges: ranges
       .filter((range, index) => index === 0 || range.end <= end)
       .map((range) => ({ start: range.start + offset, end: Math.min(range.end, end) + offset })),
