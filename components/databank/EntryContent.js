@@ -62,6 +62,8 @@ export function EntryContent({ entry }) {
   const { t } = useTranslation();
   const { title, queryBody, categoryId, conditionTags } = entry;
   const status = getAdviceStatus(entry);
+  // "Guidance may have changed" would understate a superseded or withdrawn status.
+  const hasAgeWarning = isOldAdvice(entry.acceptedAt) && ['current', 'correction'].includes(status);
 
   return (
     <>
@@ -71,7 +73,7 @@ export function EntryContent({ entry }) {
         askerId={entry.queryAuthor?.id}
         initialValues={{ title, body: queryBody, categoryId, conditionTags }}
       />
-      {isOldAdvice(entry.acceptedAt) && <OldAdviceNotice entry={entry} />}
+      {hasAgeWarning && <OldAdviceNotice entry={entry} />}
       <Card>
         <Text role="heading" variant="label" color="textSecondary">
           {t('databank.queryHeading')}

@@ -6,7 +6,7 @@ import { useDraftRelatedPosts } from '../../api/related';
 import { POST_TYPES } from '../../constants/postTypes';
 import { SPACING, TONES } from '../../constants/theme';
 import { useSearchText } from '../../hooks/useSearchText';
-import { describeLeadingNotice } from '../../utils/advice';
+import { describeLeadingNotice, getAdviceStatus } from '../../utils/advice';
 import { joinLabel } from '../../utils/text';
 import { NoticeExcerpt } from '../notices/NoticeExcerpt';
 import { Card } from '../ui/Card';
@@ -38,8 +38,9 @@ function RelatedPostsCard({ targetType, posts, heading, icon, tone }) {
           key={id}
           aria-label={joinLabel(title, describeLeadingNotice({ notices }))}
           onPress={() => navigation.navigate(screenName, { [idParam]: id })}
+          style={styles.post}
         >
-          <Row isSpread style={styles.post}>
+          <Row isSpread>
             <Text variant="bodySmall">{title}</Text>
             <Icon name="chevron-forward" size={16} />
           </Row>
@@ -58,6 +59,7 @@ export function RelatedPostsPanel() {
     title: useSearchText(title, 'draftSearchDebounceMs'),
     body: useSearchText(body, 'draftSearchDebounceMs'),
   });
+  const isEveryEntryCurrent = entries.every((entry) => getAdviceStatus(entry) === 'current');
 
   return (
     <>
@@ -66,7 +68,7 @@ export function RelatedPostsPanel() {
         posts={entries}
         heading={t('search.relatedInForm')}
         icon="library"
-        tone="success"
+        tone={isEveryEntryCurrent ? 'success' : 'neutral'}
       />
       <RelatedPostsCard
         targetType="query"
@@ -82,5 +84,5 @@ export function RelatedPostsPanel() {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingHorizontal: SPACING.md, paddingTop: SPACING.md, paddingBottom: 6 },
-  post: { paddingVertical: SPACING.xs },
+  post: { gap: SPACING.xs, paddingVertical: SPACING.xs },
 });

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useStoredPost } from '../../api/posts/postDetails';
 import { useReplyList } from '../../api/replies';
+import { getUneditableReason } from '../../utils/drafts';
 import { Notice } from '../ui/Notice';
 
 /** Warns the author of `reply` that an edit deletes its endorsements. */
@@ -7,7 +9,8 @@ export function EndorsementWarning({ reply }) {
   const { t } = useTranslation();
   const { items: replies } = useReplyList(reply.queryId);
   const { endorsementCount } = replies?.find(({ id }) => id === reply.id) ?? reply;
-  if (endorsementCount === 0) {
+  const query = useStoredPost({ targetType: 'query', targetId: reply.queryId });
+  if (endorsementCount === 0 || getUneditableReason(query, reply.id)) {
     return null;
   }
 

@@ -6,12 +6,11 @@ import { describeLeadingNotice, getAdviceStatus } from '../../utils/advice';
 import { formatAge } from '../../utils/dates';
 import { describeEndorsements } from '../../utils/labels';
 import { joinDetails, joinLabel } from '../../utils/text';
+import { buildExcerpt } from '../../utils/wordMatching';
 import { NoticeExcerpt } from '../notices/NoticeExcerpt';
 import { Card } from '../ui/Card';
 import { IconCaption } from '../ui/IconCaption';
 import { Text } from '../ui/Text';
-
-const MAX_LINE_COUNT = 3;
 
 export function OwnReplyCard({ reply }) {
   const { t } = useTranslation();
@@ -20,6 +19,8 @@ export function OwnReplyCard({ reply }) {
   const status = getAdviceStatus(reply);
   const { icon, tone } = ADVICE_STATUSES[status];
   const statusLabel = reply.accepted && t(`enums.AdviceStatus.${status}`);
+  // numberOfLines would truncate inside a number, and show "<30" as "<3…".
+  const excerpt = buildExcerpt(reply.body, []);
   const details = joinDetails(
     statusLabel,
     formatAge(reply.createdAt),
@@ -38,8 +39,8 @@ export function OwnReplyCard({ reply }) {
     >
       <Text variant="cardTitle">{reply.queryTitle}</Text>
       <NoticeExcerpt notices={reply.notices} />
-      <Text variant="bodySmall" color="textSecondary" numberOfLines={MAX_LINE_COUNT}>
-        {reply.body}
+      <Text variant="bodySmall" color="textSecondary">
+        {excerpt}
       </Text>
       <IconCaption
         icon={reply.accepted ? icon : 'chatbubble-outline'}
