@@ -33,6 +33,8 @@ for (const view of VIEWS) {
         await page.setViewportSize(viewport);
         await saveStableScreenshot(page, `screenshots/${name}/${view.name}.${state}.png`);
       }
+      // Cancels pending requests, because unrouteAll would pass a held write to the shared server.
+      await page.goto('about:blank');
       await page.unrouteAll({ behavior: 'ignoreErrors' });
     });
   }

@@ -89,6 +89,7 @@ export const ACCOUNT_VIEWS = [
   },
   {
     name: 'my-replies',
+    login: 'member',
     path: ['Profile', 'My posts', 'Replies'],
     requestPath: /^\/me\/replies$/,
     states: LIST_STATES,

@@ -3,7 +3,8 @@ import { fillFields, pressControls, waitForText } from '../support/actions';
 import { DETAIL_STATES, LIST_STATES, ROUTE_HANDLER_BY_STATE } from '../support/dataStates';
 import { API_URL } from '../support/settings';
 
-const ENTRY_PATH = ['Data Bank', /^Warfarin and clarithromycin/];
+const ENTRY_TITLE = /^Warfarin and clarithromycin/;
+const ENTRY_PATH = ['Data Bank', ENTRY_TITLE];
 const HUB_ITEM_PATH = ['Learning Hub', /^Chronic heart failure/];
 
 async function searchDataBank(page, { searchText, expectedText }) {
@@ -82,16 +83,22 @@ export const LIBRARY_VIEWS = [
     },
   },
   {
-    name: 'entry-bookmarked',
-    path: ENTRY_PATH,
-    requestPath: /^\/databank\/./,
-    states: ['unavailable'],
+    name: 'entry-unavailable',
+    path: ['Data Bank'],
+    async prepare(page) {
+      await waitForText(page, ENTRY_TITLE);
+      // Other requests stay in flight, because the server still lists the entry.
+      await page.route(`${API_URL}/**`, ROUTE_HANDLER_BY_STATE.loading);
+      await page.route(`${API_URL}/databank/**`, ROUTE_HANDLER_BY_STATE.unavailable);
+      await pressControls(page, ENTRY_TITLE);
+      await waitForText(page, 'No longer available');
+    },
   },
   {
     name: 'entry',
     path: ['Data Bank', /^Pain relief for a knee flare/],
     requestPath: /^\/databank\/./,
-    states: DETAIL_STATES,
+    states: DETAIL_STATES.filter((state) => state !== 'unavailable'),
   },
   {
     name: 'entry-old-advice',

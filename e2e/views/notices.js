@@ -4,10 +4,14 @@ import { API_URL } from '../support/settings';
 const CORRECTED_ENTRY_PATH = ['Data Bank', /^Starting gabapentin/];
 const NOTICE_FORM_PATH = [...CORRECTED_ENTRY_PATH, /^Add a notice/];
 
-async function openWithdrawnThread(page) {
+async function openThreadBySearch(page, titlePrefix) {
   await pressControls(page, 'Search queries');
-  await fillFields(page, { 'Search queries': 'nitrofurantoin' });
-  await pressControls(page, /^Nitrofurantoin for cystitis/);
+  await fillFields(page, { 'Search queries': titlePrefix });
+  await pressControls(page, new RegExp(`^${titlePrefix}`));
+}
+
+function openWithdrawnThread(page) {
+  return openThreadBySearch(page, 'Nitrofurantoin');
 }
 
 /** Marks every reply as edited by an author who is not verified. */
@@ -32,8 +36,17 @@ export const NOTICE_VIEWS = [
       await pressControls(page, /^Open in the Data Bank/);
     },
   },
+  {
+    name: 'notice-entry-superseded',
+    path: ['Data Bank', 'Respiratory', /^Which test comes first/],
+  },
   { name: 'notice-thread', path: [...CORRECTED_ENTRY_PATH, /^Open source query/] },
   { name: 'notice-thread-withdrawn', login: 'member', prepare: openWithdrawnThread },
+  {
+    name: 'hidden-entry-thread',
+    login: 'member',
+    prepare: (page) => openThreadBySearch(page, 'Salbutamol'),
+  },
   {
     name: 'notice-search-result',
     path: ['Data Bank'],

@@ -61,12 +61,6 @@ export const QUERY_VIEWS = [
       await waitForText(page, 'Saved on this phone');
     },
   },
-  {
-    name: 'new-query-categories',
-    path: ['New query'],
-    requestPath: /^\/categories$/,
-    states: ['error'],
-  },
   { name: 'category-filter-sheet', path: ['Category'] },
   { name: 'query', path: [OWN_QUERY], requestPath: /^\/queries\/./, states: DETAIL_STATES },
   { name: 'query-unanswered', path: [/^Afternoon hyperglycaemia/] },
@@ -100,7 +94,12 @@ export const QUERY_VIEWS = [
   { name: 'block-sheet', path: [COLLEAGUE_QUERY, 'Query options', /^Block/] },
   { name: 'edit-query', path: [OWN_QUERY, 'Query options', 'Edit query'] },
   { name: 'edit-reply', login: 'member', path: [OWN_QUERY], prepare: openReplyEditor },
-  { name: 'new-query', path: ['New query'], states: ['offline'] },
+  {
+    name: 'new-query',
+    path: ['New query'],
+    requestPath: /^\/categories$/,
+    states: ['error', 'offline'],
+  },
   { name: 'new-query-invalid', path: ['New query', 'Post query'] },
   {
     name: 'new-query-related-advice',
