@@ -5,6 +5,7 @@ import { BackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { PaginatedList } from '../../components/lists/PaginatedList';
 import { Card } from '../../components/ui/Card';
+import { useHasLargeText } from '../../components/ui/fontScale';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { TextButton } from '../../components/ui/TextButton';
 import { useUnblockUser } from '../../hooks/useUnblockUser';
@@ -12,16 +13,21 @@ import { useUnblockUser } from '../../hooks/useUnblockUser';
 function BlockedUserCard({ user }) {
   const { t } = useTranslation();
   const { runAction: unblockUser } = useUnblockUser(user);
+  const hasLargeText = useHasLargeText();
+  const unblockButton = (
+    <TextButton
+      label={t('content.unblock.shortAction')}
+      aria-label={t('content.unblock.action', { name: user.name })}
+      alignSelf={hasLargeText ? 'flex-start' : 'center'}
+      isWrite
+      onPress={unblockUser}
+    />
+  );
+
   return (
     <Card>
-      <Byline author={user}>
-        <TextButton
-          label={t('content.unblock.shortAction')}
-          aria-label={t('content.unblock.action', { name: user.name })}
-          isWrite
-          onPress={unblockUser}
-        />
-      </Byline>
+      <Byline author={user}>{!hasLargeText && unblockButton}</Byline>
+      {hasLargeText && unblockButton}
     </Card>
   );
 }

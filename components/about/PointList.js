@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { Circle } from '../ui/Circle';
+import { Decoration } from '../ui/Decoration';
 import { Column, Row } from '../ui/Flex';
 import { Group } from '../ui/Group';
 import { Text } from '../ui/Text';
@@ -13,7 +14,9 @@ export function PointList({ textKey, iconByPoint, tone = 'primary' }) {
     <Group>
       {Object.entries(iconByPoint).map(([pointName, icon]) => (
         <Row key={pointName} gap="md" isTopAligned style={styles.point}>
-          <Circle size={40} tone={tone} icon={icon} />
+          <Decoration>
+            <Circle size={40} tone={tone} icon={icon} />
+          </Decoration>
           <Column isFlexible>
             <Text isBold>{t(`${textKey}.${pointName}.title`)}</Text>
             <Text variant="bodySmall" color="textSecondary">

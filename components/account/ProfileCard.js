@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MAX_BAR_FONT_SCALE } from '../../constants/theme';
 import { useCurrentUser } from '../../store/sessionStore';
 import { describeRole, getRegulatorName } from '../../utils/labels';
@@ -10,6 +10,7 @@ import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
+import { useHasLargeText } from '../ui/fontScale';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 
@@ -45,8 +46,7 @@ export function ProfileCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width < MIN_SINGLE_ROW_WIDTH * fontScale;
+  const isStacked = useHasLargeText(MIN_SINGLE_ROW_WIDTH);
 
   return (
     <Card>

@@ -5,8 +5,8 @@ import { formatAge } from '../../utils/dates';
 import { describeRole, getAuthorName } from '../../utils/labels';
 import { joinDetails } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
+import { Decoration } from '../ui/Decoration';
 import { Column, Row } from '../ui/Flex';
-import { useHasLargeText } from '../ui/fontScale';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { AuthorLink } from './AuthorLink';
@@ -54,12 +54,13 @@ function BylineDetails({ roleText, createdAt, editedAt }) {
 
 /** `author` is null for a former member, of whom a reply keeps the `profession`. */
 export function Byline({ author, profession, children, ...timestamps }) {
-  const hasLargeText = useHasLargeText();
   return (
     <Row gap="md">
       <AuthorLink author={author}>
         <Row gap="md">
-          {!hasLargeText && <Avatar user={author} />}
+          <Decoration>
+            <Avatar user={author} />
+          </Decoration>
           <Column isFlexible>
             <AuthorName author={author} />
             <BylineDetails roleText={describeRole(author ?? { profession })} {...timestamps} />

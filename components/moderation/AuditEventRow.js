@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
 import { useOpenSheet } from '../../context/SheetContext';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { describeAuditEvent } from '../../utils/auditEvents';
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { Circle } from '../ui/Circle';
+import { Decoration } from '../ui/Decoration';
 import { Column, Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
@@ -23,7 +23,9 @@ function AuditEventSummary({ event }) {
 
   return (
     <Row gap="md" isTopAligned style={[styles.row, event.isErasable && styles.aboveButton]}>
-      <Circle size={ICON_SIZE} tone="neutral" icon={icon} />
+      <Decoration>
+        <Circle size={ICON_SIZE} tone="neutral" icon={icon} />
+      </Decoration>
       <Column isFlexible>
         <Text variant="label">{title}</Text>
         <Text variant="bodySmall">{subject}</Text>
@@ -73,16 +75,18 @@ export function AuditEventRow({ event }) {
         <View accessible>{summary}</View>
       )}
       {event.isErasable && (
-        <View style={styles.action}>
+        <Row gap="md">
+          <Decoration>
+            <View style={styles.iconSpacer} />
+          </Decoration>
           <TextButton
             label={t('moderation.erasure.action')}
-            alignSelf="flex-start"
             isWrite
             onPress={() =>
               openSheet(<ErasePostSheet targetType={targetType} targetId={targetId} />)
             }
           />
-        </View>
+        </Row>
       )}
     </>
   );
@@ -91,5 +95,5 @@ export function AuditEventRow({ event }) {
 const styles = StyleSheet.create({
   row: { paddingVertical: 14 },
   aboveButton: { paddingBottom: 0 },
-  action: { paddingLeft: ICON_SIZE + SPACING.md },
+  iconSpacer: { width: ICON_SIZE },
 });

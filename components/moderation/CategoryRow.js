@@ -5,10 +5,14 @@ import { SPACING } from '../../constants/theme';
 import { useOpenSheet } from '../../context/SheetContext';
 import { useContentActions } from '../content/useContentActions';
 import { MenuButton } from '../sheets/MenuButton';
-import { Column, Row } from '../ui/Flex';
+import { Row } from '../ui/Flex';
+import { useHasLargeText } from '../ui/fontScale';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { CategorySheet } from './CategorySheet';
+
+// Below this window width at fontScale 1, a long word does not fit beside the three buttons.
+const MIN_SINGLE_ROW_WIDTH = 300;
 
 /** `onMoveUp` and `onMoveDown` are undefined at the ends of the list. */
 export function CategoryRow({ category, onMoveUp, onMoveDown }) {
@@ -16,14 +20,13 @@ export function CategoryRow({ category, onMoveUp, onMoveDown }) {
   const openSheet = useOpenSheet();
   const { buildDeleteAction } = useContentActions();
   const deleteCategory = useDeleteCategory(category.id);
+  const isStacked = useHasLargeText(MIN_SINGLE_ROW_WIDTH);
   const { name } = category;
   const buttonProps = { size: 20, color: 'textSecondary' };
 
   return (
-    <Row style={styles.row}>
-      <Column isFlexible>
-        <Text>{name}</Text>
-      </Column>
+    <Row isWrapping={isStacked} style={styles.row}>
+      <Text style={isStacked ? styles.stackedName : styles.name}>{name}</Text>
       <IconButton
         {...buttonProps}
         icon="arrow-up"
@@ -62,4 +65,8 @@ export function CategoryRow({ category, onMoveUp, onMoveDown }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { gap: 0, paddingVertical: SPACING.xs } });
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end', gap: 0, paddingVertical: SPACING.xs },
+  name: { flex: 1 },
+  stackedName: { width: '100%' },
+});

@@ -7,6 +7,7 @@ import { formatElapsedTime } from '../../utils/statistics';
 import { joinLabel } from '../../utils/text';
 import { Badge } from '../ui/Badge';
 import { Circle } from '../ui/Circle';
+import { Decoration } from '../ui/Decoration';
 import { Column, Row } from '../ui/Flex';
 import { Group } from '../ui/Group';
 import { Icon } from '../ui/Icon';
@@ -27,7 +28,9 @@ function QueueRow({ routeName, icon, tone, title, description, count, urgentCoun
       style={styles.row}
     >
       <Row gap="md">
-        <Circle size={36} tone={tone} icon={icon} />
+        <Decoration>
+          <Circle size={36} tone={tone} icon={icon} />
+        </Decoration>
         <Row gap="xs" isFlexible isSpread isWrapping>
           <Column style={styles.labels}>
             <Text variant="label">{title}</Text>

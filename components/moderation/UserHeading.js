@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { describeRole } from '../../utils/labels';
 import { joinDetails } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
+import { Decoration } from '../ui/Decoration';
 import { Column, Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
 
@@ -10,7 +11,9 @@ export function UserHeading({ user, children }) {
   const { t } = useTranslation();
   return (
     <Row gap="md">
-      <Avatar user={user} size={42} />
+      <Decoration>
+        <Avatar user={user} size={42} />
+      </Decoration>
       <Column isFlexible>
         <Text variant="heading">{user.name}</Text>
         <Text variant="caption" color="textSecondary">

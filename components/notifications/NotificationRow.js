@@ -12,8 +12,8 @@ import { formatAge, formatLongAge } from '../../utils/dates';
 import { formatNotificationDetail } from '../../utils/notificationDetails';
 import { joinLabel } from '../../utils/text';
 import { Circle } from '../ui/Circle';
+import { Decoration } from '../ui/Decoration';
 import { Column, Row } from '../ui/Flex';
-import { useHasLargeText } from '../ui/fontScale';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -21,7 +21,6 @@ export const NotificationRow = memo(function NotificationRow({ notification }) {
   const { t } = useTranslation();
   useClockTick();
   const { colors } = useAppearance();
-  const hasLargeText = useHasLargeText();
   const openTarget = useOpenTarget();
   const { markNotificationRead } = useReadReceipts();
   const { text, target, outcome, read: isRead, createdAt } = notification;
@@ -55,7 +54,9 @@ export const NotificationRow = memo(function NotificationRow({ notification }) {
       onPress={handlePress}
     >
       <Row gap="md" isTopAligned style={styles.row}>
-        {!hasLargeText && <Circle size={40} icon={icon} tone={tone} />}
+        <Decoration>
+          <Circle size={40} icon={icon} tone={tone} />
+        </Decoration>
         <Column isFlexible>
           <Text variant="bodySmall" isBold={!isRead}>
             {text}

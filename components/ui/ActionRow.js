@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { joinLabel } from '../../utils/text';
 import { Column, Row } from './Flex';
+import { useHasLargeText } from './fontScale';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,10 +20,13 @@ export function ActionRow({
   children,
   ...props
 }) {
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable aria-label={joinLabel(label, description)} style={styles.row} {...props}>
-      <Row gap="md">
-        {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
+      <Row gap={hasLargeText ? 'xs' : 'md'}>
+        {icon && !hasLargeText && (
+          <Icon name={icon} color={isDestructive ? 'danger' : 'textSecondary'} />
+        )}
         <Column isFlexible>
           <Row gap="xs" isSpread isWrapping>
             <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>

@@ -2,10 +2,10 @@ import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from './Flex';
 
-/** Divides its width between `children`, and wraps them when they overflow. */
+/** Divides its width between `children`. When they overflow, the last is stacked on top. */
 export function ButtonRow({ children }) {
   return (
-    <Row isWrapping>
+    <Row style={styles.row}>
       {Children.map(children, (button) => (
         <View style={styles.cell}>{button}</View>
       ))}
@@ -13,4 +13,7 @@ export function ButtonRow({ children }) {
   );
 }
 
-const styles = StyleSheet.create({ cell: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap-reverse' },
+  cell: { flexGrow: 1, minWidth: '45%' },
+});

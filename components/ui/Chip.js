@@ -46,7 +46,7 @@ export function ChipBar({ isWrapping, children }) {
 }
 
 const styles = StyleSheet.create({
-  target: { flexShrink: 1 },
+  target: { flexShrink: 1, paddingVertical: SPACING.xs },
   pill: {
     minHeight: 36,
     gap: 6,

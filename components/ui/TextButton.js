@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -14,7 +15,7 @@ export function TextButton({
   ...props
 }) {
   return (
-    <Touchable aria-label={label} style={{ alignSelf }} {...props}>
+    <Touchable aria-label={label} style={[styles.target, { alignSelf }]} {...props}>
       <Row style={styles.content}>
         {icon && <Icon name={icon} size={18} color={color} />}
         <Text variant="label" color={color} maxFontSizeMultiplier={maxFontScale}>
@@ -25,4 +26,7 @@ export function TextButton({
   );
 }
 
-const styles = StyleSheet.create({ content: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  target: { maxWidth: '100%', paddingVertical: SPACING.xs },
+  content: { justifyContent: 'center' },
+});

@@ -10,8 +10,8 @@ export function useMaxFontScale(minWidth) {
   return Math.max(1, Math.min(MAX_BAR_FONT_SCALE, width / minWidth));
 }
 
-/** Returns true when the text of a row needs its whole width at the current font scale. */
-export function useHasLargeText() {
+/** Returns true when a row that needs `minWidth` at scale 1 does not fit at the current fontScale. */
+export function useHasLargeText(minWidth = MIN_DECORATED_ROW_WIDTH) {
   const { width, fontScale } = useWindowDimensions();
-  return width < MIN_DECORATED_ROW_WIDTH * fontScale;
+  return width < minWidth * fontScale;
 }
