@@ -18,7 +18,7 @@ export function DisclaimerScreen() {
     <Screen header={<BackHeader title={t('about.disclaimer.title')} />}>
       <ScrollContent>
         <Title>{t('about.disclaimer.heading')}</Title>
-        <PointList textKey="about.disclaimer.points" iconByPoint={ICON_BY_POINT} tone="warning" />
+        <PointList textKey="about.disclaimer.points" iconByPoint={ICON_BY_POINT} tone="neutral" />
       </ScrollContent>
     </Screen>
   );

@@ -38,7 +38,7 @@ function VerificationHeader() {
   const requestSignOut = useRequestSignOut();
   const shieldIcon = (
     <View style={styles.headerIcon}>
-      <Icon name="shield-checkmark-outline" size={24} color="primary" />
+      <Icon name="shield-outline" size={24} color="primary" />
     </View>
   );
 

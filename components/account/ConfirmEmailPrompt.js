@@ -55,5 +55,5 @@ export function ConfirmEmailPrompt({ isBanner }) {
 
 const styles = StyleSheet.create({
   banner: { marginBottom: SPACING.sm },
-  actions: { columnGap: SPACING.xl, rowGap: 0, marginBottom: -SPACING.sm },
+  actions: { columnGap: SPACING.xl, rowGap: 0 },
 });

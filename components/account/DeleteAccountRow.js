@@ -6,9 +6,8 @@ import { useCurrentUser } from '../../store/sessionStore';
 import { ContactRow } from '../about/ContactRow';
 import { ExportCpdRow } from '../cpd/ExportCpdRow';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
-import { ActionRow } from '../ui/ActionRow';
+import { ActionRow, NavigationRow } from '../ui/ActionRow';
 import { Text } from '../ui/Text';
-import { TextButton } from '../ui/TextButton';
 
 const AUTHOR_STATUSES = ['verified', 'suspended'];
 
@@ -41,10 +40,9 @@ function DeleteAccountSheet() {
         </>
       )}
       {status === 'verified' && (
-        <TextButton
+        <NavigationRow
           label={t('profile.deletion.reviewPosts')}
           icon="documents-outline"
-          alignSelf="flex-start"
           onPress={openMyPosts}
         />
       )}

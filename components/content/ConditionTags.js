@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { Badge } from '../ui/Badge';
 import { Row } from '../ui/Flex';
 import { Touchable } from '../ui/Touchable';
@@ -16,7 +17,7 @@ function ConditionTag({ condition: { code, title } }) {
       style={styles.tag}
       onPress={() => navigation.navigate('EntrySearch', { searchText: title })}
     >
-      <Badge label={label} icon="search" />
+      <Badge label={label} icon="search" style={styles.badge} />
     </Touchable>
   );
 }
@@ -34,4 +35,8 @@ export function ConditionTags({ conditions }) {
   );
 }
 
-const styles = StyleSheet.create({ tags: { rowGap: 0 }, tag: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  tags: { rowGap: 0, marginVertical: -SPACING.xs },
+  tag: { maxWidth: '100%' },
+  badge: { minHeight: 34 },
+});

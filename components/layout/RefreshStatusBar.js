@@ -96,7 +96,8 @@ export function RefreshStatusBar({ readStatuses, hasMargin }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: SPACING.lg },
+  // marginBottom separates the bar from DisclaimerBanner, which can have the same tone.
+  bar: { marginBottom: 2, paddingHorizontal: SPACING.lg },
   margin: { marginBottom: SPACING.sm },
   message: { flex: 1, paddingVertical: SPACING.sm },
   spinner: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },

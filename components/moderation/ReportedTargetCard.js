@@ -56,7 +56,7 @@ export function ReportedTargetCard({ reportedTarget }) {
 
   return (
     <Card gap="md" role="group" aria-label={title || typeLabel}>
-      <Row>
+      <Row isTopAligned>
         <Row isFlexible isWrapping>
           {isUrgent && (
             <Badge tone="danger" icon="alert-circle" label={t('moderation.reports.urgent')} />

@@ -5,11 +5,11 @@ import { Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function Badge({ label, tone = 'neutral', icon }) {
+export function Badge({ label, tone = 'neutral', icon, style }) {
   const { colors } = useAppearance();
   const { foreground, background } = TONES[tone];
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor: colors[background] }]}>
+    <Row gap="xs" style={[styles.badge, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
       <Text variant="badge" color={foreground}>
         {label}

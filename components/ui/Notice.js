@@ -5,7 +5,7 @@ import { Column, Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** A tinted message. `isBanner` spans the screen's width, and `children` follow the message. */
+/** A tinted message. `isBanner` spans the screen's width, and `children` are its buttons. */
 export function Notice({ tone, icon, title, message, isBanner, maxFontScale, children }) {
   const { colors } = useAppearance();
   const { foreground, background } = TONES[tone];
@@ -24,7 +24,7 @@ export function Notice({ tone, icon, title, message, isBanner, maxFontScale, chi
           </Text>
         )}
         <Text {...textProps}>{message}</Text>
-        {children}
+        {children && <Column style={styles.actions}>{children}</Column>}
       </Column>
     </Row>
   );
@@ -33,4 +33,5 @@ export function Notice({ tone, icon, title, message, isBanner, maxFontScale, chi
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: SPACING.md, paddingVertical: 10, borderRadius: RADIUS.input },
   banner: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, borderRadius: 0 },
+  actions: { marginBottom: -SPACING.sm },
 });

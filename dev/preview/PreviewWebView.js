@@ -5,7 +5,7 @@ export function PreviewWebView({ source, onLoadProgress }) {
       title={source.uri}
       src={source.uri}
       sandbox="allow-scripts allow-same-origin"
-      style={{ flex: 1, border: 0 }}
+      style={{ flex: 1, border: 0, backgroundColor: 'white' }}
       onLoad={() => onLoadProgress({ nativeEvent: { progress: 1 } })}
     />
   );
