@@ -7,6 +7,7 @@ import { CategoryLine } from '../../components/content/CategoryLine';
 import { BackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { PaginatedList } from '../../components/lists/PaginatedList';
+import { AdviceStatusBadge } from '../../components/notices/AdviceStatusBadge';
 import { NoticeList } from '../../components/notices/NoticeList';
 import { BodyText } from '../../components/ui/BodyText';
 import { Button } from '../../components/ui/Button';
@@ -30,7 +31,9 @@ function HiddenEntryCard({ entry }) {
 
   return (
     <Card role="group" aria-label={entry.title}>
-      <CategoryLine categoryName={entry.categoryName} />
+      <CategoryLine categoryName={entry.categoryName}>
+        <AdviceStatusBadge status="hidden" />
+      </CategoryLine>
       <Text variant="cardTitle">{entry.title}</Text>
       <NoticeList notices={entry.notices} />
       <BodyText variant="bodySmall" text={entry.adviceBody} />

@@ -98,11 +98,24 @@ export function MemberDetailScreen({ route }) {
   const { t } = useTranslation();
   const userResult = useUserDetail(route.params.userId);
   const postsResult = useUserPostList(route.params.userId);
-  const isDeleted = userResult.error?.code === 'not_found';
+  const header = <BackHeader title={t('moderation.members.detailTitle')} />;
 
+  if (userResult.error?.code === 'not_found') {
+    return (
+      <Screen header={header}>
+        <ScrollContent>
+          <StatusMessage
+            icon="person-remove-outline"
+            tone="neutral"
+            title={t('moderation.members.deleted')}
+          />
+        </ScrollContent>
+      </Screen>
+    );
+  }
   return (
-    <Screen header={<BackHeader title={t('moderation.members.detailTitle')} />}>
-      {userResult.data && !isDeleted ? (
+    <Screen header={header}>
+      {userResult.data ? (
         <PaginatedList
           result={postsResult}
           renderItem={renderPost}

@@ -13,7 +13,7 @@ function getInitialReason({ reports = [] }) {
   return report?.reason ?? null;
 }
 
-/** For moderators. `target` is `{ targetType, targetId }`, or an item of the Reports queue. */
+/** `target` is `{ targetType, targetId, expectedVersion }`, or an item of the Reports queue. */
 export function RemovePostSheet({ target }) {
   const { t } = useTranslation();
   const removePost = useRemovePost(target);

@@ -55,7 +55,7 @@ export function MemberPostCard({ post }) {
 
   return (
     <Card role="group" aria-label={title || typeLabel}>
-      <Row>
+      <Row isTopAligned>
         <Row isFlexible isWrapping>
           <Badge label={typeLabel} />
           <VisibilityBadge visibility={visibility} />

@@ -8,6 +8,8 @@ import { rejectInterception } from './network';
 import { expectAppliedOnce, prepareWrite, submitAndHold } from './steps';
 import { ACCOUNT_DELETION } from './writes/security';
 
+const TAP_DURATION_MS = 75;
+
 const SIGN_OUT = {
   route: /^POST \/auth\/logout$/,
   createData: createMemberData,
@@ -52,7 +54,7 @@ test.describe('sign out', () => {
   test('presses nothing on Sign in for a double tap', async ({ page, network }) => {
     const { user } = await prepareWrite({ page, network }, SIGN_OUT);
 
-    await getControl(page, 'Sign out').dblclick({ delay: 75 });
+    await getControl(page, 'Sign out').dblclick({ delay: TAP_DURATION_MS });
 
     await expectSessionRevoked(page, user);
     await expectSignedOut(page);

@@ -42,7 +42,7 @@ export const SUSPENSION = {
       changeData: ({ member }) => sendRequest(member, 'DELETE /me'),
       async expectOutcome(page, { member }) {
         await waitForText(page, DELETED_TEXT);
-        await waitForText(page, 'This is no longer available.');
+        await waitForText(page, 'This account has been deleted');
         await expect(page.getByText(member.email)).toBeHidden();
       },
     },
