@@ -44,6 +44,7 @@ function useVisibilityCheck() {
  * @param {string} [options.failureTitle] Replaces the error toast's title, which refers to a change.
  * @param {string} [options.requestKey] Components with the same key share one pending request.
  * @param {boolean} [options.isRepeatable] Accepts calls while one is in flight; `sendRequest` orders them.
+ * @param {boolean} [options.hasOwnProgress] Suppresses the ProgressToast of a slow request.
  * @param {boolean} [options.hasRetryAction] False when `variables` can be outdated by the time of Retry.
  */
 export function useAction(sendRequest, options = {}) {
@@ -56,6 +57,7 @@ export function useAction(sendRequest, options = {}) {
     failureTitle,
     requestKey = instanceKey,
     isRepeatable,
+    hasOwnProgress,
     hasRetryAction = true,
   } = options;
   const { crashReporter } = useServices();
@@ -111,7 +113,7 @@ export function useAction(sendRequest, options = {}) {
       return;
     }
     hideRetryToast(requestKey);
-    addPendingRequest(requestKey, variables);
+    addPendingRequest(requestKey, { variables, hasOwnProgress });
     startTapGuard();
     const result = await settleRequest(variables);
     startTapGuard();

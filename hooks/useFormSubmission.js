@@ -13,6 +13,7 @@ export function useFormSubmission(form, sendValues, options) {
   const lastAttemptRef = useRef({});
   const { runAction, isPending, isSuccess } = useAction(sendValues, {
     ...options,
+    hasOwnProgress: true,
     onError: handleError,
   });
 

@@ -1,15 +1,15 @@
 import { create } from 'zustand';
 
-/** Holds `{ variables }` for each request that useAction has in flight. */
+/** Holds `{ variables, hasOwnProgress }` for each request that useAction has in flight. */
 export const usePendingRequestStore = create(() => ({ requestByKey: {} }));
 
 export function isRequestPending(requestKey) {
   return requestKey in usePendingRequestStore.getState().requestByKey;
 }
 
-export function addPendingRequest(requestKey, variables) {
+export function addPendingRequest(requestKey, request) {
   usePendingRequestStore.setState(({ requestByKey }) => ({
-    requestByKey: { ...requestByKey, [requestKey]: { variables } },
+    requestByKey: { ...requestByKey, [requestKey]: request },
   }));
 }
 
@@ -23,6 +23,8 @@ export function usePendingRequest(requestKey) {
   return usePendingRequestStore((state) => state.requestByKey[requestKey]);
 }
 
-export function useHasPendingRequest() {
-  return usePendingRequestStore((state) => Object.keys(state.requestByKey).length > 0);
+export function useNeedsProgressToast() {
+  return usePendingRequestStore((state) =>
+    Object.values(state.requestByKey).some((request) => !request.hasOwnProgress),
+  );
 }

@@ -7,7 +7,7 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useHasPendingRequest } from '../../store/pendingRequestStore';
+import { useNeedsProgressToast } from '../../store/pendingRequestStore';
 import { useIsSessionLocked } from '../../store/sessionStore';
 import { recordTap, startTapGuard } from '../../store/tapGuardStore';
 import { hideToast, setToastHeight, useToastStore } from '../../store/toastStore';
@@ -29,7 +29,7 @@ export function ToastHost() {
   // AppLock does not cover this component, so a toast and its timer wait until the unlock.
   const toast = useToastStore((state) => (isLocked ? null : state.toast));
   const isSheetOpen = useToastStore((state) => state.openSheetCount > 0);
-  const hasPendingRequest = useHasPendingRequest();
+  const needsProgressToast = useNeedsProgressToast();
   useAnnouncement(toast && joinLabel(toast.title, toast.message));
 
   useEffect(() => {
@@ -45,7 +45,7 @@ export function ToastHost() {
     : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET };
 
   if (!toast) {
-    return hasPendingRequest && !isLocked ? <ProgressToast style={positionStyle} /> : null;
+    return needsProgressToast && !isLocked ? <ProgressToast style={positionStyle} /> : null;
   }
 
   function dismissToast() {

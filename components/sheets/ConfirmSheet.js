@@ -35,6 +35,7 @@ export function ConfirmSheet({
   const [error, setError] = useState(null);
   const { runAction, isPending } = useAction(onConfirm, {
     successMessage,
+    hasOwnProgress: true,
     onError: setError,
     onSuccess(response) {
       closeSheet();
