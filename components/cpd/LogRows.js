@@ -6,6 +6,7 @@ import { formatCalendarDate, toCalendarDate } from '../../utils/calendarDates';
 import { listRecordDetails } from '../../utils/cpd';
 import { joinDetails, joinLabel } from '../../utils/text';
 import { Circle } from '../ui/Circle';
+import { Decoration } from '../ui/Decoration';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -24,7 +25,7 @@ function LogRow({ title, details, actionLabel, leading, onPress, children }) {
   return (
     <Touchable aria-label={joinLabel(title, ...details, actionLabel)} onPress={onPress}>
       <Row gap="md" style={styles.row}>
-        {leading}
+        <Decoration>{leading}</Decoration>
         <Column isFlexible>
           <Text variant="label">{title}</Text>
           <Text variant="caption" color="textSecondary">
