@@ -8,8 +8,8 @@ import {
   expectFieldValues,
   prepareWrite,
   pressRetry,
+  submitAndDisconnect,
   submitAndHold,
-  submitAndLoseResponse,
 } from './faults/steps';
 import { WRITES } from './faults/writes';
 import { getControl, pressControls, waitForText } from './support/actions';
@@ -64,7 +64,9 @@ for (const write of WRITES) {
     test('applies once on Retry after a lost response', async ({ page, network }) => {
       const data = await prepareWrite({ page, network }, write);
 
-      await submitAndLoseResponse({ page, network }, write);
+      await submitAndDisconnect({ page, network }, write);
+      // An earlier reconnection could read the result, which removes Retry.
+      network.reconnectOnRequest(write.route);
       await pressRetry(page);
 
       await expectAppliedOnce(page, write, data);
@@ -118,6 +120,7 @@ for (const write of WRITES) {
       }) => {
         const data = await prepareWrite({ page, network }, write);
         const interception = await submitAndHold({ page, network }, write);
+        network.dropSocketFrames();
         // A read that returns the post would delete the draft.
         network.setReadsHeld(true);
         await interception.fetch();

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 const UNAVAILABLE_RESPONSE = { status: 503, json: { code: 'database_unavailable' } };
-const READ_PATTERN = /^GET \/(?!health)/;
+const READ_PATTERN = /^(GET \/(?!health)|POST \/posts\/changes$)/;
 
 /**
  * Intercepts the requests and sockets that `page` opens to `apiUrl`. A `pattern` is a RegExp for a
@@ -15,6 +15,7 @@ export async function interceptNetwork(page, apiUrl) {
   let isReachable = true;
   let areFramesDelivered = true;
   let areReadsHeld = false;
+  let reconnectionPattern;
 
   page.on('request', (request) => pendingRequests.add(request));
   page.on('requestfinished', (request) => pendingRequests.delete(request));
@@ -26,6 +27,7 @@ export async function interceptNetwork(page, apiUrl) {
     const fault = [...faults].find(({ pattern }) => pattern.test(route));
     routes.push(route);
     faults.delete(fault);
+    isReachable ||= Boolean(reconnectionPattern?.test(route));
     if (!isReachable) {
       return interception.abort();
     }
@@ -71,6 +73,11 @@ export async function interceptNetwork(page, apiUrl) {
     /** Stops live updates, so that the screen keeps outdated data. */
     dropSocketFrames() {
       areFramesDelivered = false;
+    },
+
+    /** Keeps the server unreachable until a request matches. */
+    reconnectOnRequest(pattern) {
+      reconnectionPattern = pattern;
     },
 
     async setReachable(value) {

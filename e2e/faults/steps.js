@@ -21,13 +21,17 @@ export async function submitAndHold({ page, network }, write) {
   return interception;
 }
 
-/** Disconnects `page` while the server applies the write, and reconnects after the error shows. */
-export async function submitAndLoseResponse({ page, network }, write) {
+/** Disconnects `page` while the server applies the write. */
+export async function submitAndDisconnect({ page, network }, write) {
   const interception = await submitAndHold({ page, network }, write);
   await network.setReachable(false);
   await interception.fetch();
   await interception.abort();
   await waitForText(page, "Can't reach the server");
+}
+
+export async function submitAndLoseResponse({ page, network }, write) {
+  await submitAndDisconnect({ page, network }, write);
   await network.setReachable(true);
 }
 

@@ -71,6 +71,8 @@ export const WRITES = [
     createData: async () => ({ user: await createMember(), entry: await createEntry() }),
     open: openEntry,
     submitName: 'Bookmark',
+    // The saved cache holds the optimistic update until the next read.
+    offlineControlName: 'Remove bookmark',
     expectSuccess: (page) => expect(getControl(page, 'Remove bookmark')).toBeVisible(),
     async expectSuccessAfterLeaving(page) {
       await openEntry(page);

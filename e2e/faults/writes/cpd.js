@@ -4,6 +4,7 @@ import { sendRequest } from '../../../test/support/workerServer';
 import { toCalendarDate } from '../../../utils/calendarDates';
 import { fillFields, pressControls, waitForText } from '../../support/actions';
 import { countRows } from '../countRows';
+import { openNotificationsFromPush } from '../leaving';
 import {
   EDITED_TEXT,
   expectUnsavedEdit,
@@ -157,5 +158,6 @@ export const WRITES = [
     },
     submitName: 'Export PDF',
     offlineControlName: 'Delete account',
+    leave: openNotificationsFromPush,
   },
 ];
