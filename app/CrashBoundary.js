@@ -9,7 +9,10 @@ import { useSessionStore } from '../store/sessionStore';
 import { deleteUserState } from '../store/userStateStore';
 import { CrashScreen } from './CrashScreen';
 
-/** Saved data can cause a crash, so this refetches the user, and Restart erases all but the drafts. */
+/**
+ * Saved data can cause a crash, so this refetches the user, and Restart erases the cache. The server
+ * has no copy of the user state, so only a repeated Restart erases it. Drafts are never erased.
+ */
 export function CrashBoundary({ children }) {
   const { crashReporter } = useServices();
   const hasRestartedRef = useRef(false);
@@ -26,6 +29,8 @@ export function CrashBoundary({ children }) {
     const { user } = useSessionStore.getState();
     if (user && (getIsOnline() || hasRestartedRef.current)) {
       eraseSavedCache();
+    }
+    if (user && hasRestartedRef.current) {
       deleteUserState(user.id);
     }
     hasRestartedRef.current = true;

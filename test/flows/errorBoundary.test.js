@@ -9,6 +9,7 @@ import {
   expectText,
   openTab,
   pressButton,
+  toggleCheckbox,
 } from '../support/screen';
 import { waitUntilStored } from '../support/storage';
 
@@ -68,9 +69,16 @@ describe('invalid saved data', () => {
     await launchApp();
   }
 
+  async function crashOnSavedPost() {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    await relaunchWithSavedQueries((json) => json.replaceAll(query.createdAt, 'invalid date'));
+    await expectText('Something went wrong');
+    consoleError.mockRestore();
+  }
+
   beforeEach(async () => {
     device.services.crashReporter.captureError.mockImplementation();
-    query = await createQuery({ title: 'Digoxin in renal impairment' });
+    query = await createQuery({ author: member, title: 'Digoxin in renal impairment' });
     await launchAppAs(member);
     await expectText(query.title);
   });
@@ -78,16 +86,22 @@ describe('invalid saved data', () => {
   test('after a saved post causes a crash, Restart recovers and keeps the drafts', async () => {
     await fillNewQuery();
     await waitUntilStored(QUERY_TEXT.body);
-    const consoleError = jest.spyOn(console, 'error').mockImplementation();
-    await relaunchWithSavedQueries((json) => json.replaceAll(query.createdAt, 'invalid date'));
-    await expectText('Something went wrong');
-    consoleError.mockRestore();
+    await crashOnSavedPost();
 
     await pressButton('Restart');
 
     await expectText(query.title);
     await pressButton('New query');
     await expectInputValue('Title', QUERY_TEXT.title);
+  });
+
+  test('the first Restart keeps the saved filters', async () => {
+    await toggleCheckbox('Mine');
+    await crashOnSavedPost();
+
+    await pressButton('Restart');
+
+    await expectControl('checkbox', 'Mine', { checked: true });
   });
 
   test('truncated JSON is reported, and the list loads from the server', async () => {
