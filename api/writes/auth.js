@@ -20,42 +20,57 @@ function tryCreateSession(credentials) {
   return createSession(credentials).catch(ignoreErrorCode('invalid_credentials'));
 }
 
-/**
- * Signs in with the password that one of `earlierAttempts` set, and changes it to `password` if
- * they differ. Returns null when none of them set one.
- */
-async function recoverSession({ email, password }, earlierAttempts) {
-  for (const currentPassword of new Set(earlierAttempts.map((attempt) => attempt.password))) {
-    const session = await tryCreateSession({ email, password: currentPassword });
-    if (!session) {
-      continue;
+function listDistinctValues(attempts, fieldName) {
+  return [...new Set(attempts.map((attempt) => attempt[fieldName]))];
+}
+
+/** Signs in with credentials that `earlierAttempts` set. Adds `currentPassword`, or returns null. */
+async function recoverSession(earlierAttempts) {
+  for (const email of listDistinctValues(earlierAttempts, 'email')) {
+    for (const password of listDistinctValues(earlierAttempts, 'password')) {
+      const session = await tryCreateSession({ email, password });
+      if (session) {
+        return { ...session, currentPassword: password };
+      }
     }
-    if (currentPassword !== password) {
-      const config = buildTokenConfig(session.token);
-      await apiClient.put('/me/password', { currentPassword, password }, config);
-    }
-    return session;
   }
   return null;
 }
 
+async function saveEditedPassword({ token, currentPassword }, password) {
+  if (password !== currentPassword) {
+    await apiClient.put('/me/password', { currentPassword, password }, buildTokenConfig(token));
+  }
+}
+
 /** Signs in to the account that an earlier attempt created, and saves any details edited since. */
 async function resumeRegistration(registration, earlierAttempts) {
+  const session = await recoverSession([...earlierAttempts, registration]);
+  if (!session) {
+    return null;
+  }
+
   const { email, password, disclaimerAccepted, ...application } = registration;
-  const session = await recoverSession({ email, password }, earlierAttempts);
-  if (session?.user.status !== 'pending') {
+  const { token } = session;
+  const config = buildTokenConfig(token);
+  // A password change clears pendingEmail, so it precedes the email change.
+  await saveEditedPassword(session, password);
+  if (session.user.status !== 'pending') {
     return session;
   }
-  const { token } = session;
-  return {
-    token,
-    user: await apiClient.put('/me/application', application, buildTokenConfig(token)),
-  };
+  await apiClient.put('/me/application', application, config);
+  const user = await apiClient.put('/me/email', { email, currentPassword: password }, config);
+  return { token, user };
 }
 
 export function useRegisterUser() {
   return useWrite({
-    sendRequest: (registration) => apiClient.post('/auth/register', registration),
+    async sendRequest(registration, earlierAttempts) {
+      // With another email, the request would create a second account instead of failing.
+      const isEmailEdited = earlierAttempts.some(({ email }) => email !== registration.email);
+      const session = isEmailEdited && (await resumeRegistration(registration, earlierAttempts));
+      return session || apiClient.post('/auth/register', registration);
+    },
     findEarlierResult: (error, registration, earlierAttempts) =>
       error.code === 'duplicate_email' && resumeRegistration(registration, earlierAttempts),
     updateCache: storeSession,
@@ -89,8 +104,14 @@ export function useResetPassword() {
       await apiClient.post('/auth/password-reset/confirm', { email, oneTimeCode, password });
       return createSession({ email, password });
     },
-    findEarlierResult: (error, credentials, earlierAttempts) =>
-      error.code === 'invalid_one_time_code' && recoverSession(credentials, earlierAttempts),
+    async findEarlierResult(error, { password }, earlierAttempts) {
+      const isCodeRejected = error.code === 'invalid_one_time_code';
+      const session = isCodeRejected && (await recoverSession(earlierAttempts));
+      if (session) {
+        await saveEditedPassword(session, password);
+      }
+      return session;
+    },
     updateCache: storeSession,
   });
 }

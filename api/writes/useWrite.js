@@ -13,7 +13,7 @@ export function isAlreadyDeleted(error) {
  * Returns an async function of `variables`, for useAction, useFormSubmission or a sheet to call.
  *
  * @param {object} write
- * @param {(variables: any) => Promise} write.sendRequest
+ * @param {(variables: any, earlierAttempts: any[]) => Promise} write.sendRequest
  * @param {(error: RequestError, variables: any, earlierAttempts: any[]) => any} [write.findEarlierResult]
  *   Runs when a 4xx follows attempts whose outcome is unknown; `earlierAttempts` holds their
  *   `variables`. A truthy result means that one succeeded, and replaces the response.
@@ -51,7 +51,7 @@ export function useWrite({
     const read = startRead(cacheClient);
     const rollBackCache = updateCacheOptimistically?.(cacheClient, variables);
     try {
-      const response = await sendRequest(variables).catch((error) =>
+      const response = await sendRequest(variables, earlierAttemptsRef.current).catch((error) =>
         recoverResponse(error, variables),
       );
       earlierAttemptsRef.current = [];

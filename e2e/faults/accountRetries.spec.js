@@ -36,6 +36,17 @@ test.describe('Retry after a lost response', () => {
     expect(await createSession(data.registration, OTHER_PASSWORD)).toHaveProperty('token');
   });
 
+  test('creates no second account for an edited email', async ({ page, network }) => {
+    await prepareRetry({ page, network }, REGISTRATION);
+
+    await fillFields(page, { Email: 'corrected@example.org' });
+    await pressRetry(page);
+
+    await waitForText(page, 'Verification pending');
+    await waitForText(page, 'corrected@example.org');
+    expect(await countRows('users')).toBe(1);
+  });
+
   test('resets to the edited password', async ({ page, network }) => {
     const { member } = await prepareRetry({ page, network }, PASSWORD_RESET);
 
