@@ -2,6 +2,7 @@ import { t } from '../i18n';
 import { formatNoticeHeading } from './advice';
 import { buildAppLink } from './appLinks';
 import { formatLongDate } from './dates';
+import { sortNotices } from './noticeOrder';
 
 function formatNotice(notice) {
   return t('notices.summary.notice', {
@@ -16,7 +17,7 @@ export function buildEntrySummary(entry) {
   const { notices = [], adviceBody } = entry;
   return [
     entry.title,
-    ...notices.map(formatNotice),
+    ...sortNotices(notices).map(formatNotice),
     notices.length > 0 ? t('notices.summary.originalAdvice', { body: adviceBody }) : adviceBody,
     t('databank.summaryAttribution', {
       profession: t(`enums.Profession.${entry.adviceAuthorProfession}`),

@@ -6,6 +6,7 @@ import { useIsModerator } from '../../store/sessionStore';
 import { formatNoticeHeading, getNoticeKind } from '../../utils/advice';
 import { formatLongDate } from '../../utils/dates';
 import { describeRole, getAuthorName } from '../../utils/labels';
+import { sortNotices } from '../../utils/noticeOrder';
 import { joinDetails } from '../../utils/text';
 import { useContentActions } from '../content/useContentActions';
 import { MenuButton } from '../sheets/MenuButton';
@@ -58,5 +59,5 @@ function NoticeCard({ notice }) {
 }
 
 export function NoticeList({ notices = [] }) {
-  return notices.map((notice) => <NoticeCard key={notice.id} notice={notice} />);
+  return sortNotices(notices).map((notice) => <NoticeCard key={notice.id} notice={notice} />);
 }
