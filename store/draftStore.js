@@ -1,11 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
-import {
-  getUserDraftKey,
-  isDraftPosted,
-  isEditDraft,
-  omitInvalidFields,
-  upgradeDraft,
-} from '../utils/drafts';
+import { getUserDraftKey, isDraftPosted, omitInvalidFields, upgradeDraft } from '../utils/drafts';
 import { createPersistedStore } from './persistence';
 
 /** Maps the values of `object` that are objects, and omits the others. */
@@ -109,12 +103,10 @@ export function registerOpenDraft(draftKey) {
   };
 }
 
-export function useClosedEditDraftKeys(userId) {
+export function useClosedDraftKeys(userId) {
   return useDraftStore(
     useShallow(({ openDraftKeys }) =>
-      Object.entries(getUserDrafts(userId))
-        .filter(([key, draft]) => isEditDraft(key, draft) && !openDraftKeys.includes(key))
-        .map(([key]) => key),
+      Object.keys(getUserDrafts(userId)).filter((draftKey) => !openDraftKeys.includes(draftKey)),
     ),
   );
 }

@@ -12,7 +12,7 @@ export function getUserDraftKey(userId, draftKey) {
   return `${userId}:${draftKey}`;
 }
 
-export function isEditDraft(draftKey, draft) {
+function isEditDraft(draftKey, draft) {
   return parseDraftKey(draftKey).id === draft.id;
 }
 

@@ -8,7 +8,7 @@ import { useOfflineEntries } from '../../api/offlineEntries';
 import { usePostSynchronization } from '../../api/posts/synchronization';
 import { useReadReceiptDelivery } from '../../api/readReceipts';
 import { CpdDraftMonitor } from '../../components/cpd/CpdDraftMonitor';
-import { EditDraftMonitor } from '../../components/form/EditDraftMonitor';
+import { ClosedDraftMonitor } from '../../components/form/ClosedDraftMonitor';
 import { useServices } from '../../context/ServicesContext';
 import { usePushRegistration } from '../../hooks/usePush';
 import { useRealtimeEvents } from '../../hooks/useRealtimeEvents';
@@ -30,7 +30,7 @@ export function MemberSync() {
   useHubItemList({});
   return (
     <>
-      <EditDraftMonitor />
+      <ClosedDraftMonitor />
       <CpdDraftMonitor />
     </>
   );

@@ -7,13 +7,13 @@ import { Text } from '../ui/Text';
 import { joinPostText, QuotedText } from './QuotedText';
 
 /**
- * Offers the text of an edit's `draft` whose post can no longer be edited.
+ * Offers the text of a `draft` that can no longer be sent.
  *
  * @param {object} props
- * @param {'accepted' | 'resolved' | 'unavailable' | 'recordDeleted'} props.reason
+ * @param {'accepted' | 'resolved' | 'unavailable' | 'queryUnavailable' | 'recordDeleted'} props.reason
  * @param {() => void} [props.onAddNotice] Required when `reason` is `accepted`.
  */
-export function UnsavedEditSheet({ draft, reason, onAddNotice, onDeleteDraft }) {
+export function UnsavedDraftSheet({ draft, reason, onAddNotice, onDeleteDraft }) {
   const { t } = useTranslation();
   const copyText = useCopyText();
   const openSheet = useOpenSheet();
@@ -25,7 +25,7 @@ export function UnsavedEditSheet({ draft, reason, onAddNotice, onDeleteDraft }) 
 
   return (
     <ChoiceSheet
-      title={t('forms.unsavedEdit.title')}
+      title={t('forms.unsavedEdit.title', { context: reason })}
       choices={[
         reason === 'accepted' && { label: t('notices.add'), onPress: onAddNotice },
         { label: t('queries.reply.copy'), onPress: copyDraft },

@@ -5,14 +5,14 @@ import { useHubItemDetail } from '../../api/hub';
 import { useOwnReplyQueryId } from '../../api/ownReply';
 import { useQueryDetail } from '../../api/queries';
 import { useOpenSheet } from '../../context/SheetContext';
-import { deleteDraft, getDraft, useClosedEditDraftKeys } from '../../store/draftStore';
+import { deleteDraft, getDraft, useClosedDraftKeys } from '../../store/draftStore';
 import { moveDraftToNotice } from '../../store/noticeDrafts';
 import { usePendingRequest } from '../../store/pendingRequestStore';
 import { useCurrentUserId } from '../../store/sessionStore';
 import { getUneditableReason, getUserDraftKey, parseDraftKey } from '../../utils/drafts';
-import { UnsavedEditSheet } from './UnsavedEditSheet';
+import { UnsavedDraftSheet } from './UnsavedDraftSheet';
 
-/** Opens an UnsavedEditSheet while `reason` is set, unless the draft's request is in flight. */
+/** Opens an UnsavedDraftSheet while `reason` is set, unless the draft's request is in flight. */
 function useDraftOffer(draftKey, reason, onAddNotice) {
   const userId = useCurrentUserId();
   const openSheet = useOpenSheet();
@@ -21,7 +21,7 @@ function useDraftOffer(draftKey, reason, onAddNotice) {
 
   const offerDraft = useEffectEvent(() =>
     openSheet(
-      <UnsavedEditSheet
+      <UnsavedDraftSheet
         draft={getDraft(userId, draftKey)}
         reason={reason}
         onAddNotice={onAddNotice}
@@ -64,20 +64,29 @@ function CpdRecordMonitor({ draftKey, id }) {
   return null;
 }
 
+/** The key of a new reply's or notice's draft holds the `id` of its query. */
+function ParentQueryMonitor({ draftKey, id }) {
+  const { data: query } = useQueryDetail(id);
+  useDraftOffer(draftKey, query === null && 'queryUnavailable');
+  return null;
+}
+
 const MONITOR_BY_DRAFT_KIND = {
   query: QueryMonitor,
   hubItem: HubItemMonitor,
   reply: ReplyMonitor,
   cpdRecord: CpdRecordMonitor,
+  newReply: ParentQueryMonitor,
+  newNotice: ParentQueryMonitor,
 };
 
-/** Opens an UnsavedEditSheet for each edit draft whose post or CPD record cannot be edited. */
-export function EditDraftMonitor() {
-  const draftKeys = useClosedEditDraftKeys(useCurrentUserId());
+/** Opens an UnsavedDraftSheet for each draft whose form can no longer be opened. */
+export function ClosedDraftMonitor() {
+  const draftKeys = useClosedDraftKeys(useCurrentUserId());
 
   return draftKeys.map((draftKey) => {
     const { kind, id } = parseDraftKey(draftKey);
     const Monitor = MONITOR_BY_DRAFT_KIND[kind];
-    return Monitor && <Monitor key={draftKey} draftKey={draftKey} id={id} />;
+    return Monitor && id !== 'new' && <Monitor key={draftKey} draftKey={draftKey} id={id} />;
   });
 }
