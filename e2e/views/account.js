@@ -71,6 +71,19 @@ export const ACCOUNT_VIEWS = [
       await pressControls(page, 'Confirm your email');
     },
   },
+  {
+    name: 'email-already-confirmed',
+    async prepare(page) {
+      await overrideCurrentUser(page, { emailConfirmed: false });
+      await pressControls(page, 'Confirm your email');
+      await page.unroute(`${API_URL}/me`);
+      // A reconnection refetches GET /me.
+      await page.context().setOffline(true);
+      await waitForText(page, /^Offline/);
+      await page.context().setOffline(false);
+      await page.getByRole('button', { name: 'Go back' }).waitFor();
+    },
+  },
   { name: 'appearance-sheet', path: ['Profile', /^Appearance/] },
   { name: 'delete-account-sheet', path: ['Profile', 'Delete account'] },
   {

@@ -46,7 +46,7 @@ export const MODERATION_VIEWS = [
     name: 'member',
     path: [...REPORTS_PATH, 'Report options', /^View/],
     requestPath: /\/users\/./,
-    states: ['loading', 'error', 'longest-text'],
+    states: ['loading', 'error', 'unavailable', 'longest-text'],
   },
   {
     name: 'suspend-sheet',
