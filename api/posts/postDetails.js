@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { POST_TYPES } from '../../constants/postTypes';
 import { TRANSIENT_OPTIONS } from '../cache/cacheClient';
 import { getDetailKey } from '../cache/keys';
@@ -34,5 +35,15 @@ export function usePostDetail(target) {
   const checkedAt = usePostStore(({ records, synchronizedAt }) =>
     Math.max(records[getPostKey(target)]?.readAt ?? 0, synchronizedAt),
   );
+
+  // A list row can restore an erased entry without its full text.
+  const { isSuccess, refetch } = result;
+  const isTextMissing = isSuccess && post === undefined;
+  useEffect(() => {
+    if (isTextMissing) {
+      refetch({ cancelRefetch: false });
+    }
+  }, [isTextMissing, refetch]);
+
   return { ...result, data: post, dataUpdatedAt: post === undefined ? 0 : checkedAt };
 }

@@ -1,5 +1,5 @@
 import { device, launchApp, launchAppAs, quitApp } from '../support/device';
-import { cycleAppState } from '../support/deviceEvents';
+import { cycleAppState, openAppLink } from '../support/deviceEvents';
 import {
   acceptReply,
   createBookmark,
@@ -228,4 +228,22 @@ test('reading a newer query updates its stored entry while the socket is down', 
   await openBookmarks('Data Bank');
   await pressButton(entry.title);
   await expectText(CORRECTED_TEXT);
+});
+
+test('an open, unavailable entry loads when a list shows that it was unhidden', async () => {
+  const entry = await createEntry();
+  const member = await createMember();
+  await hideEntry(entry);
+  await launchAndSynchronize(member);
+  openAppLink(`conferwell://databank/${entry.id}`);
+  await expectText('No longer available');
+  // Only the list that the notification refetches reports the entry, without its full text.
+  device.network.rewriteResponses(/^POST \/posts\/changes/, (key, value) =>
+    key === 'items' ? [] : value,
+  );
+
+  await sendRequest(await createModerator(), `PATCH /databank/${entry.id}`, { hidden: false });
+  await createEntry({ adviser: member, title: 'Another resolved query' });
+
+  await expectControl('button', /^Open source query/);
 });
