@@ -11,8 +11,8 @@ function listSegments(text) {
 }
 
 /** Shapes each distinct segment once, because shaping every word takes most of an export's time. */
-async function embedFont(document, content) {
-  const font = await document.embedFont(content, { subset: true });
+async function embedFont(pdfDocument, content) {
+  const font = await pdfDocument.embedFont(content, { subset: true });
   const measureSegment = memoizeFunction((segment) => font.widthOfTextAtSize(segment, 1));
   const encodeSegment = memoizeFunction((segment) => font.encodeText(segment).asString());
 
@@ -27,11 +27,11 @@ async function embedFont(document, content) {
 }
 
 /** Returns the embedded fonts by the keys of FONTS. */
-export async function embedFonts(document) {
-  document.registerFontkit(fontkit);
+export async function embedFonts(pdfDocument) {
+  pdfDocument.registerFontkit(fontkit);
   const fonts = {};
   for (const [fontName, { content }] of Object.entries(FONTS)) {
-    fonts[fontName] = await embedFont(document, content);
+    fonts[fontName] = await embedFont(pdfDocument, content);
   }
   return fonts;
 }

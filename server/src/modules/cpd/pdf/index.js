@@ -9,19 +9,19 @@ import { createTypesetter } from './typesetter.js';
 const cpdLog = await json(process.stdin);
 
 // Without timestamps in the metadata, the same records give the same bytes throughout a day.
-const document = await PDFDocument.create({ updateMetadata: false });
-document.setTitle(`CPD log: ${cpdLog.user.name}`, { showInWindowTitleBar: true });
-document.setAuthor(cpdLog.user.name);
-document.setCreator('Conferwell');
-document.setLanguage('en-GB');
+const pdfDocument = await PDFDocument.create({ updateMetadata: false });
+pdfDocument.setTitle(`CPD log: ${cpdLog.user.name}`, { showInWindowTitleBar: true });
+pdfDocument.setAuthor(cpdLog.user.name);
+pdfDocument.setCreator('Conferwell');
+pdfDocument.setLanguage('en-GB');
 
-const fonts = await embedFonts(document);
+const fonts = await embedFonts(pdfDocument);
 const typesetter = createTypesetter(fonts);
 addPages(
-  { document, fonts, typesetter },
+  { pdfDocument, fonts, typesetter },
   {
     lines: generateContentLines(typesetter, cpdLog),
     buildFooter: (pagination) => buildFooterLines(typesetter, { ...cpdLog, ...pagination }),
   },
 );
-process.stdout.write(await document.save({ useObjectStreams: false, objectsPerTick: Infinity }));
+process.stdout.write(await pdfDocument.save({ useObjectStreams: false, objectsPerTick: Infinity }));

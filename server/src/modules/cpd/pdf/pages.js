@@ -102,16 +102,16 @@ function addCompressedContent({ doc: { context }, node }, operators) {
 }
 
 /** `buildFooter({ pageNumber, pageCount })` returns the Lines at the end of a page. */
-export function addPages({ document, fonts, typesetter }, { lines, buildFooter }) {
+export function addPages({ pdfDocument, fonts, typesetter }, { lines, buildFooter }) {
   for (const pageLines of paginateLines(lines)) {
-    const page = document.addPage(PageSizes.A4);
+    const page = pdfDocument.addPage(PageSizes.A4);
     for (const [fontName, { ref }] of Object.entries(fonts)) {
       page.node.setFontDictionary(PDFName.of(fontName), ref);
     }
     addCompressedContent(page, buildLineOperators(typesetter, pageLines, PAGE.top));
   }
 
-  const pages = document.getPages();
+  const pages = pdfDocument.getPages();
   for (const [index, page] of pages.entries()) {
     const footerLines = buildFooter({ pageNumber: index + 1, pageCount: pages.length });
     addCompressedContent(page, buildLineOperators(typesetter, footerLines, PAGE.footerTop));
