@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { executeStatement, sql } from '../../src/db/statements.js';
 import { withTransaction } from '../../src/db/transaction.js';
-import { createNotifications } from '../../src/modules/notifications/notifications.service.js';
+import { createNotifications } from '../../src/modules/notifications/fan-out.service.js';
 import { createUserWithDevice } from '../support/devices.js';
 import { listJobs } from '../support/jobs.js';
 import { suspendUser } from '../support/members.js';

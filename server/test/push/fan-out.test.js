@@ -3,8 +3,10 @@ import { createGorushSender } from '../../src/adapters/gorush-sender.js';
 import { executeStatement, selectValue, sql } from '../../src/db/statements.js';
 import { withTransaction } from '../../src/db/transaction.js';
 import { CONCURRENT_JOB_COUNT } from '../../src/jobs/job-runner.js';
-import { MAX_DIRECT_RECIPIENT_COUNT } from '../../src/modules/notifications/fan-out.service.js';
-import { createNotifications } from '../../src/modules/notifications/notifications.service.js';
+import {
+  createNotifications,
+  MAX_DIRECT_RECIPIENT_COUNT,
+} from '../../src/modules/notifications/fan-out.service.js';
 import { waitForEmptyJobQueue } from '../support/jobs.js';
 import { waitUntil } from '../support/polling.js';
 import { createFailureResponder, setUpPushGateway } from '../support/push-gateway.js';

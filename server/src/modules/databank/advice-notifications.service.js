@@ -1,4 +1,4 @@
-import { createNotifications } from '../notifications/notifications.service.js';
+import { createNotifications } from '../notifications/fan-out.service.js';
 import { findAdviceForUpdate, listAdviceRecipientIds } from './advice.repository.js';
 
 /** Sends advice_notice to every recipient of `entryId` except `actorId`. */

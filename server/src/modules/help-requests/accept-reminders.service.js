@@ -1,5 +1,5 @@
 import { withTransaction } from '../../db/transaction.js';
-import { createNotifications } from '../notifications/notifications.service.js';
+import { createNotifications } from '../notifications/fan-out.service.js';
 import { deleteClosedQueryReminders, markDueRemindersSent } from './accept-reminders.repository.js';
 
 const REMINDER_DELAY_MS = 3 * 24 * 3_600_000;

@@ -1,5 +1,5 @@
 import { withTransaction } from '../../db/transaction.js';
-import { createNotifications } from '../notifications/notifications.service.js';
+import { createNotifications } from '../notifications/fan-out.service.js';
 import { updateLastAskedTime } from './category-subscriptions.repository.js';
 import {
   deleteDueRound,

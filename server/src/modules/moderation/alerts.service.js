@@ -1,5 +1,5 @@
 import { withTransaction } from '../../db/transaction.js';
-import { createNotifications } from '../notifications/notifications.service.js';
+import { createNotifications } from '../notifications/fan-out.service.js';
 import { listModeratorIds } from './moderators.repository.js';
 import { markAlertSent } from './reports.repository.js';
 import { getModerationSummary, isDailySummarySent } from './summary.repository.js';

@@ -5,7 +5,7 @@ import { insertAuditEvent } from '../audit/audit.repository.js';
 import { eraseCopiedTitles, hasCopiedTitles } from '../cpd/records.repository.js';
 import { withAdviceNotifications } from '../databank/advice-notifications.service.js';
 import { eraseEntryText } from '../databank/entries.service.js';
-import { createNotifications } from '../notifications/notifications.service.js';
+import { createNotifications } from '../notifications/fan-out.service.js';
 import { assertCaseUnchanged, lockReportCase } from './report-cases.service.js';
 import { eraseTargetText, markTargetRemoved, setTargetHidden } from './report-targets.service.js';
 import { closeOpenReports, eraseReportNotes } from './reports.repository.js';

@@ -1,5 +1,5 @@
 import { insertAuditEvent } from '../audit/audit.repository.js';
-import { createNotifications } from '../notifications/notifications.service.js';
+import { createNotifications } from '../notifications/fan-out.service.js';
 
 // user_suspended has no outcome, because a suspended user receives no notifications.
 const NOTIFICATION_OUTCOME_BY_ACTION = {

@@ -2,7 +2,7 @@ import { ApiError } from '../../common/errors.js';
 import { assertVersion } from '../../common/versions.js';
 import { withTransaction } from '../../db/transaction.js';
 import { createEntry } from '../databank/entries.service.js';
-import { createNotifications } from '../notifications/notifications.service.js';
+import { createNotifications } from '../notifications/fan-out.service.js';
 import { assertAuthor } from '../users/authorship.js';
 import { findQueryDetail, markQueryResolved } from './queries.repository.js';
 import { assertQueryOpen, lockQuery } from './queries.service.js';

@@ -5,7 +5,7 @@ import { assertVersion, isRepeatedEdit } from '../../common/versions.js';
 import { withTransaction } from '../../db/transaction.js';
 import { assertNoPatientIdentifiers } from '../../text/identifiers/guard.js';
 import { insertAcceptReminder } from '../help-requests/accept-reminders.repository.js';
-import { createNotifications } from '../notifications/notifications.service.js';
+import { createNotifications } from '../notifications/fan-out.service.js';
 import { indexNewReply, indexPosts } from '../search/indexer.service.js';
 import { assertAuthor } from '../users/authorship.js';
 import { deleteReplyEndorsements } from './endorsements.repository.js';
