@@ -4,6 +4,7 @@ export const MAX_SOCKETS_PER_USER = 10;
 
 /** Holds this instance's connections: `{ socket, userId, sessionId, watchedQueryIds }`. */
 export function createConnectionRegistry() {
+  const allConnections = new Set();
   const connectionsByUserId = new Map();
 
   function listUserConnections(userId) {
@@ -11,7 +12,7 @@ export function createConnectionRegistry() {
   }
 
   function listConnections() {
-    return [...connectionsByUserId.values()].flat();
+    return [...allConnections];
   }
 
   /** A connection watches every query until its client sends queries.watch. */
@@ -20,6 +21,7 @@ export function createConnectionRegistry() {
   }
 
   function removeConnection(connection) {
+    allConnections.delete(connection);
     const { userId } = connection;
     const otherConnections = listUserConnections(userId).filter((other) => other !== connection);
     if (otherConnections.length === 0) {
@@ -32,10 +34,14 @@ export function createConnectionRegistry() {
   // Evicts the oldest, because a phone that changes network leaves a half-open socket.
   function addConnection(connection) {
     const connections = [...listUserConnections(connection.userId), connection];
-    connectionsByUserId.set(connection.userId, connections.slice(-MAX_SOCKETS_PER_USER));
+    allConnections.add(connection);
+    connectionsByUserId.set(connection.userId, connections);
     connection.socket.once('close', () => removeConnection(connection));
+
+    const evictedConnections = connections.slice(0, -MAX_SOCKETS_PER_USER);
+    evictedConnections.forEach(removeConnection);
     closeConnections(
-      connections.slice(0, -MAX_SOCKETS_PER_USER),
+      evictedConnections,
       CLOSE_CODES.policyViolation,
       `user has more than ${MAX_SOCKETS_PER_USER} sockets`,
     );
