@@ -13,6 +13,8 @@ export default defineConfig({
     server: { deps: { external: [/\/server\/(src|dev)\//] } },
     // No test crashes PostgreSQL, so a commit need not wait for the disk.
     env: { PGOPTIONS: '-c synchronous_commit=off' },
+    // graphile-worker prints the errors that the database fault tests cause.
+    silent: 'passed-only',
     // These only bound a failing test, so they allow for a heavily loaded machine.
     testTimeout: 120_000,
     hookTimeout: 120_000,
