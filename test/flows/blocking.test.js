@@ -33,10 +33,10 @@ describe('blocking', () => {
   }
 
   test('a blocked member’s queries and hub items are removed from the loaded lists', async () => {
-const query = await createQuery({ author: blockedUser });
+    const query = await createQuery({ author: blockedUser });
     const hubItem = await createHubItem({ author: blockedUser });
     await launchAppAs(member);
-await expectText(query.title);
+    await expectText(query.title);
     await openHubItem(hubItem);
 
     await pressButtons('Item options', 'Block Ben Carter', 'Block', 'Back');

@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 import { create } from 'axios';
 
 // Jest numbers its workers from 1 in JEST_WORKER_ID, and Playwright from 0 in TEST_PARALLEL_INDEX.
-const { JEST_WORKER_ID = 1, TEST_PARALLEL_INDEX = JEST_WORKER_ID - 1 } = process.env;
+const workerIndex = process.env.TEST_PARALLEL_INDEX ?? (process.env.JEST_WORKER_ID ?? 1) - 1;
 
-export const workerServer = JSON.parse(process.env.WORKER_SERVERS)[TEST_PARALLEL_INDEX];
+export const workerServer = JSON.parse(process.env.WORKER_SERVERS)[workerIndex];
 
 const httpClient = create({ baseURL: workerServer.apiUrl, validateStatus: null });
 
