@@ -18,6 +18,7 @@ import {
   waitUntil,
 } from '../support/screen';
 import { sendRequest } from '../support/workerServer';
+import { pressWithLostResponse } from '../support/writes';
 
 const PASSWORD_CHANGED_TEXT = 'Password changed. Your other devices are signed out.';
 
@@ -70,7 +71,7 @@ describe('Retry after a lost response', () => {
     await launchAppAs(applicant);
     await pressButton('Confirm your email');
     await typeMailedCode({ email: applicant.email, subject: 'Confirm' });
-    await submitWithFault('Confirm email', device.network.dropResponses(/confirm$/));
+    await pressWithLostResponse('Confirm email');
 
     await pressButton('Retry');
 
