@@ -106,6 +106,16 @@ export const WRITE_VIEWS = [
     },
   },
   {
+    name: 'progress-toast',
+    path: [COLLEAGUE_QUERY],
+    async prepare(page) {
+      await interceptWrites(page, ROUTE_HANDLER_BY_STATE.loading);
+      await pressControls(page, /^Follow/);
+      await waitForText(page, 'Still working');
+    },
+    isPending: true,
+  },
+  {
     name: 'toast-above-sheet',
     path: [COLLEAGUE_QUERY],
     async prepare(page) {
